@@ -1,0 +1,100 @@
+// Each layer of src/ may import only the layers listed for it.
+const LAYERS = {
+  screens: ['components', 'stores', 'rules', 'theme', 'utils'],
+  components: ['stores', 'rules', 'theme', 'utils'],
+  stores: ['db', 'files', 'rules', 'utils'],
+  files: ['db', 'rules', 'utils'],
+  db: ['rules', 'utils'],
+  rules: ['utils'],
+  device: ['rules', 'theme', 'utils'],
+  theme: [],
+  utils: [],
+};
+const DRAWN_LAYERS = ['screens', 'components', 'device', 'theme'];
+
+const NOT_ON_A_PHONE = 'Hermes or React Native does not have this.';
+const MISSING_GLOBALS = [
+  'Buffer',
+  'TextDecoder',
+  'crypto',
+  'document',
+  'localStorage',
+  'location',
+  'navigator',
+  'process',
+  'structuredClone',
+  'window',
+];
+const MISSING_PROPERTIES = [
+  {property: 'toSorted'},
+  {property: 'formatToParts'},
+  {object: 'Array', property: 'fromAsync'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Object', property: 'groupBy'},
+  {object: 'Promise', property: 'withResolvers'},
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map(property => ({object: 'Intl', property})),
+];
+
+function layerRules([layer, allowed]) {
+  const refused = [...Object.keys(LAYERS), 'dev', 'test', 'bench'].filter(
+    other => other !== layer && !allowed.includes(other),
+  );
+  const patterns = [
+    {
+      group: refused.map(other => `**/../${other}/**`),
+      message: `src/${layer} may import only: ${allowed.join(', ') || 'itself'}.`,
+    },
+  ];
+  if (!DRAWN_LAYERS.includes(layer)) {
+    patterns.push({
+      group: ['react', 'react-native*', '@react-native*/*'],
+      message: 'This layer runs without React Native.',
+    });
+  }
+  return {
+    files: [`src/${layer}/**`],
+    rules: {'no-restricted-imports': ['error', {patterns}]},
+  };
+}
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  env: {es2022: true},
+  ignorePatterns: ['build/', 'test-results/', 'android/', 'ios/'],
+  rules: {'no-unused-vars': ['error', {ignoreRestSiblings: true}]},
+  overrides: [
+    {
+      files: ['src/**', 'index.js'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          ...MISSING_GLOBALS.map(name => ({name, message: NOT_ON_A_PHONE})),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...MISSING_PROPERTIES.map(it => ({...it, message: NOT_ON_A_PHONE})),
+        ],
+        'react-native/no-raw-text': ['error', {skip: ['Txt']}],
+      },
+    },
+    ...Object.entries(LAYERS).map(layerRules),
+    {
+      files: ['dev/**', 'test/**', 'bench/**'],
+      env: {browser: true, node: true},
+    },
+    {
+      files: ['*.mjs'],
+      env: {node: true},
+      parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
+    },
+  ],
+};
