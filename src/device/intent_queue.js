@@ -1,0 +1,32 @@
+// Swift adds one whole file per link and never touches it again; this side only
+// reads and removes. So the two need no lock.
+export default function createIntentQueue(files, dir) {
+  let lastDrain = Promise.resolve();
+
+  async function waitingPaths() {
+    const entries = (await files.exists(dir)) ? await files.list(dir) : [];
+    return entries
+      .map(({name}) => `${dir}/${name}`)
+      .filter(path => path.endsWith('.link'))
+      .sort();
+  }
+
+  async function runWaiting(run) {
+    for (const path of await waitingPaths()) {
+      try {
+        await run(await files.readText(path));
+        await files.remove(path);
+      } catch {
+        // It stays for the next drain, without holding up the links after it.
+      }
+    }
+  }
+
+  return {
+    drain(run) {
+      const start = () => runWaiting(run);
+      lastDrain = lastDrain.then(start, start);
+      return lastDrain;
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import {MenuView} from '@react-native-menu/menu';
+import {Children, cloneElement} from 'react';
+import {Platform} from 'react-native';
+
+// Shorter than either platform's own long press.
+const LONG_PRESS_MS = 300;
+
+function nativeAction({id, title, symbol, destructive = false, checked}) {
+  return {
+    id: String(id),
+    title,
+    attributes: {destructive},
+    ...(Platform.OS === 'ios' && {image: symbol}),
+    ...(checked !== undefined && {state: checked ? 'on' : 'off'}),
+  };
+}
+
+// A card with no onLongPress would also be pressed when the finger lifts from
+// the open menu. Screen readers get the menu as the card's own actions.
+function asLongPressCard(card, actions, choose) {
+  return cloneElement(card, {
+    onLongPress: () => {},
+    delayLongPress: LONG_PRESS_MS,
+    accessibilityActions: actions.map(({id, title}) => ({
+      name: String(id),
+      label: title,
+    })),
+    onAccessibilityAction: ({nativeEvent}) => choose(nativeEvent.actionName),
+    ...card.props,
+  });
+}
+
+export default function Menu({
+  title,
+  label,
+  actions,
+  onSelect,
+  opensOnLongPress = false,
+  style,
+  children,
+}) {
+  // Ids come back from the native side as text.
+  const choose = chosen =>
+    onSelect(actions.find(({id}) => String(id) === chosen).id);
+  const isButton = Boolean(label) && !opensOnLongPress;
+
+  return (
+    <MenuView
+      title={title}
+      actions={actions.map(nativeAction)}
+      onPressAction={({nativeEvent}) => choose(nativeEvent.event)}
+      shouldOpenOnLongPress={opensOnLongPress}
+      style={style}
+      {...(isButton && {
+        accessible: true,
+        accessibilityRole: 'button',
+        accessibilityLabel: label,
+      })}>
+      {opensOnLongPress
+        ? Children.toArray(children).map(card =>
+            asLongPressCard(card, actions, choose),
+          )
+        : children}
+    </MenuView>
+  );
+}

@@ -1,0 +1,48 @@
+import {NitroSQLite, open} from 'react-native-nitro-sqlite';
+import files from './files';
+import {PRIVATE_DIR} from './paths';
+
+const FOLDER = 'database';
+const NAME = 'sheaf.sqlite';
+
+let current = null;
+
+function closeCurrent() {
+  current?.close();
+  current = null;
+}
+
+// The native handle outlives a JavaScript reload, and cannot be asked about.
+function closeOrphan() {
+  try {
+    NitroSQLite.native.close(NAME);
+  } catch {
+    // There was none.
+  }
+}
+
+export default {
+  async open() {
+    closeCurrent();
+    closeOrphan();
+    const database = open({name: NAME, location: FOLDER});
+    current = database;
+    return {
+      async execute(sql, params = []) {
+        const {rows} = await database.executeAsync(sql, params);
+        return rows._array;
+      },
+      async close() {
+        if (current === database) {
+          closeCurrent();
+        }
+      },
+    };
+  },
+
+  // One rename of the whole folder never parts the file from its -wal and -shm.
+  async setAside(dir) {
+    closeCurrent();
+    await files.move(`${PRIVATE_DIR}/${FOLDER}`, `${dir}/${FOLDER}`);
+  },
+};

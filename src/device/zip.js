@@ -1,0 +1,16 @@
+import {getUncompressedSize, unzip, zip} from 'react-native-zip-archive';
+
+let lastJob = Promise.resolve();
+
+// The library keeps one progress and cancel state for all of its jobs.
+function inTurn(job) {
+  const result = lastJob.then(job);
+  lastJob = result.catch(() => {});
+  return result;
+}
+
+export default {
+  pack: (dir, archivePath) => inTurn(() => zip(dir, archivePath)),
+  unpack: (archivePath, dir) => inTurn(() => unzip(archivePath, dir)),
+  unpackedSize: archivePath => inTurn(() => getUncompressedSize(archivePath)),
+};
