@@ -3,11 +3,12 @@ import {nameKey} from './ingredients/names';
 import {tokenise} from './ingredients/tokens';
 import {baseOf, unitLabel} from './ingredients/units';
 
-// Anything longer is prose, and is not searched for an amount.
+// Past either limit a line is prose or a table, and is not searched for an amount.
 const LONGEST_ITEM = 500;
+const MOST_NUMERALS = 20;
 const DECIMALS = 3;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060]/g;
-const BULLET = /^(?:[-–—*] |[•·▢☐] ?)/;
+const BULLET = /^(?:[-–—*] |[•·▢☐] ?|\d\d?[.)] )/;
 
 const round = quantity => Number(quantity.toFixed(DECIMALS));
 
@@ -23,10 +24,12 @@ function tidy(line) {
 // "pinch of salt" has a unit but no quantity, and counts as having no amount.
 export function parseItem(line) {
   const text = tidy(line);
-  if (text.length > LONGEST_ITEM) {
+  const tokens = tokenise(text.slice(0, LONGEST_ITEM));
+  const numerals = tokens.filter(token => token.is_numeral);
+  if (text.length > LONGEST_ITEM || numerals.length > MOST_NUMERALS) {
     return {quantity: null, unit: null, name: text};
   }
-  return readLine(tokenise(text));
+  return readLine(tokens);
 }
 
 // Equal for two parsed lines exactly when they merge.

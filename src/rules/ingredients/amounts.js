@@ -10,6 +10,7 @@ import {
   PLUS,
   RANGE_MARKS,
   ROUGHLY,
+  SEPARATORS,
   SOME,
   TIMES,
   words,
@@ -29,11 +30,13 @@ function readPlain(tokens) {
     return null;
   }
   const unit = readUnit(skip(BEFORE_UNIT, skip(DASHES, number.rest)));
-  if (unit) {
+  const [next, afterNext] = number.rest;
+  // A "6-pack" is not six packs.
+  if (unit && (MEASURES.has(unit.unit) || !isIn(DASHES, next))) {
     return {...number, ...unit};
   }
-  const [next] = number.rest;
-  const runsOn = next && !next.is_spaced && !isIn(TIMES, next);
+  const isPause = isIn(SEPARATORS, next) && afterNext?.is_spaced !== false;
+  const runsOn = next?.is_spaced === false && !isPause && !isIn(TIMES, next);
   return runsOn || isIn(PERCENT, next) ? null : {...number, unit: null};
 }
 
@@ -75,10 +78,11 @@ function withFurtherMeasures(amount) {
   return withFurtherMeasures({...amount, quantity, rest: next.rest});
 }
 
-// A container counts as one only when something follows it: "tin of peas".
+// As in "tin of peas", but not "gram flour" or "rolls" alone.
 function readContainer(tokens) {
   const container = readUnit(skip(MEASURE_SIZES, tokens));
-  return container?.rest[0]?.is_word ? container : null;
+  const holdsSomething = container?.rest[0]?.is_word;
+  return holdsSomething && !MEASURES.has(container.unit) ? container : null;
 }
 
 // "400 g tin of peas" is 400 g, but "2 cm piece of ginger" is just a piece.
@@ -117,7 +121,10 @@ export function readAmount(tokens) {
     return withSizeOfEach(amount);
   }
   const whole = withFurtherMeasures(amount);
-  return MEASURES.has(whole.unit) ? withContainer(whole) : whole;
+  const found = MEASURES.has(whole.unit) ? withContainer(whole) : whole;
+  // "8-inch tortillas" says which, not how much.
+  const isHyphenated = isIn(DASHES, tokens[1]) && tokens[2]?.is_word;
+  return isHyphenated && LENGTHS.has(found.unit) ? null : found;
 }
 
 // "a lemon" and "a tin of peas" are one each. "a few", "a pinch" and "bag of"

@@ -7,15 +7,20 @@ import {MEASURES, unitEndingName} from './units';
 import {ARTICLES, LABELS, OF, SEPARATORS, TIMES, words} from './words';
 
 const NO_AMOUNT = {quantity: null, unit: null};
-const BEFORE_NAME = new Set([...OF, ...SEPARATORS]);
+const BEFORE_NAME = new Set([...OF, ...SEPARATORS, ...words('or so')]);
+const FRUIT_PARTS = words(
+  'juice zest rind peel seeds and finely grated freshly squeezed',
+);
+const METRIC = words('g kg ml l');
 const BEFORE_AMOUNT = words(': , =');
 
-// Not within "B12", "12:30", "size 4" or "omega 3".
+// One can in "flour300g", but not in "B12", "12:30", "size 4" or "omega 3".
 function canStartAmount(tokens, at) {
   const previous = tokens[tokens[at - 1].text === '.' ? at - 2 : at - 1];
   const standsApart =
     tokens[at].is_spaced ||
     tokens[at].text === '×' ||
+    (previous?.is_word && METRIC.has(tokens[at + 1]?.lower)) ||
     (isIn(BEFORE_AMOUNT, previous) && tokens[at - 2]?.is_word);
   return (
     standsApart &&
@@ -38,7 +43,14 @@ function findAmountAfterName(tokens) {
   return null;
 }
 
-function findAmountBeforeName(tokens) {
+// "juice of 2 lemons" means buying two lemons.
+function dropFruitParts(tokens) {
+  const [first, ...rest] = skip(FRUIT_PARTS, tokens);
+  return isIn(OF, first) ? rest : tokens;
+}
+
+function findAmountBeforeName(line) {
+  const tokens = dropFruitParts(line);
   const amount = readAmount(tokens) ?? readWordedAmount(tokens);
   if (!amount) {
     return null;

@@ -18,7 +18,10 @@ import {
 } from './words';
 
 const JOINERS = words(', and or to & /');
-const CUTS = words('thick thin fine fresh');
+const CUTS = words('thick thin fine');
+const DEGREES = words('extra very');
+// "cut in half" is a remark, but "steel cut oats" is a name.
+const MAYBE_OPENERS = words('at cut');
 const FOR = words('for to');
 const END_MARKS = new Set([...SEPARATORS, ...words('* ! ? and or')]);
 const PARTICIPLE = /[a-z]{3}ed$/;
@@ -41,9 +44,16 @@ function afterPreparation(tokens) {
   return isPreparation && !startsSetName(tokens) ? rest : null;
 }
 
+function afterSize(tokens) {
+  const [size, ...rest] = skip(DEGREES, tokens);
+  return isIn(SIZES, size) && !startsSetName(tokens) ? rest : null;
+}
+
 function dropSizeAndPreparation(tokens) {
-  const isSize = isIn(SIZES, tokens[0]) && !startsSetName(tokens);
-  const rest = isSize ? tokens.slice(1) : afterPreparation(tokens);
+  if (isIn(KINDS, tokens[0])) {
+    return [tokens[0], ...dropSizeAndPreparation(tokens.slice(1))];
+  }
+  const rest = afterSize(tokens) ?? afterPreparation(tokens);
   return rest?.some(token => token.is_word)
     ? dropSizeAndPreparation(skip(JOINERS, rest))
     : tokens;
@@ -56,6 +66,12 @@ function startsRemark(tokens) {
   }
   if (first.lower === 'or') {
     return readAmount(rest) !== null || rest[0]?.lower === 'more';
+  }
+  if (isIn(MAYBE_OPENERS, first)) {
+    return isIn(REMARKS, rest[0]);
+  }
+  if (isIn(SIZES, first)) {
+    return rest.length === 0;
   }
   // "ham chopped" ends in a remark; "tinned chopped tomatoes" does not.
   const next = afterPreparation(tokens);
@@ -83,11 +99,17 @@ const isKind = aside => contentOf(aside).every(token => isIn(KINDS, token));
 
 function isRemark(aside) {
   const content = contentOf(aside);
+  const rest = skip(KINDS, readAmount(content)?.rest ?? content);
   return (
-    content.length > LONGEST_KEPT_ASIDE ||
-    readAmount(content) !== null ||
-    content.some(token => isIn(REMARKS, token) || PARTICIPLE.test(token.lower))
+    rest.length === 0 ||
+    rest.length > LONGEST_KEPT_ASIDE ||
+    rest.some(token => isIn(REMARKS, token) || PARTICIPLE.test(token.lower))
   );
+}
+
+function beforeRemark(clauses) {
+  const end = clauses.findIndex(clause => isRemark(clause) && !isKind(clause));
+  return end < 0 ? clauses : clauses.slice(0, end);
 }
 
 const spaced = ([first, ...rest]) =>
@@ -97,15 +119,14 @@ const spaced = ([first, ...rest]) =>
 // that "eggs, milk" is never lost in a row of eggs.
 export function readName(tokens, brackets) {
   const [head, ...clauses] = splitClauses(dropSizeAndPreparation(tokens));
-  const name = dropEndMarks(dropRemark(head));
-  const firstRemark = clauses.findIndex(it => isRemark(it) && !isKind(it));
+  const name = dropRemark(head);
   const asides = [
-    ...(firstRemark < 0 ? clauses : clauses.slice(0, firstRemark)),
+    ...(name.length < head.length ? [] : beforeRemark(clauses)),
     ...brackets,
   ];
   return [
     ...asides.filter(isKind).map(contentOf).flatMap(spaced),
-    ...spaced(name),
+    ...spaced(dropEndMarks(name)),
     ...asides.filter(aside => !isKind(aside) && !isRemark(aside)).flat(),
   ];
 }

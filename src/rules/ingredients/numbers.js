@@ -13,6 +13,7 @@ import {
 
 // Beyond this, digits are a bar code or a phone number.
 const LARGEST = 1000000;
+const PLAIN = /^[1-9]\d{0,5}$/;
 const CODE = /^0\d|[/⁄].*[/⁄]/;
 const MAYBE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const SMALL_UNITS = words('mg g ml');
@@ -29,6 +30,10 @@ function decimalSeparatorOf(numeral, unit) {
 }
 
 function valueOf(numeral, unit) {
+  // The library compiles its patterns on each call, which is slow on a phone.
+  if (PLAIN.test(numeral)) {
+    return Number(numeral);
+  }
   const [{quantity, description}] = parseIngredient(numeral, {
     decimalSeparator: decimalSeparatorOf(numeral, unit),
     round: false,
@@ -46,12 +51,15 @@ function numeralLength([, second, third]) {
   return second?.text === '000' ? 2 : 1;
 }
 
+function readNumberWord(tokens) {
+  const pair = NUMBER_WORDS.get(`${tokens[0]?.lower}-${tokens[1]?.lower}`);
+  const quantity = pair ?? NUMBER_WORDS.get(tokens[0]?.lower);
+  return quantity ? {quantity, rest: tokens.slice(pair ? 2 : 1)} : null;
+}
+
 function readSimple(tokens) {
-  if (isIn(NUMBER_WORDS, tokens[0])) {
-    return {quantity: NUMBER_WORDS.get(tokens[0].lower), rest: tokens.slice(1)};
-  }
   if (!tokens[0]?.is_numeral) {
-    return null;
+    return readNumberWord(tokens);
   }
   const parts = tokens.slice(0, numeralLength(tokens)).map(token => token.text);
   const rest = tokens.slice(parts.length);

@@ -19,6 +19,8 @@ export const NUMBER_WORDS = new Map(
     twenty: 20,
     half: 0.5,
     quarter: 0.25,
+    'three-quarters': 0.75,
+    'half-dozen': 6,
   }),
 );
 
@@ -75,11 +77,12 @@ export const KINDS = words(`
   tinned unsmoked salted unsalted sweetened unsweetened plain self-raising
   wholemeal wholegrain caster granulated icing skimmed semi-skimmed full-fat
   low-fat single double decaf gluten-free dairy-free vegan oat soya almond
+  fresh ground whole free-range organic
 `);
 
 // After a name, each of these begins a remark: "butter at room temperature".
 export const REMARK_OPENERS = words(`
-  about approx approximately as at cut divided if like optional plus preferably
+  about approx approximately as divided if like optional plus preferably
   such weighing
 `);
 
@@ -96,7 +99,7 @@ export const REMARK_WORDS = words(`
   a an any available and both but each eg e extra for from ideally in into more
   no not note of off on only or page per recipe see the to with without your
   juice zest rind skin flesh leaves seeds fresh room temperature cold warm hot
-  soft ripe raw whole split broken left kept made
+  soft ripe raw whole split broken left kept made up lengthways lengthwise crosswise
 `);
 
 // Names whose first word would pass for a number, a unit, a size or a
@@ -108,7 +111,8 @@ export const SET_NAMES = phrases(`
   tin opener, bottle opener, tin foil, cup cake, cube steak, strip steak,
   leaf gelatine, big mac, minced beef, minced lamb, minced pork, minced turkey,
   minced chicken, minced meat, crushed red pepper, crushed chilli,
-  shredded wheat, toasted sesame oil, boiled sweet, packed lunch, little gem
+  shredded wheat, toasted sesame oil, boiled sweet, packed lunch, little gem,
+  m & m, medium curry, medium grain, medium sherry
 `);
 
 // The number after one of these is a label: "nappies size 4".
