@@ -1,0 +1,3 @@
+<resources>
+    <bool name="sheaf_is_light">false</bool>
+</resources>
