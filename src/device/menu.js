@@ -39,9 +39,14 @@ export default function Menu({
   style,
   children,
 }) {
-  // Ids come back from the native side as text.
-  const choose = chosen =>
-    onSelect(actions.find(({id}) => String(id) === chosen).id);
+  // Ids come back as text, and the actions can change while the menu is open.
+  function choose(chosen) {
+    const action = actions.find(({id}) => String(id) === chosen);
+    if (action) {
+      onSelect(action.id);
+    }
+  }
+
   const isButton = Boolean(label) && !opensOnLongPress;
 
   return (
