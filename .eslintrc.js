@@ -73,7 +73,7 @@ module.exports = {
   rules: {'no-unused-vars': ['error', {ignoreRestSiblings: true}]},
   overrides: [
     {
-      files: ['src/**', 'index.js'],
+      files: ['src/**', './index.js'],
       rules: {
         'no-restricted-globals': [
           'error',

@@ -1,0 +1,39 @@
+import {groupBy} from '../utils/lists';
+import {oneOf, upsertRows} from './statements';
+
+/** The live fields of each of these folders, in order. */
+export async function readFieldsByFolder(sql, folderIds) {
+  const rows = await sql`
+    SELECT id, folder_id, name, type, options, currency FROM fields
+    WHERE folder_id IN ${oneOf(folderIds)} AND NOT archived ORDER BY sort_index`;
+  return groupBy(
+    rows,
+    row => row.folder_id,
+    ({folder_id, ...field}) => field,
+  );
+}
+
+export const readFields = async (sql, folderId) =>
+  (await readFieldsByFolder(sql, [folderId])).get(folderId) ?? [];
+
+export const writeFields = (sql, folderId, fields) =>
+  upsertRows(
+    sql,
+    'fields',
+    fields.map(({id, name, type, options, currency, archived = false}, index) => ({
+      id,
+      folder_id: folderId,
+      name,
+      type,
+      options,
+      currency,
+      sort_index: index,
+      archived,
+    })),
+  );
+
+/** A definition lives while its folder, a value or the Undo of a move needs it. */
+export const dropUnusedFields = sql => sql`
+  DELETE FROM fields WHERE (archived OR folder_id IS NULL)
+    AND NOT EXISTS (SELECT 1 FROM move_batches)
+    AND NOT EXISTS (SELECT 1 FROM field_values WHERE field_id = fields.id)`;

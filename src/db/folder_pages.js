@@ -1,0 +1,133 @@
+// A folder's order is a series of stretches, such as pinned notes or notes with
+// no value. Each is read straight off an index, so a page costs the same in a
+// folder of any size.
+import {typeOf} from '../rules/field_types';
+import {idsOf} from '../utils/lists';
+import {fewCandidates, hasValue, passing} from './note_filters';
+import {readRows} from './note_rows';
+import {allOf, clause, raw} from './statements';
+
+const NOTES = raw('notes n');
+const FIRST = {stretch: 0, last: null};
+
+const asFilters = conditions =>
+  conditions.map(({field_id, ...condition}) => hasValue(field_id, condition));
+
+const inFolder = (folder, conditions) => clause`
+  n.folder_id = ${folder.id} AND n.deleted_at IS NULL
+  AND ${passing(asFilters(conditions), 'n.id')}`;
+
+/** `notes` is a source of few enough notes to sort, or null. */
+function stretchesOf(folder, notes) {
+  const descending = folder.sort_descending;
+  const field = folder.fields.find(({id}) => id === folder.sort_by);
+  const byNote = {from: notes ?? NOTES, id: 'n.id', key: 'n.updated_at'};
+  if (!field) {
+    const key = folder.sort_by === 'title' ? 'n.label_key' : byNote.key;
+    return [{...byNote, key, descending}];
+  }
+  const byValue = where => ({
+    from: notes
+      ? clause`${notes} CROSS JOIN field_values v ON v.note_id = n.id`
+      : raw('field_values v CROSS JOIN notes n ON n.id = v.note_id'),
+    where: allOf(clause`v.field_id = ${field.id} AND v.retained = 0`, where),
+    id: 'v.note_id',
+    key: 'v.sort_key',
+    descending,
+  });
+  const options = descending ? [...field.options].reverse() : field.options;
+  return [
+    ...(typeOf(field).has_options
+      ? options.map(option => ({
+          ...byValue(clause`v.sort_key = ${option}`),
+          key: 'v.note_id',
+        }))
+      : [byValue()]),
+    {
+      ...byNote,
+      where: clause`NOT (${passing([hasValue(field.id, {})], 'n.id')})`,
+      descending: true,
+    },
+  ];
+}
+
+function readStretch(sql, {from, where, id, key, descending}, within, last, limit) {
+  const [beyond, direction] = descending ? ['<', 'DESC'] : ['>', 'ASC'];
+  const columns = [...new Set([key, id])];
+  const position = key === id ? last?.id : clause`(${last?.key}, ${last?.id})`;
+  return sql`
+    SELECT ${raw(id)} AS id, ${raw(key)} AS key FROM ${from}
+    WHERE ${allOf(within, where, last && clause`${raw(`(${columns}) ${beyond}`)} ${position}`)}
+    ORDER BY ${raw(columns.map(column => `${column} ${direction}`).join())}
+    LIMIT ${limit}`;
+}
+
+/** A page of a folder in its own order: `{rows, cursor}`. */
+export async function readFolderPage(sql, folder, conditions, cursor, limit) {
+  const candidates = await fewCandidates(sql, asFilters(conditions));
+  const few =
+    candidates &&
+    clause`json_each(${candidates}) c CROSS JOIN notes n ON n.id = c.value`;
+  const stretches = [true, false].flatMap(pinned =>
+    stretchesOf(folder, few ?? (pinned ? NOTES : null)).map(it => ({...it, pinned})),
+  );
+  const found = [];
+  let {stretch, last} = cursor ?? FIRST;
+  while (stretch < stretches.length && found.length < limit) {
+    const current = stretches[stretch];
+    const within = clause`${inFolder(folder, conditions)} AND n.pinned = ${current.pinned}`;
+    found.push(...(await readStretch(sql, current, within, last, limit - found.length)));
+    [stretch, last] = found.length < limit ? [stretch + 1, null] : [stretch, found.at(-1)];
+  }
+  return {
+    rows: await readRows(sql, idsOf(found)),
+    cursor: last && {stretch, last},
+  };
+}
+
+export const readMatchingIds = async (sql, folder, conditions) =>
+  idsOf(
+    await sql`SELECT n.id FROM notes n WHERE ${inFolder(folder, conditions)}
+      ORDER BY n.pinned DESC, n.updated_at DESC`,
+  );
+
+// Live values belong to the folder's own notes, so only its Trash need be left
+// out, and the sums come from the index of values alone.
+const counts = (folder, conditions, column) => clause`
+  ${raw(column)} NOT IN (
+    SELECT id FROM notes WHERE folder_id = ${folder.id} AND deleted_at >= 0)
+  AND ${allOf(
+    asFilters(conditions).map(
+      ({table, id, where}) =>
+        clause`+${raw(column)} IN (SELECT ${id} FROM ${table} WHERE ${where})`,
+    ),
+  )}`;
+
+export async function countMatches(sql, folder, [first, ...others]) {
+  const [{where}] = asFilters([first]);
+  const [{count}] = await sql`SELECT count(*) AS count FROM field_values v
+    WHERE ${where} AND ${counts(folder, others, 'v.note_id')}`;
+  return count;
+}
+
+/** Values that hold the total of each number field, and of each currency in use. */
+export async function readTotals(sql, folder, conditions) {
+  const totals = [];
+  for (const {id, type} of folder.fields.filter(it => typeOf(it).has_total)) {
+    const rows = await sql`
+      SELECT v.currency, sum(v.value_number) AS data FROM field_values v
+      WHERE v.field_id = ${id} AND v.retained = 0
+        AND ${counts(folder, conditions, 'v.note_id')}
+      GROUP BY v.currency`;
+    // Decimals that cancel out leave a binary remainder far below this.
+    totals.push(
+      ...rows.map(({currency, data}) => ({
+        field_id: id,
+        type,
+        currency,
+        data: Number(data.toFixed(9)) + 0,
+      })),
+    );
+  }
+  return totals;
+}

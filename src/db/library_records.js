@@ -1,0 +1,122 @@
+// The whole library as a stream of `[kind, record]`, out to a backup and back.
+import {cleanDocument} from '../rules/clean_document';
+import {byId, chunkByBytes, groupBy, idsOf} from '../utils/lists';
+import {BATCH_SIZE, inPages} from './batches';
+import {insertFolders} from './folders';
+import {insertNotes, readNotes} from './notes';
+import {indexAllNotes} from './search_index';
+import {readSettings, updateSettings} from './settings';
+import {insertRows, oneOf, raw} from './statements';
+import {readTemplates, writeTemplates} from './templates';
+import {withTrigramsRebuilt} from './trigrams';
+import {insertVersions, readVersions} from './versions';
+
+const BYTES_AT_ONCE = 256 * 1024;
+const BYTES_BESIDES_BODY = 1024;
+
+const tagged = (kind, records) => records.map(record => [kind, record]);
+
+async function readStructure(sql) {
+  const folders = await sql`SELECT * FROM folders ORDER BY id`;
+  const {default_folder_id} = await readSettings(sql);
+  return [
+    ...tagged('folder', folders.map(({name_key, note_count, ...folder}) => folder)),
+    ...tagged('field', await sql`SELECT * FROM fields ORDER BY id`),
+    ...tagged('template', await readTemplates(sql)),
+    ['settings', {default_folder_id}],
+  ];
+}
+
+/** Each note's id and size, followed by those of its versions. */
+async function withVersionSizes(sql, notes) {
+  const versions = groupBy(
+    await sql`SELECT seq, note_id, octet_length(content) AS bytes FROM versions
+      WHERE note_id IN ${oneOf(idsOf(notes))} ORDER BY note_id, seq`,
+    version => version.note_id,
+  );
+  return notes.flatMap(note => [note, ...(versions.get(note.id) ?? [])]);
+}
+
+async function readEntries(sql, entries) {
+  const notes = byId(await readNotes(sql, idsOf(entries).filter(Boolean)));
+  const seqs = entries.map(entry => entry.seq).filter(Boolean);
+  const versions = new Map(
+    (await readVersions(sql, seqs)).map(({seq, ...version}) => [seq, version]),
+  );
+  return entries.map(({id, seq}) =>
+    id ? ['note', notes.get(id)] : ['version', versions.get(seq)],
+  );
+}
+
+/**
+ * Gives `take` every record, a few at a time, with the share done so far. Other
+ * reads go on meanwhile; the caller sees to it that nothing is written.
+ */
+export async function readAllRecords(db, take) {
+  const [{total}] = await db.read(sql => sql`SELECT count(*) AS total FROM notes`);
+  let done = 0;
+  await take(await db.read(readStructure), 0);
+  await inPages(
+    last =>
+      db.read(
+        sql => sql`
+          SELECT note_id AS id, octet_length(body) + ${BYTES_BESIDES_BODY} AS bytes
+          FROM note_bodies WHERE note_id > ${last?.id ?? ''}
+          ORDER BY note_id LIMIT ${BATCH_SIZE}`,
+      ),
+    async notes => {
+      const entries = await db.read(sql => withVersionSizes(sql, notes));
+      for (const some of chunkByBytes(entries, BYTES_AT_ONCE)) {
+        await take(await db.read(sql => readEntries(sql, some)), done / total);
+      }
+      done += notes.length;
+    },
+  );
+}
+
+const withCleanBody = it => ({...it, body: cleanDocument(it.body)});
+
+// In the order in which rows may refer to each other.
+const WRITERS = {
+  folder: insertFolders,
+  field: (sql, fields) => insertRows(sql, 'fields', fields),
+  template: writeTemplates,
+  settings: (sql, [settings]) => updateSettings(sql, settings),
+  note: (sql, notes, now) => insertNotes(sql, notes.map(withCleanBody), now),
+  version: (sql, versions) =>
+    insertVersions(
+      sql,
+      versions.map(it => ({...it, content: withCleanBody(it.content)})),
+    ),
+};
+
+async function writeRecords(sql, records, now) {
+  const byKind = groupBy(
+    records,
+    ([kind]) => kind,
+    // Whatever was in Trash starts its thirty days again.
+    ([, record]) => Number.isInteger(record.deleted_at) ? {...record, deleted_at: now} : record,
+  );
+  for (const [kind, write] of Object.entries(WRITERS)) {
+    if (byKind.has(kind)) {
+      await write(sql, byKind.get(kind), now);
+    }
+  }
+}
+
+/** Replaces the library with the records that `supply` hands to its callback. */
+export const replaceAllRecords = (sql, supply, now, onIndexed) =>
+  withTrigramsRebuilt(sql, async () => {
+    for (const table of ['move_batches', 'notes', 'fields', 'folders', 'templates']) {
+      await sql`DELETE FROM ${raw(table)}`;
+    }
+    await supply(records => writeRecords(sql, records, now));
+    await indexAllNotes(sql, onIndexed);
+  });
+
+export async function countNotesChangedSince(sql, moment) {
+  const [{count}] = await sql`
+    SELECT count(*) AS count FROM folders f CROSS JOIN notes n ON n.folder_id = f.id
+    WHERE n.deleted_at IS NULL AND n.pinned IN (0, 1) AND n.updated_at > ${moment}`;
+  return count;
+}

@@ -1,0 +1,62 @@
+// A filter is `{table, id, where}`: the rows of a table that name passing notes.
+import {fold} from '../rules/folding';
+
+import {allOf, clause, oneOf, raw} from './statements';
+
+const FEW = 500;
+
+const filter = (table, where, id = 'note_id') => ({
+  table: raw(table),
+  id: raw(`${table}.${id}`),
+  where,
+});
+
+export const hasTag = tag => filter('note_tags', clause`tag_key = ${fold(tag)}`);
+
+export const HAS_REMINDER = filter('reminders', raw("state = 'scheduled'"));
+
+export const HAS_ITEMS = filter('notes', raw('item_count > 0'), 'id');
+
+export const HAS_UNCHECKED = filter(
+  'notes',
+  raw('item_count > 0 AND ticked_count < item_count'),
+  'id',
+);
+
+/** Bounds and choices are sort keys. */
+export const hasValue = (fieldId, {any_of, min, max, contains}) =>
+  filter(
+    'field_values',
+    allOf(
+      clause`field_id = ${fieldId} AND retained = 0`,
+      any_of && clause`sort_key IN ${oneOf(any_of)}`,
+      min !== undefined && clause`sort_key >= ${min}`,
+      max !== undefined && clause`sort_key <= ${max}`,
+      contains !== undefined && clause`instr(sort_key, ${contains})`,
+    ),
+  );
+
+/** The condition that the note whose id is in `column` passes the filters. */
+export const passing = (filters, column) =>
+  allOf(
+    filters.map(
+      ({table, id, where}) =>
+        clause`EXISTS (SELECT 1 FROM ${table} WHERE ${where} AND ${id} = ${raw(column)})`,
+    ),
+  );
+
+/**
+ * The notes that pass one of the filters, if they are few, otherwise null.
+ * Few are best looked up directly; many turn up soon in any order.
+ */
+export async function fewCandidates(sql, filters) {
+  for (const {table, id, where} of filters) {
+    const [{ids}] = await sql`SELECT json_group_array(id) AS ids
+      FROM (SELECT ${id} AS id FROM ${table} WHERE ${where} LIMIT ${FEW})`;
+    const candidates = JSON.parse(ids);
+    if (candidates.length < FEW) {
+      return candidates;
+    }
+  }
+  return null;
+}

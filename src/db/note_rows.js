@@ -1,0 +1,25 @@
+// A row is what a card or a line of the table shows of a note.
+import {fold} from '../rules/folding';
+import {tidy} from '../rules/text';
+import {byId} from '../utils/lists';
+import {HAS_REMINDER, passing} from './note_filters';
+import {oneOf} from './statements';
+import {withValues} from './values';
+
+/** Rows in the order of `ids`. */
+export async function readRows(sql, ids) {
+  const rows = byId(
+    await sql`
+      SELECT n.id, folder_id, label, excerpt, tags, pinned, updated_at, item_count,
+        ticked_count, ${passing([HAS_REMINDER], 'n.id')} AS has_reminder
+      FROM notes n WHERE n.id IN ${oneOf(ids)}`,
+  );
+  return withValues(sql, ids.map(id => rows.get(id)).filter(Boolean));
+}
+
+/** Live notes called `name`, as search folds it, newest first. */
+export const findNotesCalled = (sql, name) => sql`
+  SELECT n.id, n.folder_id, n.label, n.excerpt, n.updated_at
+  FROM folders f CROSS JOIN notes n ON n.folder_id = f.id
+  WHERE n.deleted_at IS NULL AND n.pinned IN (0, 1) AND n.label_key = ${fold(tidy(name))}
+  ORDER BY n.updated_at DESC LIMIT 50`;

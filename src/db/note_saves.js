@@ -1,0 +1,86 @@
+import {cutLinks, linkedNoteIds} from '../rules/checklists/sources';
+import {CONTENT_PARTS} from '../rules/notes';
+import {versionReason} from '../rules/versions';
+import {isSame} from '../utils/compare';
+import {pick} from '../utils/lists';
+import {ensureDefaultFolder, isLiveFolder} from './folders';
+import {targetsLeadingTo} from './note_links';
+import {insertNotes, readNote, updateNote} from './notes';
+import {indexEditedNote} from './search_index';
+import {trashNotes} from './trash';
+import {adoptValues} from './values';
+import {listVersions, takeVersions} from './versions';
+
+/** A note may have been open while its folder or fields changed. */
+async function inItsPlace(sql, note, now) {
+  const stays =
+    note.deleted_at !== null || (await isLiveFolder(sql, note.folder_id));
+  const folder_id = stays ? note.folder_id : await ensureDefaultFolder(sql, now);
+  const values = await adoptValues(sql, note.values, folder_id, {revive: false});
+  return {...note, folder_id, values};
+}
+
+/**
+ * Saves the named parts of an open note, and gives the id of its folder.
+ * Without `is_edit`, as for a pin, neither its date nor its history changes.
+ */
+export async function saveNote(sql, note, {parts, is_edit}, now) {
+  const stored = await readNote(sql, note.id);
+  if (!stored) {
+    const live = {...note, deleted_at: null, trashed_with_folder: false};
+    const fresh = await inItsPlace(sql, live, now);
+    const times = {created_at: now, updated_at: now, versioned_at: now};
+    await insertNotes(sql, [{...fresh, ...times}], now);
+    await indexEditedNote(sql, note.id);
+    return fresh.folder_id;
+  }
+  const changed = parts.filter(part => !isSame(stored[part], note[part]));
+  let next = {...stored, ...pick(note, changed)};
+  if (changed.includes('values') || changed.includes('folder_id')) {
+    next = await inItsPlace(sql, next, now);
+    changed.push('values');
+  }
+  const hasNewContent = changed.some(part => CONTENT_PARTS.includes(part));
+  if (hasNewContent && is_edit) {
+    const reason = versionReason(stored, next, now);
+    if (reason) {
+      await takeVersions(sql, [stored], reason, now);
+      next.versioned_at = now;
+    }
+    next.updated_at = now;
+  }
+  await updateNote(sql, next, [...new Set(changed)], now);
+  if (hasNewContent) {
+    await indexEditedNote(sql, note.id, {is_newest: is_edit});
+  }
+  return next.folder_id;
+}
+
+/** Drops a new note that was left blank. If it has a history, Trash keeps it. */
+export async function discardNote(sql, id, now) {
+  if ((await listVersions(sql, id)).length > 0) {
+    await trashNotes(sql, [id], now);
+  } else {
+    await sql`DELETE FROM notes WHERE id = ${id}`;
+  }
+}
+
+export async function restoreVersion(sql, noteId, content, now) {
+  const stored = await readNote(sql, noteId);
+  await takeVersions(sql, [stored], 'restore', now);
+  const circular = await targetsLeadingTo(
+    sql,
+    noteId,
+    linkedNoteIds(content.checklists),
+  );
+  const restored = {
+    ...stored,
+    ...content,
+    values: await adoptValues(sql, content.values, stored.folder_id),
+    checklists: cutLinks(content.checklists, circular),
+    updated_at: now,
+    versioned_at: now,
+  };
+  await updateNote(sql, restored, CONTENT_PARTS, now);
+  await indexEditedNote(sql, noteId);
+}

@@ -1,0 +1,124 @@
+// Reads and writes whole notes, across the tables that hold their parts.
+import {progressOf} from '../rules/checklists/rows';
+import {linkedNoteIds} from '../rules/checklists/sources';
+import {plainText} from '../rules/document';
+import {fold} from '../rules/folding';
+import {describeNote} from '../rules/notes';
+import {standingOf} from '../rules/repeats';
+import {groupBy, idsOf} from '../utils/lists';
+import {insertRows, oneOf, raw, upsertRows} from './statements';
+import {valueRow, withValues} from './values';
+
+const inOrder = items => items.map((item, sort_index) => ({...item, sort_index}));
+
+/** For each part of a note, its tables and the rows that it puts in them. */
+const PART_TABLES = {
+  body: {note_bodies: body => [{body, plain_text: plainText(body)}]},
+  tags: {note_tags: tags => tags.map(tag => ({tag, tag_key: fold(tag)}))},
+  values: {field_values: values => values.map(valueRow)},
+  attachments: {attachments: inOrder},
+  reminders: {
+    reminders: (reminders, now) =>
+      inOrder(reminders.map(it => ({...it, state: standingOf(it, now).state}))),
+  },
+  checklists: {
+    checklists: blocks => inOrder(blocks.map(({lines, ...block}) => block)),
+    checklist_lines: blocks =>
+      inOrder(
+        blocks.flatMap(({id, lines}) =>
+          lines.map(line => ({...line, checklist_id: id})),
+        ),
+      ),
+    note_links: blocks => linkedNoteIds(blocks).map(target_id => ({target_id})),
+  },
+};
+
+function noteRow(note) {
+  const {label, excerpt} = describeNote(note);
+  const {total, ticked} = progressOf(note.checklists);
+  return {
+    id: note.id,
+    folder_id: note.folder_id,
+    title: note.title,
+    tags: note.tags,
+    pinned: note.pinned,
+    created_at: note.created_at,
+    updated_at: note.updated_at,
+    versioned_at: note.versioned_at,
+    deleted_at: note.deleted_at,
+    trashed_with_folder: note.trashed_with_folder,
+    label,
+    label_key: fold(label),
+    excerpt,
+    item_count: total,
+    ticked_count: ticked,
+  };
+}
+
+const tablesOf = parts =>
+  parts.flatMap(part =>
+    Object.entries(PART_TABLES[part] ?? {}).map(([table, rowsOf]) => ({
+      table,
+      rowsFor: (note, now) =>
+        rowsOf(note[part], now).map(row => ({note_id: note.id, ...row})),
+    })),
+  );
+
+export async function insertNotes(sql, notes, now) {
+  await insertRows(sql, 'notes', notes.map(noteRow));
+  for (const {table, rowsFor} of tablesOf(Object.keys(PART_TABLES))) {
+    await insertRows(sql, table, notes.flatMap(note => rowsFor(note, now)));
+  }
+}
+
+/** Writes a stored note again, with the parts of it that are named. */
+export async function updateNote(sql, note, parts, now) {
+  await upsertRows(sql, 'notes', [noteRow(note)]);
+  for (const {table, rowsFor} of tablesOf(parts)) {
+    await sql`DELETE FROM ${raw(table)} WHERE note_id = ${note.id}`;
+    await insertRows(sql, table, rowsFor(note, now));
+  }
+}
+
+async function readPart(sql, table, ids) {
+  const rows = await sql`SELECT * FROM ${raw(table)}
+    WHERE note_id IN ${oneOf(ids)} ORDER BY note_id, sort_index`;
+  const byNote = groupBy(
+    rows,
+    row => row.note_id,
+    ({note_id, sort_index, ...item}) => item,
+  );
+  return note => byNote.get(note.id) ?? [];
+}
+
+/** Whole notes, in order of id. */
+export async function readNotes(sql, ids) {
+  const rows = await sql`
+    SELECT id, folder_id, title, body, tags, pinned, created_at, updated_at,
+      versioned_at, deleted_at, trashed_with_folder
+    FROM notes CROSS JOIN note_bodies ON note_id = id
+    WHERE id IN ${oneOf(ids)} ORDER BY id`;
+  const found = idsOf(rows);
+  const blocksOf = await readPart(sql, 'checklists', found);
+  const linesOf = await readPart(sql, 'checklist_lines', found);
+  const attachmentsOf = await readPart(sql, 'attachments', found);
+  const remindersOf = await readPart(sql, 'reminders', found);
+  return (await withValues(sql, rows)).map(note => {
+    const lines = groupBy(
+      linesOf(note),
+      line => line.checklist_id,
+      ({checklist_id, ...line}) => line,
+    );
+    return {
+      ...note,
+      checklists: blocksOf(note).map(block => ({
+        ...block,
+        lines: lines.get(block.id) ?? [],
+      })),
+      attachments: attachmentsOf(note),
+      reminders: remindersOf(note).map(({state, ...reminder}) => reminder),
+    };
+  });
+}
+
+export const readNote = async (sql, id) => (await readNotes(sql, [id]))[0];

@@ -1,0 +1,75 @@
+import {ignore, oneAtATime} from '../utils/tasks';
+import {clause, decodeRows} from './statements';
+
+const DAMAGE = /disk image is malformed|not a database|malformed database/i;
+
+/**
+ * The one way in to a connection. Jobs run in turn, so a read never sees half
+ * of a write. Each job is given `sql`, a template tag that runs one statement.
+ */
+export function createQueue(connection) {
+  const inTurn = oneAtATime();
+  const writersInTurn = oneAtATime();
+  let mayBeInTransaction = false;
+
+  async function sql(strings, ...values) {
+    const {text, params} = clause(strings, ...values);
+    try {
+      return decodeRows(await connection.execute(text, params));
+    } catch (error) {
+      queue.is_damaged ||= DAMAGE.test(error.message);
+      throw error;
+    }
+  }
+
+  async function rollBack() {
+    try {
+      await sql`ROLLBACK`;
+    } catch (error) {
+      // After some failures SQLite has rolled back by itself.
+      if (!/no transaction is active/.test(error.message)) {
+        throw error;
+      }
+    }
+    mayBeInTransaction = false;
+  }
+
+  const read = job =>
+    inTurn(async () => {
+      if (mayBeInTransaction) {
+        await rollBack();
+      }
+      return job(sql);
+    });
+
+  const transaction = job =>
+    read(async () => {
+      try {
+        mayBeInTransaction = true;
+        await sql`BEGIN IMMEDIATE`;
+        const result = await job(sql);
+        await sql`COMMIT`;
+        mayBeInTransaction = false;
+        return result;
+      } catch (error) {
+        await rollBack().catch(ignore);
+        throw error;
+      }
+    });
+
+  const queue = {
+    is_damaged: false,
+    /** How many writes have been asked for, so that long work can give way. */
+    writes_asked: 0,
+    read,
+    /** Runs a job as one transaction. */
+    write: job => queue.holdWrites(write => write(job)),
+    /** Keeps other writes waiting, and gives `work` a `write` of its own. */
+    holdWrites(work) {
+      queue.writes_asked += 1;
+      return writersInTurn(() => work(transaction));
+    },
+    close: () => inTurn(() => connection.close()),
+  };
+  return queue;
+}

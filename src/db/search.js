@@ -1,0 +1,120 @@
+import {wordsBeyond} from '../rules/search';
+import {byId, groupBy, idsOf, sum} from '../utils/lists';
+import {
+  HAS_ITEMS,
+  HAS_REMINDER,
+  HAS_UNCHECKED,
+  fewCandidates,
+  hasTag,
+  passing,
+} from './note_filters';
+import {readSearchable} from './search_index';
+import {allOf, clause, oneOf, raw} from './statements';
+import {NOWHERE, holds, trigramQuery} from './trigrams';
+
+const NEWEST = Number.MAX_SAFE_INTEGER;
+// Reading a part of the library this small beats sifting the whole index.
+const SMALL_SHARE = 0.02;
+
+const sizeOf = folders => sum(folders.map(folder => folder.note_count));
+
+/** Where to find the notes worth reading, newest first: `{from, seq, where}`. */
+async function chooseSource(sql, search, {table, words, folders}) {
+  const notes = {from: raw('search_notes s'), seq: raw('s.seq')};
+  const inFolders = oneOf(idsOf(folders));
+  if (search.candidates) {
+    const where = clause`s.seq IN (
+      SELECT seq FROM search_notes WHERE note_id IN ${oneOf(search.candidates)})`;
+    return {...notes, where};
+  }
+  if (sizeOf(folders) < SMALL_SHARE * sizeOf(search.all_folders)) {
+    const where = clause`s.seq IN (
+      SELECT seq FROM search_notes WHERE folder_id IN ${inFolders})`;
+    return {...notes, where};
+  }
+  const query = search.has_trigrams && (await trigramQuery(sql, table, words));
+  if (query === NOWHERE) {
+    return null;
+  }
+  if (query) {
+    return {
+      from: raw(`${table}_grams g CROSS JOIN search_notes s ON s.seq = g.rowid`),
+      seq: raw('g.rowid'),
+      where: clause`${raw(`${table}_grams`)} MATCH ${query}`,
+    };
+  }
+  return {...notes, where: folders.length === 1 && clause`s.folder_id = ${folders[0].id}`};
+}
+
+/** Notes of `folders` whose text in `table` holds `words`, newest first. */
+async function scan(sql, search, pass, before, limit) {
+  const source = await chooseSource(sql, search, pass);
+  if (!source) {
+    return [];
+  }
+  return sql`
+    SELECT s.seq, s.note_id AS id FROM ${source.from}
+    ${raw(pass.words.length > 0 ? `CROSS JOIN ${pass.table} t ON t.seq = s.seq` : '')}
+    WHERE ${allOf(
+      source.where,
+      clause`${source.seq} < CAST(${before} AS INTEGER)`,
+      clause`+s.folder_id IN ${oneOf(idsOf(pass.folders))}`,
+      passing(search.filters, 's.note_id'),
+      pass.words.map(word => holds('t.folded', word)),
+      pass.except,
+    )}
+    ORDER BY ${source.seq} DESC LIMIT ${limit}`;
+}
+
+/**
+ * Results come in two ranks: title matches, then the rest. A word in a folder's
+ * name counts for all its notes, so folders that leave different words to find
+ * are scanned apart.
+ */
+function ranksFor(words, folders) {
+  if (words.length === 0) {
+    return [[{table: 'search_texts', words, folders}]];
+  }
+  const except = clause`NOT EXISTS (SELECT 1 FROM search_titles
+    WHERE seq = s.seq AND ${allOf(words.map(word => holds('folded', word)))})`;
+  const alike = groupBy(folders, folder => wordsBeyond(folder, words).join(' '));
+  return [
+    [{table: 'search_titles', words, folders}],
+    [...alike.values()].map(group => ({
+      table: 'search_texts',
+      words: wordsBeyond(group[0], words),
+      folders: group,
+      except,
+    })),
+  ];
+}
+
+/** A page of searchable notes that hold every word and pass the filters. */
+export async function readSearchPage(sql, request, cursor, limit) {
+  const {words, all_folders, folder_id, tag} = request;
+  const filters = [
+    tag && hasTag(tag),
+    request.has_reminder && HAS_REMINDER,
+    request.has_unchecked && HAS_UNCHECKED,
+    request.has_items && HAS_ITEMS,
+  ].filter(Boolean);
+  const search = {...request, filters, candidates: await fewCandidates(sql, filters)};
+  const folders = all_folders.filter(({id}) => !folder_id || id === folder_id);
+  const ranks = ranksFor(words, folders);
+
+  let found = [];
+  let {rank, before} = cursor ?? {rank: 0, before: NEWEST};
+  while (rank < ranks.length && found.length < limit) {
+    const hits = [];
+    for (const pass of ranks[rank]) {
+      hits.push(...(await scan(sql, search, pass, before, limit - found.length)));
+    }
+    found = [...found, ...hits.sort((a, b) => b.seq - a.seq)].slice(0, limit);
+    [rank, before] = found.length < limit ? [rank + 1, NEWEST] : [rank, found.at(-1).seq];
+  }
+  const notes = byId(found.length > 0 ? await readSearchable(sql, idsOf(found)) : []);
+  return {
+    rows: found.map(({id}) => notes.get(id)),
+    cursor: found.length === limit ? {rank, before} : null,
+  };
+}

@@ -1,0 +1,105 @@
+// An FTS5 index of trigrams over each table of folded text. It only narrows a
+// search, so the app works the same where SQLite was built without it.
+import {unique} from '../utils/lists';
+import {clause, raw} from './statements';
+
+const TABLES = ['search_titles', 'search_texts'];
+const MOST_TRIGRAMS = 12;
+const MOST_COMPLETIONS = 200;
+const SAMPLE = 100;
+const COMMON_IN_SAMPLE = 3;
+
+const removal = table => [
+  `DROP TRIGGER IF EXISTS ${table}_added`,
+  `DROP TRIGGER IF EXISTS ${table}_removed`,
+];
+
+const creation = table => [
+  ...removal(table),
+  `DROP TABLE IF EXISTS ${table}_terms`,
+  `DROP TABLE IF EXISTS ${table}_grams`,
+  `CREATE VIRTUAL TABLE ${table}_grams USING fts5(x, content='',
+    contentless_delete=1, detail=none, tokenize='trigram case_sensitive 1')`,
+  `CREATE VIRTUAL TABLE ${table}_terms USING fts5vocab(${table}_grams, row)`,
+  `INSERT INTO ${table}_grams (rowid, x) SELECT seq, folded FROM ${table}`,
+  `CREATE TRIGGER ${table}_added AFTER INSERT ON ${table} BEGIN
+    INSERT INTO ${table}_grams (rowid, x) VALUES (new.seq, new.folded);
+  END`,
+  `CREATE TRIGGER ${table}_removed AFTER DELETE ON ${table} BEGIN
+    DELETE FROM ${table}_grams WHERE rowid = old.seq;
+  END`,
+];
+
+async function run(sql, statementsFor) {
+  for (const statement of TABLES.flatMap(statementsFor)) {
+    await sql`${raw(statement)}`;
+  }
+}
+
+async function readState(sql) {
+  const [state] = await sql`SELECT
+    EXISTS (SELECT 1 FROM pragma_module_list WHERE name = 'fts5') AS available,
+    EXISTS (SELECT 1 FROM sqlite_schema WHERE name = 'search_texts_added') AS in_use`;
+  return state;
+}
+
+/** Builds the index or stops keeping it, to suit this SQLite. Says if it is in use. */
+export async function prepareTrigrams(db) {
+  const {available, in_use} = await db.read(readState);
+  if (available !== in_use) {
+    await db.write(sql => run(sql, available ? creation : removal));
+  }
+  return !!available;
+}
+
+/** For replacing everything: building the index once is quicker than updating it. */
+export async function withTrigramsRebuilt(sql, work) {
+  await run(sql, removal);
+  await work();
+  if ((await readState(sql)).available) {
+    await run(sql, creation);
+  }
+}
+
+/** The condition that a column of folded text holds a word, letter for letter. */
+export const holds = (column, word) =>
+  clause`${raw(column)} GLOB ${`*${word.replace(/[*?[]/g, '[$&]')}*`}`;
+
+const quoted = term => `"${term.replaceAll('"', '""')}"`;
+
+/** The trigrams that start with a short word, or null if it is too common to help. */
+async function completionsOf(sql, table, word) {
+  const [{hits}] = await sql`SELECT count(*) AS hits FROM (
+    SELECT 1 FROM (SELECT folded FROM ${raw(table)} ORDER BY seq DESC LIMIT ${SAMPLE})
+    WHERE ${holds('folded', word)} LIMIT ${COMMON_IN_SAMPLE})`;
+  if (hits === COMMON_IN_SAMPLE) {
+    return null;
+  }
+  const rows = await sql`SELECT term FROM ${raw(`${table}_terms`)}
+    WHERE term >= ${word} AND term <= ${`${word}\u{10ffff}\u{10ffff}`}
+    LIMIT ${MOST_COMPLETIONS}`;
+  return rows.length < MOST_COMPLETIONS ? rows.map(row => row.term) : null;
+}
+
+export const NOWHERE = Symbol('no text holds these words');
+
+/** An FTS5 query that every text with these words matches; '' if none helps. */
+export async function trigramQuery(sql, table, words) {
+  const terms = [];
+  for (const word of words) {
+    const letters = [...word];
+    if (letters.length >= 3) {
+      const trigrams = letters.slice(2).map((_, at) => letters.slice(at, at + 3).join(''));
+      terms.push(...trigrams.slice(0, MOST_TRIGRAMS).map(quoted));
+      continue;
+    }
+    const completions = await completionsOf(sql, table, word);
+    if (completions?.length === 0) {
+      return NOWHERE;
+    }
+    if (completions) {
+      terms.push(`(${completions.map(quoted).join(' OR ')})`);
+    }
+  }
+  return unique(terms).join(' AND ');
+}

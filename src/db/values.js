@@ -1,0 +1,80 @@
+import {typeOf} from '../rules/field_types';
+import {placeValues} from '../rules/placing';
+import {newId} from '../utils/ids';
+import {byId, groupBy, idsOf} from '../utils/lists';
+import {readFields, writeFields} from './fields';
+import {insertRows, oneOf} from './statements';
+
+/** Gives each of the notes its `values`, with their field's name and type. */
+export async function withValues(sql, notes) {
+  const rows = await sql`
+    SELECT v.note_id, v.id, v.field_id, f.name, f.type, v.currency, v.retained,
+      coalesce(v.value_text, v.value_number, v.value_date) AS data
+    FROM field_values v CROSS JOIN fields f ON f.id = v.field_id
+    WHERE v.note_id IN ${oneOf(idsOf(notes))} ORDER BY v.note_id, v.id`;
+  const values = groupBy(
+    rows,
+    row => row.note_id,
+    ({note_id, ...value}) => value,
+  );
+  return notes.map(note => ({...note, values: values.get(note.id) ?? []}));
+}
+
+/** `{id, folder_id, values}` for each note. */
+export const readNoteValues = async (sql, ids) =>
+  withValues(sql, await sql`SELECT id, folder_id FROM notes WHERE id IN ${oneOf(ids)}`);
+
+export const valueRow = value => ({
+  id: value.id,
+  field_id: value.field_id,
+  value_text: null,
+  value_number: null,
+  value_date: null,
+  [typeOf(value).column]: value.data,
+  currency: value.currency,
+  retained: value.retained,
+  sort_key: typeOf(value).sortKey(value),
+});
+
+export async function writeValues(sql, notes) {
+  await sql`DELETE FROM field_values WHERE note_id IN ${oneOf(idsOf(notes))}`;
+  await insertRows(
+    sql,
+    'field_values',
+    notes.flatMap(note =>
+      note.values.map(value => ({note_id: note.id, ...valueRow(value)})),
+    ),
+  );
+}
+
+/**
+ * Places values held outside the database, as in a version, among a folder's
+ * fields as they are now. `lost_fields` must be stored for those whose own
+ * field has gone or changed type.
+ */
+export async function placeHeldValues(sql, held, folderId, options) {
+  const known = byId(
+    await sql`SELECT id, name, type FROM fields
+      WHERE id IN ${oneOf(held.map(value => value.field_id))}`,
+  );
+  const standIns = [];
+  const current = held.map(value => {
+    const {name, type, currency} = value;
+    const field = known.get(value.field_id);
+    if (field?.type === type) {
+      return {...value, name: field.name};
+    }
+    standIns.push({id: newId(), name, type, currency, options: [], archived: true});
+    return {...value, field_id: standIns.at(-1).id};
+  });
+  const values = placeValues(current, await readFields(sql, folderId), options);
+  const isUsed = field => values.some(value => value.field_id === field.id);
+  return {values, lost_fields: standIns.filter(isUsed)};
+}
+
+/** As `placeHeldValues`, and makes sure that every value's field exists. */
+export async function adoptValues(sql, held, folderId, options) {
+  const placed = await placeHeldValues(sql, held, folderId, options);
+  await writeFields(sql, null, placed.lost_fields);
+  return placed.values;
+}

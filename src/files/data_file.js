@@ -1,0 +1,38 @@
+// data.json is a JSON array with one record to a line, handled a page at a time.
+import {damaged, readRecord, writeRecord} from '../rules/backup_format';
+import {checkLimit} from '../rules/limits';
+
+const PAGE_BYTES = 256 * 1024;
+
+/** Writes the records that `supply` hands to its callback. */
+export async function writeDataFile(files, path, supply) {
+  let separator = '\n';
+  await files.writeText(path, '[');
+  await supply(async records => {
+    const lines = records.map(writeRecord);
+    lines.forEach(line => checkLimit('backup_record', line.length + 1));
+    await files.appendText(path, separator + lines.join(',\n'));
+    separator = ',\n';
+  });
+  await files.appendText(path, '\n]\n');
+}
+
+/** Gives `take` each page of valid records, with the share read so far. */
+export async function readDataFile(files, path, take) {
+  const size = await files.size(path);
+  let unfinished = '';
+  for (let position = 0; position < size; position += PAGE_BYTES) {
+    const length = Math.min(PAGE_BYTES, size - position);
+    const lines = (await files.readAscii(path, position, length)).split('\n');
+    lines[0] = unfinished + lines[0];
+    checkLimit('backup_record', lines[0].length);
+    unfinished = lines.pop();
+    const records = lines
+      .filter(line => line !== '[' && line !== ']')
+      .map(line => readRecord(line.endsWith(',') ? line.slice(0, -1) : line));
+    await take(records, (position + length) / size);
+  }
+  if (unfinished !== '' && unfinished !== ']') {
+    throw damaged('it is cut short');
+  }
+}

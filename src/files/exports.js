@@ -1,0 +1,121 @@
+import {BATCH_SIZE} from '../db/batches';
+import {readFolderPage} from '../db/folder_pages';
+import {readLinkTargets} from '../db/note_links';
+import {readNotes} from '../db/notes';
+import {linkedNoteIds, withLinkLabels} from '../rules/checklists/sources';
+import {csvHeader, csvRows} from '../rules/csv';
+import {safeFileName, splitExtension} from '../rules/file_names';
+import {noteToMarkdown} from '../rules/markdown';
+import {labelOf} from '../rules/notes';
+import {numberRepeats} from '../rules/text';
+import {idsOf, sum} from '../utils/lists';
+import {attachmentPath, exportsDir, removeIfPresent, withScratch} from './places';
+
+/** Where the file to share goes. It stays until the next export: apps read it late. */
+async function outputPath(files, name, extension) {
+  await removeIfPresent(files, exportsDir(files));
+  await files.makeDir(exportsDir(files));
+  return `${exportsDir(files)}/${safeFileName(name)}${extension}`;
+}
+
+async function forEachPage(db, folder, work) {
+  let cursor = null;
+  do {
+    const page = await db.read(sql => readFolderPage(sql, folder, [], cursor, BATCH_SIZE));
+    if (page.rows.length > 0) {
+      await work(page.rows);
+    }
+    cursor = page.cursor;
+  } while (cursor);
+}
+
+async function readForExport(sql, ids) {
+  const notes = await readNotes(sql, ids);
+  const targets = await readLinkTargets(
+    sql,
+    linkedNoteIds(notes.flatMap(note => note.checklists)),
+  );
+  return notes.map(note => ({
+    ...note,
+    checklists: note.checklists.map(block => withLinkLabels(block, targets)),
+  }));
+}
+
+/** Returns a function that writes notes into `dir`, each under a name of its own. */
+function markdownWriter(files, dir, folder) {
+  const noteName = numberRepeats();
+  const fileName = numberRepeats();
+  const paths = new Map();
+
+  async function copyAttachment({file_name, name}) {
+    const source = attachmentPath(files, file_name);
+    if (!paths.has(file_name) && (await files.exists(source))) {
+      const [stem, extension] = splitExtension(name);
+      const path = `attachments/${fileName(safeFileName(stem))}${extension}`;
+      await files.makeDir(`${dir}/attachments`);
+      await files.copy(source, `${dir}/${path}`);
+      paths.set(file_name, path);
+    }
+  }
+
+  return async note => {
+    for (const attachment of note.attachments) {
+      await copyAttachment(attachment);
+    }
+    const path = `${dir}/${noteName(safeFileName(labelOf(note)))}.md`;
+    await files.writeText(path, noteToMarkdown(note, folder, paths));
+  };
+}
+
+const zipped = ({files, zip}, name, fill) =>
+  withScratch(files, async dir => {
+    await fill(dir);
+    const path = await outputPath(files, name, '.zip');
+    await zip.pack(dir, path);
+    // iOS does not report a failed write, but an archive cut short will not open.
+    await zip.unpackedSize(path);
+    return {path, mime_type: 'application/zip'};
+  });
+
+/** One Markdown file, or a zip of it with its attachments. */
+export async function exportNote(services, db, id, folder) {
+  const {files} = services;
+  const [note] = await db.read(sql => readForExport(sql, [id]));
+  if (note.attachments.length > 0) {
+    return zipped(services, labelOf(note), dir => markdownWriter(files, dir, folder)(note));
+  }
+  const path = await outputPath(files, labelOf(note), '.md');
+  await files.writeText(path, noteToMarkdown(note, folder, new Map()));
+  return {path, mime_type: 'text/markdown'};
+}
+
+/** A zip with a directory for each folder and a Markdown file for each note. */
+export function exportFolders(services, db, name, folders, onProgress) {
+  const total = sum(folders.map(folder => folder.note_count));
+  const dirName = numberRepeats();
+  let done = 0;
+  return zipped(services, name, async root => {
+    for (const folder of folders) {
+      const dir = `${root}/${dirName(safeFileName(folder.name))}`;
+      const write = markdownWriter(services.files, dir, folder);
+      await services.files.makeDir(dir);
+      await forEachPage(db, folder, async rows => {
+        for (const note of await db.read(sql => readForExport(sql, idsOf(rows)))) {
+          await write(note);
+        }
+        onProgress((done += rows.length) / total);
+      });
+    }
+  });
+}
+
+export async function exportCsv({files}, db, folder, onProgress) {
+  const path = await outputPath(files, folder.name, '.csv');
+  let done = 0;
+  await files.writeText(path, csvHeader(folder.fields));
+  await forEachPage(db, folder, async rows => {
+    await files.appendText(path, csvRows(rows, folder.fields));
+    onProgress((done += rows.length) / folder.note_count);
+  });
+  return {path, mime_type: 'text/csv'};
+}

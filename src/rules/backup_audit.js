@@ -1,0 +1,125 @@
+import {hasRepeats} from '../utils/lists';
+import {damaged} from './backup_format';
+import {nameKey} from './text';
+
+function ensure(condition, why) {
+  if (!condition) {
+    throw damaged(why);
+  }
+}
+
+/** Counts records as they pass, for the manifest and for checking against it. */
+export function createTally() {
+  const counts = {
+    records: 0,
+    folders: 0,
+    notes: 0,
+    trashed_notes: 0,
+    versions: 0,
+  };
+  const fileNames = new Set();
+  return {
+    counts,
+    file_names: fileNames,
+    add([kind, record]) {
+      const isLive = record.deleted_at === null;
+      counts.records += 1;
+      counts.folders += Number(kind === 'folder' && isLive);
+      counts.notes += Number(kind === 'note' && isLive);
+      counts.trashed_notes += Number(kind === 'note' && !isLive);
+      counts.versions += Number(kind === 'version');
+      (record.content ?? record).attachments?.forEach(attachment =>
+        fileNames.add(attachment.file_name),
+      );
+    },
+  };
+}
+
+/**
+ * Checks that a backup's records agree with each other and with its manifest.
+ * Notes come in order of id, each before its versions, so only one is held.
+ */
+export function createAudit(manifest) {
+  const tally = createTally();
+  const folders = new Map();
+  const fields = new Map();
+  const liveNames = new Set();
+  let noteId = '';
+
+  const checks = {
+    folder(folder) {
+      ensure(!folders.has(folder.id), 'a folder is in it twice');
+      folders.set(folder.id, folder);
+      if (folder.deleted_at === null) {
+        ensure(
+          !liveNames.has(nameKey(folder.name)),
+          'two folders share a name',
+        );
+        liveNames.add(nameKey(folder.name));
+      }
+    },
+    field(field) {
+      ensure(!fields.has(field.id), 'a field is in it twice');
+      ensure(
+        field.folder_id === null || folders.has(field.folder_id),
+        'a field’s folder is missing',
+      );
+      fields.set(field.id, field);
+    },
+    settings({default_folder_id: id}) {
+      ensure(
+        id === null || folders.get(id)?.deleted_at === null,
+        'the default folder is missing',
+      );
+    },
+    note(note) {
+      ensure(note.id > noteId, 'a note is in it twice or out of order');
+      noteId = note.id;
+      const folder = folders.get(note.folder_id);
+      ensure(
+        note.deleted_at === null
+          ? folder?.deleted_at === null
+          : folder || note.folder_id === null,
+        'a note’s folder is missing',
+      );
+      ensure(
+        !note.trashed_with_folder || (folder && folder.deleted_at !== null),
+        'a note’s folder is missing from Trash',
+      );
+      for (const value of note.values) {
+        const field = fields.get(value.field_id);
+        ensure(field?.type === value.type, 'a value’s field is missing');
+      }
+      const live = note.values.filter(value => !value.retained);
+      ensure(
+        !hasRepeats(live.map(value => value.field_id)),
+        'a note has two values for one field',
+      );
+    },
+    version(version) {
+      ensure(version.note_id === noteId, 'a version’s note is missing');
+    },
+  };
+
+  return {
+    add([kind, record]) {
+      checks[kind]?.(record);
+      tally.add([kind, record]);
+    },
+    finish() {
+      for (const [kind, count] of Object.entries(tally.counts)) {
+        ensure(
+          manifest.counts[kind] === count,
+          'some of its records are missing',
+        );
+      }
+      const listed = new Set([
+        ...manifest.attachments.map(file => file.file_name),
+        ...manifest.missing_attachments,
+      ]);
+      for (const name of tally.file_names) {
+        ensure(listed.has(name), 'an attachment is missing');
+      }
+    },
+  };
+}

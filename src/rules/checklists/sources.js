@@ -1,0 +1,122 @@
+// A source is a recipe whose lines were copied into a checklist.
+import {groupBy, idsOf, spliced, unique} from '../../utils/lists';
+import {isBlank, nameKey} from '../text';
+import {removeLines, withLinesBack} from './editing';
+import {amountRose, hasChildren, mergeKeyOf, newLine} from './lines';
+
+export const INGREDIENTS = 'Ingredients';
+
+/** The lines that linking a note copies: its Ingredients, else all its items. */
+export function ingredientsOf({checklists}) {
+  const itemsIn = blocks =>
+    blocks.flatMap(({lines}) =>
+      lines
+        .filter(
+          (line, index) => !line.linked_note_id && !hasChildren(lines, index),
+        )
+        .map(line => line.text)
+        .filter(text => !isBlank(text)),
+    );
+  const named = itemsIn(
+    checklists.filter(
+      block => nameKey(block.title.replace(':', '')) === nameKey(INGREDIENTS),
+    ),
+  );
+  return named.length > 0 ? named : itemsIn(checklists);
+}
+
+const linesFrom = (block, noteId) =>
+  block.lines.filter(line => line.source_note_id === noteId);
+
+export const unlinkSource = (block, noteId) => ({
+  ...removeLines(block, idsOf(linesFrom(block, noteId))),
+  sources: block.sources.filter(source => source.note_id !== noteId),
+});
+
+/** Undoes the unlinking of a source from `before`. */
+export function withSourceBack(block, before, noteId) {
+  const rest = unlinkSource(block, noteId);
+  const at = before.sources.findIndex(source => source.note_id === noteId);
+  const sources = spliced(rest.sources, at, at, [before.sources[at]]);
+  return withLinesBack(
+    {...rest, sources},
+    before,
+    idsOf(linesFrom(before, noteId)),
+  );
+}
+
+/** Fresh copies stay ticked where the old ones were and no more is needed. */
+function carryTicks(oldLines, freshLines) {
+  const before = groupBy(oldLines, mergeKeyOf);
+  const after = groupBy(freshLines, mergeKeyOf);
+  return freshLines.map(line => {
+    const old = before.get(mergeKeyOf(line));
+    const stillDone =
+      old?.every(part => part.checked) &&
+      !amountRose(old, after.get(mergeKeyOf(line)));
+    return stillDone ? {...line, checked: true} : line;
+  });
+}
+
+/** Links `{note_id, title, texts}`, or brings an existing link up to date. */
+export function linkSource(block, source) {
+  const stale = linesFrom(block, source.note_id);
+  const fresh = carryTicks(
+    stale,
+    source.texts.map(text => newLine(text, {source_note_id: source.note_id})),
+  );
+  // An ingredient that is still needed keeps its place in the list.
+  const lines = [...block.lines];
+  for (const line of fresh) {
+    const at = stale.findIndex(old => mergeKeyOf(old) === mergeKeyOf(line));
+    if (at < 0) {
+      lines.push(line);
+    } else {
+      const [old] = stale.splice(at, 1);
+      lines[lines.indexOf(old)] = {...line, id: old.id, depth: old.depth};
+    }
+  }
+  const at = block.sources.findIndex(old => old.note_id === source.note_id);
+  return {
+    ...removeLines({...block, lines}, idsOf(stale)),
+    merges: block.merges || at < 0,
+    sources:
+      at < 0
+        ? [...block.sources, source]
+        : spliced(block.sources, at, at + 1, [source]),
+  };
+}
+
+/** Every note that these checklists link to or copy from. */
+export const linkedNoteIds = checklists =>
+  unique(
+    checklists.flatMap(block => [
+      ...block.sources.map(source => source.note_id),
+      ...block.lines.map(line => line.linked_note_id).filter(Boolean),
+    ]),
+  );
+
+/** Turns links to the given notes into plain lines, keeping their text. */
+export function cutLinks(checklists, noteIds) {
+  const keep = id => (noteIds.includes(id) ? null : id);
+  return checklists.map(block => ({
+    ...block,
+    sources: block.sources.filter(source => keep(source.note_id)),
+    lines: block.lines.map(line => ({
+      ...line,
+      linked_note_id: keep(line.linked_note_id),
+      source_note_id: keep(line.source_note_id),
+    })),
+  }));
+}
+
+/** Gives links and sources the present labels of their notes, from a map. */
+export function withLinkLabels(block, targets) {
+  const renamed = (item, key, noteId) =>
+    targets.has(noteId) ? {...item, [key]: targets.get(noteId).label} : item;
+  return {
+    ...block,
+    sources: block.sources.map(it => renamed(it, 'title', it.note_id)),
+    lines: block.lines.map(it => renamed(it, 'text', it.linked_note_id)),
+  };
+}

@@ -1,0 +1,178 @@
+import {isCalendarDate, showCalendarDate} from './dates';
+import {fold} from './folding';
+import {checkLimit} from './limits';
+import {amountOf, plainAmount, readMoney, showMoney} from './money';
+import {
+  asTyped,
+  decimalToNumber,
+  plainDecimal,
+  readDecimal,
+  showNumber,
+} from './numbers';
+import {Refusal} from './refusal';
+import {characterCount, isBlank} from './text';
+import {isWebLink, readWebLink} from './web_links';
+
+const isRating = data => Number.isInteger(data) && data >= 1 && data <= 5;
+const pointAndComma = decimal => [decimal, decimal.replace('.', ',')];
+
+function accept(data, isAccepted, problem) {
+  if (!isAccepted) {
+    throw new Refusal(problem);
+  }
+  return {data};
+}
+
+// A value is `{data, currency}`. Text is the base that other types vary.
+const TEXT = {
+  column: 'value_text',
+  filter: 'contains',
+  orders: ['A to Z', 'Z to A'],
+  holds: ({data}) => typeof data === 'string' && data !== '',
+  read: text => ({data: text.trim()}),
+  show: ({data}) => data,
+  /** The text to edit, which `read` turns back into the same value. */
+  typed: ({data}) => String(data),
+  sortKey: ({data}) => fold(data),
+  /** Ways to search for the value, besides how it is shown. */
+  spellings: () => [],
+  exported: ({data}) => data,
+  csvHeaders: name => [name],
+  /** A string is text; `{decimal}` is a number. */
+  csvCells: ({data}) => [data],
+};
+
+const NUMBER = {
+  ...TEXT,
+  column: 'value_number',
+  filter: 'range',
+  orders: ['Lowest first', 'Highest first'],
+  starts_descending: true,
+  holds: ({data}) => Number.isFinite(data),
+  read: (text, {locale}) => ({
+    data: decimalToNumber(readDecimal(text, locale)),
+  }),
+  show: ({data}, locale) => showNumber(data, locale),
+  typed: ({data}, locale) => asTyped(plainDecimal(data), locale),
+  sortKey: ({data}) => data,
+  spellings: ({data}) => pointAndComma(plainDecimal(data)),
+  csvCells: ({data}) => [{decimal: plainDecimal(data)}],
+};
+
+/** Everything that depends on a field's type, apart from its input. */
+export const FIELD_TYPES = {
+  text: {...TEXT, label: 'Text', icon: 'type', converts_to: 'link'},
+  number: {
+    ...NUMBER,
+    label: 'Number',
+    icon: 'hash',
+    converts_to: 'currency',
+    has_total: true,
+  },
+  currency: {
+    ...NUMBER,
+    label: 'Currency',
+    icon: 'banknote',
+    converts_to: 'number',
+    has_total: true,
+    has_currency: true,
+    holds: ({data, currency}) =>
+      Number.isSafeInteger(data) && /^[A-Z]{3}$/.test(currency),
+    read: (text, {currency, locale}) => readMoney(text, currency, locale),
+    show: showMoney,
+    typed: (value, locale) => asTyped(plainAmount(value), locale),
+    sortKey: amountOf,
+    spellings: value =>
+      pointAndComma(`${plainAmount(value)} ${value.currency}`),
+    exported: value => `${plainAmount(value)} ${value.currency}`,
+    csvHeaders: name => [name, `${name} currency`],
+    csvCells: value => [{decimal: plainAmount(value)}, value.currency],
+  },
+  date: {
+    ...TEXT,
+    label: 'Date',
+    icon: 'calendar',
+    column: 'value_date',
+    filter: 'period',
+    orders: ['Oldest first', 'Newest first'],
+    starts_descending: true,
+    holds: ({data}) => isCalendarDate(data),
+    read: text => accept(text, isCalendarDate(text), 'Choose a real date'),
+    show: ({data}) => showCalendarDate(data),
+    spellings: ({data}) => [data],
+  },
+  rating: {
+    ...NUMBER,
+    label: 'Rating',
+    icon: 'star',
+    filter: 'at_least',
+    holds: ({data}) => isRating(data),
+    read(text) {
+      const stars = Number(text.normalize('NFKC').replace(',', '.'));
+      return accept(stars, isRating(stars), 'Enter a whole number from 1 to 5');
+    },
+  },
+  link: {
+    ...TEXT,
+    label: 'Link',
+    icon: 'link',
+    converts_to: 'text',
+    holds: ({data}) => isWebLink(data),
+    read: text => ({data: readWebLink(text)}),
+    show: ({data}) => data.replace(/^https:\/\//, ''),
+    sortKey: ({data}) => fold(data.replace(/^https?:\/\//, '')),
+    spellings: ({data}) => [data],
+  },
+  boolean: {
+    ...NUMBER,
+    label: 'Yes/no',
+    icon: 'toggle',
+    filter: 'any_of',
+    orders: ['No first', 'Yes first'],
+    choices: () => ['Yes', 'No'],
+    holds: ({data}) => data === 0 || data === 1,
+    read: text => ({data: text === 'Yes' ? 1 : 0}),
+    show: ({data}) => (data ? 'Yes' : 'No'),
+    typed: ({data}) => (data ? 'Yes' : 'No'),
+    spellings: () => [],
+    exported: ({data}) => data === 1,
+    csvCells: ({data}) => [data ? 'Yes' : 'No'],
+  },
+  choice: {
+    ...TEXT,
+    label: 'Choice',
+    icon: 'choice',
+    filter: 'any_of',
+    orders: ['First to last', 'Last to first'],
+    has_options: true,
+    choices: field => field.options,
+    read: (text, {options}) =>
+      accept(text, options.includes(text), 'Choose one of the options'),
+    sortKey: ({data}) => data,
+  },
+};
+
+/** The type's entry, for a field or for a value. */
+export const typeOf = ({type}) => FIELD_TYPES[type];
+
+export const showValue = (value, locale) => typeOf(value).show(value, locale);
+
+/**
+ * Reads typed text for a field. Gives `{content}`, which is null for blank
+ * text, or `{problem}` in words to show beside the input.
+ */
+export function readValue(field, text, locale) {
+  if (isBlank(text)) {
+    return {content: null};
+  }
+  try {
+    checkLimit('short_text', characterCount(text));
+    const read = typeOf(field).read(text, {...field, locale});
+    return {content: {currency: null, ...read}};
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return {problem: error.message};
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,92 @@
+const NOT_ASCII = /[\u0080-\uffff]/;
+// Marks that people leave out when typing. Japanese voicing marks and Indic
+// vowel signs make a different letter, so they stay.
+const ACCENTS =
+  /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u1ab0-\u1aff\u1dc0-\u1dff\ufe00-\ufe0f\u00ad]/g;
+const PLAIN_FORMS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  ʼ: "'",
+  '‚': "'",
+  '“': '"',
+  '”': '"',
+  '„': '"',
+  '‐': '-',
+};
+const HAS_PLAIN_FORM = new RegExp(
+  `[${Object.keys(PLAIN_FORMS).join('')}]`,
+  'g',
+);
+const LETTER_WITH_MARKS = /[^][\p{M}\uff9e\uff9f\u1160-\u11ff]*/gu;
+
+/** Text as search compares it: no case, no accents, straight quotes. */
+export function fold(text) {
+  if (!NOT_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(HAS_PLAIN_FORM, letter => PLAIN_FORMS[letter])
+    .normalize('NFC');
+}
+
+/** Folded text, with the way back from its offsets to the original's. */
+function foldWithOffsets(text) {
+  if (!NOT_ASCII.test(text)) {
+    return {folded: fold(text), original: (start, end) => [start, end]};
+  }
+  const spans = [];
+  let folded = '';
+  let offset = 0;
+  for (const letter of text.match(LETTER_WITH_MARKS)) {
+    folded += fold(letter);
+    while (spans.length < folded.length) {
+      spans.push([offset, offset + letter.length]);
+    }
+    offset += letter.length;
+  }
+  return {
+    folded,
+    original: (start, end) => [spans[start][0], spans[end - 1][1]],
+  };
+}
+
+/** Splits text into `{text, marked}` runs, marking each of the folded words. */
+export function markWords(text, words) {
+  const {folded, original} = foldWithOffsets(text);
+  const ranges = [];
+  for (const word of words) {
+    let at = folded.indexOf(word);
+    while (at >= 0) {
+      ranges.push(original(at, at + word.length));
+      at = folded.indexOf(word, at + word.length);
+    }
+  }
+  const runs = [];
+  let done = 0;
+  const extendTo = (end, marked) => {
+    if (end > done) {
+      const before = runs.at(-1)?.marked === marked ? runs.pop().text : '';
+      runs.push({text: before + text.slice(done, end), marked});
+      done = end;
+    }
+  };
+  for (const [start, end] of ranges.sort((a, b) => a[0] - b[0])) {
+    extendTo(start, false);
+    extendTo(end, true);
+  }
+  extendTo(text.length, false);
+  return runs;
+}

@@ -1,0 +1,96 @@
+import {newId} from '../utils/ids';
+import {sum} from '../utils/lists';
+import {newChecklist} from './checklists/lines';
+import {INGREDIENTS} from './checklists/sources';
+import {cleanDocument} from './clean_document';
+import {EMPTY_DOCUMENT, imagesIn, plainText, writingLength} from './document';
+import {cut, isBlank, tidy} from './text';
+
+/** The parts of a note that a version holds. */
+export const CONTENT_PARTS = [
+  'title',
+  'body',
+  'tags',
+  'values',
+  'checklists',
+  'attachments',
+];
+
+/** The parts that can change while a note is open. */
+export const EDITABLE_PARTS = [
+  ...CONTENT_PARTS,
+  'folder_id',
+  'pinned',
+  'reminders',
+];
+
+const LABEL_LENGTH = 120;
+const EXCERPT_LENGTH = 160;
+
+export const startingChecklists = folder =>
+  folder?.starts_with_ingredients ? [newChecklist(INGREDIENTS)] : [];
+
+export const newNote = (folder, now) => ({
+  id: newId(),
+  folder_id: folder?.id ?? null,
+  title: '',
+  body: EMPTY_DOCUMENT,
+  tags: [],
+  values: [],
+  checklists: startingChecklists(folder),
+  attachments: [],
+  reminders: [],
+  pinned: false,
+  created_at: now,
+  updated_at: now,
+  versioned_at: now,
+  deleted_at: null,
+  trashed_with_folder: false,
+});
+
+export const linesOf = note => note.checklists.flatMap(block => block.lines);
+
+export const isBlankChecklist = ({title, lines}) =>
+  (isBlank(title) || title === INGREDIENTS) &&
+  lines.every(line => isBlank(line.text));
+
+export const hasContent = note =>
+  !isBlank(note.title) ||
+  note.tags.length + note.values.length + note.attachments.length > 0 ||
+  !note.checklists.every(isBlankChecklist) ||
+  !isBlank(plainText(note.body));
+
+export const contentLength = note =>
+  note.title.length +
+  writingLength(note.body) +
+  sum(note.values.map(value => String(value.data).length)) +
+  sum(linesOf(note).map(line => line.text.length));
+
+/** What a note is called in lists, and the start of the text that follows. */
+export function describeNote(note, writing = plainText(note.body)) {
+  const text = isBlank(writing)
+    ? linesOf(note)
+        .map(line => line.text)
+        .join('\n')
+    : writing;
+  const lines = cut(text.trimStart(), 0, 1000)
+    .split('\n')
+    .map(tidy)
+    .filter(Boolean);
+  const label =
+    tidy(note.title) || cut(lines.shift() ?? 'Untitled', 0, LABEL_LENGTH);
+  const rest = lines.join(isBlank(writing) ? ', ' : ' ');
+  return {label, excerpt: cut(rest, 0, EXCERPT_LENGTH)};
+}
+
+export const labelOf = note => describeNote(note).label;
+
+/** An open note as it is stored: images taken out of the writing are let go. */
+export function storedForm(note) {
+  const body = cleanDocument(note.body);
+  const shown = imagesIn(body);
+  const attachments = note.attachments.filter(
+    attachment => !attachment.inline || shown.includes(attachment.file_name),
+  );
+  return {...note, body, attachments};
+}

@@ -1,0 +1,84 @@
+import {byId} from '../utils/lists';
+import {typeOf} from './field_types';
+import {nameKey} from './text';
+
+const canHold = (field, value) =>
+  field.type === value.type &&
+  (!typeOf(field).has_options || field.options.includes(value.data));
+
+export const retain = value =>
+  value.retained ? value : {...value, retained: true};
+
+const settle = (value, field) =>
+  !value.retained && value.field_id === field.id && value.name === field.name
+    ? value
+    : {...value, field_id: field.id, name: field.name, retained: false};
+
+/** Lower wins: live values before retained ones, a field's own before others. */
+const claim = (value, field) =>
+  (value.retained ? 2 : 0) + (value.field_id === field.id ? 0 : 1);
+
+/**
+ * Gives each of a note's values its place among a folder's fields: its own
+ * field, else the one of the same name and type, else it is retained.
+ * Values that do not change keep their identity.
+ */
+export function placeValues(values, fields, {revive = true} = {}) {
+  const wanted = values.map(value => {
+    if (value.retained && !revive) {
+      return undefined;
+    }
+    const able = fields.filter(field => canHold(field, value));
+    return (
+      able.find(field => field.id === value.field_id) ??
+      able.find(field => nameKey(field.name) === nameKey(value.name))
+    );
+  });
+  const winners = new Map();
+  values.forEach((value, index) => {
+    const field = wanted[index];
+    const rival = winners.get(field);
+    if (field && (!rival || claim(value, field) < claim(rival, field))) {
+      winners.set(field, value);
+    }
+  });
+  return values.map((value, index) =>
+    winners.get(wanted[index]) === value
+      ? settle(value, wanted[index])
+      : retain(value),
+  );
+}
+
+/** Each value with what a move would do to it: kept, mapped or retained. */
+export const previewPlaces = (values, fields) =>
+  placeValues(values, fields).map((placed, index) => {
+    const value = values[index];
+    const joins = placed.field_id === value.field_id ? 'kept' : 'mapped';
+    return {...value, outcome: placed.retained ? 'retained' : joins};
+  });
+
+/** Puts values back in the places they had before a move, with later edits. */
+export function returnValues(values, places, fields) {
+  const earlier = byId(places);
+  const returned = values.map(value =>
+    earlier.get(value.id)?.type === value.type
+      ? {...value, ...earlier.get(value.id)}
+      : value,
+  );
+  return placeValues(returned, fields, {revive: false});
+}
+
+export const placeOf = ({id, field_id, name, type, retained}) => ({
+  id,
+  field_id,
+  name,
+  type,
+  retained,
+});
+
+export const liveValue = (values, field) =>
+  values.find(value => !value.retained && value.field_id === field.id);
+
+/** A note's live values, in the order of its folder's fields. */
+export const liveValues = (values, fields) =>
+  fields.map(field => liveValue(values, field)).filter(Boolean);

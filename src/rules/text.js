@@ -1,0 +1,43 @@
+const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
+
+/** Length as people count it, where an emoji is one character and not two. */
+export const characterCount = text =>
+  text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
+
+/** Like `slice`, but never leaves half of an emoji at either end. */
+export const cut = (text, start, end) =>
+  text.slice(start, end).replace(/^[\udc00-\udfff]|[\ud800-\udbff]$/g, '');
+
+export const splitLines = text => text.split(/\r\n|[\n\r\u2028\u2029]/);
+
+export const oneLine = text => splitLines(text).join(' ');
+
+export const tidy = text => text.replace(/\s+/g, ' ').trim();
+
+export const isBlank = text => !/\S/.test(text);
+
+/** Two names are the same when their keys are: case and spacing aside. */
+export const nameKey = name =>
+  tidy(name).toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
+
+/** The first of `nameAt(1)`, `nameAt(2)`… whose key is not yet taken. */
+export function freeName(takenKeys, nameAt) {
+  let attempt = 1;
+  while (takenKeys.has(nameKey(nameAt(attempt)))) {
+    attempt += 1;
+  }
+  return nameAt(attempt);
+}
+
+/** Returns a function that numbers repeated names: Soup, Soup (2), Soup (3). */
+export function numberRepeats(reserved = []) {
+  const uses = new Map(reserved.map(name => [nameKey(name), 1]));
+  return name => {
+    const earlier = uses.get(nameKey(name)) ?? 0;
+    const free = earlier
+      ? freeName(uses, n => `${name} (${earlier + n})`)
+      : name;
+    uses.set(nameKey(free), 1).set(nameKey(name), earlier + 1);
+    return free;
+  };
+}

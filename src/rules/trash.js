@@ -1,0 +1,9 @@
+import {DAY} from './dates';
+
+export const TRASH_DAYS = 30;
+
+/** Items deleted at or before this moment have had their time. */
+export const purgeCutoff = now => now - TRASH_DAYS * DAY;
+
+export const daysLeft = (deletedAt, now) =>
+  Math.max(0, Math.ceil((deletedAt - purgeCutoff(now)) / DAY));

@@ -1,0 +1,31 @@
+import {Refusal} from './refusal';
+
+const WEB_SCHEME = /^https?:\/\//i;
+const OTHER_SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(\/|$))/i;
+const BARE_ADDRESS = /^[^/@.:]+(\.[^/@.:]+)*\.\p{L}[^/@.:]+([/:?#]|$)/u;
+
+export function isWebLink(text) {
+  try {
+    return WEB_SCHEME.test(text) && !/\s/.test(text) && !!new URL(text).host;
+  } catch {
+    return false;
+  }
+}
+
+/** Links that the writing may hold and the app may open. */
+export const isSafeLink = href =>
+  typeof href === 'string' &&
+  (isWebLink(href) || /^(mailto|tel):\S+$/i.test(href));
+
+/** Reads an address as typed: "example.com/page" becomes an https link. */
+export function readWebLink(typed) {
+  const text = typed.trim();
+  if (OTHER_SCHEME.test(text) && !/^https?:/i.test(text)) {
+    throw new Refusal('Use a link that starts with http or https');
+  }
+  const link = BARE_ADDRESS.test(text) ? `https://${text}` : text;
+  if (!isWebLink(link)) {
+    throw new Refusal('Enter a web address, like example.com');
+  }
+  return link.replace(WEB_SCHEME, scheme => scheme.toLowerCase());
+}

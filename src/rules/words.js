@@ -1,0 +1,24 @@
+export const thousands = count =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** "1 note", "1,200 notes" */
+export const counted = (count, noun) =>
+  `${thousands(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "title, tags and writing" */
+export const listed = words =>
+  words.length > 1
+    ? `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`
+    : words.join('');
+
+export const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Joins the parts that are present: "Inbox · 30 days left". */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+export function fileSize(bytes) {
+  const kilobytes = bytes / 1024;
+  return kilobytes < 1000
+    ? `${Math.ceil(kilobytes)} KB`
+    : `${(kilobytes / 1024).toFixed(1)} MB`;
+}

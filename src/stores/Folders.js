@@ -1,0 +1,54 @@
+import {flow} from 'mobx-state-tree';
+import {orderFolders, updateFolder} from '../db/folders';
+import {fold} from '../rules/folding';
+import {INBOX} from '../rules/templates';
+import {nameKey, tidy} from '../rules/text';
+import {isSame} from '../utils/compare';
+import {idsOf, moved, sum} from '../utils/lists';
+import Store from './Store';
+
+export default Store.named('Folders')
+  .volatile(() => ({all: []}))
+  .views(self => ({
+    get: id => self.all.find(folder => folder.id === id),
+
+    /** Where quick notes land. Undefined while Inbox has yet to be made. */
+    get default() {
+      return (
+        self.get(self.root.settings.default_folder_id) ??
+        self.all.find(folder => folder.name_key === nameKey(INBOX.name))
+      );
+    },
+
+    get note_count() {
+      return sum(self.all.map(folder => folder.note_count));
+    },
+
+    called: name => self.all.filter(it => fold(it.name) === fold(tidy(name))),
+  }))
+  .actions(self => ({
+    /** What has not changed keeps its identity, so that it is not drawn again. */
+    adopt(folders) {
+      if (!isSame(folders, self.all)) {
+        self.all = folders.map(it => (isSame(it, self.get(it.id)) ? self.get(it.id) : it));
+      }
+    },
+
+    reorder: flow(function* (from, to) {
+      const before = self.all;
+      const after = moved(before, from, to);
+      self.all = after;
+      const saved = yield self.root.toasts.attempt('The new order was not saved', () =>
+        self.root.write(sql => orderFolders(sql, idsOf(after))),
+      );
+      if (!saved) {
+        self.all = before;
+      }
+    }),
+
+    /** Remembers a folder's `sort_by`, `sort_descending` or `view`. */
+    arrange: (id, changes) =>
+      self.root.toasts.attempt('The view was not changed', () =>
+        self.root.write(sql => updateFolder(sql, id, changes)),
+      ),
+  }));

@@ -1,0 +1,104 @@
+import {observable} from 'mobx';
+import {flow} from 'mobx-state-tree';
+import {discardNote} from '../db/note_saves';
+import {readNote, readNotes} from '../db/notes';
+import {newNote} from '../rules/notes';
+import {Refusal} from '../rules/refusal';
+import {ignore} from '../utils/tasks';
+import Note from './models/Note';
+import Store from './Store';
+
+/** The notes being edited. Each has one state, however many places use it. */
+export default Store.named('Notes')
+  .volatile(() => ({opened: observable.map({}, {deep: false})}))
+  .views(self => ({
+    get: id => self.opened.get(id),
+
+    usesFile: fileName =>
+      [...self.opened.values()].some(note =>
+        note.attachments.some(it => it.file_name === fileName),
+      ),
+  }))
+  .actions(self => {
+    const holders = new Map();
+
+    function add(record, state) {
+      const note = self.root.spawn(Note, {id: record.id});
+      note.begin(record, state);
+      self.opened.set(note.id, note);
+      return note;
+    }
+
+    return {
+      /** A note that is stored once it has something in it. */
+      create: (folder = self.root.folders.default) =>
+        add(newNote(folder, self.now()), {is_new: true}),
+
+      open: flow(function* (id) {
+        const record = self.get(id) ?? (yield self.root.db.read(sql => readNote(sql, id)));
+        if (!record || record.deleted_at !== null) {
+          throw new Refusal(record ? 'It is in Trash.' : 'It has been deleted.');
+        }
+        return self.get(id) ?? add(record, {is_stored: true});
+      }),
+
+      /** Keeps a note open until the returned function is called. */
+      hold(note) {
+        self.opened.set(note.id, note);
+        holders.set(note, (holders.get(note) ?? 0) + 1);
+        return () => {
+          holders.set(note, holders.get(note) - 1);
+          return self.close(note);
+        };
+      },
+
+      /** Lets go of a note that nothing holds, but only once it is saved. */
+      close: flow(function* (note) {
+        const isHeld = () => holders.get(note) > 0;
+        if (!(yield note.save())) {
+          if (!isHeld()) {
+            note.whenSaved().then(() => self.close(note));
+          }
+          return;
+        }
+        if (isHeld() || self.get(note.id) !== note) {
+          return;
+        }
+        holders.delete(note);
+        self.opened.delete(note.id);
+        if (note.is_new && note.is_stored && !note.is_worth_keeping) {
+          yield self.root.write((sql, now) => discardNote(sql, note.id, now)).catch(ignore);
+        }
+      }),
+
+      async saveAll() {
+        const saved = await Promise.all([...self.opened.values()].map(it => it.save()));
+        if (saved.includes(false)) {
+          throw new Refusal('A note that you were editing is not saved yet.');
+        }
+      },
+
+      /** A write that may touch open notes: they save first, and then follow it. */
+      async write(job) {
+        await self.saveAll();
+        return self.writeAndFollow(job);
+      },
+
+      async writeAndFollow(job, write) {
+        const {result, records} = await self.root.write(
+          async (sql, now) => ({
+            result: await job(sql, now),
+            records: await readNotes(sql, [...self.opened.keys()]),
+          }),
+          write,
+        );
+        records.forEach(record => self.get(record.id)?.follow(record));
+        return result;
+      },
+    };
+  })
+  .views(self => ({
+    get failing() {
+      return [...self.opened.values()].filter(note => note.status === 'failed');
+    },
+  }));

@@ -1,0 +1,142 @@
+import {types} from 'mobx-state-tree';
+import {targetsLeadingTo} from '../../db/note_links';
+import {suggestTags} from '../../db/suggestions';
+import {cutLinks, linkedNoteIds} from '../../rules/checklists/sources';
+import {appendText, writingLength} from '../../rules/document';
+import {checkLimit} from '../../rules/limits';
+import {isBlankChecklist, labelOf, startingChecklists} from '../../rules/notes';
+import {placeValues} from '../../rules/placing';
+import {Refusal} from '../../rules/refusal';
+import {fromLocalTime} from '../../rules/repeats';
+import {withTags} from '../../rules/tags';
+import {INBOX} from '../../rules/templates';
+import {characterCount, oneLine} from '../../rules/text';
+import {newId} from '../../utils/ids';
+import {without} from '../../utils/lists';
+import NoteAttachments from './NoteAttachments';
+import NoteChecklists from './NoteChecklists';
+import NoteLinks from './NoteLinks';
+import NoteSaving from './NoteSaving';
+import NoteValues from './NoteValues';
+
+const TAG_SUGGESTIONS = 8;
+
+/** A note while it is open, in Quick note or the editor. */
+export default types
+  .compose('Note', NoteSaving, NoteValues, NoteChecklists, NoteLinks, NoteAttachments)
+  .views(self => ({
+    get folder() {
+      return self.root.folders.get(self.folder_id) ?? INBOX;
+    },
+    get label() {
+      return labelOf(self);
+    },
+  }))
+  .actions(self => {
+    const refusable = edit => self.root.toasts.unlessRefused(edit);
+
+    function write(body, options) {
+      checkLimit('writing', writingLength(body));
+      // Which images are stored depends on the writing, so they save with it.
+      const hasImages = self.attachments.some(attachment => attachment.inline);
+      self.change({body, ...(hasImages && {attachments: [...self.attachments]})}, options);
+    }
+
+    return {
+      setTitle: title =>
+        refusable(() => {
+          checkLimit('title', characterCount(title));
+          self.change({title: oneLine(title)});
+        }),
+
+      /** For typing, where the screen already shows the change. */
+      setWriting(body) {
+        const accepted = refusable(() => write(body));
+        self.writing_epoch += Number(!accepted);
+        return accepted;
+      },
+
+      replaceWriting(body, options) {
+        write(body, options);
+        self.writing_epoch += 1;
+      },
+
+      append: (text, linkId) =>
+        self.replaceWriting(appendText(self.body, text), {link_ids: [linkId]}),
+
+      addTags: typed => refusable(() => self.change({tags: withTags(self.tags, typed)})),
+
+      removeTag: tag => self.change({tags: self.tags.filter(other => other !== tag)}),
+
+      async tagSuggestions(typed) {
+        const found = await self.root.db.read(sql =>
+          suggestTags(sql, typed, TAG_SUGGESTIONS + self.tags.length),
+        );
+        return found
+          .filter(tag => withTags(self.tags, tag) !== self.tags)
+          .slice(0, TAG_SUGGESTIONS);
+      },
+
+      setPinned(pinned) {
+        self.change({pinned}, {is_edit: false});
+        return self.save();
+      },
+
+      /** Quick note's chip. What was typed into fields goes along, as in a move. */
+      setFolder(folder) {
+        const isUntouched = self.checklists.every(isBlankChecklist);
+        self.entries.clear();
+        self.change(
+          {
+            folder_id: folder.id ?? null,
+            values: placeValues(self.values, folder.fields),
+            checklists: isUntouched ? startingChecklists(folder) : self.checklists,
+          },
+          {is_edit: false},
+        );
+      },
+
+      /** Adds a reminder, in place of the one whose id is given. */
+      async setReminder({local_at, repeat}, replacedId) {
+        if (fromLocalTime(local_at) <= self.now()) {
+          throw new Refusal('Choose a time in the future.');
+        }
+        const reminder = {id: newId(), local_at, repeat};
+        const reminders = [...without(self.reminders, replacedId), reminder];
+        self.change({reminders}, {is_edit: false});
+        await self.save();
+        await self.root.reminders.askPermission();
+      },
+
+      removeReminder(reminder) {
+        self.changeWithUndo(
+          'Reminder removed',
+          {reminders: without(self.reminders, reminder.id)},
+          note => ({reminders: [...note.reminders, reminder]}),
+        );
+        return self.save();
+      },
+
+      /** `reverse(note)` gives the parts that undo the change, even after leaving. */
+      changeWithUndo(message, parts, reverse) {
+        const {notes, toasts} = self.root;
+        self.change(parts);
+        toasts.offerUndo(message, async () => {
+          const note = await notes.open(self.id);
+          const release = notes.hold(note);
+          await note.takeBack(reverse).finally(release);
+        });
+      },
+
+      // A link that comes back must not close a circle made in the meantime.
+      async takeBack(reverse) {
+        const ids = linkedNoteIds(reverse(self).checklists ?? []);
+        if (ids.length === 0) {
+          return self.change(reverse(self));
+        }
+        await self.root.notes.saveAll();
+        const circular = await self.root.db.read(sql => targetsLeadingTo(sql, self.id, ids));
+        self.change({checklists: cutLinks(reverse(self).checklists, circular)});
+      },
+    };
+  });

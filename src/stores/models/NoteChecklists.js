@@ -1,0 +1,163 @@
+import {types} from 'mobx-state-tree';
+import {
+  appendLines,
+  foldLine,
+  removeLines,
+  shiftRow,
+  tickLines,
+  typeInLine,
+  untickAll,
+  withLinesBack,
+} from '../../rules/checklists/editing';
+import {newChecklist, newLine} from '../../rules/checklists/lines';
+import {layOut} from '../../rules/checklists/rows';
+import {checkLimit} from '../../rules/limits';
+import {isBlankChecklist, linesOf} from '../../rules/notes';
+import {characterCount, isBlank, oneLine} from '../../rules/text';
+import {idsOf, spliced, withItem, without} from '../../utils/lists';
+
+/** The checklists of an open note. */
+export default types
+  .model('NoteChecklists')
+  .volatile(() => ({
+    /** The line that has the cursor, or should take it. */
+    typing_line_id: null,
+  }))
+  .views(self => ({
+    checklist: id => self.checklists.find(block => block.id === id),
+
+    checklistWith: lineId =>
+      self.checklists.find(block => block.lines.some(line => line.id === lineId)),
+
+    /** The row that a line is part of, among the rows of its checklist. */
+    rowOf(lineId) {
+      const {rows} = layOut(self.checklistWith(lineId), self.typing_line_id);
+      return {rows, row: rows.find(row => idsOf(row.parts).includes(lineId))};
+    },
+  }))
+  .actions(self => {
+    const refusable = edit => self.root.toasts.unlessRefused(edit);
+
+    function addAndType(block, lines) {
+      refusable(() => {
+        self.putChecklist(appendLines(block, lines));
+        self.typing_line_id = lines[0].id;
+      });
+    }
+
+    /** `reverse` gets the checklist as it is when Undo is tapped. */
+    const putWithUndo = (message, block, reverse) =>
+      self.changeWithUndo(message, {checklists: withItem(self.checklists, block)}, note => ({
+        checklists: note.checklists.map(it => (it.id === block.id ? reverse(it) : it)),
+      }));
+
+    return {
+      putChecklist(block, options) {
+        const checklists = withItem(self.checklists, block);
+        checkLimit('checklist_lines', linesOf({checklists}).length);
+        self.change({checklists}, options);
+      },
+
+      addChecklist() {
+        const unused = self.checklists.find(block => block.lines.length === 0);
+        addAndType(unused ?? newChecklist(), [newLine('')]);
+      },
+
+      addLine(blockId) {
+        const last = self.checklist(blockId).lines.at(-1);
+        if (last?.text === '' && last.depth === 0) {
+          self.typing_line_id = last.id;
+        } else {
+          addAndType(self.checklist(blockId), [newLine('')]);
+        }
+      },
+
+      addNestedChecklist: blockId =>
+        addAndType(self.checklist(blockId), [newLine(''), newLine('', {depth: 1})]),
+
+      setChecklistTitle: (blockId, title) =>
+        refusable(() => {
+          checkLimit('title', characterCount(title));
+          self.putChecklist({...self.checklist(blockId), title: oneLine(title)});
+        }),
+
+      setMerging: (blockId, merges) =>
+        self.putChecklist({...self.checklist(blockId), merges}),
+
+      startTyping(lineId) {
+        self.typing_line_id = lineId;
+      },
+
+      stopTyping(lineId = self.typing_line_id) {
+        if (self.typing_line_id === lineId) {
+          self.typing_line_id = null;
+        }
+      },
+
+      typeLine: (lineId, text) =>
+        refusable(() => {
+          const [block, nextId] = typeInLine(self.checklistWith(lineId), lineId, text);
+          self.putChecklist(block);
+          self.typing_line_id = nextId;
+        }),
+
+      toggleRow(lineId) {
+        const {row} = self.rowOf(lineId);
+        const block = self.checklistWith(lineId);
+        self.putChecklist(tickLines(block, idsOf(row.parts), !row.checked));
+      },
+
+      foldRow: (lineId, folded) =>
+        self.putChecklist(foldLine(self.checklistWith(lineId), lineId, folded), {
+          is_edit: false,
+        }),
+
+      shiftRow: (lineId, direction) =>
+        refusable(() =>
+          self.putChecklist(
+            shiftRow(self.checklistWith(lineId), lineId, direction, self.typing_line_id),
+          ),
+        ),
+
+      /** If the row had the cursor, the one above takes it. */
+      removeRow(lineId) {
+        const before = self.checklistWith(lineId);
+        const {rows, row} = self.rowOf(lineId);
+        const ids = idsOf(row.parts);
+        if (self.typing_line_id === lineId) {
+          const above = rows.slice(0, rows.indexOf(row));
+          self.typing_line_id = above.findLast(it => it.is_typed && !it.is_hidden)?.id ?? null;
+        }
+        if (isBlank(row.line.text)) {
+          self.putChecklist(removeLines(before, ids));
+        } else {
+          putWithUndo('Item deleted', removeLines(before, ids), block =>
+            withLinesBack(block, before, ids),
+          );
+        }
+      },
+
+      uncheckAll(blockId) {
+        const before = self.checklist(blockId);
+        const ticked = new Set(idsOf(before.lines.filter(line => line.checked)));
+        putWithUndo('All items unchecked', untickAll(before), block => ({
+          ...block,
+          lines: block.lines.map(it => (ticked.has(it.id) ? {...it, checked: true} : it)),
+        }));
+      },
+
+      removeChecklist(blockId) {
+        const block = self.checklist(blockId);
+        const at = self.checklists.indexOf(block);
+        const parts = {checklists: without(self.checklists, blockId)};
+        self.typing_line_id = null;
+        if (isBlankChecklist(block)) {
+          self.change(parts);
+        } else {
+          self.changeWithUndo('Checklist deleted', parts, note => ({
+            checklists: spliced(without(note.checklists, blockId), at, at, [block]),
+          }));
+        }
+      },
+    };
+  });

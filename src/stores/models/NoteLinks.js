@@ -1,0 +1,114 @@
+import {flow, types} from 'mobx-state-tree';
+import {readLinkTargets, targetsLeadingTo} from '../../db/note_links';
+import {readNotes} from '../../db/notes';
+import {appendLines} from '../../rules/checklists/editing';
+import {newLine} from '../../rules/checklists/lines';
+import {
+  ingredientsOf,
+  linkSource,
+  linkedNoteIds,
+  unlinkSource,
+  withLinkLabels,
+  withSourceBack,
+} from '../../rules/checklists/sources';
+import {labelOf} from '../../rules/notes';
+import {Refusal} from '../../rules/refusal';
+import {isSame} from '../../utils/compare';
+import {byId, withItem} from '../../utils/lists';
+
+const asSource = note => ({
+  note_id: note.id,
+  title: labelOf(note),
+  texts: ingredientsOf(note),
+});
+
+/** The links from an open note's checklists to other notes and to recipes. */
+export default types
+  .model('NoteLinks')
+  .volatile(() => ({
+    /** Linked notes by id, once read: `{label, folder_id, deleted_at, texts}`. */
+    link_targets: null,
+  }))
+  .views(self => ({
+    /** live, trashed or gone */
+    linkState(noteId) {
+      const target = self.link_targets?.get(noteId);
+      if (target === null) {
+        return 'gone';
+      }
+      return target?.deleted_at ? 'trashed' : 'live';
+    },
+
+    isOutOfDate({note_id, texts}) {
+      const current = self.link_targets?.get(note_id)?.texts;
+      return self.linkState(note_id) === 'live' && !!current && !isSame(current, texts);
+    },
+  }))
+  .actions(self => {
+    /** The notes to link to, in the order given, if none would close a circle. */
+    async function linkable(ids) {
+      if (ids.includes(self.id)) {
+        throw new Refusal('A note cannot link to itself.');
+      }
+      await self.root.notes.saveAll();
+      return self.root.db.read(async sql => {
+        const notes = byId(await readNotes(sql, ids));
+        const [circular] = await targetsLeadingTo(sql, self.id, ids);
+        if (circular) {
+          throw new Refusal(
+            `“${labelOf(notes.get(circular))}” already leads back to this note.`,
+          );
+        }
+        return ids.map(id => notes.get(id)).filter(Boolean);
+      });
+    }
+
+    const link = (blockId, ids, addTo) =>
+      self.root.toasts.attempt('Not linked', async () => {
+        const notes = await linkable(ids);
+        self.putChecklist(notes.reduce(addTo, self.checklist(blockId)));
+        await self.refreshLinks();
+      });
+
+    return {
+      refreshLinks: flow(function* () {
+        const ids = linkedNoteIds(self.checklists);
+        if (ids.length === 0) {
+          return;
+        }
+        const sourceIds = self.checklists.flatMap(it => it.sources).map(it => it.note_id);
+        const [found, recipes] = yield self.root.db.read(async sql => [
+          await readLinkTargets(sql, ids),
+          await readNotes(sql, sourceIds),
+        ]);
+        recipes.forEach(recipe => (found.get(recipe.id).texts = ingredientsOf(recipe)));
+        const targets = new Map(ids.map(id => [id, found.get(id) ?? null]));
+        if (!isSame(targets, self.link_targets)) {
+          self.link_targets = targets;
+        }
+        const checklists = self.checklists.map(block => withLinkLabels(block, found));
+        if (!isSame(checklists, self.checklists)) {
+          self.change({checklists}, {is_edit: false});
+        }
+      }),
+
+      linkNote: (blockId, noteId) =>
+        link(blockId, [noteId], (block, note) =>
+          appendLines(block, [newLine(labelOf(note), {linked_note_id: note.id})]),
+        ),
+
+      /** Copies in the recipes' ingredients, or updates the copies. */
+      linkRecipes: (blockId, noteIds) =>
+        link(blockId, noteIds, (block, note) => linkSource(block, asSource(note))),
+
+      unlinkRecipe(blockId, {note_id, title}) {
+        const before = self.checklist(blockId);
+        const checklists = withItem(self.checklists, unlinkSource(before, note_id));
+        self.changeWithUndo(`Removed ${title}`, {checklists}, note => ({
+          checklists: note.checklists.map(block =>
+            block.id === blockId ? withSourceBack(block, before, note_id) : block,
+          ),
+        }));
+      },
+    };
+  });

@@ -1,0 +1,102 @@
+import {observable} from 'mobx';
+import {types} from 'mobx-state-tree';
+import {suggestValues} from '../../db/suggestions';
+import {readValue, typeOf} from '../../rules/field_types';
+import {liveValue} from '../../rules/placing';
+import {newId} from '../../utils/ids';
+import {withItem, without} from '../../utils/lists';
+
+const SUGGESTIONS = 5;
+
+/** The field values of an open note. */
+export default types
+  .model('NoteValues')
+  .volatile(() => ({
+    /** By field id, text being typed: `{text, currency, problem, before}`. */
+    entries: observable.map({}, {deep: false}),
+  }))
+  .views(self => ({
+    valueIn: field => liveValue(self.values, field),
+
+    /** What a field's input shows: `{value, text, currency, problem}`. */
+    inputFor(field) {
+      const value = self.valueIn(field);
+      const entry = self.entries.get(field.id);
+      return {
+        value,
+        text: entry?.text ?? (value ? typeOf(value).typed(value, self.root.locale) : ''),
+        currency: entry?.currency ?? value?.currency ?? field.currency,
+        problem: entry?.problem,
+      };
+    },
+
+    get retained_values() {
+      return self.values.filter(value => value.retained);
+    },
+  }))
+  .actions(self => {
+    function put(field, content) {
+      const current = self.valueIn(field);
+      if (current?.data === content?.data && current?.currency === content?.currency) {
+        return;
+      }
+      const values = content
+        ? withItem(self.values, {
+            id: current?.id ?? newId(),
+            field_id: field.id,
+            name: field.name,
+            type: field.type,
+            data: content.data,
+            currency: content.currency,
+            retained: false,
+          })
+        : without(self.values, current.id);
+      self.change({values});
+    }
+
+    return {
+      /** While the text is invalid, the value is the one from before this edit. */
+      typeValue(field, text, chosen = self.inputFor(field).currency) {
+        const {before} = self.entries.get(field.id) ?? {before: self.valueIn(field)};
+        const {content, problem} = readValue({...field, currency: chosen}, text, self.root.locale);
+        const currency = content?.currency ?? chosen;
+        self.entries.set(field.id, {text, currency, problem, before});
+        put(field, problem ? before : content);
+      },
+
+      /** Ends an edit. Invalid text stays on screen, with its error. */
+      finishValue(field) {
+        if (!self.entries.get(field.id)?.problem) {
+          self.entries.delete(field.id);
+        }
+      },
+
+      setValue(field, text) {
+        self.typeValue(field, text);
+        self.finishValue(field);
+      },
+
+      /** Keeps the amount as it reads, under another currency. */
+      setCurrency(field, currency) {
+        self.finishValue(field);
+        const {text} = self.inputFor(field);
+        self.typeValue(field, text, currency);
+        if (text !== '') {
+          self.finishValue(field);
+        }
+      },
+
+      removeRetained: value =>
+        self.changeWithUndo(`Removed ${value.name}`, {values: without(self.values, value.id)}, note => ({
+          values: withItem(note.values, value),
+        })),
+
+      async suggestionsFor(field, typed) {
+        const found = await self.root.db.read(sql =>
+          suggestValues(sql, field.id, typed, SUGGESTIONS + 1),
+        );
+        const own = [typed.trim(), liveValue(self.saved.values, field)?.data];
+        return found.filter(text => !own.includes(text)).slice(0, SUGGESTIONS);
+      },
+    };
+  });

@@ -1,0 +1,1 @@
+export {compareStructural as isSame} from 'mobx';

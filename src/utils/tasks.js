@@ -1,0 +1,27 @@
+export const ignore = () => {};
+
+export const wait = ms => new Promise(resolve => setTimeout(resolve, ms));
+
+/** Returns a function that runs the tasks given to it one after another. */
+export function oneAtATime() {
+  let last = Promise.resolve();
+  return task => {
+    const result = last.then(() => task());
+    last = result.then(ignore, ignore);
+    return result;
+  };
+}
+
+/**
+ * Wraps a task that reads current state. Calls made while it runs share one
+ * further run, so the last state is always seen and no backlog builds up.
+ */
+export function coalesced(task) {
+  const inTurn = oneAtATime();
+  let waiting = null;
+  return () =>
+    (waiting ??= inTurn(() => {
+      waiting = null;
+      return task();
+    }));
+}
