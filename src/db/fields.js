@@ -20,16 +20,18 @@ export const writeFields = (sql, folderId, fields) =>
   upsertRows(
     sql,
     'fields',
-    fields.map(({id, name, type, options, currency, archived = false}, index) => ({
-      id,
-      folder_id: folderId,
-      name,
-      type,
-      options,
-      currency,
-      sort_index: index,
-      archived,
-    })),
+    fields.map(
+      ({id, name, type, options, currency, archived = false}, index) => ({
+        id,
+        folder_id: folderId,
+        name,
+        type,
+        options,
+        currency,
+        sort_index: index,
+        archived,
+      }),
+    ),
   );
 
 /** A definition lives while its folder, a value or the Undo of a move needs it. */

@@ -12,10 +12,12 @@ import {readNoteValues, writeValues} from './values';
 
 /** Notes with a value that will change, or a retained one that may revive. */
 async function affectedNoteIds(sql, folderId, {altered, inviting}) {
-  const namesakes = (await sql`SELECT id, name, type FROM fields`).filter(field =>
-    inviting.some(
-      it => it.type === field.type && nameKey(it.name) === nameKey(field.name),
-    ),
+  const namesakes = (await sql`SELECT id, name, type FROM fields`).filter(
+    field =>
+      inviting.some(
+        it =>
+          it.type === field.type && nameKey(it.name) === nameKey(field.name),
+      ),
   );
   const rows = await sql`
     SELECT note_id AS id FROM field_values WHERE field_id IN ${oneOf(idsOf(altered))}
@@ -83,12 +85,18 @@ export async function saveFolderEdit(sql, folder, now, onProgress) {
     reworded.push(...idsOf(notes.filter(readsDifferently)));
     return writeValues(sql, notes);
   };
-  await forAffectedNotes(sql, folder, plan, rewrite, share => onProgress(share / 2));
+  await forAffectedNotes(sql, folder, plan, rewrite, share =>
+    onProgress(share / 2),
+  );
   await writeFields(sql, folder.id, folder.fields);
   await sql`UPDATE fields SET archived = 1
     WHERE folder_id = ${folder.id} AND id NOT IN ${kept}`;
   await sql`UPDATE folders SET sort_by = 'updated', sort_descending = 1
     WHERE id = ${folder.id} AND sort_by NOT IN ('updated', 'title')
       AND sort_by NOT IN ${kept}`;
-  await inBatches(reworded, ids => indexNotes(sql, ids), share => onProgress(0.5 + share / 2));
+  await inBatches(
+    reworded,
+    ids => indexNotes(sql, ids),
+    share => onProgress(0.5 + share / 2),
+  );
 }

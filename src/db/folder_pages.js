@@ -51,7 +51,13 @@ function stretchesOf(folder, notes) {
   ];
 }
 
-function readStretch(sql, {from, where, id, key, descending}, within, last, limit) {
+function readStretch(
+  sql,
+  {from, where, id, key, descending},
+  within,
+  last,
+  limit,
+) {
   const [beyond, direction] = descending ? ['<', 'DESC'] : ['>', 'ASC'];
   const columns = [...new Set([key, id])];
   const position = key === id ? last?.id : clause`(${last?.key}, ${last?.id})`;
@@ -69,15 +75,21 @@ export async function readFolderPage(sql, folder, conditions, cursor, limit) {
     candidates &&
     clause`json_each(${candidates}) c CROSS JOIN notes n ON n.id = c.value`;
   const stretches = [true, false].flatMap(pinned =>
-    stretchesOf(folder, few ?? (pinned ? NOTES : null)).map(it => ({...it, pinned})),
+    stretchesOf(folder, few ?? (pinned ? NOTES : null)).map(it => ({
+      ...it,
+      pinned,
+    })),
   );
   const found = [];
   let {stretch, last} = cursor ?? FIRST;
   while (stretch < stretches.length && found.length < limit) {
     const current = stretches[stretch];
     const within = clause`${inFolder(folder, conditions)} AND n.pinned = ${current.pinned}`;
-    found.push(...(await readStretch(sql, current, within, last, limit - found.length)));
-    [stretch, last] = found.length < limit ? [stretch + 1, null] : [stretch, found.at(-1)];
+    found.push(
+      ...(await readStretch(sql, current, within, last, limit - found.length)),
+    );
+    [stretch, last] =
+      found.length < limit ? [stretch + 1, null] : [stretch, found.at(-1)];
   }
   return {
     rows: await readRows(sql, idsOf(found)),

@@ -14,11 +14,15 @@ export const readLiveFolders = sql =>
 export async function readFolders(sql) {
   const folders = await readLiveFolders(sql);
   const fields = await readFieldsByFolder(sql, idsOf(folders));
-  return folders.map(folder => ({...folder, fields: fields.get(folder.id) ?? []}));
+  return folders.map(folder => ({
+    ...folder,
+    fields: fields.get(folder.id) ?? [],
+  }));
 }
 
 export async function isLiveFolder(sql, id) {
-  const rows = await sql`SELECT 1 FROM folders WHERE id = ${id} AND deleted_at IS NULL`;
+  const rows =
+    await sql`SELECT 1 FROM folders WHERE id = ${id} AND deleted_at IS NULL`;
   return rows.length > 0;
 }
 
@@ -39,14 +43,22 @@ export async function checkedDetails(sql, folder, now) {
     throw new Refusal(problem);
   }
   const {name, icon, color, starts_with_ingredients} = folder;
-  return {name: tidy(name), icon, color, starts_with_ingredients, updated_at: now};
+  return {
+    name: tidy(name),
+    icon,
+    color,
+    starts_with_ingredients,
+    updated_at: now,
+  };
 }
 
 export async function createFolder(sql, folder, now) {
   const details = await checkedDetails(sql, folder, now);
   const [{sort_index}] = await sql`
     SELECT coalesce(max(sort_index) + 1, 0) AS sort_index FROM folders`;
-  await insertFolders(sql, [{id: folder.id, ...details, sort_index, created_at: now}]);
+  await insertFolders(sql, [
+    {id: folder.id, ...details, sort_index, created_at: now},
+  ]);
   await writeFields(sql, folder.id, folder.fields);
   return folder.id;
 }

@@ -20,7 +20,10 @@ async function readStructure(sql) {
   const folders = await sql`SELECT * FROM folders ORDER BY id`;
   const {default_folder_id} = await readSettings(sql);
   return [
-    ...tagged('folder', folders.map(({name_key, note_count, ...folder}) => folder)),
+    ...tagged(
+      'folder',
+      folders.map(({name_key, note_count, ...folder}) => folder),
+    ),
     ...tagged('field', await sql`SELECT * FROM fields ORDER BY id`),
     ...tagged('template', await readTemplates(sql)),
     ['settings', {default_folder_id}],
@@ -53,7 +56,9 @@ async function readEntries(sql, entries) {
  * reads go on meanwhile; the caller sees to it that nothing is written.
  */
 export async function readAllRecords(db, take) {
-  const [{total}] = await db.read(sql => sql`SELECT count(*) AS total FROM notes`);
+  const [{total}] = await db.read(
+    sql => sql`SELECT count(*) AS total FROM notes`,
+  );
   let done = 0;
   await take(await db.read(readStructure), 0);
   await inPages(
@@ -95,7 +100,10 @@ async function writeRecords(sql, records, now) {
     records,
     ([kind]) => kind,
     // Whatever was in Trash starts its thirty days again.
-    ([, record]) => Number.isInteger(record.deleted_at) ? {...record, deleted_at: now} : record,
+    ([, record]) =>
+      Number.isInteger(record.deleted_at)
+        ? {...record, deleted_at: now}
+        : record,
   );
   for (const [kind, write] of Object.entries(WRITERS)) {
     if (byKind.has(kind)) {
@@ -107,7 +115,13 @@ async function writeRecords(sql, records, now) {
 /** Replaces the library with the records that `supply` hands to its callback. */
 export const replaceAllRecords = (sql, supply, now, onIndexed) =>
   withTrigramsRebuilt(sql, async () => {
-    for (const table of ['move_batches', 'notes', 'fields', 'folders', 'templates']) {
+    for (const table of [
+      'move_batches',
+      'notes',
+      'fields',
+      'folders',
+      'templates',
+    ]) {
       await sql`DELETE FROM ${raw(table)}`;
     }
     await supply(records => writeRecords(sql, records, now));

@@ -22,7 +22,9 @@ export async function moveNotes(sql, noteIds, folder, now, onProgress) {
   const batch = {
     id: newId(),
     to_folder_id: folder.id,
-    created_folder_id: folder.is_new ? await createFolder(sql, folder, now) : null,
+    created_folder_id: folder.is_new
+      ? await createFolder(sql, folder, now)
+      : null,
     created_at: now,
   };
   const fields = await fieldsOfLiveFolder(sql, folder.id);
@@ -56,13 +58,18 @@ export async function moveNotes(sql, noteIds, folder, now, onProgress) {
 async function returnNotes(sql, batch, folderId, moves) {
   const fields = await fieldsOfLiveFolder(sql, folderId);
   const existing = byId(await sql`SELECT id, type FROM fields`);
-  const stillExists = place => existing.get(place.field_id)?.type === place.type;
+  const stillExists = place =>
+    existing.get(place.field_id)?.type === place.type;
   const movesById = byId(moves);
   const notes = (await readNoteValues(sql, idsOf(moves)))
     .filter(note => note.folder_id === batch.to_folder_id)
     .map(({id, values}) => ({
       id,
-      values: returnValues(values, movesById.get(id).places.filter(stillExists), fields),
+      values: returnValues(
+        values,
+        movesById.get(id).places.filter(stillExists),
+        fields,
+      ),
     }));
   await writeValues(sql, notes);
   await sql`UPDATE notes SET folder_id = ${folderId}, trashed_with_folder = 0
@@ -86,7 +93,8 @@ export async function undoMove(sql, batchId) {
     },
   );
   const created = batch.created_folder_id;
-  const remaining = await sql`SELECT 1 FROM notes WHERE folder_id = ${created} LIMIT 1`;
+  const remaining =
+    await sql`SELECT 1 FROM notes WHERE folder_id = ${created} LIMIT 1`;
   if (created && remaining.length === 0) {
     await passOnDefault(sql, created);
     await sql`DELETE FROM folders WHERE id = ${created}`;

@@ -11,7 +11,8 @@ const filter = (table, where, id = 'note_id') => ({
   where,
 });
 
-export const hasTag = tag => filter('note_tags', clause`tag_key = ${fold(tag)}`);
+export const hasTag = tag =>
+  filter('note_tags', clause`tag_key = ${fold(tag)}`);
 
 export const HAS_REMINDER = filter('reminders', raw("state = 'scheduled'"));
 

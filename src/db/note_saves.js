@@ -15,8 +15,12 @@ import {listVersions, takeVersions} from './versions';
 async function inItsPlace(sql, note, now) {
   const stays =
     note.deleted_at !== null || (await isLiveFolder(sql, note.folder_id));
-  const folder_id = stays ? note.folder_id : await ensureDefaultFolder(sql, now);
-  const values = await adoptValues(sql, note.values, folder_id, {revive: false});
+  const folder_id = stays
+    ? note.folder_id
+    : await ensureDefaultFolder(sql, now);
+  const values = await adoptValues(sql, note.values, folder_id, {
+    revive: false,
+  });
   return {...note, folder_id, values};
 }
 

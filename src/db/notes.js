@@ -9,7 +9,8 @@ import {groupBy, idsOf} from '../utils/lists';
 import {insertRows, oneOf, raw, upsertRows} from './statements';
 import {valueRow, withValues} from './values';
 
-const inOrder = items => items.map((item, sort_index) => ({...item, sort_index}));
+const inOrder = items =>
+  items.map((item, sort_index) => ({...item, sort_index}));
 
 /** For each part of a note, its tables and the rows that it puts in them. */
 const PART_TABLES = {
@@ -67,7 +68,11 @@ const tablesOf = parts =>
 export async function insertNotes(sql, notes, now) {
   await insertRows(sql, 'notes', notes.map(noteRow));
   for (const {table, rowsFor} of tablesOf(Object.keys(PART_TABLES))) {
-    await insertRows(sql, table, notes.flatMap(note => rowsFor(note, now)));
+    await insertRows(
+      sql,
+      table,
+      notes.flatMap(note => rowsFor(note, now)),
+    );
   }
 }
 

@@ -18,7 +18,9 @@ const PRAGMAS = [
 ];
 
 async function migrate(db) {
-  const [{user_version: stored}] = await db.read(sql => sql`PRAGMA user_version`);
+  const [{user_version: stored}] = await db.read(
+    sql => sql`PRAGMA user_version`,
+  );
   if (stored > MIGRATIONS.length) {
     throw new Refusal(
       'They were saved by a newer version of Sheaf. Update the app to open them.',

@@ -38,12 +38,17 @@ async function chooseSource(sql, search, {table, words, folders}) {
   }
   if (query) {
     return {
-      from: raw(`${table}_grams g CROSS JOIN search_notes s ON s.seq = g.rowid`),
+      from: raw(
+        `${table}_grams g CROSS JOIN search_notes s ON s.seq = g.rowid`,
+      ),
       seq: raw('g.rowid'),
       where: clause`${raw(`${table}_grams`)} MATCH ${query}`,
     };
   }
-  return {...notes, where: folders.length === 1 && clause`s.folder_id = ${folders[0].id}`};
+  return {
+    ...notes,
+    where: folders.length === 1 && clause`s.folder_id = ${folders[0].id}`,
+  };
 }
 
 /** Notes of `folders` whose text in `table` holds `words`, newest first. */
@@ -77,7 +82,9 @@ function ranksFor(words, folders) {
   }
   const except = clause`NOT EXISTS (SELECT 1 FROM search_titles
     WHERE seq = s.seq AND ${allOf(words.map(word => holds('folded', word)))})`;
-  const alike = groupBy(folders, folder => wordsBeyond(folder, words).join(' '));
+  const alike = groupBy(folders, folder =>
+    wordsBeyond(folder, words).join(' '),
+  );
   return [
     [{table: 'search_titles', words, folders}],
     [...alike.values()].map(group => ({
@@ -98,7 +105,11 @@ export async function readSearchPage(sql, request, cursor, limit) {
     request.has_unchecked && HAS_UNCHECKED,
     request.has_items && HAS_ITEMS,
   ].filter(Boolean);
-  const search = {...request, filters, candidates: await fewCandidates(sql, filters)};
+  const search = {
+    ...request,
+    filters,
+    candidates: await fewCandidates(sql, filters),
+  };
   const folders = all_folders.filter(({id}) => !folder_id || id === folder_id);
   const ranks = ranksFor(words, folders);
 
@@ -107,12 +118,17 @@ export async function readSearchPage(sql, request, cursor, limit) {
   while (rank < ranks.length && found.length < limit) {
     const hits = [];
     for (const pass of ranks[rank]) {
-      hits.push(...(await scan(sql, search, pass, before, limit - found.length)));
+      hits.push(
+        ...(await scan(sql, search, pass, before, limit - found.length)),
+      );
     }
     found = [...found, ...hits.sort((a, b) => b.seq - a.seq)].slice(0, limit);
-    [rank, before] = found.length < limit ? [rank + 1, NEWEST] : [rank, found.at(-1).seq];
+    [rank, before] =
+      found.length < limit ? [rank + 1, NEWEST] : [rank, found.at(-1).seq];
   }
-  const notes = byId(found.length > 0 ? await readSearchable(sql, idsOf(found)) : []);
+  const notes = byId(
+    found.length > 0 ? await readSearchable(sql, idsOf(found)) : [],
+  );
   return {
     rows: found.map(({id}) => notes.get(id)),
     cursor: found.length === limit ? {rank, before} : null,

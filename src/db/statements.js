@@ -3,7 +3,9 @@
 import {chunk} from '../utils/lists';
 
 const MAX_PARAMETERS = 4000;
-const JSON_COLUMNS = 'body content fields options places sources tags'.split(' ');
+const JSON_COLUMNS = 'body content fields options places sources tags'.split(
+  ' ',
+);
 const BOOLEAN_COLUMNS = [
   'archived',
   'checked',
@@ -81,7 +83,9 @@ export const oneOf = values => clause`(SELECT value FROM json_each(${values}))`;
 
 export const assignments = changes =>
   joined(
-    Object.entries(changes).map(([name, value]) => clause`${raw(name)} = ${value}`),
+    Object.entries(changes).map(
+      ([name, value]) => clause`${raw(name)} = ${value}`,
+    ),
     ', ',
   );
 
@@ -102,5 +106,10 @@ export async function insertRows(sql, table, rows, onConflict = '') {
 export function upsertRows(sql, table, rows) {
   const [key, ...others] = Object.keys(rows[0] ?? {});
   const updates = others.map(column => `${column} = excluded.${column}`);
-  return insertRows(sql, table, rows, `ON CONFLICT (${key}) DO UPDATE SET ${updates}`);
+  return insertRows(
+    sql,
+    table,
+    rows,
+    `ON CONFLICT (${key}) DO UPDATE SET ${updates}`,
+  );
 }

@@ -1,5 +1,10 @@
 import {restoredName} from '../rules/names';
-import {ensureDefaultFolder, passOnDefault, readLiveFolders, updateFolder} from './folders';
+import {
+  ensureDefaultFolder,
+  passOnDefault,
+  readLiveFolders,
+  updateFolder,
+} from './folders';
 import {clause, oneOf} from './statements';
 
 export const trashNotes = (sql, ids, now) => sql`
@@ -27,7 +32,8 @@ export async function restoreFolder(sql, id) {
 
 export async function restoreNotes(sql, ids, now) {
   const trashed = clause`id IN ${oneOf(ids)} AND deleted_at IS NOT NULL`;
-  const homes = await sql`SELECT DISTINCT folder_id FROM notes WHERE ${trashed}`;
+  const homes =
+    await sql`SELECT DISTINCT folder_id FROM notes WHERE ${trashed}`;
   for (const {folder_id} of homes.filter(home => home.folder_id)) {
     await restoreFolder(sql, folder_id);
   }

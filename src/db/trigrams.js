@@ -89,7 +89,9 @@ export async function trigramQuery(sql, table, words) {
   for (const word of words) {
     const letters = [...word];
     if (letters.length >= 3) {
-      const trigrams = letters.slice(2).map((_, at) => letters.slice(at, at + 3).join(''));
+      const trigrams = letters
+        .slice(2)
+        .map((_, at) => letters.slice(at, at + 3).join(''));
       terms.push(...trigrams.slice(0, MOST_TRIGRAMS).map(quoted));
       continue;
     }

@@ -22,7 +22,10 @@ export async function withValues(sql, notes) {
 
 /** `{id, folder_id, values}` for each note. */
 export const readNoteValues = async (sql, ids) =>
-  withValues(sql, await sql`SELECT id, folder_id FROM notes WHERE id IN ${oneOf(ids)}`);
+  withValues(
+    sql,
+    await sql`SELECT id, folder_id FROM notes WHERE id IN ${oneOf(ids)}`,
+  );
 
 export const valueRow = value => ({
   id: value.id,
@@ -64,7 +67,14 @@ export async function placeHeldValues(sql, held, folderId, options) {
     if (field?.type === type) {
       return {...value, name: field.name};
     }
-    standIns.push({id: newId(), name, type, currency, options: [], archived: true});
+    standIns.push({
+      id: newId(),
+      name,
+      type,
+      currency,
+      options: [],
+      archived: true,
+    });
     return {...value, field_id: standIns.at(-1).id};
   });
   const values = placeValues(current, await readFields(sql, folderId), options);

@@ -6,8 +6,12 @@ import {insertRows, oneOf} from './statements';
 
 /** Adds versions, oldest first. */
 export async function insertVersions(sql, versions) {
-  const [{last}] = await sql`SELECT coalesce(max(seq), 0) AS last FROM versions`;
-  const rows = versions.map((version, index) => ({seq: last + index + 1, ...version}));
+  const [{last}] =
+    await sql`SELECT coalesce(max(seq), 0) AS last FROM versions`;
+  const rows = versions.map((version, index) => ({
+    seq: last + index + 1,
+    ...version,
+  }));
   await insertRows(sql, 'versions', rows);
   await insertRows(
     sql,
