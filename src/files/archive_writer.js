@@ -37,6 +37,9 @@ export async function stageLibrary(files, db, dir, now, onProgress) {
     attachments,
     missing_attachments: missing,
   };
-  await files.writeText(`${dir}/manifest.json`, JSON.stringify(manifest, null, 2));
+  await files.writeText(
+    `${dir}/manifest.json`,
+    JSON.stringify(manifest, null, 2),
+  );
   return manifest;
 }

@@ -11,7 +11,10 @@ import {attachmentPath, attachmentsDir, removeIfPresent} from './places';
  */
 export async function keepFile(files, source, fileName) {
   const target = attachmentPath(files, fileName);
-  if ((await files.exists(target)) && fileName.startsWith(await files.sha256(target))) {
+  if (
+    (await files.exists(target)) &&
+    fileName.startsWith(await files.sha256(target))
+  ) {
     return;
   }
   const partial = attachmentPath(files, `${newId()}.partial`);

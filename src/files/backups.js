@@ -55,7 +55,10 @@ export async function makeBackup(services, db, kind, {onRead, onCheck}) {
     await check(services, partial, onCheck);
     const name = backupFileName({kind, created_at, ...manifest.counts});
     await files.move(partial, backupPath(files, {name}));
-    return {...readBackupFileName(name), missing: manifest.missing_attachments.length};
+    return {
+      ...readBackupFileName(name),
+      missing: manifest.missing_attachments.length,
+    };
   } finally {
     await discard(files, partial);
   }

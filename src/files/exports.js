@@ -9,7 +9,12 @@ import {noteToMarkdown} from '../rules/markdown';
 import {labelOf} from '../rules/notes';
 import {numberRepeats} from '../rules/text';
 import {idsOf, sum} from '../utils/lists';
-import {attachmentPath, exportsDir, removeIfPresent, withScratch} from './places';
+import {
+  attachmentPath,
+  exportsDir,
+  removeIfPresent,
+  withScratch,
+} from './places';
 
 /** Where the file to share goes. It stays until the next export: apps read it late. */
 async function outputPath(files, name, extension) {
@@ -21,7 +26,9 @@ async function outputPath(files, name, extension) {
 async function forEachPage(db, folder, work) {
   let cursor = null;
   do {
-    const page = await db.read(sql => readFolderPage(sql, folder, [], cursor, BATCH_SIZE));
+    const page = await db.read(sql =>
+      readFolderPage(sql, folder, [], cursor, BATCH_SIZE),
+    );
     if (page.rows.length > 0) {
       await work(page.rows);
     }
@@ -82,7 +89,9 @@ export async function exportNote(services, db, id, folder) {
   const {files} = services;
   const [note] = await db.read(sql => readForExport(sql, [id]));
   if (note.attachments.length > 0) {
-    return zipped(services, labelOf(note), dir => markdownWriter(files, dir, folder)(note));
+    return zipped(services, labelOf(note), dir =>
+      markdownWriter(files, dir, folder)(note),
+    );
   }
   const path = await outputPath(files, labelOf(note), '.md');
   await files.writeText(path, noteToMarkdown(note, folder, new Map()));
@@ -100,7 +109,9 @@ export function exportFolders(services, db, name, folders, onProgress) {
       const write = markdownWriter(services.files, dir, folder);
       await services.files.makeDir(dir);
       await forEachPage(db, folder, async rows => {
-        for (const note of await db.read(sql => readForExport(sql, idsOf(rows)))) {
+        for (const note of await db.read(sql =>
+          readForExport(sql, idsOf(rows)),
+        )) {
           await write(note);
         }
         onProgress((done += rows.length) / total);

@@ -3,7 +3,8 @@ import {newId} from '../utils/ids';
 import {ignore} from '../utils/tasks';
 
 export const attachmentsDir = files => `${files.documents_dir}/attachments`;
-export const attachmentPath = (files, name) => `${attachmentsDir(files)}/${name}`;
+export const attachmentPath = (files, name) =>
+  `${attachmentsDir(files)}/${name}`;
 export const backupsDir = files => `${files.documents_dir}/backups`;
 export const setAsideDir = files => `${files.documents_dir}/set-aside`;
 export const scratchDir = files => `${files.cache_dir}/scratch`;
@@ -19,7 +20,8 @@ export async function removeIfPresent(files, path) {
 }
 
 /** For leftovers: if this fails, the next sweep takes them. */
-export const discard = (files, path) => removeIfPresent(files, path).catch(ignore);
+export const discard = (files, path) =>
+  removeIfPresent(files, path).catch(ignore);
 
 /** Gives `work` an empty folder, which is gone again afterwards. */
 export async function withScratch(files, work) {

@@ -14,7 +14,9 @@ import {
  * claim. Writes wait meanwhile, so none can gain a reference as it goes.
  */
 export async function sweepAttachments(files, db, isInUse) {
-  const names = (await listIfPresent(files, attachmentsDir(files))).map(it => it.name);
+  const names = (await listIfPresent(files, attachmentsDir(files))).map(
+    it => it.name,
+  );
   const unreferenced = some => db.read(sql => unreferencedFiles(sql, some));
   await inBatches(names, async some => {
     if ((await unreferenced(some)).length === 0) {
