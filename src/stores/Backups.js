@@ -1,5 +1,10 @@
 import {readSettings} from '../db/settings';
-import {backupPath, listBackups, makeBackup, rotateBackups} from '../files/backups';
+import {
+  backupPath,
+  listBackups,
+  makeBackup,
+  rotateBackups,
+} from '../files/backups';
 import {DAY, toCalendarDate} from '../rules/dates';
 import {counted} from '../rules/words';
 import {ignore} from '../utils/tasks';
@@ -20,14 +25,20 @@ export default Store.named('Backups')
     async function make(kind, progress) {
       const {db} = self.root;
       const {change_count} = await db.read(readSettings);
-      return {change_count, ...(await makeBackup(self.services, db, kind, progress))};
+      return {
+        change_count,
+        ...(await makeBackup(self.services, db, kind, progress)),
+      };
     }
 
     // The backup is whole by now. Failing here costs only an early next one.
     async function register(backup) {
       const {diagnostics, settings, toasts} = self.root;
       await settings
-        .update({last_backup_at: backup.created_at, backed_up_change_count: backup.change_count})
+        .update({
+          last_backup_at: backup.created_at,
+          backed_up_change_count: backup.change_count,
+        })
         .catch(ignore);
       await self.rotate(backup);
       diagnostics.record({name: 'backup_made', count: backup.notes});
@@ -67,7 +78,10 @@ export default Store.named('Backups')
     async function isDue() {
       const isRecent = ({kind, created_at}) =>
         kind === 'automatic' && Math.abs(self.now() - created_at) < DAY;
-      return self.root.settings.changed_since_backup && !(await listBackups(files)).some(isRecent);
+      return (
+        self.root.settings.changed_since_backup &&
+        !(await listBackups(files)).some(isRecent)
+      );
     }
 
     async function makeAutomatic() {
@@ -90,24 +104,37 @@ export default Store.named('Backups')
       list: async () => self.set({all: await listBackups(files)}),
 
       rotate: latest =>
-        rotateBackups(files, latest, self.now()).finally(self.list).catch(ignore),
+        rotateBackups(files, latest, self.now())
+          .finally(self.list)
+          .catch(ignore),
 
       backUpNow: () =>
         run(FAILED, async report => {
           const {notes, missing} = await makeManual(report);
           if (missing === 0) {
-            self.root.toasts.show({message: `Backed up ${counted(notes, 'note')}`});
+            self.root.toasts.show({
+              message: `Backed up ${counted(notes, 'note')}`,
+            });
           }
         }),
 
       /** Saves the given backup, or one of the library as it is, outside the app. */
       saveCopy: chosen =>
         run('The copy was not saved', async report => {
-          const backup = chosen ?? (await upToDate()) ?? (await makeManual(report));
+          const backup =
+            chosen ?? (await upToDate()) ?? (await makeManual(report));
           const name = `Sheaf backup ${toCalendarDate(backup.created_at)}.zip`;
           self.root.jobs.retitle('Saving a copy');
-          if (await pickers.saveCopy(backupPath(files, backup), name, 'application/zip')) {
-            await self.root.settings.update({last_copy_at: self.now()}).catch(ignore);
+          if (
+            await pickers.saveCopy(
+              backupPath(files, backup),
+              name,
+              'application/zip',
+            )
+          ) {
+            await self.root.settings
+              .update({last_copy_at: self.now()})
+              .catch(ignore);
             self.root.toasts.show({message: 'Copy saved'});
           }
         }),
@@ -116,7 +143,9 @@ export default Store.named('Backups')
       async backUpIfDue() {
         try {
           if (await isDue()) {
-            await self.root.jobs.runUnseen(async () => register(await makeAutomatic()));
+            await self.root.jobs.runUnseen(async () =>
+              register(await makeAutomatic()),
+            );
           }
         } catch (error) {
           if (error instanceof GaveWay) {

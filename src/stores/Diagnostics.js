@@ -17,7 +17,10 @@ const MEASURES = ['count', 'ms'];
 export default Store.named('Diagnostics').actions(self => ({
   /** Passes on a known name and numbers, and nothing else that it is given. */
   record(event) {
-    if (self.root.settings.diagnostics_enabled && EVENT_NAMES.includes(event.name)) {
+    if (
+      self.root.settings.diagnostics_enabled &&
+      EVENT_NAMES.includes(event.name)
+    ) {
       const numbers = MEASURES.filter(key => Number.isFinite(event[key]));
       self.services.diagnostics.record(pick(event, ['name', ...numbers]));
     }

@@ -30,7 +30,9 @@ export default Store.named('Folders')
     /** What has not changed keeps its identity, so that it is not drawn again. */
     adopt(folders) {
       if (!isSame(folders, self.all)) {
-        self.all = folders.map(it => (isSame(it, self.get(it.id)) ? self.get(it.id) : it));
+        self.all = folders.map(it =>
+          isSame(it, self.get(it.id)) ? self.get(it.id) : it,
+        );
       }
     },
 
@@ -38,8 +40,9 @@ export default Store.named('Folders')
       const before = self.all;
       const after = moved(before, from, to);
       self.all = after;
-      const saved = yield self.root.toasts.attempt('The new order was not saved', () =>
-        self.root.write(sql => orderFolders(sql, idsOf(after))),
+      const saved = yield self.root.toasts.attempt(
+        'The new order was not saved',
+        () => self.root.write(sql => orderFolders(sql, idsOf(after))),
       );
       if (!saved) {
         self.all = before;

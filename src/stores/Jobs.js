@@ -23,7 +23,8 @@ export default Store.named('Jobs')
       /** Names the next step. With null, progress hides while the user answers. */
       retitle: title => self.set({title, share: 0}),
 
-      run: (title, work) => self.show(title, report => withFiles(() => work(report))),
+      run: (title, work) =>
+        self.show(title, report => withFiles(() => work(report))),
 
       runUnseen: withFiles,
     };

@@ -15,8 +15,12 @@ export default Store.named('Moves').actions(self => ({
         notes.write((sql, now) => moveNotes(sql, noteIds, folder, now, report)),
       );
       diagnostics.record({name: 'notes_moved', count: noteIds.length});
-      toasts.offerUndo(`Moved ${counted(noteIds.length, 'note')} to ${folder.name}`, () =>
-        jobs.show('Moving notes back', () => notes.write(sql => undoMove(sql, batchId))),
+      toasts.offerUndo(
+        `Moved ${counted(noteIds.length, 'note')} to ${folder.name}`,
+        () =>
+          jobs.show('Moving notes back', () =>
+            notes.write(sql => undoMove(sql, batchId)),
+          ),
       );
     });
   },

@@ -2,6 +2,8 @@ import {observable} from 'mobx';
 import {flow} from 'mobx-state-tree';
 import {discardNote} from '../db/note_saves';
 import {readNote, readNotes} from '../db/notes';
+import {attachmentPath} from '../files/places';
+import {documentFromText} from '../rules/document';
 import {newNote} from '../rules/notes';
 import {Refusal} from '../rules/refusal';
 import {ignore} from '../utils/tasks';
@@ -13,6 +15,13 @@ export default Store.named('Notes')
   .volatile(() => ({opened: observable.map({}, {deep: false})}))
   .views(self => ({
     get: id => self.opened.get(id),
+
+    get failing() {
+      return [...self.opened.values()].filter(note => note.status === 'failed');
+    },
+
+    uriOf: fileName =>
+      self.services.files.uriOf(attachmentPath(self.services.files, fileName)),
 
     usesFile: fileName =>
       [...self.opened.values()].some(note =>
@@ -30,14 +39,31 @@ export default Store.named('Notes')
     }
 
     return {
-      /** A note that is stored once it has something in it. */
-      create: (folder = self.root.folders.default) =>
-        add(newNote(folder, self.now()), {is_new: true}),
+      /** A new note is stored once it has something in it, and is edited or closed. */
+      create: (folder = self.root.folders.default, text = '') =>
+        add(
+          {...newNote(folder, self.now()), body: documentFromText(text)},
+          {is_new: true},
+        ),
+
+      /** Opens a note for as long as `change(note)` takes. */
+      async edit(id, change) {
+        const note = await self.open(id);
+        const release = self.hold(note);
+        try {
+          await change(note);
+        } finally {
+          await release();
+        }
+      },
 
       open: flow(function* (id) {
-        const record = self.get(id) ?? (yield self.root.db.read(sql => readNote(sql, id)));
+        const record =
+          self.get(id) ?? (yield self.root.db.read(sql => readNote(sql, id)));
         if (!record || record.deleted_at !== null) {
-          throw new Refusal(record ? 'It is in Trash.' : 'It has been deleted.');
+          throw new Refusal(
+            record ? 'It is in Trash.' : 'It has been deleted.',
+          );
         }
         return self.get(id) ?? add(record, {is_stored: true});
       }),
@@ -55,7 +81,7 @@ export default Store.named('Notes')
       /** Lets go of a note that nothing holds, but only once it is saved. */
       close: flow(function* (note) {
         const isHeld = () => holders.get(note) > 0;
-        if (!(yield note.save())) {
+        if (!(yield note.keep())) {
           if (!isHeld()) {
             note.whenSaved().then(() => self.close(note));
           }
@@ -67,12 +93,16 @@ export default Store.named('Notes')
         holders.delete(note);
         self.opened.delete(note.id);
         if (note.is_new && note.is_stored && !note.is_worth_keeping) {
-          yield self.root.write((sql, now) => discardNote(sql, note.id, now)).catch(ignore);
+          yield self.root
+            .write((sql, now) => discardNote(sql, note.id, now))
+            .catch(ignore);
         }
       }),
 
       async saveAll() {
-        const saved = await Promise.all([...self.opened.values()].map(it => it.save()));
+        const saved = await Promise.all(
+          [...self.opened.values()].map(it => it.save()),
+        );
         if (saved.includes(false)) {
           throw new Refusal('A note that you were editing is not saved yet.');
         }
@@ -96,9 +126,4 @@ export default Store.named('Notes')
         return result;
       },
     };
-  })
-  .views(self => ({
-    get failing() {
-      return [...self.opened.values()].filter(note => note.status === 'failed');
-    },
-  }));
+  });

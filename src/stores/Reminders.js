@@ -1,7 +1,7 @@
 import {readActiveReminders, setReminderState} from '../db/reminders';
 import {DAY} from '../rules/dates';
 import {planNotifications} from '../rules/notification_plan';
-import {standingOf, toLocalTime} from '../rules/repeats';
+import {nextOccurrence, standingOf, toLocalTime} from '../rules/repeats';
 import {groupBy, idsOf} from '../utils/lists';
 import {coalesced, ignore} from '../utils/tasks';
 import Store from './Store';
@@ -9,7 +9,11 @@ import Store from './Store';
 const RETRY_MS = 30000;
 
 export default Store.named('Reminders')
-  .volatile(() => ({is_permitted: true}))
+  .volatile(() => ({
+    /** Whether there are reminders to come, and no permission to show them. */
+    are_blocked: false,
+    synced_at: 0,
+  }))
   .actions(self => {
     const {scheduler} = self.services;
     let retryTimer = null;
@@ -18,7 +22,9 @@ export default Store.named('Reminders')
       const stateOf = reminder => standingOf(reminder, now).state;
       const changed = reminders.filter(it => stateOf(it) !== it.state);
       for (const [state, some] of groupBy(changed, stateOf)) {
-        await self.root.writeLocal(sql => setReminderState(sql, idsOf(some), state));
+        await self.root.writeLocal(sql =>
+          setReminderState(sql, idsOf(some), state),
+        );
         self.root.set({revision: self.root.revision + 1});
       }
     }
@@ -28,9 +34,11 @@ export default Store.named('Reminders')
       const reminders = await self.root.db.read(sql =>
         readActiveReminders(sql, toLocalTime(now - DAY)),
       );
-      self.set({is_permitted: await scheduler.hasPermission()});
+      const isPermitted = await scheduler.hasPermission();
+      const anyToCome = reminders.some(it => nextOccurrence(it, now) !== null);
+      self.set({are_blocked: anyToCome && !isPermitted, synced_at: now});
       const {cancel, schedule} = planNotifications(
-        self.is_permitted ? reminders : [],
+        isPermitted ? reminders : [],
         await scheduler.pending(),
         now,
         scheduler,
@@ -40,7 +48,9 @@ export default Store.named('Reminders')
         await scheduler.cancel(id).catch(error => failures.push(error));
       }
       for (const notification of schedule) {
-        await scheduler.schedule(notification).catch(error => failures.push(error));
+        await scheduler
+          .schedule(notification)
+          .catch(error => failures.push(error));
       }
       await updateStates(reminders, now);
       if (failures.length > 0) {
@@ -65,7 +75,7 @@ export default Store.named('Reminders')
       /** After a restore on a new phone, the system may not have asked yet. */
       async allow() {
         await self.askPermission();
-        if (!self.is_permitted) {
+        if (self.are_blocked) {
           await self.services.system.openSettings();
         }
       },

@@ -15,7 +15,8 @@ const FAILED = 'Restore failed; your data is unchanged';
  */
 export default Store.named('Restores').actions(self => {
   const {files, pickers} = self.services;
-  const isUnreadable = () => self.root.status !== 'ready' || self.root.db.is_damaged;
+  const isUnreadable = () =>
+    self.root.status !== 'ready' || self.root.db.is_damaged;
 
   /** Damage that shows only now must not stand in the way of its own cure. */
   async function unlessUnreadable(work) {
@@ -41,7 +42,10 @@ export default Store.named('Restores').actions(self => {
       await keepFile(files, pathOf(file_name), file_name);
     }
     await self.root.notes.writeAndFollow(
-      (sql, now) => replaceAllRecords(sql, supply, now, done => report(0.7 + (0.2 * done) / total)),
+      (sql, now) =>
+        replaceAllRecords(sql, supply, now, done =>
+          report(0.7 + (0.2 * done) / total),
+        ),
       write,
     );
   }
@@ -94,22 +98,34 @@ export default Store.named('Restores').actions(self => {
         if (!(await confirm(summary))) {
           return;
         }
-        const safety = await unlessUnreadable(() => replaceSafely(archive, report));
-        await (safety ? backups.rotate(safety) : replaceUnreadable(archive, report));
+        const safety = await unlessUnreadable(() =>
+          replaceSafely(archive, report),
+        );
+        await (safety
+          ? backups.rotate(safety)
+          : replaceUnreadable(archive, report));
         await reminders.sync();
-        diagnostics.record({name: 'backup_restored', count: summary.counts.notes});
+        diagnostics.record({
+          name: 'backup_restored',
+          count: summary.counts.notes,
+        });
         toasts.withdrawOffers();
         await self.root.upkeep.sweepAttachments();
         toasts.show({
           message: `Restored ${counted(summary.counts.notes, 'note')}`,
-          action: safety && {label: 'Undo restore', run: () => self.fromBackup(safety, () => true)},
+          action: safety && {
+            label: 'Undo restore',
+            run: () => self.fromBackup(safety, () => true),
+          },
         });
       }),
     );
 
   return {
     fromBackup: (backup, confirm) =>
-      self.root.toasts.attempt(FAILED, () => restore(backupPath(files, backup), confirm)),
+      self.root.toasts.attempt(FAILED, () =>
+        restore(backupPath(files, backup), confirm),
+      ),
 
     fromFile: confirm =>
       self.root.toasts.attempt(FAILED, async () => {

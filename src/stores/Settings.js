@@ -19,7 +19,8 @@ export default Store.named('Settings')
     },
   }))
   .actions(self => ({
-    update: changes => self.root.writeLocal(sql => updateSettings(sql, changes)),
+    update: changes =>
+      self.root.writeLocal(sql => updateSettings(sql, changes)),
 
     setDefaultFolder: id =>
       self.root.toasts.attempt(NOT_SAVED, () =>

@@ -1,7 +1,18 @@
 import {BATCH_SIZE} from '../db/batches';
-import {hasTrashFrom, purgeFolder, purgeNote, purgeTrashFrom} from '../db/purge';
+import {
+  hasTrashFrom,
+  purgeFolder,
+  purgeNote,
+  purgeTrashFrom,
+} from '../db/purge';
 import {updateSettings} from '../db/settings';
-import {countTrash, restoreFolder, restoreNotes, trashFolder, trashNotes} from '../db/trash';
+import {
+  countTrash,
+  restoreFolder,
+  restoreNotes,
+  trashFolder,
+  trashNotes,
+} from '../db/trash';
 import {purgeCutoff} from '../rules/trash';
 import {counted} from '../rules/words';
 import Store from './Store';
@@ -54,15 +65,20 @@ export default Store.named('Trash').actions(self => {
     restore: ({kind, id, name}) =>
       self.root.toasts.attempt('Nothing was restored', async () => {
         await change('Restoring', (sql, now) =>
-          kind === 'folder' ? restoreFolder(sql, id) : restoreNotes(sql, [id], now),
+          kind === 'folder'
+            ? restoreFolder(sql, id)
+            : restoreNotes(sql, [id], now),
         );
         self.root.toasts.show({message: `Restored ${name}`});
       }),
 
     purge: ({kind, id}) =>
-      deleteForGood(sql => (kind === 'folder' ? purgeFolder : purgeNote)(sql, id)),
+      deleteForGood(sql =>
+        (kind === 'folder' ? purgeFolder : purgeNote)(sql, id),
+      ),
 
-    empty: () => deleteForGood(sql => purgeTrashFrom(sql, Number.MAX_SAFE_INTEGER)),
+    empty: () =>
+      deleteForGood(sql => purgeTrashFrom(sql, Number.MAX_SAFE_INTEGER)),
 
     /** A few notes to a transaction, so that a save never waits long. */
     async purgeExpired() {

@@ -80,7 +80,13 @@ export default Store.named('Upkeep')
       /** A step that fails is tried again at the next launch or return. */
       run: coalesced(async () => {
         const {reminders, trash} = self.root;
-        for (const step of [reminders.sync, trash.purgeExpired, forgetOldRecords, self.sweep, backUp]) {
+        for (const step of [
+          reminders.sync,
+          trash.purgeExpired,
+          forgetOldRecords,
+          self.sweep,
+          backUp,
+        ]) {
           await self.whenQuiet();
           if (self.root.status === 'ready') {
             await step().catch(ignore);

@@ -34,13 +34,16 @@ export default Store.named('Versions').actions(self => {
       read(async sql => compare(sql, await readNote(sql, noteId), version)),
 
     restore: (noteId, version) =>
-      self.root.toasts.attempt('The version was not restored; the note is unchanged', async () => {
-        await self.root.notes.write(async (sql, now) => {
-          const [{content}] = await readVersions(sql, [version.seq]);
-          await restoreVersion(sql, noteId, content, now);
-        });
-        self.root.toasts.show({message: 'Version restored'});
-        self.root.reminders.sync();
-      }),
+      self.root.toasts.attempt(
+        'The version was not restored; the note is unchanged',
+        async () => {
+          await self.root.notes.write(async (sql, now) => {
+            const [{content}] = await readVersions(sql, [version.seq]);
+            await restoreVersion(sql, noteId, content, now);
+          });
+          self.root.toasts.show({message: 'Version restored'});
+          self.root.reminders.sync();
+        },
+      ),
   };
 });

@@ -17,7 +17,10 @@ export default Pages.named('MovePreview')
       return {
         rows: rows.map(row => ({
           ...row,
-          values: asShown({...row, values: previewPlaces(row.values, self.fields)}),
+          values: asShown({
+            ...row,
+            values: previewPlaces(row.values, self.fields),
+          }),
         })),
         cursor: end < self.note_ids.length ? end : null,
       };

@@ -7,10 +7,11 @@ import {checkLimit} from '../../rules/limits';
 import {isBlankChecklist, labelOf, startingChecklists} from '../../rules/notes';
 import {placeValues} from '../../rules/placing';
 import {Refusal} from '../../rules/refusal';
-import {fromLocalTime} from '../../rules/repeats';
+import {timeProblem} from '../../rules/repeats';
 import {withTags} from '../../rules/tags';
 import {INBOX} from '../../rules/templates';
 import {characterCount, oneLine} from '../../rules/text';
+import {isSafeLink} from '../../rules/web_links';
 import {newId} from '../../utils/ids';
 import {without} from '../../utils/lists';
 import NoteAttachments from './NoteAttachments';
@@ -23,7 +24,14 @@ const TAG_SUGGESTIONS = 8;
 
 /** A note while it is open, in Quick note or the editor. */
 export default types
-  .compose('Note', NoteSaving, NoteValues, NoteChecklists, NoteLinks, NoteAttachments)
+  .compose(
+    'Note',
+    NoteSaving,
+    NoteValues,
+    NoteChecklists,
+    NoteLinks,
+    NoteAttachments,
+  )
   .views(self => ({
     get folder() {
       return self.root.folders.get(self.folder_id) ?? INBOX;
@@ -39,7 +47,10 @@ export default types
       checkLimit('writing', writingLength(body));
       // Which images are stored depends on the writing, so they save with it.
       const hasImages = self.attachments.some(attachment => attachment.inline);
-      self.change({body, ...(hasImages && {attachments: [...self.attachments]})}, options);
+      self.change(
+        {body, ...(hasImages && {attachments: [...self.attachments]})},
+        options,
+      );
     }
 
     return {
@@ -64,16 +75,24 @@ export default types
       append: (text, linkId) =>
         self.replaceWriting(appendText(self.body, text), {link_ids: [linkId]}),
 
-      addTags: typed => refusable(() => self.change({tags: withTags(self.tags, typed)})),
+      addTags: typed =>
+        refusable(() => self.change({tags: withTags(self.tags, typed)})),
 
-      removeTag: tag => self.change({tags: self.tags.filter(other => other !== tag)}),
+      removeTag: tag =>
+        self.change({tags: self.tags.filter(other => other !== tag)}),
 
-      async tagSuggestions(typed) {
+      openLink: href =>
+        isSafeLink(href) &&
+        self.root.toasts.attempt('The link could not be opened', () =>
+          self.services.system.openUrl(href),
+        ),
+
+      async tagSuggestions(typed, taken) {
         const found = await self.root.db.read(sql =>
-          suggestTags(sql, typed, TAG_SUGGESTIONS + self.tags.length),
+          suggestTags(sql, typed, TAG_SUGGESTIONS + taken.length),
         );
         return found
-          .filter(tag => withTags(self.tags, tag) !== self.tags)
+          .filter(tag => withTags(taken, tag) !== taken)
           .slice(0, TAG_SUGGESTIONS);
       },
 
@@ -90,7 +109,9 @@ export default types
           {
             folder_id: folder.id ?? null,
             values: placeValues(self.values, folder.fields),
-            checklists: isUntouched ? startingChecklists(folder) : self.checklists,
+            checklists: isUntouched
+              ? startingChecklists(folder)
+              : self.checklists,
           },
           {is_edit: false},
         );
@@ -98,8 +119,9 @@ export default types
 
       /** Adds a reminder, in place of the one whose id is given. */
       async setReminder({local_at, repeat}, replacedId) {
-        if (fromLocalTime(local_at) <= self.now()) {
-          throw new Refusal('Choose a time in the future.');
+        const problem = timeProblem(local_at, self.now());
+        if (problem) {
+          throw new Refusal(problem);
         }
         const reminder = {id: newId(), local_at, repeat};
         const reminders = [...without(self.reminders, replacedId), reminder];
@@ -121,11 +143,9 @@ export default types
       changeWithUndo(message, parts, reverse) {
         const {notes, toasts} = self.root;
         self.change(parts);
-        toasts.offerUndo(message, async () => {
-          const note = await notes.open(self.id);
-          const release = notes.hold(note);
-          await note.takeBack(reverse).finally(release);
-        });
+        toasts.offerUndo(message, () =>
+          notes.edit(self.id, note => note.takeBack(reverse)),
+        );
       },
 
       // A link that comes back must not close a circle made in the meantime.
@@ -135,7 +155,9 @@ export default types
           return self.change(reverse(self));
         }
         await self.root.notes.saveAll();
-        const circular = await self.root.db.read(sql => targetsLeadingTo(sql, self.id, ids));
+        const circular = await self.root.db.read(sql =>
+          targetsLeadingTo(sql, self.id, ids),
+        );
         self.change({checklists: cutLinks(reverse(self).checklists, circular)});
       },
     };

@@ -34,9 +34,14 @@ export default types
 
     function add(attachments, placeImages) {
       const isNew = ({inline, file_name}) =>
-        !inline || !self.attachments.some(it => it.inline && it.file_name === file_name);
-      const images = attachments.filter(it => it.inline).map(it => it.file_name);
-      self.change({attachments: [...self.attachments, ...attachments.filter(isNew)]});
+        !inline ||
+        !self.attachments.some(it => it.inline && it.file_name === file_name);
+      const images = attachments
+        .filter(it => it.inline)
+        .map(it => it.file_name);
+      self.change({
+        attachments: [...self.attachments, ...attachments.filter(isNew)],
+      });
       if (images.length > 0 && !placeImages?.(images)) {
         self.replaceWriting(appendImages(self.body, images));
       }
@@ -78,11 +83,17 @@ export default types
           if (error.code === 'permission') {
             self.root.toasts.show({
               message: 'Sheaf is not allowed to open your photos',
-              action: {label: 'Choose a file', run: () => self.attachFiles(options)},
+              action: {
+                label: 'Choose a file',
+                run: () => self.attachFiles(options),
+              },
             });
           } else {
             const isExplained = error.code === 'format';
-            self.root.toasts.fail(NOT_ATTACHED, isExplained ? new Refusal(error.message) : error);
+            self.root.toasts.fail(
+              NOT_ATTACHED,
+              isExplained ? new Refusal(error.message) : error,
+            );
           }
         }
       },
@@ -98,14 +109,19 @@ export default types
         self.root.toasts.attempt('The file could not be opened', async () => {
           const path = attachmentPath(files, file_name);
           if (!(await files.exists(path))) {
-            throw new Refusal('It is missing from this phone. A backup may have it.');
+            throw new Refusal(
+              'It is missing from this phone. A backup may have it.',
+            );
           }
           await sharing.open(path, mime_type, name);
         }),
 
       /** The editor's page cannot read files, so pictures travel as data. */
-      async readPicture({file_name, mime_type}) {
-        const data = await files.readBase64(attachmentPath(files, file_name));
+      async readPicture(fileName) {
+        const {mime_type} = self.attachments.find(
+          it => it.file_name === fileName,
+        );
+        const data = await files.readBase64(attachmentPath(files, fileName));
         return `data:${mime_type};base64,${data}`;
       },
     };

@@ -27,7 +27,9 @@ export default types
     checklist: id => self.checklists.find(block => block.id === id),
 
     checklistWith: lineId =>
-      self.checklists.find(block => block.lines.some(line => line.id === lineId)),
+      self.checklists.find(block =>
+        block.lines.some(line => line.id === lineId),
+      ),
 
     /** The row that a line is part of, among the rows of its checklist. */
     rowOf(lineId) {
@@ -47,9 +49,15 @@ export default types
 
     /** `reverse` gets the checklist as it is when Undo is tapped. */
     const putWithUndo = (message, block, reverse) =>
-      self.changeWithUndo(message, {checklists: withItem(self.checklists, block)}, note => ({
-        checklists: note.checklists.map(it => (it.id === block.id ? reverse(it) : it)),
-      }));
+      self.changeWithUndo(
+        message,
+        {checklists: withItem(self.checklists, block)},
+        note => ({
+          checklists: note.checklists.map(it =>
+            it.id === block.id ? reverse(it) : it,
+          ),
+        }),
+      );
 
     return {
       putChecklist(block, options) {
@@ -73,12 +81,18 @@ export default types
       },
 
       addNestedChecklist: blockId =>
-        addAndType(self.checklist(blockId), [newLine(''), newLine('', {depth: 1})]),
+        addAndType(self.checklist(blockId), [
+          newLine(''),
+          newLine('', {depth: 1}),
+        ]),
 
       setChecklistTitle: (blockId, title) =>
         refusable(() => {
           checkLimit('title', characterCount(title));
-          self.putChecklist({...self.checklist(blockId), title: oneLine(title)});
+          self.putChecklist({
+            ...self.checklist(blockId),
+            title: oneLine(title),
+          });
         }),
 
       setMerging: (blockId, merges) =>
@@ -96,10 +110,20 @@ export default types
 
       typeLine: (lineId, text) =>
         refusable(() => {
-          const [block, nextId] = typeInLine(self.checklistWith(lineId), lineId, text);
+          const [block, nextId] = typeInLine(
+            self.checklistWith(lineId),
+            lineId,
+            text,
+          );
           self.putChecklist(block);
           self.typing_line_id = nextId;
         }),
+
+      /** Edits a part of a merged row, from outside the list. */
+      rewordLine(lineId, text) {
+        self.typeLine(lineId, text);
+        self.stopTyping();
+      },
 
       toggleRow(lineId) {
         const {row} = self.rowOf(lineId);
@@ -108,14 +132,22 @@ export default types
       },
 
       foldRow: (lineId, folded) =>
-        self.putChecklist(foldLine(self.checklistWith(lineId), lineId, folded), {
-          is_edit: false,
-        }),
+        self.putChecklist(
+          foldLine(self.checklistWith(lineId), lineId, folded),
+          {
+            is_edit: false,
+          },
+        ),
 
       shiftRow: (lineId, direction) =>
         refusable(() =>
           self.putChecklist(
-            shiftRow(self.checklistWith(lineId), lineId, direction, self.typing_line_id),
+            shiftRow(
+              self.checklistWith(lineId),
+              lineId,
+              direction,
+              self.typing_line_id,
+            ),
           ),
         ),
 
@@ -126,7 +158,8 @@ export default types
         const ids = idsOf(row.parts);
         if (self.typing_line_id === lineId) {
           const above = rows.slice(0, rows.indexOf(row));
-          self.typing_line_id = above.findLast(it => it.is_typed && !it.is_hidden)?.id ?? null;
+          self.typing_line_id =
+            above.findLast(it => it.is_typed && !it.is_hidden)?.id ?? null;
         }
         if (isBlank(row.line.text)) {
           self.putChecklist(removeLines(before, ids));
@@ -139,10 +172,14 @@ export default types
 
       uncheckAll(blockId) {
         const before = self.checklist(blockId);
-        const ticked = new Set(idsOf(before.lines.filter(line => line.checked)));
+        const ticked = new Set(
+          idsOf(before.lines.filter(line => line.checked)),
+        );
         putWithUndo('All items unchecked', untickAll(before), block => ({
           ...block,
-          lines: block.lines.map(it => (ticked.has(it.id) ? {...it, checked: true} : it)),
+          lines: block.lines.map(it =>
+            ticked.has(it.id) ? {...it, checked: true} : it,
+          ),
         }));
       },
 
@@ -155,7 +192,9 @@ export default types
           self.change(parts);
         } else {
           self.changeWithUndo('Checklist deleted', parts, note => ({
-            checklists: spliced(without(note.checklists, blockId), at, at, [block]),
+            checklists: spliced(without(note.checklists, blockId), at, at, [
+              block,
+            ]),
           }));
         }
       },

@@ -15,6 +15,7 @@ import {labelOf} from '../../rules/notes';
 import {Refusal} from '../../rules/refusal';
 import {isSame} from '../../utils/compare';
 import {byId, withItem} from '../../utils/lists';
+import {ignore} from '../../utils/tasks';
 
 const asSource = note => ({
   note_id: note.id,
@@ -41,7 +42,11 @@ export default types
 
     isOutOfDate({note_id, texts}) {
       const current = self.link_targets?.get(note_id)?.texts;
-      return self.linkState(note_id) === 'live' && !!current && !isSame(current, texts);
+      return (
+        self.linkState(note_id) === 'live' &&
+        !!current &&
+        !isSame(current, texts)
+      );
     },
   }))
   .actions(self => {
@@ -71,22 +76,31 @@ export default types
       });
 
     return {
-      refreshLinks: flow(function* () {
+      /** If the notes cannot be read, links keep the names that they had. */
+      refreshLinks: () => self.readLinks().catch(ignore),
+
+      readLinks: flow(function* () {
         const ids = linkedNoteIds(self.checklists);
         if (ids.length === 0) {
           return;
         }
-        const sourceIds = self.checklists.flatMap(it => it.sources).map(it => it.note_id);
+        const sourceIds = self.checklists
+          .flatMap(it => it.sources)
+          .map(it => it.note_id);
         const [found, recipes] = yield self.root.db.read(async sql => [
           await readLinkTargets(sql, ids),
           await readNotes(sql, sourceIds),
         ]);
-        recipes.forEach(recipe => (found.get(recipe.id).texts = ingredientsOf(recipe)));
+        recipes.forEach(
+          recipe => (found.get(recipe.id).texts = ingredientsOf(recipe)),
+        );
         const targets = new Map(ids.map(id => [id, found.get(id) ?? null]));
         if (!isSame(targets, self.link_targets)) {
           self.link_targets = targets;
         }
-        const checklists = self.checklists.map(block => withLinkLabels(block, found));
+        const checklists = self.checklists.map(block =>
+          withLinkLabels(block, found),
+        );
         if (!isSame(checklists, self.checklists)) {
           self.change({checklists}, {is_edit: false});
         }
@@ -94,19 +108,28 @@ export default types
 
       linkNote: (blockId, noteId) =>
         link(blockId, [noteId], (block, note) =>
-          appendLines(block, [newLine(labelOf(note), {linked_note_id: note.id})]),
+          appendLines(block, [
+            newLine(labelOf(note), {linked_note_id: note.id}),
+          ]),
         ),
 
       /** Copies in the recipes' ingredients, or updates the copies. */
       linkRecipes: (blockId, noteIds) =>
-        link(blockId, noteIds, (block, note) => linkSource(block, asSource(note))),
+        link(blockId, noteIds, (block, note) =>
+          linkSource(block, asSource(note)),
+        ),
 
       unlinkRecipe(blockId, {note_id, title}) {
         const before = self.checklist(blockId);
-        const checklists = withItem(self.checklists, unlinkSource(before, note_id));
+        const checklists = withItem(
+          self.checklists,
+          unlinkSource(before, note_id),
+        );
         self.changeWithUndo(`Removed ${title}`, {checklists}, note => ({
           checklists: note.checklists.map(block =>
-            block.id === blockId ? withSourceBack(block, before, note_id) : block,
+            block.id === blockId
+              ? withSourceBack(block, before, note_id)
+              : block,
           ),
         }));
       },

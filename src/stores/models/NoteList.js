@@ -26,7 +26,11 @@ export default Pages.named('NoteList')
       return self.root.folders.get(self.folder_id);
     },
     get conditions() {
-      return conditionsFrom(self.filters, self.folder?.fields ?? [], self.root.locale);
+      return conditionsFrom(
+        self.filters,
+        self.folder?.fields ?? [],
+        self.root.locale,
+      );
     },
     readPage: (sql, cursor, limit) =>
       self.folder
@@ -37,14 +41,22 @@ export default Pages.named('NoteList')
     async function readSummary(sql) {
       const {folder, conditions} = self;
       return {
-        match_count: conditions.length > 0 ? await countMatches(sql, folder, conditions) : null,
-        totals: folder?.view === 'table' ? await readTotals(sql, folder, conditions) : [],
+        match_count:
+          conditions.length > 0
+            ? await countMatches(sql, folder, conditions)
+            : null,
+        totals:
+          folder?.view === 'table'
+            ? await readTotals(sql, folder, conditions)
+            : [],
       };
     }
 
     return {
       summarise: coalesced(() =>
-        self.root.db.read(readSummary).then(self.set, () => self.set({status: 'failed'})),
+        self.root.db
+          .read(readSummary)
+          .then(self.set, () => self.set({status: 'failed'})),
       ),
 
       /** Totals read the whole folder, so they follow the first page. */
@@ -57,7 +69,10 @@ export default Pages.named('NoteList')
       },
 
       async sortBy(sort_by, sort_descending) {
-        await self.root.folders.arrange(self.folder_id, {sort_by, sort_descending});
+        await self.root.folders.arrange(self.folder_id, {
+          sort_by,
+          sort_descending,
+        });
         await self.restart();
       },
 
@@ -74,7 +89,9 @@ export default Pages.named('NoteList')
       selectAll: () =>
         self.root.toasts.attempt('The notes could not be selected', async () =>
           self.select(
-            await self.root.db.read(sql => readMatchingIds(sql, self.folder, self.conditions)),
+            await self.root.db.read(sql =>
+              readMatchingIds(sql, self.folder, self.conditions),
+            ),
           ),
         ),
 

@@ -2,6 +2,7 @@ import {when} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import {markHandled} from '../../db/handled_links';
 import {saveNote} from '../../db/note_saves';
+import {EMPTY_DOCUMENT} from '../../rules/document';
 import {EDITABLE_PARTS, hasContent, storedForm} from '../../rules/notes';
 import {causeOf} from '../../rules/refusal';
 import {isSame} from '../../utils/compare';
@@ -35,7 +36,10 @@ export default Store.named('NoteSaving')
       return self.reminders.length > 0 || hasContent(self);
     },
     get needs_saving() {
-      return self.changed_parts.length > 0 && (self.is_stored || self.is_worth_keeping);
+      return (
+        self.changed_parts.length > 0 &&
+        (self.is_stored || self.is_worth_keeping)
+      );
     },
     /** blank, saving, saved or failed */
     get status() {
@@ -73,7 +77,9 @@ export default Store.named('NoteSaving')
       follow(record) {
         const known = storedForm(self.saved);
         const parts = EDITABLE_PARTS.filter(
-          part => !self.changed_parts.includes(part) && !isSame(known[part], record[part]),
+          part =>
+            !self.changed_parts.includes(part) &&
+            !isSame(known[part], record[part]),
         );
         self.saved = {...self.saved, ...pick(record, parts)};
         self.set(pick(record, [...parts, 'deleted_at']));
@@ -94,6 +100,14 @@ export default Store.named('NoteSaving')
       /** Saves now, and says whether everything changed so far is stored. */
       save: coalesced(() => self.store()),
 
+      /** As `save`, and also stores a new note that came with text of its own. */
+      keep() {
+        if (!self.is_stored) {
+          self.saved = {...self.saved, body: EMPTY_DOCUMENT};
+        }
+        return self.save();
+      },
+
       whenSaved: () => when(() => !self.needs_saving),
 
       store: flow(function* () {
@@ -105,17 +119,27 @@ export default Store.named('NoteSaving')
         }
         const saving = {...unsaved, parts: self.changed_parts};
         const parts = pick(self, EDITABLE_PARTS);
-        const hasReminders = parts.reminders.length + self.saved.reminders.length > 0;
+        const hasReminders =
+          parts.reminders.length + self.saved.reminders.length > 0;
         unsaved = {is_edit: false, link_ids: []};
         try {
           const folder_id = yield self.root.write(async (sql, now) => {
             await markHandled(sql, saving.link_ids, now);
-            return saveNote(sql, {id: self.id, ...storedForm(parts)}, saving, now);
+            return saveNote(
+              sql,
+              {id: self.id, ...storedForm(parts)},
+              saving,
+              now,
+            );
           });
           if (self.folder_id === parts.folder_id) {
             self.folder_id = folder_id;
           }
-          self.set({saved: {...parts, folder_id}, is_stored: true, failure: null});
+          self.set({
+            saved: {...parts, folder_id},
+            is_stored: true,
+            failure: null,
+          });
         } catch (error) {
           self.failure = {cause: causeOf(error)};
           self.root.diagnostics.record({name: 'save_failed'});

@@ -24,7 +24,9 @@ export default types
       const entry = self.entries.get(field.id);
       return {
         value,
-        text: entry?.text ?? (value ? typeOf(value).typed(value, self.root.locale) : ''),
+        text:
+          entry?.text ??
+          (value ? typeOf(value).typed(value, self.root.locale) : ''),
         currency: entry?.currency ?? value?.currency ?? field.currency,
         problem: entry?.problem,
       };
@@ -37,7 +39,10 @@ export default types
   .actions(self => {
     function put(field, content) {
       const current = self.valueIn(field);
-      if (current?.data === content?.data && current?.currency === content?.currency) {
+      if (
+        current?.data === content?.data &&
+        current?.currency === content?.currency
+      ) {
         return;
       }
       const values = content
@@ -57,8 +62,14 @@ export default types
     return {
       /** While the text is invalid, the value is the one from before this edit. */
       typeValue(field, text, chosen = self.inputFor(field).currency) {
-        const {before} = self.entries.get(field.id) ?? {before: self.valueIn(field)};
-        const {content, problem} = readValue({...field, currency: chosen}, text, self.root.locale);
+        const {before} = self.entries.get(field.id) ?? {
+          before: self.valueIn(field),
+        };
+        const {content, problem} = readValue(
+          {...field, currency: chosen},
+          text,
+          self.root.locale,
+        );
         const currency = content?.currency ?? chosen;
         self.entries.set(field.id, {text, currency, problem, before});
         put(field, problem ? before : content);
@@ -87,9 +98,13 @@ export default types
       },
 
       removeRetained: value =>
-        self.changeWithUndo(`Removed ${value.name}`, {values: without(self.values, value.id)}, note => ({
-          values: withItem(note.values, value),
-        })),
+        self.changeWithUndo(
+          `Removed ${value.name}`,
+          {values: without(self.values, value.id)},
+          note => ({
+            values: withItem(note.values, value),
+          }),
+        ),
 
       async suggestionsFor(field, typed) {
         const found = await self.root.db.read(sql =>

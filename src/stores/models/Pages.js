@@ -12,6 +12,7 @@ export default Store.named('Pages')
     rows: [],
     cursor: null,
     page_size: 40,
+    restarts: 0,
     /** loading, ready or failed */
     status: 'loading',
   }))
@@ -22,7 +23,9 @@ export default Store.named('Pages')
 
     async function load(cursor, limit, merge) {
       try {
-        const page = await self.root.db.read(sql => self.readPage(sql, cursor, limit));
+        const page = await self.root.db.read(sql =>
+          self.readPage(sql, cursor, limit),
+        );
         self.set({...page, rows: merge(page.rows), status: 'ready'});
       } catch {
         self.set({status: 'failed'});
@@ -32,14 +35,19 @@ export default Store.named('Pages')
     // Rows that have not changed keep their identity, and are not drawn again.
     function reusing(rows) {
       const known = byId(self.rows);
-      return rows.map(row => (isSame(row, known.get(row.id)) ? known.get(row.id) : row));
+      return rows.map(row =>
+        isSame(row, known.get(row.id)) ? known.get(row.id) : row,
+      );
     }
 
     return {
       /** Reads again as much as has been read so far. */
       refresh: coalesced(() =>
         inTurn(() => {
-          const limit = Math.max(self.page_size, startsAgain ? 0 : self.rows.length + 1);
+          const limit = Math.max(
+            self.page_size,
+            startsAgain ? 0 : self.rows.length + 1,
+          );
           startsAgain = false;
           return load(null, limit, reusing);
         }),
@@ -48,6 +56,7 @@ export default Store.named('Pages')
       /** Reads the first page, after a change to what the list is of. */
       restart() {
         startsAgain = true;
+        self.restarts += 1;
         return self.refresh();
       },
 

@@ -4,11 +4,16 @@ import {suggestTags} from '../../db/suggestions';
 import {checkLimit} from '../../rules/limits';
 import {queryWords, wordsBeyond} from '../../rules/search';
 import {characterCount} from '../../rules/text';
-import {groupBy, pick} from '../../utils/lists';
+import {chunk, groupBy, pick, runsOf} from '../../utils/lists';
 import Pages from './Pages';
 
-const FILTERS = ['folder_id', 'tag', 'has_reminder', 'has_unchecked', 'has_items'];
-const TAGS_OFFERED = 200;
+const FILTERS = [
+  'folder_id',
+  'tag',
+  'has_reminder',
+  'has_unchecked',
+  'has_items',
+];
 
 export default Pages.named('Search')
   .props({
@@ -33,14 +38,25 @@ export default Pages.named('Search')
 
     get matching_folders() {
       return self.words.length > 0 && !self.has_filters
-        ? self.root.folders.all.filter(it => wordsBeyond(it, self.words).length === 0)
+        ? self.root.folders.all.filter(
+            it => wordsBeyond(it, self.words).length === 0,
+          )
         : [];
     },
 
-    /** `{folder, notes}`, in the order of each folder's best match. */
+    /**
+     * `{folder, notes}`, in the order of each folder's best match. Pages are
+     * grouped one by one, so that more results never shift those on screen.
+     */
     get groups() {
-      return [...groupBy(self.rows, row => row.folder_id)]
-        .map(([id, notes]) => ({folder: self.root.folders.get(id), notes}))
+      const rows = chunk(self.rows, self.page_size).flatMap(page =>
+        [...groupBy(page, row => row.folder_id).values()].flat(),
+      );
+      return runsOf(rows, row => row.folder_id)
+        .map(notes => ({
+          folder: self.root.folders.get(notes[0].folder_id),
+          notes,
+        }))
         .filter(group => group.folder);
     },
 
@@ -55,10 +71,14 @@ export default Pages.named('Search')
         all_folders: self.root.folders.all,
         has_trigrams: self.root.db.has_trigrams,
       };
-      return {...(await readSearchPage(sql, request, cursor, limit)), words, is_answered: true};
+      return {
+        ...(await readSearchPage(sql, request, cursor, limit)),
+        words,
+        is_answered: true,
+      };
     },
 
-    findTags: typed => self.root.db.read(sql => suggestTags(sql, typed, TAGS_OFFERED)),
+    allTags: () => self.root.db.read(sql => suggestTags(sql, '', -1)),
   }))
   .actions(self => ({
     /** Changes the `query` or any of the filters. */

@@ -28,7 +28,9 @@ export default Store.named('ShortcutActions')
 
     async function oneOf(kind, name, matches, describe) {
       if (matches.length === 0) {
-        throw new Refusal(`There is no ${kind} called “${cut(tidy(name), 0, 80)}”.`);
+        throw new Refusal(
+          `There is no ${kind} called “${cut(tidy(name), 0, 80)}”.`,
+        );
       }
       return matches.length === 1
         ? matches[0]
@@ -39,15 +41,24 @@ export default Store.named('ShortcutActions')
     }
 
     const findFolder = name =>
-      oneOf('folder', name, folders.called(name), folder => ({title: folder.name, folder}));
+      oneOf('folder', name, folders.called(name), folder => ({
+        title: folder.name,
+        folder,
+      }));
 
     async function findNote(name) {
       await notes.saveAll().catch(ignore);
-      const matches = await self.root.db.read(sql => findNotesCalled(sql, name));
+      const matches = await self.root.db.read(sql =>
+        findNotesCalled(sql, name),
+      );
       return oneOf('note', name, matches, note => {
         const folder = folders.get(note.folder_id);
         const day = showDay(note.updated_at, self.now());
-        return {title: note.label, detail: dotted(folder.name, day, note.excerpt), folder};
+        return {
+          title: note.label,
+          detail: dotted(folder.name, day, note.excerpt),
+          folder,
+        };
       });
     }
 
@@ -62,14 +73,16 @@ export default Store.named('ShortcutActions')
     }
 
     function startQuickNote(folder) {
-      const note = notes.create(folder);
-      self.ui.showQuickNote(note, self.link.text);
+      self.ui.showQuickNote(notes.create(folder, self.link.text));
       return finish().then(ignore);
     }
 
     async function folderForNewNote(name) {
-      const meansInbox = !folders.default && nameKey(name) === nameKey(INBOX.name);
-      return isBlank(name) || meansInbox ? (folders.default ?? INBOX) : findFolder(name);
+      const meansInbox =
+        !folders.default && nameKey(name) === nameKey(INBOX.name);
+      return isBlank(name) || meansInbox
+        ? (folders.default ?? INBOX)
+        : findFolder(name);
     }
 
     async function show(found, how) {
@@ -105,8 +118,14 @@ export default Store.named('ShortcutActions')
 
       async append() {
         const {note: name, text, id} = self.link;
-        const found = await (isBlank(name) ? self.ui.pickNote() : findNote(name));
-        const request = {title: `Add this to ${found?.label}?`, quote: text, action: 'Add to note'};
+        const found = await (isBlank(name)
+          ? self.ui.pickNote()
+          : findNote(name));
+        const request = {
+          title: `Add this to ${found?.label}?`,
+          quote: text,
+          action: 'Add to note',
+        };
         if (!found || !(await approve(request))) {
           return show(null);
         }
@@ -114,9 +133,11 @@ export default Store.named('ShortcutActions')
         return edit(note, () => note.append(text, id));
       },
 
-      'open-folder': async () => show(await findFolder(self.link.name), self.ui.showFolder),
+      'open-folder': async () =>
+        show(await findFolder(self.link.name), self.ui.showFolder),
 
-      'open-note': async () => show(await findNote(self.link.note), self.ui.showNote),
+      'open-note': async () =>
+        show(await findNote(self.link.note), self.ui.showNote),
 
       async 'create-folder'() {
         const folder = newFolder({name: tidy(self.link.name)});
@@ -124,7 +145,12 @@ export default Store.named('ShortcutActions')
         if (problem) {
           throw new Refusal(problem);
         }
-        if (!(await approve({title: `Create the folder ${folder.name}?`, action: 'Create folder'}))) {
+        if (
+          !(await approve({
+            title: `Create the folder ${folder.name}?`,
+            action: 'Create folder',
+          }))
+        ) {
           return show(null);
         }
         await self.root.write(async (sql, now) => {

@@ -1,4 +1,6 @@
 import {readTrashPage} from '../../db/trash';
 import Pages from './Pages';
 
-export default Pages.named('TrashList').views(() => ({readPage: readTrashPage}));
+export default Pages.named('TrashList').views(() => ({
+  readPage: readTrashPage,
+}));
