@@ -1,4 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
+import {toFileUri} from './paths';
 
 export default {
   documents_dir: fs.DocumentDirectoryPath,
@@ -22,6 +23,7 @@ export default {
   readAscii: async (path, position, length) =>
     length > 0 ? fs.read(path, length, position, 'ascii') : '',
   readBase64: path => fs.readFile(path, 'base64'),
+  uriOf: async path => toFileUri(path),
   sha256: path => fs.hash(path, 'sha256'),
   freeSpace: async () => (await fs.getFSInfo()).freeSpace,
 };

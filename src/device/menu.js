@@ -33,6 +33,7 @@ function asLongPressCard(card, actions, choose) {
 export default function Menu({
   title,
   label,
+  value,
   actions,
   onSelect,
   opensOnLongPress = false,
@@ -60,6 +61,7 @@ export default function Menu({
         accessible: true,
         accessibilityRole: 'button',
         accessibilityLabel: label,
+        accessibilityValue: {text: value},
       })}>
       {opensOnLongPress
         ? Children.toArray(children).map(card =>

@@ -1,0 +1,39 @@
+import 'react-native-url-polyfill/auto';
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import {name} from './app.json';
+import DatePicker from './src/device/date_picker';
+import EditorFrame from './src/device/editor_frame';
+import files from './src/device/files';
+import links from './src/device/links';
+import Menu from './src/device/menu';
+import pickers from './src/device/pickers';
+import scheduler, {listenToNotifications} from './src/device/scheduler';
+import sharing from './src/device/sharing';
+import sqlite from './src/device/sqlite';
+import system from './src/device/system';
+import zip from './src/device/zip';
+import App from './src/screens/App';
+import createStore from './src/stores/Root';
+
+const store = createStore({
+  clock: Date,
+  // Sheaf has no server, so on a phone there is nowhere for events to go.
+  diagnostics: {record() {}},
+  files,
+  links,
+  pickers,
+  scheduler,
+  sharing,
+  sqlite,
+  system,
+  zip,
+});
+const views = {DatePicker, EditorFrame, Menu};
+const started = store.start();
+
+listenToNotifications(() => started.then(store.reminders.sync));
+
+const Sheaf = () => <App store={store} views={views} />;
+
+AppRegistry.registerComponent(name, () => Sheaf);

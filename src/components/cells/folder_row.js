@@ -1,0 +1,41 @@
+import {View} from 'react-native';
+import {counted, thousands} from '../../rules/words';
+import {themed} from '../../theme/theme';
+import {MARGIN} from '../../theme/tokens';
+import {Row} from '../parts/group';
+import Tile from '../parts/tile';
+
+const fieldNames = ({fields}) =>
+  fields
+    .slice(0, 3)
+    .map(field => field.name)
+    .join(', ') || 'No fields';
+
+export default function FolderRow({folder, isDefault, isLifted, ...props}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, isLifted && styles.lifted]}>
+      <Row
+        label={`${folder.name}, ${counted(folder.note_count, 'note')}`}
+        leading={<Tile icon={folder.icon} color={folder.color} />}
+        title={folder.name}
+        weight="semibold"
+        detail={isDefault ? 'Quick notes land here' : fieldNames(folder)}
+        value={thousands(folder.note_count)}
+        style={styles.row}
+        {...props}
+      />
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+const useStyles = themed(colors => ({
+  frame: {paddingHorizontal: MARGIN, backgroundColor: colors.background},
+  lifted: {
+    backgroundColor: colors.raised,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
+  },
+  row: {minHeight: 63, gap: 12},
+  rule: {height: 1, marginStart: 52, backgroundColor: colors.line},
+}));

@@ -1,0 +1,33 @@
+import {observer} from 'mobx-react';
+import {useStore} from '../app_context';
+import useGo from '../hooks/use_go';
+import {noteActions} from '../notes/note_actions';
+import {ActionMenu} from '../parts/more_menu';
+import Touchable from '../parts/touchable';
+
+/** What a touch does to a note in a list: open it, show its menu, or select it. */
+export default observer(function NoteTarget({list, row, ...props}) {
+  const store = useStore();
+  const go = useGo();
+  if (list.is_selecting) {
+    return (
+      <Touchable
+        role="checkbox"
+        aria-checked={list.selection.has(row.id)}
+        onPress={() => list.toggleSelected(row.id)}
+        {...props}
+      />
+    );
+  }
+  const {pin, move, share, remove} = noteActions(store, row);
+  const select = {
+    title: 'Select',
+    symbol: 'checkmark.circle',
+    run: () => list.select([row.id]),
+  };
+  return (
+    <ActionMenu opensOnLongPress actions={[pin, move, select, share, remove]}>
+      <Touchable onPress={() => go.showNote(row.id)} {...props} />
+    </ActionMenu>
+  );
+});

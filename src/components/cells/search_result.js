@@ -1,0 +1,56 @@
+import {memo} from 'react';
+import {Text} from 'react-native';
+import {describeMatch} from '../../rules/search';
+import {themed, useTone} from '../../theme/theme';
+import {CORNER, FONTS} from '../../theme/tokens';
+import {useStore} from '../app_context';
+import useGo from '../hooks/use_go';
+import Touchable from '../parts/touchable';
+import Txt from '../parts/txt';
+
+export function Marked({runs}) {
+  const styles = useStyles();
+  return runs.map(({text, marked}, index) =>
+    marked ? (
+      <Text key={index} testID="match" style={styles.mark}>
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
+  );
+}
+
+export default memo(function SearchResult({note, words, color}) {
+  const styles = useStyles();
+  const go = useGo();
+  const {card} = useTone(color);
+  const {title, place, snippet} = describeMatch(note, words, useStore().locale);
+  return (
+    <Touchable
+      onPress={() => go.showNote(note.id)}
+      style={[styles.card, {backgroundColor: card}]}>
+      <Txt face="name" lines={2}>
+        <Marked runs={title} />
+      </Txt>
+      {snippet.length > 0 && (
+        <Txt face="small" color="soft" lines={2}>
+          {place && <Text style={styles.place}>{`${place} · `}</Text>}
+          <Marked runs={snippet} />
+        </Txt>
+      )}
+    </Touchable>
+  );
+});
+
+const useStyles = themed(colors => ({
+  card: {
+    gap: 3,
+    marginBottom: 10,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: CORNER,
+  },
+  mark: {borderRadius: 3, color: colors.text, backgroundColor: colors.mark},
+  place: {fontFamily: FONTS.semibold},
+}));

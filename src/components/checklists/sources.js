@@ -1,0 +1,43 @@
+import {observer} from 'mobx-react';
+import {View} from 'react-native';
+import {dotted} from '../../rules/words';
+import layout from '../../theme/layout';
+import useGo from '../hooks/use_go';
+import Banner from '../parts/banner';
+import Chip from '../parts/chip';
+
+export const LINK_STATES = {live: '', trashed: 'In Trash', gone: 'Deleted'};
+
+/** The recipes that a checklist draws on. */
+export default observer(function Sources({note, blockId, sources}) {
+  const go = useGo();
+  return (
+    <>
+      <View style={layout.wrap}>
+        {sources.map(source => (
+          <Chip
+            key={source.note_id}
+            icon="chef"
+            title={dotted(
+              source.title,
+              LINK_STATES[note.linkState(source.note_id)],
+            )}
+            removeLabel={`Remove ${source.title}`}
+            onPress={() => go.showNote(source.note_id)}
+            onRemove={() => note.unlinkRecipe(blockId, source)}
+          />
+        ))}
+      </View>
+      {sources.filter(note.isOutOfDate).map(source => (
+        <Banner
+          key={source.note_id}
+          icon="refresh"
+          color="teal"
+          message={`${source.title} has changed.`}
+          action="Update"
+          onPress={() => note.linkRecipes(blockId, [source.note_id])}
+        />
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,33 @@
+import {observer} from 'mobx-react';
+import {StyleSheet, View} from 'react-native';
+import {Group, SectionLabel} from '../parts/group';
+import FieldButton from './field_button';
+import ValueLine from './value_line';
+
+/** Values that match no field of the note's folder. */
+export default observer(function RetainedFields({note}) {
+  const values = note.retained_values;
+  return (
+    values.length > 0 && (
+      <View role="group" aria-label="Retained fields" style={styles.section}>
+        <SectionLabel title="Retained fields" style={styles.label} />
+        <Group>
+          {values.map(value => (
+            <ValueLine key={value.id} value={value}>
+              <FieldButton
+                label={`Remove ${value.name}`}
+                icon="close"
+                onPress={() => note.removeRetained(value)}
+              />
+            </ValueLine>
+          ))}
+        </Group>
+      </View>
+    )
+  );
+});
+
+const styles = StyleSheet.create({
+  section: {marginBottom: 6},
+  label: {marginTop: 8},
+});

@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react';
+import {StyleSheet, View} from 'react-native';
+import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
+import {useStore} from '../app_context';
+import FolderRow from '../cells/folder_row';
+import useGo from '../hooks/use_go';
+import Button from '../parts/button';
+import EmptyState from '../parts/empty_state';
+import {SectionLabel} from '../parts/group';
+import ReorderableList from '../parts/reorderable_list';
+
+export default observer(function FolderList() {
+  const {folders} = useStore();
+  const {navigate} = useNavigation();
+  const go = useGo();
+  const defaultId = folders.default?.id;
+
+  if (folders.all.length === 0) {
+    return (
+      <EmptyState
+        icon="folders"
+        title="No folders yet"
+        message="A folder gives its notes the same fields, such as author, price or rating.">
+        <Button
+          title="Create folder"
+          onPress={() => navigate('FolderEditor')}
+        />
+        <Button
+          title="Start from template"
+          kind="plain"
+          onPress={() => navigate('FolderEditor', {template: 'book'})}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <ReorderableList
+      items={folders.all}
+      onMove={folders.reorder}
+      ListHeaderComponent={
+        <View style={styles.label}>
+          <SectionLabel title="Folders" />
+        </View>
+      }
+      contentContainerStyle={styles.list}
+      renderRow={({item, drag, isActive, moveActions}) => (
+        <FolderRow
+          folder={item}
+          isDefault={item.id === defaultId}
+          isLifted={isActive}
+          onPress={() => go.showFolder(item.id)}
+          onLongPress={drag}
+          {...moveActions}
+        />
+      )}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  label: {paddingHorizontal: MARGIN},
+  list: {paddingBottom: FLOATING_CLEARANCE},
+});

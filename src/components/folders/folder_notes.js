@@ -1,0 +1,49 @@
+import {observer} from 'mobx-react';
+import useGo from '../hooks/use_go';
+import Button from '../parts/button';
+import EmptyState, {Loaded} from '../parts/empty_state';
+import NoteCards from './note_cards';
+import NoteTable from './note_table';
+import ViewBar from './view_bar';
+
+export default observer(function FolderNotes({list, folder}) {
+  const go = useGo();
+  if (folder.note_count === 0) {
+    return (
+      <EmptyState
+        icon={folder.icon}
+        color={folder.color}
+        title="No notes in this folder"
+        message={
+          folder.fields.length > 0
+            ? 'Each note here gets this folder’s fields, and room to write.'
+            : 'Write the first one, or move some here.'
+        }>
+        <Button title="New note" onPress={() => go.showNewNote(folder)} />
+      </EmptyState>
+    );
+  }
+  const Notes = folder.view === 'table' ? NoteTable : NoteCards;
+  return (
+    <>
+      <ViewBar list={list} folder={folder} />
+      <Loaded status={list.status} onRetry={list.update}>
+        {list.rows.length === 0 && list.conditions.length > 0 ? (
+          <EmptyState
+            icon="filter"
+            color={folder.color}
+            title="No matches"
+            message="No note in this folder passes the filter.">
+            <Button
+              title="Clear filter"
+              kind="plain"
+              onPress={() => list.setFilters({})}
+            />
+          </EmptyState>
+        ) : (
+          <Notes list={list} folder={folder} />
+        )}
+      </Loaded>
+    </>
+  );
+});

@@ -1,0 +1,47 @@
+import {observer} from 'mobx-react';
+import {StyleSheet} from 'react-native';
+import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
+import NoteCard from '../cells/note_card';
+import {SectionLabel} from '../parts/group';
+import PagedList from '../parts/paged_list';
+
+const label = id => ({id, kind: 'label'});
+
+function withLabels(rows) {
+  const pinned = rows.filter(row => row.pinned);
+  const rest = rows.slice(pinned.length);
+  return pinned.length > 0
+    ? [
+        label('Pinned'),
+        ...pinned,
+        ...(rest.length > 0 ? [label('Notes')] : []),
+        ...rest,
+      ]
+    : rows;
+}
+
+export default observer(function NoteCards({list, folder}) {
+  return (
+    <PagedList
+      pages={list}
+      data={withLabels(list.rows)}
+      contentContainerStyle={styles.list}
+      renderItem={({item}) =>
+        item.kind === 'label' ? (
+          <SectionLabel title={item.id} style={styles.label} />
+        ) : (
+          <NoteCard list={list} row={item} folder={folder} />
+        )
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  list: {
+    paddingHorizontal: MARGIN,
+    paddingTop: 12,
+    paddingBottom: FLOATING_CLEARANCE,
+  },
+  label: {marginTop: 2},
+});

@@ -1,0 +1,43 @@
+import {observer} from 'mobx-react';
+import {View} from 'react-native';
+import layout from '../../theme/layout';
+import {themed} from '../../theme/theme';
+import {MARGIN} from '../../theme/tokens';
+import {useStore} from '../app_context';
+import {moveNotes} from '../notes/note_actions';
+import Button from '../parts/button';
+
+export default observer(function SelectionBar({list}) {
+  const styles = useStyles();
+  const store = useStore();
+  const actOn = action => ({
+    disabled: list.selection.size === 0,
+    style: layout.fill,
+    onPress: async () =>
+      (await action([...list.selection])) && list.stopSelecting(),
+  });
+  return (
+    <View style={[layout.row, styles.bar]}>
+      <Button
+        title="Move"
+        icon="move"
+        {...actOn(ids => moveNotes(store, ids, list.folder_id))}
+      />
+      <Button
+        title="Delete"
+        icon="trash"
+        kind="wary"
+        {...actOn(store.trash.deleteNotes)}
+      />
+    </View>
+  );
+});
+
+const useStyles = themed(colors => ({
+  bar: {
+    paddingHorizontal: MARGIN,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+}));

@@ -1,0 +1,11 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+/** Has a screen reader say `text` when it appears or changes. */
+export default function useAnnouncement(text) {
+  useEffect(() => {
+    if (text) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+}

@@ -1,0 +1,43 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+import layout from '../../theme/layout';
+import {editReminder} from '../reminders/edit_reminder';
+import Toolbar, {Tool} from './toolbar';
+
+/** Each tool carries the same note on into the full editor. */
+export default function QuickToolbar({note}) {
+  const {replace} = useNavigation();
+  const expand = start => replace('Note', {id: note.id, start, expanded: true});
+  const expandAnd = action => () => {
+    expand();
+    action();
+  };
+  return (
+    <Toolbar label="Quick note tools">
+      <View style={layout.row}>
+        <Tool
+          label="Formatting"
+          icon="formatting"
+          onPress={() => expand('writing')}
+        />
+        <Tool
+          label="Add checklist"
+          icon="checklist"
+          onPress={expandAnd(note.addChecklist)}
+        />
+        <Tool
+          label="Add photo"
+          icon="image"
+          onPress={expandAnd(() => note.attachPhotos({inWriting: true}))}
+        />
+        <Tool label="Add tag" icon="hash" onPress={() => expand('tags')} />
+        <Tool
+          label="Add reminder"
+          icon="bell"
+          onPress={expandAnd(() => editReminder(note))}
+        />
+      </View>
+      <Tool label="Expand" icon="expand" onPress={() => expand('writing')} />
+    </Toolbar>
+  );
+}

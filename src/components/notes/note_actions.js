@@ -1,0 +1,35 @@
+import {openSheet} from '../sheets/open';
+
+/** Asks where to, with a preview, then moves. Says whether the notes moved. */
+export async function moveNotes(store, noteIds, fromId) {
+  const folder = await openSheet('move', {noteIds, fromId});
+  return !!folder && store.moves.move(noteIds, folder);
+}
+
+/** Menu actions on one note, which may be open or only a row. */
+export const noteActions = (store, note) => ({
+  pin: {
+    title: note.pinned ? 'Unpin' : 'Pin',
+    symbol: note.pinned ? 'pin.slash' : 'pin',
+    run: () =>
+      store.toasts.attempt('The note could not be opened', () =>
+        store.notes.edit(note.id, open => open.setPinned(!note.pinned)),
+      ),
+  },
+  move: {
+    title: 'Move',
+    symbol: 'folder',
+    run: () => moveNotes(store, [note.id], note.folder_id),
+  },
+  share: {
+    title: 'Export as Markdown',
+    symbol: 'square.and.arrow.up',
+    run: () => store.exports.note(note),
+  },
+  remove: {
+    title: 'Delete',
+    symbol: 'trash',
+    destructive: true,
+    run: () => store.trash.deleteNotes([note.id]),
+  },
+});

@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react';
+import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import layout from '../../theme/layout';
+import {TOUCH} from '../../theme/tokens';
+import {useAnswer} from '../hooks/use_answer';
+import Chip, {ChipScroller} from '../parts/chip';
+import Icon from '../parts/icon';
+import Input from '../parts/input';
+import Touchable from '../parts/touchable';
+import Txt from '../parts/txt';
+
+const TagInput = observer(({note, onDone}) => {
+  const {tags} = note;
+  const [text, setText] = useState('');
+  const unfinished = useRef('');
+  const {answer: suggestions = []} = useAnswer(
+    useCallback(() => note.tagSuggestions(text, tags), [note, text, tags]),
+  );
+  function type(next) {
+    unfinished.current = next;
+    setText(next);
+  }
+  const add = typed => note.addTags(typed) && type('');
+  // However the input goes away, a tag typed into it is kept.
+  useLayoutEffect(
+    () => () => {
+      note.addTags(unfinished.current);
+    },
+    [note],
+  );
+  return (
+    <>
+      <Input
+        label="Tag"
+        placeholder="Add tag"
+        face="small"
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={text}
+        onChangeText={next => (/[,，]/.test(next) ? add(next) : type(next))}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onSubmitEditing={() => (text ? add(text) : onDone())}
+        onBlur={onDone}
+        style={styles.input}
+      />
+      <View style={styles.suggestions}>
+        <ChipScroller>
+          {suggestions.map(tag => (
+            <Chip
+              key={tag}
+              label={`Add #${tag}`}
+              title={tag}
+              icon="plus"
+              color="accent"
+              onPress={() => add(tag)}
+            />
+          ))}
+        </ChipScroller>
+      </View>
+    </>
+  );
+});
+
+export default observer(function Tags({note, startsEditing}) {
+  const {push} = useNavigation();
+  const [isEditing, setEditing] = useState(startsEditing);
+  return (
+    <View style={layout.wrap}>
+      {note.tags.map(tag => (
+        <Chip
+          key={tag}
+          title={`#${tag}`}
+          onPress={() => push('Search', {tag})}
+          onLongPress={() => setEditing(true)}
+          onRemove={isEditing ? () => note.removeTag(tag) : undefined}
+        />
+      ))}
+      {isEditing ? (
+        <TagInput note={note} onDone={() => setEditing(false)} />
+      ) : (
+        <Touchable
+          onPress={() => setEditing(true)}
+          style={[layout.tightRow, styles.add]}>
+          <Icon name="plus" size={15} color="soft" />
+          <Txt face="small" color="soft">
+            Add tag
+          </Txt>
+        </Touchable>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  add: {minHeight: TOUCH},
+  input: {flexGrow: 1, width: 100, minHeight: TOUCH},
+  suggestions: {width: '100%'},
+});

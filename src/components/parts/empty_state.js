@@ -1,0 +1,72 @@
+import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
+import {useTheme} from '../../theme/theme';
+import {FLOATING_CLEARANCE} from '../../theme/tokens';
+import useAfter from '../hooks/use_after';
+import Button from './button';
+import Tile from './tile';
+import Txt from './txt';
+
+/** What a screen shows in place of its content. Children are its buttons. */
+export default function EmptyState({
+  icon,
+  color = 'teal',
+  title,
+  message,
+  children,
+}) {
+  return (
+    <ScrollView
+      contentContainerStyle={styles.page}
+      keyboardShouldPersistTaps="handled">
+      <Tile icon={icon} color={color} size={80} />
+      <Txt role="heading" face="title" style={[styles.text, styles.title]}>
+        {title}
+      </Txt>
+      <Txt color="soft" style={styles.text}>
+        {message}
+      </Txt>
+      <View style={styles.buttons}>{children}</View>
+    </ScrollView>
+  );
+}
+
+export function Loading() {
+  const {colors} = useTheme();
+  return useAfter(300) ? (
+    <ActivityIndicator
+      aria-label="Loading"
+      color={colors.accent}
+      style={styles.page}
+    />
+  ) : null;
+}
+
+/** Shows its children once `status` is ready, and until then, why not. */
+export function Loaded({status, onRetry, children}) {
+  if (status === 'failed') {
+    return (
+      <EmptyState
+        icon="warning"
+        color="rust"
+        title="This could not be read"
+        message="Nothing has been changed or deleted.">
+        <Button title="Try again" onPress={() => onRetry()} />
+      </EmptyState>
+    );
+  }
+  return status === 'ready' ? children : <Loading />;
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 40,
+    paddingTop: 24,
+    paddingBottom: FLOATING_CLEARANCE,
+  },
+  text: {textAlign: 'center'},
+  title: {marginTop: 20, marginBottom: 8},
+  buttons: {alignSelf: 'stretch', gap: 10, marginTop: 24},
+});

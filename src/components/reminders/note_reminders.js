@@ -1,0 +1,46 @@
+import {observer} from 'mobx-react';
+import {View} from 'react-native';
+import {nextOccurrence, showReminder} from '../../rules/repeats';
+import layout from '../../theme/layout';
+import {useStore} from '../app_context';
+import Banner from '../parts/banner';
+import Chip from '../parts/chip';
+import {editReminder} from './edit_reminder';
+
+export const PermissionBanner = observer(() => {
+  const {reminders} = useStore();
+  return (
+    reminders.are_blocked && (
+      <Banner
+        icon="bell_off"
+        color="amber"
+        message="Notifications are off, so reminders cannot alert you."
+        action="Open settings"
+        onPress={reminders.allow}
+      />
+    )
+  );
+});
+
+export default observer(function NoteReminders({note}) {
+  const store = useStore();
+  const now = Math.max(store.now(), store.reminders.synced_at);
+  const isToCome = reminder => nextOccurrence(reminder, now) !== null;
+  return (
+    <>
+      <View style={layout.wrap}>
+        {note.reminders.map(reminder => (
+          <Chip
+            key={reminder.id}
+            label={`Reminder: ${showReminder(reminder, now)}`}
+            title={showReminder(reminder, now)}
+            icon={isToCome(reminder) ? 'bell' : 'check'}
+            color={isToCome(reminder) ? 'accent' : 'soft'}
+            onPress={() => editReminder(note, reminder)}
+          />
+        ))}
+      </View>
+      {note.reminders.some(isToCome) && <PermissionBanner />}
+    </>
+  );
+});

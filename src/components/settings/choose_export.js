@@ -1,0 +1,31 @@
+import {choose, chooseFolder} from '../sheets/open';
+
+export default async function chooseExport({exports, folders}) {
+  const ofFolder = exportIt => async () => {
+    const folder = await chooseFolder('Export which folder?', folders.all);
+    return folder && exportIt(folder);
+  };
+  const start = await choose({
+    title: 'Export',
+    subtitle:
+      'For reading in other apps. To move to a new phone, save a copy of a backup.',
+    options: [
+      {
+        title: 'All notes as Markdown',
+        icon: 'folders',
+        value: exports.everything,
+      },
+      {
+        title: 'A folder as Markdown',
+        icon: 'folder',
+        value: ofFolder(exports.folder),
+      },
+      {
+        title: 'A folder’s fields as CSV',
+        icon: 'table',
+        value: ofFolder(exports.fields),
+      },
+    ],
+  });
+  await start?.();
+}

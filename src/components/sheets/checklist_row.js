@@ -1,0 +1,87 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {MANUAL, textOf} from '../../rules/checklists/rows';
+import layout from '../../theme/layout';
+import {ROW_MOVES} from '../checklists/row_moves';
+import {Controls} from '../fields/value_line';
+import Button from '../parts/button';
+import Chip from '../parts/chip';
+import {Group, Row} from '../parts/group';
+import Input from '../parts/input';
+import Txt from '../parts/txt';
+import Sheet, {useAnswerSheet} from './sheet';
+
+function Parts({note, row, sources}) {
+  return (
+    <Group>
+      {row.parts.map(part =>
+        part.source_note_id ? (
+          <Row
+            key={part.id}
+            title={part.text}
+            value={
+              sources.find(it => it.note_id === part.source_note_id)?.title
+            }
+          />
+        ) : (
+          <Controls key={part.id}>
+            <Input
+              label="Your own item"
+              defaultValue={part.text}
+              onChangeText={text => note.rewordLine(part.id, text)}
+              style={styles.own}
+            />
+            <Txt face="small" color="soft">
+              {MANUAL}
+            </Txt>
+          </Controls>
+        ),
+      )}
+    </Group>
+  );
+}
+
+/** A merged, linked or copied row: its parts, and its moves. Answers with an action to run. */
+export default function ChecklistRowSheet({note, lineId}) {
+  const answer = useAnswerSheet();
+  // Held still, since editing a part can take it out of the row.
+  const [{row}] = useState(() => note.rowOf(lineId));
+  const footer = (
+    <View style={layout.row}>
+      <Button
+        title="Delete item"
+        kind="wary"
+        style={layout.fill}
+        onPress={() => answer(() => note.removeRow(lineId))}
+      />
+      <Button title="Done" style={layout.fill} onPress={() => answer()} />
+    </View>
+  );
+  return (
+    <Sheet
+      title={row.parts.length > 1 ? row.line.name : textOf(row)}
+      footer={footer}>
+      <View style={layout.stack}>
+        {!row.line.linked_note_id && (
+          <Parts
+            note={note}
+            row={row}
+            sources={note.checklistWith(lineId).sources}
+          />
+        )}
+        <View style={layout.wrap}>
+          {ROW_MOVES.map(({direction, label, icon}) => (
+            <Chip
+              key={direction}
+              title={label}
+              icon={icon}
+              onPress={() => answer(() => note.shiftRow(lineId, direction))}
+            />
+          ))}
+        </View>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({own: {flex: 1, minHeight: 48}});

@@ -1,0 +1,139 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {fieldProblems, retypeProblem} from '../../rules/field_changes';
+import {FIELD_TYPES, typeOf} from '../../rules/field_types';
+import {tidy} from '../../rules/text';
+import layout from '../../theme/layout';
+import {chooseCurrency} from '../fields/choose_currency';
+import OptionList, {newOption} from '../fields/option_list';
+import Button from '../parts/button';
+import Chip from '../parts/chip';
+import {Group, Row, SectionLabel} from '../parts/group';
+import {BoxedInput, Problem} from '../parts/input';
+import Sheet, {useAnswerSheet} from './sheet';
+
+const BLANK = {name: '', type: 'text', options: []};
+
+const toForm = (field, saved, defaultCurrency) => ({
+  ...field,
+  currency: field.currency ?? defaultCurrency,
+  options: (field.options.length > 0 ? field.options : ['']).map(text => {
+    const [old] = field.renamed_options?.find(([, name]) => name === text) ?? [
+      text,
+    ];
+    return {
+      ...newOption(),
+      text,
+      was: saved?.options.includes(old) ? old : null,
+    };
+  }),
+});
+
+function fromForm(form) {
+  const options = form.options
+    .map(option => ({...option, text: tidy(option.text)}))
+    .filter(option => option.text !== '');
+  return {
+    ...form,
+    options: options.map(option => option.text),
+    renamed_options: options
+      .filter(({was, text}) => was && was !== text)
+      .map(({was, text}) => [was, text]),
+  };
+}
+
+/** Answers with the edited field, or 'remove'. `saved` is the field as stored. */
+export default function FieldSheet({field, saved, others, defaultCurrency}) {
+  const answer = useAnswerSheet();
+  const [first] = useState(() =>
+    toForm(field ?? BLANK, saved, defaultCurrency),
+  );
+  const [form, setForm] = useState(first);
+  const [wasTried, setTried] = useState(false);
+  const [typeProblem, setTypeProblem] = useState(null);
+  const change = changes => setForm(current => ({...current, ...changes}));
+  const problems = fieldProblems(fromForm(form), others);
+  const shown = (wasTried && problems) || {};
+
+  function chooseType(type) {
+    const problem = saved && retypeProblem(saved, type);
+    setTypeProblem(problem);
+    if (!problem) {
+      change({type});
+    }
+  }
+
+  const footer = (
+    <View style={layout.row}>
+      {field && (
+        <Button
+          title="Remove field"
+          kind="wary"
+          style={layout.fill}
+          onPress={() => answer('remove')}
+        />
+      )}
+      <Button
+        title="Done"
+        style={layout.fill}
+        onPress={() => (problems ? setTried(true) : answer(fromForm(form)))}
+      />
+    </View>
+  );
+  return (
+    <Sheet
+      title={field ? 'Edit field' : 'New field'}
+      footer={footer}
+      closeOnTouchBackdrop={form === first}>
+      <BoxedInput
+        label="Field name"
+        autoFocus={!field}
+        value={form.name}
+        problem={shown.name}
+        onChangeText={name => change({name})}
+      />
+      <SectionLabel title="Type" />
+      <View role="radiogroup" aria-label="Type" style={layout.wrap}>
+        {Object.entries(FIELD_TYPES).map(([type, {label, icon}]) => (
+          <Chip
+            key={type}
+            role="radio"
+            title={label}
+            icon={icon}
+            color={saved && retypeProblem(saved, type) ? 'soft' : 'text'}
+            selected={type === form.type}
+            onPress={() => chooseType(type)}
+          />
+        ))}
+      </View>
+      <Problem text={typeProblem} />
+      {typeOf(form).has_options && (
+        <>
+          <SectionLabel title="Options" />
+          <OptionList
+            options={form.options}
+            problem={shown.options}
+            onChange={options => change({options})}
+          />
+        </>
+      )}
+      {typeOf(form).has_currency && (
+        <>
+          <SectionLabel title="Each value can have a currency of its own" />
+          <Group>
+            <Row
+              title="Default currency"
+              value={form.currency}
+              onPress={async () =>
+                change({
+                  currency:
+                    (await chooseCurrency(form.currency)) ?? form.currency,
+                })
+              }
+            />
+          </Group>
+        </>
+      )}
+    </Sheet>
+  );
+}

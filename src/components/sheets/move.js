@@ -1,0 +1,89 @@
+import {observer} from 'mobx-react';
+import {useState} from 'react';
+import {nameProblem} from '../../rules/names';
+import {counted} from '../../rules/words';
+import MovePreview from '../../stores/models/MovePreview';
+import {without} from '../../utils/lists';
+import {useStore} from '../app_context';
+import MovePreviewCell from '../cells/move_preview';
+import Button from '../parts/button';
+import {Loaded} from '../parts/empty_state';
+import {Group, Row} from '../parts/group';
+import {BoxedInput} from '../parts/input';
+import {FolderTile} from './choose';
+import {useCheckedText} from './prompt';
+import Sheet, {useAnswerSheet} from './sheet';
+
+/** Asks where to, shows what will become of each value, and answers with the folder. */
+export default observer(function MoveSheet({noteIds, fromId}) {
+  const store = useStore();
+  const answer = useAnswerSheet();
+  const [{isNaming, folder, preview}, setStep] = useState({});
+  const title = `Move ${counted(noteIds.length, 'note')} to`;
+  const back = () => setStep({});
+
+  function showPreview(destination) {
+    const pages = store.spawn(MovePreview, {
+      note_ids: noteIds,
+      fields: destination.fields,
+    });
+    pages.refresh().then(() => setStep({folder: destination, preview: pages}));
+  }
+  const naming = useCheckedText(
+    '',
+    name => nameProblem(name, store.folders.all, 'folder'),
+    name => showPreview(store.moves.newDestination(name)),
+  );
+
+  if (folder) {
+    return (
+      <Sheet
+        title={`${title} ${folder.name}`}
+        subtitle="Writing, checklists, reminders and attachments move as they are. Retained values stay on the note."
+        onBack={back}
+        isTall={noteIds.length > 2}
+        footer={<Button title="Confirm" onPress={() => answer(folder)} />}
+        list={{
+          data: preview.rows,
+          renderItem: ({item}) => <MovePreviewCell row={item} />,
+          onEndReached: () => preview.loadMore(),
+          tabIndex: 0,
+          ListFooterComponent: (
+            <Loaded status={preview.status} onRetry={preview.refresh} />
+          ),
+        }}
+      />
+    );
+  }
+  if (isNaming) {
+    return (
+      <Sheet
+        title={`${title} a new folder`}
+        onBack={back}
+        footer={<Button title="Continue" onPress={naming.submit} />}>
+        <BoxedInput label="Folder name" {...naming.input} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={title}>
+      <Group>
+        <Row
+          leading={<FolderTile folder={{icon: 'new_folder', color: 'teal'}} />}
+          title="New folder"
+          weight="semibold"
+          color="accent"
+          onPress={() => setStep({isNaming: true})}
+        />
+        {without(store.folders.all, fromId).map(other => (
+          <Row
+            key={other.id}
+            leading={<FolderTile folder={other} />}
+            title={other.name}
+            onPress={() => showPreview(other)}
+          />
+        ))}
+      </Group>
+    </Sheet>
+  );
+});

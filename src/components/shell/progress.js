@@ -1,0 +1,76 @@
+import {observer} from 'mobx-react';
+import {useEffect} from 'react';
+import {ActivityIndicator, BackHandler, StyleSheet, View} from 'react-native';
+import layout from '../../theme/layout';
+import {themed, useTheme} from '../../theme/theme';
+import {MARGIN, SHEET_CORNER} from '../../theme/tokens';
+import {useStore} from '../app_context';
+import useAfter from '../hooks/use_after';
+import useAnnouncement from '../hooks/use_announcement';
+import useBottomInset from '../hooks/use_bottom_inset';
+import Txt from '../parts/txt';
+
+const ProgressSheet = observer(({jobs}) => {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const paddingBottom = useBottomInset() + 2 * MARGIN;
+  const isSlow = useAfter(250);
+  const percent = Math.round(jobs.share * 100);
+  useAnnouncement(isSlow && jobs.title);
+  useEffect(() => {
+    const listener = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => true,
+    );
+    return () => listener.remove();
+  }, []);
+  return (
+    <View
+      aria-modal={isSlow || undefined}
+      role={isSlow ? 'dialog' : undefined}
+      aria-label={isSlow ? jobs.title : undefined}
+      style={[styles.cover, isSlow && styles.scrim]}>
+      {isSlow && (
+        <View style={[styles.sheet, {paddingBottom}]}>
+          <View style={layout.row}>
+            <Txt face="heading" style={layout.fill}>{`${jobs.title}…`}</Txt>
+            <ActivityIndicator aria-hidden color={colors.accent} />
+          </View>
+          <View
+            role="progressbar"
+            aria-label={jobs.title}
+            aria-valuenow={percent}
+            style={styles.track}>
+            <View style={[styles.done, {width: `${percent}%`}]} />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+});
+
+/** Covers the app during long work. It is no modal, so pickers can open over it. */
+export default observer(function Progress() {
+  const {jobs} = useStore();
+  return jobs.title ? <ProgressSheet jobs={jobs} /> : null;
+});
+
+const useStyles = themed(colors => ({
+  cover: {...StyleSheet.absoluteFill, justifyContent: 'flex-end'},
+  scrim: {backgroundColor: colors.scrim},
+  sheet: {
+    gap: MARGIN,
+    paddingHorizontal: MARGIN,
+    paddingTop: 24,
+    borderTopLeftRadius: SHEET_CORNER,
+    borderTopRightRadius: SHEET_CORNER,
+    backgroundColor: colors.raised,
+  },
+  track: {
+    height: 8,
+    borderRadius: 4,
+    overflow: 'hidden',
+    backgroundColor: colors.line,
+  },
+  done: {height: 8, backgroundColor: colors.accent},
+}));

@@ -1,0 +1,39 @@
+import {View} from 'react-native';
+import layout from '../../theme/layout';
+import {themed} from '../../theme/theme';
+import {MARGIN} from '../../theme/tokens';
+import useBottomInset from '../hooks/use_bottom_inset';
+import Toasts from './toasts';
+
+/**
+ * A screen's frame. The `footer` rides on the keyboard, and toasts stack above
+ * it and the `floating` button, so that none hides another.
+ */
+export default function Screen({ruled, floating, footer, children}) {
+  const styles = useStyles();
+  const paddingBottom = useBottomInset();
+  return (
+    <View style={[layout.fill, ruled && styles.ruled, {paddingBottom}]}>
+      <View style={layout.fill}>
+        {children}
+        <View style={styles.overlay}>
+          <Toasts />
+          {floating}
+        </View>
+      </View>
+      {footer}
+    </View>
+  );
+}
+
+const useStyles = themed(colors => ({
+  ruled: {borderTopWidth: 1, borderTopColor: colors.line},
+  overlay: {
+    position: 'absolute',
+    left: MARGIN,
+    right: MARGIN,
+    bottom: MARGIN,
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+}));

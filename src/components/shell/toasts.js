@@ -1,0 +1,87 @@
+import {useIsFocused, useRoute} from '@react-navigation/native';
+import {observer} from 'mobx-react';
+import {View} from 'react-native';
+import layout from '../../theme/layout';
+import {themed} from '../../theme/theme';
+import {CORNER} from '../../theme/tokens';
+import {useStore} from '../app_context';
+import useAnnouncement from '../hooks/use_announcement';
+import useGo from '../hooks/use_go';
+import {IconButton, TextButton} from '../parts/button';
+import Icon from '../parts/icon';
+import Txt from '../parts/txt';
+
+function Toast({message, detail, is_error, action, onAct, onDismiss}) {
+  const styles = useStyles();
+  useAnnouncement([message, detail].filter(Boolean).join('. '));
+  return (
+    <View
+      role={is_error ? 'alert' : 'status'}
+      style={[layout.row, styles.toast]}>
+      {is_error && <Icon name="warning" size={18} color="toast_danger" />}
+      <View style={styles.words}>
+        <Txt face="small" weight="medium" color="on_toast" lines={4}>
+          {message}
+        </Txt>
+        {!!detail && (
+          <Txt face="small" color="on_toast">
+            {detail}
+          </Txt>
+        )}
+      </View>
+      {action ? (
+        <TextButton title={action.label} color="toast_action" onPress={onAct} />
+      ) : (
+        <IconButton
+          label="Dismiss"
+          icon="close"
+          size={18}
+          color="on_toast"
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+export default observer(function Toasts() {
+  const {notes, toasts} = useStore();
+  const {params} = useRoute();
+  const go = useGo();
+  if (!useIsFocused()) {
+    return null;
+  }
+  const unsaved = notes.failing.find(note => note.id !== params?.id);
+  return (
+    <>
+      {unsaved && (
+        <Toast
+          message={`“${unsaved.label}” is not saved yet`}
+          detail="Sheaf keeps trying while it is open."
+          is_error
+          action={{label: 'Open'}}
+          onAct={() => go.showNote(unsaved.id)}
+        />
+      )}
+      {toasts.shown.map(toast => (
+        <Toast
+          key={toast.id}
+          {...toast}
+          onAct={() => toasts.act(toast)}
+          onDismiss={() => toasts.dismiss(toast.id)}
+        />
+      ))}
+    </>
+  );
+});
+
+const useStyles = themed(colors => ({
+  toast: {
+    minHeight: 52,
+    paddingStart: 16,
+    paddingEnd: 4,
+    borderRadius: CORNER,
+    backgroundColor: colors.toast,
+  },
+  words: {flex: 1, paddingVertical: 10},
+}));

@@ -1,0 +1,42 @@
+import {useCallback} from 'react';
+import {Image, View} from 'react-native';
+import {themed} from '../../theme/theme';
+import {CORNER} from '../../theme/tokens';
+import {useStore} from '../app_context';
+import {useAnswer} from '../hooks/use_answer';
+import Icon from '../parts/icon';
+
+const withShape = uri =>
+  new Promise((resolve, reject) =>
+    Image.getSize(
+      uri,
+      (width, height) => resolve({uri, aspectRatio: width / height}),
+      reject,
+    ),
+  );
+
+/** A stored picture. A grey frame stands in while it loads, or if it is missing. */
+export default function Picture({fileName, style}) {
+  const styles = useStyles();
+  const {notes} = useStore();
+  const {answer} = useAnswer(
+    useCallback(() => notes.uriOf(fileName).then(withShape), [notes, fileName]),
+  );
+  return answer ? (
+    <Image
+      aria-label="Photo"
+      source={{uri: answer.uri}}
+      resizeMethod="resize"
+      style={[styles.picture, {aspectRatio: answer.aspectRatio}, style]}
+    />
+  ) : (
+    <View style={[styles.picture, styles.absent, style]}>
+      <Icon name="image" color="soft" />
+    </View>
+  );
+}
+
+const useStyles = themed(colors => ({
+  picture: {width: '100%', borderRadius: CORNER, backgroundColor: colors.well},
+  absent: {aspectRatio: 4 / 3, alignItems: 'center', justifyContent: 'center'},
+}));

@@ -1,0 +1,121 @@
+import {observable, reaction, runInAction} from 'mobx';
+import {useEffect, useState} from 'react';
+import {imageBlocks, replaceBlocks} from '../../rules/document';
+import {isSame} from '../../utils/compare';
+import {ignore} from '../../utils/tasks';
+
+/** The app's side of the conversation with the editor's web page. */
+function createWritingPage(note, startsFocused) {
+  const set = changes => runInAction(() => Object.assign(page, changes));
+  const call = (name, ...args) =>
+    page.link.bridge.injectJS(
+      `sheaf.${name}(...${JSON.stringify(args)}); true;`,
+    );
+  let waiting = [];
+  let hasStarted = false;
+
+  const listeners = {
+    loaded({height}) {
+      set({is_ready: true, height});
+      if (page.wants_focus) {
+        call('focus');
+      }
+      waiting.forEach(run => run());
+      waiting = [];
+    },
+    changed: ({start, end, blocks}) =>
+      note.setWriting(replaceBlocks(note.body, start, end, blocks)),
+    caretMoved({caret, formats}) {
+      set({
+        caret,
+        wants_focus: false,
+        ...(!isSame(formats, page.formats) && {formats}),
+      });
+    },
+    blurred: () => set({caret: null}),
+    linkTapped: ({href}) => note.openLink(href),
+    needsPicture: ({file_name}) =>
+      note
+        .readPicture(file_name)
+        .then(uri => call('showPicture', file_name, uri), ignore),
+  };
+
+  const page = observable(
+    {
+      /** Set by the component that draws the page: `{bridge, variables}`. */
+      link: {},
+      /** Rises when the page has died, so that a new one is made. */
+      generation: 0,
+      is_ready: false,
+      wants_focus: startsFocused,
+      height: 0,
+      caret: null,
+      formats: {},
+
+      dress: () => hasStarted && call('dress', page.link.variables),
+
+      load: () => hasStarted && call('load', note.body, note.writing_epoch),
+
+      /** iOS starts the page twice, so this is not only a first step. */
+      started() {
+        hasStarted = true;
+        page.dress();
+        page.load();
+      },
+
+      died() {
+        hasStarted = false;
+        set({is_ready: false, caret: null, generation: page.generation + 1});
+      },
+
+      resized: height => page.is_ready && set({height}),
+
+      /** A message about writing that has since been replaced is out of date. */
+      heard: message =>
+        message.epoch === note.writing_epoch &&
+        listeners[message.name](message),
+
+      focus: () => (page.is_ready ? call('focus') : set({wants_focus: true})),
+
+      stopWantingFocus: () => set({wants_focus: false}),
+
+      whenReady(run) {
+        if (page.is_ready) {
+          run();
+        } else {
+          waiting.push(run);
+          page.focus();
+        }
+      },
+
+      command: (name, ...args) =>
+        page.whenReady(() => page.link.bridge[name](...args)),
+
+      setLink: href => page.whenReady(() => call('setLink', href)),
+
+      placeImages(fileNames) {
+        if (page.is_ready) {
+          call('insert', imageBlocks(fileNames));
+        }
+        return page.is_ready;
+      },
+
+      closed: () => set({is_ready: false}),
+    },
+    {},
+    {deep: false},
+  );
+  return page;
+}
+
+export default function useWritingPage(note, startsFocused) {
+  const [page] = useState(() => createWritingPage(note, startsFocused));
+  useEffect(() => {
+    const stop = reaction(() => note.writing_epoch, page.load);
+    return () => {
+      stop();
+      page.closed();
+    };
+  }, [note, page]);
+  return page;
+}

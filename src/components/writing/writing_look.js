@@ -1,0 +1,15 @@
+// Shared by the editor's page and the native drawing, so that one can take the
+// other's place without a line moving.
+import {FONTS, TYPE} from '../../theme/tokens';
+
+export const WRITING_PADDING = 6;
+export const SMALLEST_HEIGHT = 48;
+export const LIST_INDENT = 28;
+export const IMAGE_GAP = 8;
+export const HEADING_GAP = 12;
+
+export const headingFace = level => ({
+  ...(level === 1 ? TYPE.title : TYPE.heading),
+  fontFamily: FONTS.bold,
+  letterSpacing: 0,
+});

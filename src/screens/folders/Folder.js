@@ -1,0 +1,39 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {observer} from 'mobx-react';
+import FolderNotes from '../../components/folders/folder_notes';
+import SelectionBar from '../../components/folders/selection_bar';
+import FolderHeader from '../../components/header/folder_header';
+import useFresh from '../../components/hooks/use_fresh';
+import useGo from '../../components/hooks/use_go';
+import useLeaveWhen from '../../components/hooks/use_leave_when';
+import useModel from '../../components/hooks/use_model';
+import {FloatingButton} from '../../components/parts/button';
+import Screen from '../../components/shell/screen';
+import NoteList from '../../stores/models/NoteList';
+
+export default observer(function FolderScreen({route, navigation}) {
+  const go = useGo();
+  const list = useModel(NoteList, {folder_id: route.params.id});
+  const {folder, is_selecting} = list;
+  useFresh(list.update);
+  useLeaveWhen(!folder);
+  // The system's Back leaves Select mode first.
+  usePreventRemove(is_selecting, list.stopSelecting);
+  if (!folder) {
+    return null;
+  }
+  const addNote = () => navigation.isFocused() && go.showNewNote(folder);
+  return (
+    <Screen
+      footer={is_selecting && <SelectionBar list={list} />}
+      floating={
+        !is_selecting &&
+        folder.note_count > 0 && (
+          <FloatingButton title="New note" icon="plus" onPress={addNote} />
+        )
+      }>
+      <FolderHeader list={list} folder={folder} />
+      <FolderNotes list={list} folder={folder} />
+    </Screen>
+  );
+});

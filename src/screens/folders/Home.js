@@ -1,0 +1,40 @@
+import {StyleSheet, View} from 'react-native';
+import {useStore} from '../../components/app_context';
+import FolderList from '../../components/folders/folder_list';
+import useGo from '../../components/hooks/use_go';
+import {FloatingButton} from '../../components/parts/button';
+import {SearchFrame} from '../../components/parts/input';
+import Touchable from '../../components/parts/touchable';
+import Txt from '../../components/parts/txt';
+import {PermissionBanner} from '../../components/reminders/note_reminders';
+import Screen from '../../components/shell/screen';
+import {MARGIN} from '../../theme/tokens';
+
+export default function HomeScreen({navigation}) {
+  const {notes} = useStore();
+  const go = useGo();
+  return (
+    <Screen
+      floating={
+        <FloatingButton
+          title="Quick note"
+          icon="write"
+          onPress={() =>
+            navigation.isFocused() && go.showQuickNote(notes.create())
+          }
+        />
+      }>
+      <View style={styles.top}>
+        <Touchable label="Search" onPress={() => navigation.navigate('Search')}>
+          <SearchFrame>
+            <Txt color="soft">Search</Txt>
+          </SearchFrame>
+        </Touchable>
+        <PermissionBanner />
+      </View>
+      <FolderList />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({top: {paddingHorizontal: MARGIN}});

@@ -1,0 +1,19 @@
+import {observer} from 'mobx-react';
+import Header from '../../components/header/header';
+import NoteButtons from '../../components/header/note_buttons';
+import useFresh from '../../components/hooks/use_fresh';
+import useHeldNote from '../../components/hooks/use_held_note';
+import useLeaveWhen from '../../components/hooks/use_leave_when';
+import NoteEditor from '../../components/notes/note_editor';
+
+export default observer(function NoteScreen({route}) {
+  const note = useHeldNote(route.params.id);
+  useFresh(note.refreshLinks);
+  useLeaveWhen(note.deleted_at !== null);
+  return (
+    <>
+      <Header right={<NoteButtons note={note} />} />
+      <NoteEditor note={note} start={route.params.start} />
+    </>
+  );
+});

@@ -1,0 +1,101 @@
+import {observer} from 'mobx-react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {version} from '../../../package.json';
+import {useStore} from '../../components/app_context';
+import {useFreshAnswer} from '../../components/hooks/use_answer';
+import {
+  Group,
+  Row,
+  SectionLabel,
+  SwitchRow,
+} from '../../components/parts/group';
+import Txt from '../../components/parts/txt';
+import BackupCard from '../../components/settings/backup_card';
+import {confirmRestore} from '../../components/settings/backup_list';
+import chooseExport from '../../components/settings/choose_export';
+import {chooseFolder} from '../../components/sheets/open';
+import Screen from '../../components/shell/screen';
+import {INBOX} from '../../rules/templates';
+import layout from '../../theme/layout';
+
+export default observer(function SettingsScreen({navigation}) {
+  const store = useStore();
+  const {backups, folders, restores, settings, trash} = store;
+  const {answer: trashCount} = useFreshAnswer(trash.count);
+  useFreshAnswer(backups.list);
+
+  async function chooseDefault() {
+    const folder = await chooseFolder(
+      'Quick notes land in',
+      folders.all,
+      folders.default,
+    );
+    if (folder) {
+      settings.setDefaultFolder(folder.id);
+    }
+  }
+
+  return (
+    <Screen ruled>
+      <ScrollView contentContainerStyle={layout.page}>
+        <SectionLabel title="Capture" />
+        <Group>
+          <Row
+            icon="inbox"
+            title="Default folder"
+            value={(folders.default ?? INBOX).name}
+            onPress={chooseDefault}
+          />
+          <SwitchRow
+            icon="mic"
+            title="Voice assistant"
+            detail="Create, add to and open notes"
+            isOn={settings.voice_enabled}
+            onChange={settings.setVoiceEnabled}
+          />
+        </Group>
+        <SectionLabel title="Your data" />
+        <BackupCard />
+        <Group>
+          <Row
+            icon="archive"
+            title="Backups on this phone"
+            value={backups.all?.length}
+            onPress={() => navigation.navigate('Backups')}
+          />
+          <Row
+            icon="restore"
+            title="Restore from file"
+            onPress={() => restores.fromFile(confirmRestore)}
+          />
+          <Row
+            icon="share"
+            title="Export"
+            onPress={() => chooseExport(store)}
+          />
+          <Row
+            icon="trash"
+            title="Trash"
+            value={trashCount}
+            onPress={() => navigation.navigate('Trash')}
+          />
+        </Group>
+        <SectionLabel title="Privacy" />
+        <Group>
+          <SwitchRow
+            icon="activity"
+            title="Anonymous diagnostics"
+            detail="Never includes what you write"
+            isOn={settings.diagnostics_enabled}
+            onChange={settings.setDiagnosticsEnabled}
+          />
+        </Group>
+        <Txt face="small" color="soft" style={[layout.centred, styles.version]}>
+          {`Sheaf ${version.replace(/\.0$/, '')}`}
+        </Txt>
+      </ScrollView>
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({version: {marginTop: 24}});

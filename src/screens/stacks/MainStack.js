@@ -1,0 +1,110 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import BackButton, {CloseButton} from '../../components/header/back';
+import DoneButton from '../../components/header/done';
+import {headerWith} from '../../components/header/header';
+import HomeButtons from '../../components/header/home_buttons';
+import Txt from '../../components/parts/txt';
+import CrashGuard from '../../components/shell/crash_guard';
+import {FONTS} from '../../theme/tokens';
+import FolderScreen from '../folders/Folder';
+import FolderEditorScreen from '../folders/FolderEditor';
+import HomeScreen from '../folders/Home';
+import HistoryScreen from '../notes/History';
+import NoteScreen from '../notes/Note';
+import QuickNoteScreen from '../notes/QuickNote';
+import SearchScreen from '../search/Search';
+import BackupsScreen from '../settings/Backups';
+import RecoveryScreen from '../settings/Recovery';
+import SettingsScreen from '../settings/Settings';
+import TrashScreen from '../settings/Trash';
+
+const Stack = createNativeStackNavigator();
+
+const EVERY_SCREEN = {
+  ...headerWith({left: <BackButton />}),
+  headerBackVisible: false,
+  headerShadowVisible: false,
+  headerTitleAlign: 'left',
+  headerTitleStyle: {
+    fontFamily: FONTS.semibold,
+    fontWeight: 'normal',
+    fontSize: 17,
+  },
+};
+
+// These rise like modals but stay in the stack: over a true modal, iOS would
+// refuse to show the app's sheets.
+const RISING = {animation: 'slide_from_bottom', animationDuration: 250};
+
+const HOME = {
+  ...headerWith({
+    title: (
+      <Txt role="heading" face="brand" maxFontSizeMultiplier={1.2}>
+        Sheaf
+      </Txt>
+    ),
+    right: <HomeButtons />,
+  }),
+  headerLeft: undefined,
+};
+const QUICK_NOTE = {
+  ...RISING,
+  ...headerWith({title: 'Quick note', right: <DoneButton />}),
+  headerLeft: () => null,
+};
+const FOLDER_EDITOR = {...RISING, ...headerWith({left: <CloseButton />})};
+const NO_HEADER = {headerShown: false};
+
+const noteOptions = ({route}) => ({
+  title: '',
+  animation: route.params.expanded ? 'fade' : 'default',
+});
+const byId = ({params}) => params.id;
+const guarded = ({navigation, children}) => (
+  <CrashGuard navigation={navigation}>{children}</CrashGuard>
+);
+
+export default function MainStack({isReadable}) {
+  return (
+    <Stack.Navigator screenOptions={EVERY_SCREEN} screenLayout={guarded}>
+      {isReadable ? (
+        <>
+          <Stack.Screen name="Home" component={HomeScreen} options={HOME} />
+          <Stack.Screen name="Folder" component={FolderScreen} getId={byId} />
+          <Stack.Screen
+            name="FolderEditor"
+            component={FolderEditorScreen}
+            options={FOLDER_EDITOR}
+          />
+          <Stack.Screen
+            name="QuickNote"
+            component={QuickNoteScreen}
+            getId={byId}
+            options={QUICK_NOTE}
+          />
+          <Stack.Screen
+            name="Note"
+            component={NoteScreen}
+            getId={byId}
+            options={noteOptions}
+          />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen
+            name="Search"
+            component={SearchScreen}
+            options={NO_HEADER}
+          />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Backups" component={BackupsScreen} />
+          <Stack.Screen name="Trash" component={TrashScreen} />
+        </>
+      ) : (
+        <Stack.Screen
+          name="Recovery"
+          component={RecoveryScreen}
+          options={{title: 'Sheaf', headerLeft: undefined}}
+        />
+      )}
+    </Stack.Navigator>
+  );
+}
