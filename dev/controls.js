@@ -1,0 +1,38 @@
+import {loadLargeLibrary} from './library/large';
+
+/** What the desk's panel, the tests and the benchmarks can do to the phone. */
+export default function createControls(store, disk) {
+  const {clock, diagnostics, files, links, scheduler, sqlite} = store.services;
+  const returnToApp = () =>
+    document.dispatchEvent(new Event('visibilitychange'));
+  return {
+    store,
+    events: diagnostics.events,
+    openLink: links.open,
+    failWrites: sqlite.failWrites,
+    damageDatabase: sqlite.damage,
+
+    async reset() {
+      clock.reset();
+      await sqlite.erase();
+      await disk.remove(files.documents_dir);
+      window.location.reload();
+    },
+
+    loadLargeLibrary: options =>
+      store.jobs.show('Writing notes', report =>
+        loadLargeLibrary(store, options, report),
+      ),
+
+    permitNotifications(isPermitted) {
+      scheduler.setPermission(isPermitted);
+      returnToApp();
+    },
+
+    moveClock(ms) {
+      clock.move(ms);
+      scheduler.deliverDue();
+      returnToApp();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+export default function createDiagnostics() {
+  const events = [];
+  return {events, record: event => events.push(event)};
+}

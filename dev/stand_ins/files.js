@@ -1,0 +1,64 @@
+const CHARACTERS_AT_ONCE = 0x8000;
+
+function toBase64(bytes) {
+  let binary = '';
+  for (let at = 0; at < bytes.length; at += CHARACTERS_AT_ONCE) {
+    binary += String.fromCharCode.apply(
+      null,
+      bytes.subarray(at, at + CHARACTERS_AT_ONCE),
+    );
+  }
+  return btoa(binary);
+}
+
+const toHex = buffer =>
+  Array.from(new Uint8Array(buffer), byte =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
+
+/**
+ * The files service over a `disk`, which is the browser's or Node's. It refuses
+ * what the strictest phone refuses, such as copying onto an existing file.
+ */
+export default function createFiles(disk, home) {
+  const encode = text => new TextEncoder().encode(text);
+  const readText = async (...range) =>
+    new TextDecoder('utf-8', {ignoreBOM: true}).decode(
+      await disk.read(...range),
+    );
+
+  async function vacant(path) {
+    if (await disk.stat(path)) {
+      throw new Error(`EEXIST: ${path}`);
+    }
+    return path;
+  }
+
+  return {
+    documents_dir: `${home}/documents`,
+    cache_dir: `${home}/cache`,
+    exists: async path => !!(await disk.stat(path)),
+    makeDir: disk.makeDir,
+    list: async dir =>
+      Promise.all(
+        (await disk.names(dir)).map(async name => ({
+          name,
+          ...(await disk.stat(`${dir}/${name}`)),
+        })),
+      ),
+    size: async path => (await disk.stat(path)).bytes,
+    remove: disk.remove,
+    copy: async (from, to) =>
+      disk.write(await vacant(to), await disk.read(from)),
+    move: async (from, to) => disk.rename(from, await vacant(to)),
+    writeText: (path, text) => disk.write(path, encode(text)),
+    appendText: (path, text) => disk.write(path, encode(text), {append: true}),
+    readText: path => readText(path),
+    readAscii: readText,
+    readBase64: async path => toBase64(await disk.read(path)),
+    uriOf: async path => URL.createObjectURL(new Blob([await disk.read(path)])),
+    sha256: async path =>
+      toHex(await crypto.subtle.digest('SHA-256', await disk.read(path))),
+    freeSpace: disk.freeSpace,
+  };
+}

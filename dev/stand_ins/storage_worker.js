@@ -1,0 +1,67 @@
+// SQLite, files and zips, off the main thread as they are on a phone.
+import loadSqlite from '@sqlite.org/sqlite-wasm';
+import disk from './browser_disk';
+import createFiles from './files';
+import executeStrictly from './strict_sql';
+import createZip from './zip';
+
+const FILE = '/sheaf.sqlite';
+// After a reload, the last page's worker takes a moment to let go.
+const HANDOVER_MS = 4000;
+
+// SQLite warns that it cannot set up a kind of storage that is not used here.
+self.sqlite3ApiConfig = {warn() {}};
+
+let pool = null;
+let database = null;
+
+const holdLock = name =>
+  new Promise((resolve, reject) => {
+    const keepForever = () => new Promise(() => resolve());
+    navigator.locks
+      .request(name, {signal: AbortSignal.timeout(HANDOVER_MS)}, keepForever)
+      .catch(reject);
+  });
+
+const sqlite = {
+  async claim(home) {
+    const [sqlite3] = await Promise.all([loadSqlite(), holdLock(home)]);
+    pool = await sqlite3.installOpfsSAHPoolVfs({directory: `${home}/database`});
+  },
+  open() {
+    database = new pool.OpfsSAHPoolDb(FILE);
+    // Without shared memory, WAL needs this.
+    database.exec('PRAGMA locking_mode = EXCLUSIVE');
+  },
+  execute: (sql, params) => executeStrictly(database, sql, params),
+  close: () => database?.close(),
+  erase() {
+    sqlite.close();
+    return pool.wipeFiles();
+  },
+  async setAside(dir) {
+    for (const name of pool.getFileNames()) {
+      await disk.write(dir + name, pool.exportFile(name));
+      pool.unlink(name);
+    }
+  },
+  damage() {
+    sqlite.close();
+    pool.importDb(FILE, pool.exportFile(FILE).fill(0xff, 100, 4096));
+  },
+};
+
+const services = {
+  sqlite,
+  disk,
+  files: createFiles(disk, ''),
+  zip: createZip(disk),
+};
+
+self.onmessage = async ({data: {id, service, method, args}}) => {
+  try {
+    self.postMessage({id, result: await services[service][method](...args)});
+  } catch (error) {
+    self.postMessage({id, error: error.message});
+  }
+};
