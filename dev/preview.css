@@ -59,7 +59,7 @@ body,
 textarea {
   field-sizing: content;
 }
-.app :is(input, textarea):focus {
+.app :is(input, textarea, [tabindex='-1']):focus {
   outline: none;
 }
 .app :is(input, textarea) {

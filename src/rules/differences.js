@@ -14,7 +14,7 @@ const replacement = (from, to) => [
   {value: to, added: true},
 ];
 
-/** Joins changes that only a space divides, so that a phrase reads as one. */
+/** Joins changes that only a space or a tiny word divides, so a phrase reads as one. */
 function joinPhrases(parts) {
   const joined = [];
   let [from, to] = ['', ''];
@@ -23,7 +23,8 @@ function joinPhrases(parts) {
     [from, to] = ['', ''];
   };
   parts.forEach((part, index) => {
-    const bridges = part.value === ' ' && (from || to) && parts[index + 1];
+    const bridges =
+      /^.{1,4}$/.test(part.value) && (from || to) && parts[index + 1];
     if (isChange(part) || bridges) {
       from += part.added ? '' : part.value;
       to += part.removed ? '' : part.value;

@@ -15,8 +15,8 @@ import {
 export const FIELD_INPUTS = {
   text: {Input: WordsInput, column_width: 160},
   number: {Input: NumberInput, column_width: 108, needs_name: true},
-  currency: {Input: CurrencyInput, column_width: 124},
-  date: {Input: DateInput, column_width: 132},
+  currency: {Input: CurrencyInput, column_width: 108},
+  date: {Input: DateInput, column_width: 120},
   rating: {Input: RatingInput, Shown: StarRating, column_width: 104},
   link: {Input: LinkInput, column_width: 180},
   boolean: {Input: YesNoInput, column_width: 108, needs_name: true},

@@ -22,7 +22,7 @@ import Touchable from '../parts/touchable';
 import Txt from '../parts/txt';
 
 const ROW_HEIGHT = 46;
-const TITLE_WIDTH = 144;
+const TITLE_WIDTH = 136;
 
 /** One line of the table. Its first cell stays put as the rest scroll under it. */
 function Line({table, ground, first, cellFor}) {
@@ -121,18 +121,22 @@ const NoteLine = observer(({table, list, row}) => {
 const Totals = observer(({table, list}) => {
   const {colors} = useTheme();
   const {totals} = list;
-  const totalsOf = field =>
-    totals
-      .filter(total => total.field_id === field.id)
-      .map(total => (
-        <FieldValue
-          key={total.currency}
-          value={total}
-          face="small"
-          weight="semibold"
-          lines={2}
-        />
-      ));
+  const styles = useStyles();
+  const totalsOf = field => (
+    <View style={styles.sums}>
+      {totals
+        .filter(total => total.field_id === field.id)
+        .map(total => (
+          <FieldValue
+            key={total.currency}
+            value={total}
+            face="small"
+            weight="semibold"
+            lines={2}
+          />
+        ))}
+    </View>
+  );
   const first = (
     <Txt face="small" weight="semibold">
       Total
@@ -223,5 +227,6 @@ const useStyles = themed(colors => ({
   },
   cell: {justifyContent: 'center', paddingHorizontal: 12},
   figures: {alignItems: 'flex-end'},
+  sums: {alignItems: 'flex-end', gap: 2, paddingVertical: 8},
   heading: {minHeight: ROW_HEIGHT - 1, maxWidth: '100%'},
 }));

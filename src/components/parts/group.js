@@ -108,7 +108,7 @@ export function SwitchRow({isOn, onChange, ...props}) {
       aria-label={props.title}
       value={isOn}
       onValueChange={onChange}
-      trackColor={{true: colors.accent}}
+      trackColor={{true: colors.accent, false: colors.track}}
       thumbColor="#FFFFFF"
     />
   );

@@ -1,7 +1,9 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {MANUAL, textOf} from '../../rules/checklists/rows';
 import layout from '../../theme/layout';
+import {themed} from '../../theme/theme';
+import {TOUCH} from '../../theme/tokens';
 import {ROW_MOVES} from '../checklists/row_moves';
 import {Controls} from '../fields/value_line';
 import Button from '../parts/button';
@@ -12,6 +14,7 @@ import Txt from '../parts/txt';
 import Sheet, {useAnswerSheet} from './sheet';
 
 function Parts({note, row, sources}) {
+  const styles = useStyles();
   return (
     <Group>
       {row.parts.map(part =>
@@ -70,11 +73,10 @@ export default function ChecklistRowSheet({note, lineId}) {
           />
         )}
         <View style={layout.wrap}>
-          {ROW_MOVES.map(({direction, label, icon}) => (
+          {ROW_MOVES.map(({direction, label}) => (
             <Chip
               key={direction}
               title={label}
-              icon={icon}
               onPress={() => answer(() => note.shiftRow(lineId, direction))}
             />
           ))}
@@ -84,4 +86,15 @@ export default function ChecklistRowSheet({note, lineId}) {
   );
 }
 
-const styles = StyleSheet.create({own: {flex: 1, minHeight: 48}});
+const useStyles = themed(colors => ({
+  own: {
+    flex: 1,
+    minHeight: TOUCH,
+    marginVertical: 6,
+    marginStart: -8,
+    marginEnd: 12,
+    paddingHorizontal: 8,
+    borderRadius: 8,
+    backgroundColor: colors.raised,
+  },
+}));

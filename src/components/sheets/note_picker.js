@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
 import {counted, dotted} from '../../rules/words';
 import Search from '../../stores/models/Search';
-import {idsOf, without} from '../../utils/lists';
+import {chunk, idsOf, without} from '../../utils/lists';
 import {useStore} from '../app_context';
 import useModel from '../hooks/use_model';
 import Button from '../parts/button';
@@ -26,7 +26,11 @@ export default observer(function NotePickerSheet({
   useEffect(() => {
     search.refresh();
   }, [search]);
-  const notes = search.rows.filter(note => !hiddenIds.includes(note.id));
+  const leads = note =>
+    Number(picksRecipes && folders.get(note.folder_id).starts_with_ingredients);
+  const notes = chunk(search.rows, search.page_size)
+    .flatMap(page => page.sort((a, b) => leads(b) - leads(a)))
+    .filter(note => !hiddenIds.includes(note.id));
 
   function renderItem({item: note, index}) {
     const folder = folders.get(note.folder_id);

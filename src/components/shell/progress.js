@@ -1,6 +1,12 @@
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
-import {ActivityIndicator, BackHandler, StyleSheet, View} from 'react-native';
+import {
+  ActivityIndicator,
+  BackHandler,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import layout from '../../theme/layout';
 import {themed, useTheme} from '../../theme/theme';
 import {MARGIN, SHEET_CORNER} from '../../theme/tokens';
@@ -18,20 +24,21 @@ const ProgressSheet = observer(({jobs}) => {
   const percent = Math.round(jobs.share * 100);
   useAnnouncement(isSlow && jobs.title);
   useEffect(() => {
-    const listener = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => true,
-    );
-    return () => listener.remove();
+    if (Platform.OS === 'android') {
+      const listener = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => true,
+      );
+      return () => listener.remove();
+    }
   }, []);
   return (
-    <View
-      aria-modal={isSlow || undefined}
-      role={isSlow ? 'dialog' : undefined}
-      aria-label={isSlow ? jobs.title : undefined}
-      style={[styles.cover, isSlow && styles.scrim]}>
+    <View style={[styles.cover, isSlow && styles.scrim]}>
       {isSlow && (
-        <View style={[styles.sheet, {paddingBottom}]}>
+        <View
+          role="dialog"
+          aria-label={jobs.title}
+          style={[styles.sheet, {paddingBottom}]}>
           <View style={layout.row}>
             <Txt face="heading" style={layout.fill}>{`${jobs.title}…`}</Txt>
             <ActivityIndicator aria-hidden color={colors.accent} />
