@@ -1,0 +1,51 @@
+import fs from 'node:fs';
+import executeStrictly from '../../dev/stand_ins/strict_sql';
+
+let filesMade = 0;
+
+/** Real SQLite, on a file in WebAssembly's memory that outlives its connections. */
+export default function createSqlite(sqlite3) {
+  const {capi, oo1, wasm} = sqlite3;
+  const file = `/sheaf-${++filesMade}.sqlite`;
+  let database = null;
+
+  const sqlite = {
+    has_fts5: true,
+
+    async open() {
+      sqlite.close();
+      const opened = (database = new oo1.DB(file));
+      // Without shared memory, WAL needs this.
+      opened.exec('PRAGMA locking_mode = EXCLUSIVE');
+      if (!sqlite.has_fts5) {
+        capi.sqlite3_drop_modules(opened, wasm.allocMainArgv(['json_each']));
+      }
+      return {
+        execute: async (sql, params) => executeStrictly(opened, sql, params),
+        close: async () => opened.close(),
+      };
+    },
+
+    async setAside(dir) {
+      fs.writeFileSync(`${dir}/sheaf.sqlite`, sqlite.loaded ?? '');
+      sqlite.load(new Uint8Array(0));
+    },
+
+    close: () => database?.close(),
+
+    query: (sql, ...params) => executeStrictly(database, sql, params),
+
+    dump: () => capi.sqlite3_js_db_export(database),
+
+    /** Replaces the database file with these bytes. */
+    load(bytes) {
+      sqlite.close();
+      sqlite.loaded = bytes;
+      const pointer = wasm.alloc(bytes.length + 1);
+      wasm.heap8u().set(bytes, pointer);
+      capi.sqlite3_js_posix_create_file(file, pointer, bytes.length);
+      wasm.dealloc(pointer);
+    },
+  };
+  return sqlite;
+}

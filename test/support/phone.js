@@ -1,0 +1,132 @@
+import fs from 'node:fs';
+import {tmpdir} from 'node:os';
+import createDiagnostics from '../../dev/stand_ins/diagnostics';
+import createFiles from '../../dev/stand_ins/files';
+import createZip from '../../dev/stand_ins/zip';
+import createStore from '../../src/stores/Root';
+import createScheduler from '../stand_ins/memory_scheduler';
+import disk from '../stand_ins/node_disk';
+import createSqlite from '../stand_ins/node_sqlite';
+
+const phones = new Set();
+
+/** Puts each call of a service through `around(name, args, call)`. */
+const watched = (prefix, service, around) =>
+  Object.fromEntries(
+    Object.entries(service).map(([key, member]) => [
+      key,
+      typeof member === 'function'
+        ? async (...args) =>
+            around(`${prefix}.${key}`, args, () => member(...args))
+        : member,
+    ]),
+  );
+
+/** The real stores in Node, on real SQLite and real files that outlive a launch. */
+export function createPhone({
+  sqlite3 = global.sqlite3,
+  locale = 'en-GB',
+  platform,
+} = {}) {
+  let ahead = 0;
+  let launches = 0;
+  let picks = 0;
+  const clock = {now: () => Date.now() + ahead};
+
+  const phone = {
+    home: fs.mkdtempSync(`${tmpdir()}/sheaf-`),
+    sqlite: createSqlite(sqlite3),
+    scheduler: createScheduler(clock, platform),
+    diagnostics: createDiagnostics(),
+    /** Files handed to the share sheet, the viewer or "Save a copy": `{name, bytes}`. */
+    sent: [],
+    /** What the next picker gives: files from `offer`, or an error to throw. */
+    picked: [],
+    cancels_saving: false,
+    /** Sees every database, file and zip call, and may fail it. */
+    intercept: (name, args, call) => call(),
+
+    passTime: ms => (ahead += ms),
+
+    offer(name, content, mime_type = 'application/octet-stream') {
+      const path = `${phone.home}/picked-${++picks}`;
+      fs.writeFileSync(path, content);
+      phone.picked.push({path, name, mime_type, bytes: fs.statSync(path).size});
+    },
+
+    /** Stops the running app dead: none of its calls is answered again. */
+    kill() {
+      launches += 1;
+    },
+
+    async launch() {
+      const launch = ++launches;
+      const around = (...call) =>
+        launch === launches ? phone.intercept(...call) : new Promise(() => {});
+      const send = (path, name = path.split('/').at(-1)) =>
+        phone.sent.push({name, bytes: fs.readFileSync(path)});
+      const pick = async () =>
+        Array.isArray(phone.picked)
+          ? phone.picked.splice(0)
+          : Promise.reject(phone.picked);
+      const files = createFiles(disk, phone.home);
+      await files.makeDir(files.documents_dir);
+      await files.makeDir(files.cache_dir);
+      const open = async () => watched('db', await phone.sqlite.open(), around);
+      phone.store = createStore({
+        clock,
+        diagnostics: phone.diagnostics,
+        files: watched('files', files, around),
+        links: {
+          setVoiceEnabled: async enabled => (phone.voice_mirror = enabled),
+        },
+        pickers: {
+          pickPhotos: pick,
+          pickFiles: pick,
+          saveCopy: async (path, name) =>
+            !phone.cancels_saving && !!send(path, name),
+        },
+        scheduler: phone.scheduler,
+        sharing: {
+          share: async path => send(path),
+          open: async (path, type, name) => send(path, name),
+        },
+        sqlite: watched(
+          'sqlite',
+          {open, setAside: phone.sqlite.setAside},
+          around,
+        ),
+        system: {
+          locale,
+          openUrl: async url => (phone.opened = url),
+          openSettings: async () => (phone.opened = 'settings'),
+          onActiveChange(listener) {
+            phone.setActive = listener;
+            return () => {};
+          },
+        },
+        zip: watched('zip', createZip(disk), around),
+      });
+      await phone.store.start();
+      return phone.store;
+    },
+
+    discard() {
+      phone.kill();
+      phone.sqlite.load(new Uint8Array(0));
+      fs.rmSync(phone.home, {recursive: true, force: true});
+      phones.delete(phone);
+    },
+  };
+  phones.add(phone);
+  return phone;
+}
+
+export async function launchedPhone(options) {
+  const phone = createPhone(options);
+  await phone.launch();
+  return phone;
+}
+
+// The benchmarks use phones too, outside Jest.
+global.afterEach?.(() => phones.forEach(phone => phone.discard()));
