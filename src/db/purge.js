@@ -18,9 +18,13 @@ export async function hasTrashFrom(sql, moment) {
   return rows.length > 0;
 }
 
-/** Purges up to `limit` notes deleted by a moment, and the folders they empty. */
+/**
+ * Purges up to `limit` notes deleted by a moment, and the folders that they
+ * empty. Says whether any remain.
+ */
 export async function purgeTrashFrom(sql, moment, limit = -1) {
   await sql`DELETE FROM notes WHERE id IN (${notesDeletedBy(moment)} LIMIT ${limit})`;
   await sql`DELETE FROM folders WHERE deleted_at <= ${moment} AND NOT EXISTS (
     SELECT 1 FROM notes WHERE folder_id = folders.id AND trashed_with_folder)`;
+  return hasTrashFrom(sql, moment);
 }

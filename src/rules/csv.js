@@ -7,15 +7,12 @@ import {numberRepeats} from './text';
 const BYTE_ORDER_MARK = '\ufeff';
 const STARTS_LIKE_A_FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 
-// Papa escapes strings only, so a decimal wrapped in an object stays a number.
+// Papa's own escaping of formulas would turn negative numbers into text too.
 const asCell = cell =>
-  typeof cell === 'string' ? cell : {toString: () => cell.decimal};
+  cell.decimal ?? cell.replace(STARTS_LIKE_A_FORMULA, "'$&");
 
 const csvLines = rows =>
-  Papa.unparse(
-    rows.map(cells => cells.map(asCell)),
-    {escapeFormulae: STARTS_LIKE_A_FORMULA, newline: '\r\n'},
-  ) + '\r\n';
+  `${Papa.unparse(rows.map(cells => cells.map(asCell)))}\r\n`;
 
 const headersOf = field => typeOf(field).csvHeaders(field.name);
 

@@ -12,13 +12,25 @@ import {labelOf} from './notes';
 import {liveValues} from './placing';
 import {isBlank, numberRepeats} from './text';
 
+// Left as they are, these would start a code block, a list or a heading's rule.
+const escapeLineStart = text =>
+  text
+    .replace(/^[ \t]+/, spaces => '\u00a0'.repeat(spaces.length))
+    .replace(/^(\d+)\)/, '$1\\)')
+    .replace(/^=/, '\\=');
+
 const serializer = new MarkdownSerializer(
   {
     paragraph: standard.nodes.paragraph,
     heading: standard.nodes.heading,
     listItem: standard.nodes.list_item,
     hardBreak: standard.nodes.hard_break,
-    text: standard.nodes.text,
+    text(state, node, parent, index) {
+      const startsLine = index === 0 || !parent.child(index - 1).isText;
+      return startsLine && node.marks.length === 0
+        ? state.text(escapeLineStart(state.esc(node.text, true)), false)
+        : standard.nodes.text(state, node);
+    },
     bulletList: (state, node) => state.renderList(node, '  ', () => '- '),
     orderedList(state, node) {
       const width = `${node.attrs.start + node.childCount - 1}. `.length;

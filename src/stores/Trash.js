@@ -83,9 +83,12 @@ export default Store.named('Trash').actions(self => {
     /** A few notes to a transaction, so that a save never waits long. */
     async purgeExpired() {
       const cutoff = purgeCutoff(self.now());
-      while (await self.root.db.read(sql => hasTrashFrom(sql, cutoff))) {
+      let remains = await self.root.db.read(sql => hasTrashFrom(sql, cutoff));
+      while (remains) {
         await self.root.upkeep.whenQuiet();
-        await self.root.write(sql => purgeTrashFrom(sql, cutoff, BATCH_SIZE));
+        remains = await self.root.write(sql =>
+          purgeTrashFrom(sql, cutoff, BATCH_SIZE),
+        );
       }
     },
   };

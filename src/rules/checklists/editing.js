@@ -12,7 +12,7 @@ import {
   newLine,
   withText,
 } from './lines';
-import {layOut} from './rows';
+import {layOut, rowWith} from './rows';
 
 const LIST_MARKER = /^\s*(?:[-*•◦]\s+)?(?:\[([ xX])\]\s+)?/;
 
@@ -155,7 +155,7 @@ export function withLinesBack(block, before, ids) {
  */
 function relocate(block, id, typingId, place) {
   const {rows} = layOut(block, typingId);
-  const row = rows.find(other => other.id === id);
+  const row = rowWith(rows, id);
   const siblings = rows.filter(other => other.parent === row.parent);
   const target = place(row, offset => siblings[siblings.indexOf(row) + offset]);
   if (!target?.beside) {

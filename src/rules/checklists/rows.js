@@ -59,6 +59,9 @@ export function layOut({lines, merges}, typingId = null) {
   return {rows, total: top.total, ticked: top.ticked};
 }
 
+export const rowWith = (rows, lineId) =>
+  rows.find(row => row.parts.some(part => part.id === lineId));
+
 export function progressOf(checklists) {
   const layouts = checklists.map(block => layOut(block));
   return {

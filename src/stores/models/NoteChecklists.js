@@ -10,7 +10,7 @@ import {
   withLinesBack,
 } from '../../rules/checklists/editing';
 import {newChecklist, newLine} from '../../rules/checklists/lines';
-import {layOut} from '../../rules/checklists/rows';
+import {layOut, rowWith} from '../../rules/checklists/rows';
 import {checkLimit} from '../../rules/limits';
 import {isBlankChecklist, linesOf} from '../../rules/notes';
 import {characterCount, isBlank, oneLine} from '../../rules/text';
@@ -34,7 +34,7 @@ export default types
     /** The row that a line is part of, among the rows of its checklist. */
     rowOf(lineId) {
       const {rows} = layOut(self.checklistWith(lineId), self.typing_line_id);
-      return {rows, row: rows.find(row => idsOf(row.parts).includes(lineId))};
+      return {rows, row: rowWith(rows, lineId)};
     },
   }))
   .actions(self => {
