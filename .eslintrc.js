@@ -91,7 +91,7 @@ module.exports = {
       files: ['dev/**', 'test/**', 'bench/**'],
       env: {browser: true, node: true},
     },
-    {files: ['test/support/setup.js'], env: {jest: true}},
+    {files: ['test/support/*'], env: {jest: true}},
     {
       files: ['*.mjs'],
       env: {node: true},

@@ -1,5 +1,8 @@
 const {TestEnvironment} = require('jest-environment-node');
 
+// SQLite would log each error that the tests cause on purpose.
+globalThis.sqlite3ApiConfig = {warn() {}};
+
 let sqlite3;
 
 /** Hands in two things that cannot be reached from inside Jest's sandbox. */

@@ -1,4 +1,5 @@
 // What a person does on the screens, as the same calls to the stores.
+import fs from 'node:fs';
 import {readAllRecords} from '../../src/db/library_records';
 import {readNote} from '../../src/db/notes';
 import {layOut, sourceLabel, textOf} from '../../src/rules/checklists/rows';
@@ -171,6 +172,17 @@ export function failCalls(phone, pattern, message = 'I/O error') {
       ? Promise.reject(new Error(message))
       : call();
   return () => (phone.intercept = (name, args, call) => call());
+}
+
+/** Runs the purge, the sweeps and the daily backup, as after a quiet launch. */
+export function upkeep({store}) {
+  store.upkeep.set({is_quiet: true});
+  return store.upkeep.run();
+}
+
+export function storedFiles({home}) {
+  const dir = `${home}/documents/attachments`;
+  return fs.existsSync(dir) ? fs.readdirSync(dir).sort() : [];
 }
 
 export async function savedCopy(phone) {

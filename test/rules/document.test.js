@@ -1,0 +1,104 @@
+import fc from 'fast-check';
+import {cleanDocument} from '../../src/rules/clean_document';
+import {wordChanges} from '../../src/rules/differences';
+import {
+  continueWriting,
+  documentFromText,
+  plainText,
+} from '../../src/rules/document';
+import {documentSchema} from '../../src/rules/document_schema';
+
+const TYPES = [
+  'paragraph',
+  'heading',
+  'bulletList',
+  'orderedList',
+  'listItem',
+  'taskList',
+  'blockquote',
+  'table',
+];
+
+const {node: anyNode} = fc.letrec(tie => ({
+  node: fc.oneof(
+    {maxDepth: 4},
+    fc.record({
+      type: fc.constant('text'),
+      text: fc.stringMatching(/^[a-z]{0,3}$/),
+      marks: fc.array(
+        fc.record({type: fc.constantFrom('bold', 'italic', 'link', 'strike')}),
+        {maxLength: 3},
+      ),
+    }),
+    fc.record({type: fc.constantFrom('hardBreak', 'image', 'rule')}),
+    fc.record({
+      type: fc.constantFrom(...TYPES),
+      content: fc.array(tie('node'), {maxLength: 4}),
+    }),
+  ),
+}));
+
+const lettersIn = node =>
+  node.text ?? (node.content ?? []).map(lettersIn).join('');
+const lines = fc.stringMatching(/^[ab \n]{0,30}$/);
+
+test('any document is made valid for the editor without losing a letter', () => {
+  fc.assert(
+    fc.property(fc.array(anyNode), content => {
+      const clean = cleanDocument({type: 'doc', content});
+      documentSchema.nodeFromJSON(clean).check();
+      expect(lettersIn(clean)).toBe(lettersIn({content}));
+      expect(cleanDocument(clean)).toEqual(clean);
+    }),
+    {numRuns: 500},
+  );
+});
+
+test('only safe links and stored images stay in a document', () => {
+  const linked = href => ({
+    type: 'text',
+    text: 'a',
+    marks: [{type: 'link', attrs: {href}}],
+  });
+  const doc = cleanDocument({
+    content: [
+      {
+        type: 'paragraph',
+        content: [
+          linked('java'.concat('script:alert(1)')),
+          linked('https://a.org'),
+        ],
+      },
+      {type: 'image', attrs: {src: 'https://a.org/pixel.png'}},
+    ],
+  });
+  expect(doc.content).toEqual([
+    {
+      type: 'paragraph',
+      content: [{type: 'text', text: 'a'}, linked('https://a.org')],
+    },
+  ]);
+});
+
+test('keys caught before the editor starts go on from the end', () => {
+  fc.assert(
+    fc.property(lines, lines, (written, typed) => {
+      expect(plainText(continueWriting(documentFromText(written), typed))).toBe(
+        written + typed,
+      );
+    }),
+  );
+});
+
+test('the changes between two texts spell out both', () => {
+  fc.assert(
+    fc.property(lines, lines, (from, to) => {
+      const without = flag =>
+        wordChanges(from, to)
+          .filter(part => !part[flag])
+          .map(part => part.value)
+          .join('');
+      expect([without('added'), without('removed')]).toEqual([from, to]);
+    }),
+  );
+});

@@ -1,0 +1,100 @@
+import fs from 'node:fs';
+import {DAY, MINUTE} from '../../src/rules/dates';
+import sweepFaults from '../support/fault_sweep';
+import {launchedPhone} from '../support/phone';
+import {
+  addFields,
+  attach,
+  editFolder,
+  editNote,
+  fieldCalled,
+  fill,
+  makeFolder,
+  restoreFile,
+  savedCopy,
+  writeNote,
+} from '../support/use';
+
+async function furnish() {
+  const phone = await launchedPhone();
+  const folder = await makeFolder(phone, 'Books', {
+    Author: 'text',
+    Pages: 'number',
+  });
+  const withFile = name => note => {
+    fill(note, {
+      title: name,
+      tags: 'a',
+      items: ['b'],
+      values: {Author: 'Eliot', Pages: '1.125'},
+    });
+    return attach(phone, note, name, `content of ${name}`);
+  };
+  const ids = [];
+  for (const name of ['kept.png', 'other.pdf', 'trashed.pdf', 'purged.pdf']) {
+    ids.push(await writeNote(phone, folder, withFile(name)));
+  }
+  const copy = await savedCopy(phone);
+  phone.passTime(6 * MINUTE);
+  await editNote(phone, ids[0], {title: 'Edited'});
+  await phone.store.trash.deleteNotes(ids.slice(2));
+  await phone.store.trash.purge({id: ids[3]});
+  phone.passTime(31 * DAY);
+  const [version] = await phone.store.versions.list(ids[0]);
+  return {phone, folder, ids: ids.slice(0, 2), copy, version};
+}
+
+const OPERATIONS = {
+  Save: (phone, {ids}) =>
+    editNote(phone, ids[0], {
+      title: 'New',
+      text: 'New',
+      tags: 'c',
+      items: ['d'],
+      values: {Pages: '2'},
+    }),
+  'Folder save': (phone, {folder}) =>
+    editFolder(phone, folder, draft => {
+      draft.removeField(fieldCalled(draft, 'Author').id);
+      draft.putField({
+        ...fieldCalled(draft, 'Pages'),
+        type: 'currency',
+        currency: 'KWD',
+      });
+      addFields(draft, {Due: 'date'});
+    }),
+  Move: ({store}, {ids}) =>
+    store.moves.move(ids, store.moves.newDestination('Lent')),
+  'Delete notes': ({store}, {ids}) => store.trash.deleteNotes(ids),
+  'Delete a folder': ({store}, {folder}) => store.trash.deleteFolder(folder),
+  'Empty Trash': ({store}) => store.trash.empty(),
+  Purge: ({store}) =>
+    store.toasts.attempt('Not purged', store.trash.purgeExpired),
+  'Restore a version': ({store}, {ids, version}) =>
+    store.versions.restore(ids[0], version),
+  Attach: (phone, {ids}) =>
+    editNote(phone, ids[1], note =>
+      attach(phone, note, 'new.png', 'new pixels'),
+    ),
+  Backup: ({store}) => store.backups.backUpNow(),
+  Restore: (phone, {copy}) => restoreFile(phone, copy),
+};
+
+const docs = fs.readFileSync('docs/testing.md', 'utf8');
+
+test.each(Object.keys(OPERATIONS))(
+  '%s leaves all of the old or all of the new, whichever call fails',
+  async name => {
+    const library = await furnish();
+    const {points, changes} = await sweepFaults(library.phone, phone =>
+      phone.store.toasts.attempt('Not opened', () =>
+        OPERATIONS[name](phone, library),
+      ),
+    );
+    expect(changes).toBe(name !== 'Backup');
+    const documented = docs.match(new RegExp(`\\| ${name} +\\| +(\\d+)`))?.[1];
+    expect(`${name} makes ${points} calls`).toBe(
+      `${name} makes ${documented} calls`,
+    );
+  },
+);

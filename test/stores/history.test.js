@@ -1,0 +1,221 @@
+import fs from 'node:fs';
+import {MINUTE} from '../../src/rules/dates';
+import {imagesIn} from '../../src/rules/document';
+import {launchedPhone} from '../support/phone';
+import {
+  attach,
+  changeField,
+  editNote,
+  fill,
+  lastToast,
+  makeFolder,
+  removeField,
+  storedFiles,
+  storedNote,
+  storedText,
+  storedValues,
+  undo,
+  upkeep,
+  writeNote,
+} from '../support/use';
+
+let phone;
+beforeEach(async () => {
+  phone = await launchedPhone();
+});
+
+const history = id => phone.store.versions.list(id);
+const restoreOldest = async id =>
+  phone.store.versions.restore(id, (await history(id)).at(-1));
+
+function editLater(id, change) {
+  phone.passTime(6 * MINUTE);
+  return editNote(phone, id, change);
+}
+
+test('a version is the note before an edit, at most every five minutes from its creation', async () => {
+  const id = await writeNote(phone, undefined, {text: 'one'});
+  phone.passTime(4 * MINUTE);
+  await editNote(phone, id, {text: 'two'});
+  expect(await history(id)).toEqual([]);
+  const {updated_at} = await storedNote(phone, id);
+  phone.passTime(MINUTE);
+  await editNote(phone, id, {text: 'three'});
+  await editNote(phone, id, {text: 'four'});
+  expect(await history(id)).toMatchObject([
+    {written_at: updated_at, summary: 'Writing differs'},
+  ]);
+  await restoreOldest(id);
+  expect(await storedText(phone, id)).toBe('two');
+});
+
+test.each([
+  [200, 1],
+  [199, 0],
+])(
+  'removing most of %d characters takes %d versions',
+  async (length, count) => {
+    const id = await writeNote(phone, undefined, {text: 'x'.repeat(length)});
+    await editNote(phone, id, {text: 'x'});
+    expect(await history(id)).toHaveLength(count);
+  },
+);
+
+test('no version is blank', async () => {
+  const id = await writeNote(phone, undefined, {text: 'a'});
+  await editNote(phone, id, {text: ''});
+  await editLater(id, {text: 'b'});
+  expect(await history(id)).toEqual([]);
+});
+
+test('fifty are kept, and the oldest of them can be restored', async () => {
+  const id = await writeNote(phone, undefined, {text: 'v0'});
+  for (let n = 1; n <= 52; n++) {
+    await editLater(id, {text: `v${n}`});
+  }
+  await restoreOldest(id);
+  expect(await storedText(phone, id)).toBe('v2');
+  expect((await history(id)).map(it => it.reason)).toEqual([
+    'restore',
+    ...Array(49).fill('edit'),
+  ]);
+});
+
+test('restoring leaves folder, pin and reminders, and places values by the move rules', async () => {
+  const from = await makeFolder(phone, 'A', {
+    Author: 'text',
+    Pages: 'number',
+    Price: 'currency',
+  });
+  const to = await makeFolder(phone, 'B', {author: 'text'});
+  const id = await writeNote(phone, from, {
+    title: 'Old',
+    tags: 'x',
+    items: ['a'],
+    values: {Author: 'Eliot', Pages: '9', Price: '¥5'},
+  });
+  await editLater(id, {
+    title: 'New',
+    items: ['b'],
+    values: {Author: 'Evans', Pages: '', Price: ''},
+  });
+  await removeField(phone, from, 'Price');
+  await changeField(phone, from, 'Pages', {type: 'currency'});
+  await upkeep(phone);
+  await phone.store.moves.move([id], to);
+  await editNote(phone, id, async note => {
+    await note.setPinned(true);
+    await note.setReminder({local_at: '2030-01-01T09:00', repeat: 'none'});
+    expect((await history(id)).map(it => it.summary)).toEqual([
+      'Same as now',
+      '3 fields, title and 1 checklist item differ',
+    ]);
+    await restoreOldest(id);
+    expect(note.title).toBe('Old');
+  });
+  expect(await storedNote(phone, id)).toMatchObject({
+    title: 'Old',
+    folder_id: to.id,
+    pinned: true,
+    reminders: [{repeat: 'none'}],
+    checklists: [{lines: [{text: 'a'}]}],
+  });
+  expect(await storedValues(phone, id)).toEqual([
+    'Pages: 9 (retained)',
+    'Price: 5 JPY (retained)',
+    'author: Eliot',
+  ]);
+});
+
+describe('attachments', () => {
+  test('an image taken out comes back with a version, after the documents folder has moved', async () => {
+    const id = await writeNote(phone, undefined, note =>
+      attach(phone, note, 'cat.png', 'pixels'),
+    );
+    await editLater(id, {text: 'No picture'});
+    expect((await storedNote(phone, id)).attachments).toEqual([]);
+    await upkeep(phone);
+    fs.renameSync(phone.home, (phone.home += '-updated'));
+    await phone.launch();
+    await restoreOldest(id);
+    const note = await phone.store.notes.open(id);
+    expect(await note.readPicture(imagesIn(note.body)[0])).toBe(
+      `data:image/png;base64,${btoa('pixels')}`,
+    );
+    await note.openAttachment(note.attachments[0]);
+    expect(phone.sent).toEqual([
+      {name: 'cat.png', bytes: Buffer.from('pixels')},
+    ]);
+  });
+
+  test('an image brought back by the editor’s own undo is stored again', async () => {
+    const id = await writeNote(phone, undefined, note =>
+      attach(phone, note, 'cat.png', 'pixels'),
+    );
+    await editNote(phone, id, async note => {
+      const {body} = note;
+      fill(note, {text: 'gone'});
+      await note.save();
+      await upkeep(phone);
+      note.setWriting(body);
+    });
+    await upkeep(phone);
+    expect(storedFiles(phone)).toEqual([
+      (await storedNote(phone, id)).attachments[0].file_name,
+    ]);
+  });
+
+  test('a file goes only when nothing, not even an Undo, refers to it', async () => {
+    const [first, second] = [
+      await writeNote(phone, undefined, note =>
+        attach(phone, note, 'a.pdf', 'same'),
+      ),
+      await writeNote(phone, undefined, note =>
+        attach(phone, note, '../b.PDF', 'same'),
+      ),
+    ];
+    const remove = () =>
+      editNote(phone, second, note =>
+        note.removeAttachment(note.attachments[0]),
+      );
+    await phone.store.trash.deleteNotes([first]);
+    await phone.store.trash.empty();
+    await remove();
+    await upkeep(phone);
+    await undo(phone);
+    expect(storedFiles(phone)).toEqual([
+      expect.stringMatching(/^[a-f\d]{64}\.pdf$/),
+    ]);
+    await remove();
+    await phone.launch();
+    await upkeep(phone);
+    expect(storedFiles(phone)).toEqual([]);
+  });
+
+  test('a file over 25 MB is refused, and the others chosen with it are kept', async () => {
+    phone.offer('film.mov', Buffer.alloc(26 * 1024 * 1024));
+    const id = await writeNote(phone, undefined, note =>
+      attach(phone, note, 'a.pdf', 'small'),
+    );
+    expect(lastToast(phone).detail).toBe(
+      '“film.mov” is 26.0 MB. A file can be up to 25 MB.',
+    );
+    expect((await storedNote(phone, id)).attachments).toMatchObject([
+      {name: 'a.pdf'},
+    ]);
+  });
+
+  test('when photos are refused, a file can be chosen instead', async () => {
+    const id = await writeNote(phone, undefined, async note => {
+      phone.picked = Object.assign(new Error('Denied'), {code: 'permission'});
+      await note.attachPhotos({inWriting: true});
+      expect(lastToast(phone).action.label).toBe('Choose a file');
+      phone.picked = [];
+      phone.offer('cat.png', 'pixels', 'image/png');
+      await phone.store.toasts.act(lastToast(phone));
+    });
+    expect(imagesIn((await storedNote(phone, id)).body)).toEqual(
+      storedFiles(phone),
+    );
+  });
+});

@@ -1,0 +1,308 @@
+import fc from 'fast-check';
+import fs from 'node:fs';
+import {DAY, MINUTE} from '../../src/rules/dates';
+import {altered, entriesOf, zipOf} from '../support/archives';
+import {launchedPhone} from '../support/phone';
+import {furnishedPhone, someSteps, take} from '../support/random_use';
+import {
+  attach,
+  editNote,
+  everything,
+  failCalls,
+  fill,
+  lastToast,
+  makeFolder,
+  restoreFile,
+  savedCopy,
+  storedFiles,
+  trashItems,
+  undo,
+  upkeep,
+  writeNote,
+  yes,
+} from '../support/use';
+
+let phone, copy, original, id;
+
+beforeEach(async () => {
+  phone = await launchedPhone();
+  id = await writeNote(
+    phone,
+    await makeFolder(phone, 'Books', {Author: 'text'}),
+    note => {
+      fill(note, {title: 'Emma', values: {Author: 'Austen'}});
+      return attach(phone, note, 'cover.png', 'pixels');
+    },
+  );
+  phone.passTime(6 * MINUTE);
+  await editNote(phone, id, {items: ['Reread']});
+  copy = await savedCopy(phone);
+  original = await everything(phone);
+  phone.passTime(1000);
+  await writeNote(phone, undefined, {text: 'Newer'});
+});
+
+test('the preview gives the counts and what is newer, and declining changes nothing', async () => {
+  const before = await everything(phone);
+  const decline = jest.fn(() => false);
+  await restoreFile(phone, copy, decline);
+  expect(decline.mock.calls).toMatchObject([
+    [{counts: {notes: 1, folders: 1, versions: 1, attachments: 1}, newer: 1}],
+  ]);
+  expect(await everything(phone)).toEqual(before);
+});
+
+test('Undo restore brings back what was replaced', async () => {
+  const before = await everything(phone);
+  await restoreFile(phone, copy);
+  expect(await everything(phone)).toEqual(original);
+  await undo(phone);
+  expect(await everything(phone)).toEqual(before);
+});
+
+test('Trash gets a fresh 30 days, and this phone keeps its own choices', async () => {
+  await phone.store.trash.deleteNotes([id]);
+  const other = await launchedPhone();
+  other.passTime(100 * DAY);
+  await other.store.settings.setVoiceEnabled(false);
+  await other.store.settings.setDiagnosticsEnabled(true);
+  await restoreFile(other, await savedCopy(phone));
+  await upkeep(other);
+  expect(await trashItems(other)).toMatchObject([
+    {name: 'Emma', deleted_at: other.store.now()},
+  ]);
+  expect(other.store.settings).toMatchObject({
+    voice_enabled: false,
+    diagnostics_enabled: true,
+  });
+});
+
+test('an archive that was unpacked and zipped again on a Mac restores', async () => {
+  const wrapped = Object.entries(entriesOf(copy)).map(([name, bytes]) => [
+    `My backup/${name}`,
+    bytes,
+  ]);
+  await restoreFile(
+    phone,
+    zipOf({
+      ...Object.fromEntries(wrapped),
+      '__MACOSX/My backup/._data.json': 'x',
+      'My backup/.DS_Store': 'x',
+    }),
+  );
+  expect(await everything(phone)).toEqual(original);
+});
+
+const first = (records, kind) => records.find(record => record[kind])[kind];
+const changed = change => () => altered(copy, change);
+
+test.each([
+  ['a file that is no zip', () => 'Dear diary', /not a Sheaf backup/],
+  ['an empty file', () => '', /not a Sheaf backup/],
+  [
+    'an unrelated zip',
+    () => zipOf({'photos/a.jpg': 'x'}),
+    /not a Sheaf backup/,
+  ],
+  [
+    'another app’s manifest',
+    () => zipOf({'manifest.json': '{"name": "x"}'}),
+    /not a Sheaf backup/,
+  ],
+  ['a file cut short', () => copy.subarray(0, 400), /damaged/],
+  [
+    'a newer format',
+    changed(({manifest}) => (manifest.format_version = 2)),
+    /newer version/,
+  ],
+  [
+    'an absent attachment',
+    changed(({entries}) => delete entries[`attachments/${storedFiles(phone)}`]),
+    /attachment is missing/,
+  ],
+  [
+    'an altered attachment',
+    changed(
+      ({entries}) => (entries[`attachments/${storedFiles(phone)}`] = 'x'),
+    ),
+    /altered/,
+  ],
+  [
+    'an unlisted attachment',
+    changed(({manifest}) => manifest.attachments.pop()),
+    /attachment is missing/,
+  ],
+  [
+    'a dangling folder',
+    changed(({records}) => (first(records, 'note').folder_id = 'gone')),
+    /folder is missing/,
+  ],
+  [
+    'a dangling field',
+    changed(({records}) => (first(records, 'field').id = 'other')),
+    /field is missing/,
+  ],
+  [
+    'a dangling version',
+    changed(({records}) => (first(records, 'version').note_id = 'gone')),
+    /note is missing/,
+  ],
+  [
+    'a dropped record',
+    changed(({records}) => records.pop()),
+    /records are missing/,
+  ],
+  [
+    'a record of the wrong shape',
+    changed(({records}) => (first(records, 'note').tags = 7)),
+    /note record cannot be read/,
+  ],
+  [
+    'a file name that leaves its folder',
+    changed(
+      ({records}) =>
+        (first(records, 'note').attachments[0].file_name = '../../x'),
+    ),
+    /file name/,
+  ],
+  [
+    'such a name in the manifest',
+    changed(
+      ({manifest}) => (manifest.attachments[0].file_name = '../data.json'),
+    ),
+    /file name/,
+  ],
+  [
+    'a record over 32 MB',
+    changed(
+      ({records}) => (first(records, 'note').title = 'x'.repeat(33 * 2 ** 20)),
+    ),
+    /32 MB/,
+  ],
+])('%s is refused by its cause', async (what, bytes, cause) => {
+  const before = await everything(phone);
+  await restoreFile(phone, bytes());
+  expect(lastToast(phone)).toMatchObject({
+    message: 'Restore failed; your data is unchanged',
+    detail: expect.stringMatching(cause),
+  });
+  expect(await everything(phone)).toEqual(before);
+});
+
+test('an archive too large to unpack is refused before unpacking', async () => {
+  const calls = [];
+  phone.intercept = (name, args, call) =>
+    calls.push(name) && name === 'files.freeSpace' ? 100 : call();
+  await restoreFile(phone, copy);
+  expect(lastToast(phone).detail).toMatch(/not enough space/);
+  expect(calls).not.toContain('zip.unpack');
+});
+
+test('with any one byte changed, or cut short anywhere, it is refused or exact', async () => {
+  const flipped = at =>
+    copy.map((byte, index) => (index === at ? 255 - byte : byte));
+  let expected = await everything(phone);
+  for (let at = 0; at < copy.length; at++) {
+    for (const spoiled of [copy.subarray(0, at), flipped(at)]) {
+      const wasRestored = await restoreFile(phone, spoiled);
+      expect(await everything(phone)).toEqual(
+        wasRestored ? original : expected,
+      );
+      if (wasRestored) {
+        await editNote(phone, id, {title: `Edit ${at}`});
+        expected = await everything(phone);
+      }
+    }
+  }
+});
+
+test('backup then restore reproduces a random library', () =>
+  fc.assert(
+    fc.asyncProperty(someSteps(), async steps => {
+      const [from, to] = [await furnishedPhone(), await furnishedPhone()];
+      for (const step of steps) {
+        await take(from, step);
+      }
+      expect(await restoreFile(to, await savedCopy(from))).toBe(true);
+      const library = async it =>
+        (await everything(it)).map(([kind, record]) => [
+          kind,
+          {...record, deleted_at: !!record.deleted_at},
+        ]);
+      expect(await library(to)).toEqual(await library(from));
+      expect(to.store.folders.all).toEqual(from.store.folders.all);
+      await from.launch();
+      await from.store.upkeep.sweep();
+      expect(storedFiles(to)).toEqual(storedFiles(from));
+    }),
+    {numRuns: 25},
+  ));
+
+describe('a database that will not open', () => {
+  const setAside = () =>
+    fs
+      .readdirSync(`${phone.home}/documents/set-aside`, {recursive: true})
+      .map(path => path.replace(/^.*\//, ''));
+
+  async function restoreLatest() {
+    await phone.store.backups.list();
+    return phone.store.restores.fromBackup(phone.store.backups.all[0], yes);
+  }
+
+  test('opens on Try again, if the fault has passed', async () => {
+    const mend = failCalls(phone, /sqlite.open/);
+    expect((await phone.launch()).status).toBe('unreadable');
+    mend();
+    await phone.store.start();
+    expect(phone.store.folders.note_count).toBe(2);
+  });
+
+  test.each([
+    ['garbage', new Uint8Array(8192).fill(7)],
+    ['emptied', new Uint8Array(0)],
+  ])(
+    'is set aside with its files when %s, and a backup takes over',
+    async (what, bytes) => {
+      const files = storedFiles(phone);
+      phone.sqlite.load(bytes);
+      expect((await phone.launch()).status).toBe('unreadable');
+      await restoreLatest();
+      expect([phone.store.status, await everything(phone)]).toEqual([
+        'ready',
+        original,
+      ]);
+      expect(setAside()).toEqual(
+        expect.arrayContaining(['sheaf.sqlite', ...files]),
+      );
+    },
+  );
+
+  test('is not replaced by an empty one when that restore fails', async () => {
+    phone.sqlite.load(new Uint8Array(8192).fill(7));
+    await phone.launch();
+    const mend = failCalls(phone, /INSERT INTO notes/);
+    expect(await restoreLatest()).toBe(false);
+    mend();
+    expect((await phone.launch()).status).toBe('unreadable');
+  });
+
+  test('can be restored over when the damage shows only later', async () => {
+    const [{rootpage}] = phone.sqlite.query(
+      "SELECT rootpage FROM sqlite_schema WHERE name = 'note_bodies'",
+    );
+    const [{page_size}] = phone.sqlite.query('PRAGMA page_size');
+    phone.sqlite.load(
+      phone.sqlite
+        .dump()
+        .fill(7, (rootpage - 1) * page_size, rootpage * page_size),
+    );
+    expect((await phone.launch()).status).toBe('ready');
+    await restoreLatest();
+    expect(await everything(phone)).toEqual(original);
+  });
+
+  test('is left alone when a newer version made it', async () => {
+    phone.sqlite.query('PRAGMA user_version = 99');
+    expect((await phone.launch()).cause).toMatch(/newer version/);
+  });
+});

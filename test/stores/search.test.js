@@ -1,0 +1,230 @@
+import fc from 'fast-check';
+import {describeMatch} from '../../src/rules/search';
+import Search from '../../src/stores/models/Search';
+import {idsOf} from '../../src/utils/lists';
+import {createPhone} from '../support/phone';
+import {plainSearch} from '../support/plain_reading';
+import {WORDS, furnishedPhone, someSteps, take} from '../support/random_use';
+import {
+  editNote,
+  everything,
+  labelsOf,
+  makeFolder,
+  removeField,
+  restoreFile,
+  savedCopy,
+  search,
+  writeNote,
+} from '../support/use';
+
+const marked = runs =>
+  runs
+    .map(({text, marked: isMarked}) => (isMarked ? `«${text}»` : text))
+    .join('');
+
+describe.each([
+  ['with', true],
+  ['without', false],
+])('%s FTS5', (word, has_fts5) => {
+  let phone;
+  beforeEach(async () => {
+    phone = createPhone();
+    Object.assign(phone.sqlite, {has_fts5});
+    expect((await phone.launch()).db.has_trigrams).toBe(has_fts5);
+  });
+
+  const titles = async request => labelsOf(await search(phone, request));
+
+  async function shown(query) {
+    const {rows, words} = await search(phone, {query});
+    return rows.map(row => {
+      const {place, snippet} = describeMatch(row, words, 'en-GB');
+      return (place ? `${place}: ` : '') + marked(snippet);
+    });
+  }
+
+  test.each([
+    ['creme', '«Crème» brûlée'],
+    ['creme', '«Cre\u0300me»'],
+    ['CRÈME', '«creme»'],
+    ['nesbo', 'Jo «Nesbø»'],
+    ['stanislaw', '«Stanisław» Lem'],
+    ['strasse', 'Haupt«straße» 5'],
+    ['dorde', '«Đorđe»'],
+    ['λεξεις', 'οι «ΛΈΞΕΙΣ»'],
+    ['istanbul', '«İstanbul»'],
+    ['世', '你好«世»界'],
+    ['世界', '你好«世界»'],
+    ['kamera', 'Video«kamera»'],
+    ['$', 'only 5«$»'],
+    ['100%', '«100%» sure'],
+    ['C++', 'in «C++»'],
+    ['sci-fi', '«Sci-Fi»'],
+    ["O'Brien", '«O’Brien»'],
+    ['"', 'a 12«”» pizza'],
+    ['_', 'a«_»b'],
+    ['*', '2«*»3'],
+    ['[?]', 'a «[?]»'],
+    ['🍮', '😀«🍮»'],
+    ['か', 'が«か»'],
+    ['two NEAR', '«near» the «two»'],
+  ])('%j finds %j', async (query, result) => {
+    await writeNote(phone, undefined, {
+      title: 'Decoy',
+      text: 'が 1000 sure, C, sci fi, OBrien',
+    });
+    await writeNote(phone, undefined, {
+      title: 'T',
+      text: result.replace(/[«»]/g, ''),
+    });
+    expect(await shown(query)).toEqual([result]);
+  });
+
+  test.each([
+    ['12.5', 'Price: €«12.5»0'],
+    ['12,50', 'Price: «12,50» EUR'],
+    ['31 jan', 'On: «31» «Jan» 2027'],
+    ['2027-01-31', 'On: «2027-01-31»'],
+    ['zola', 'Old: «Zola»'],
+    ['#gift', 'Tag: «#gift»'],
+    ['wrap', 'Checklist: «Wrap» it'],
+  ])('%j names its place: %j', async (query, result) => {
+    const folder = await makeFolder(phone, 'A', {
+      Price: 'currency',
+      On: 'date',
+      Old: 'text',
+    });
+    await writeNote(phone, folder, {
+      title: 'T',
+      tags: 'gift',
+      items: ['Wrap it'],
+      values: {Price: '€12.5', On: '2027-01-31', Old: 'Zola'},
+    });
+    await removeField(phone, folder, 'Old');
+    expect(await shown(query)).toEqual([result]);
+  });
+
+  test('a match deep in long writing shows the words around it', async () => {
+    await writeNote(phone, undefined, {
+      title: 'T',
+      text: `${'été '.repeat(2499)}needle ${'after '.repeat(99)}`,
+    });
+    expect(await shown('needle')).toEqual([
+      expect.stringMatching(/^…(été ){5,8}«needle»( after){10,20}…$/),
+    ]);
+  });
+
+  test('titles come first, then the latest; folder names match; Trash is left out', async () => {
+    const folder = await makeFolder(phone, 'Green tea');
+    await writeNote(phone, undefined, {title: 'Teapot'});
+    const edited = await writeNote(phone, undefined, {
+      title: 'Edited',
+      text: 'tea',
+    });
+    await writeNote(phone, folder, {title: 'Sencha'});
+    await phone.store.trash.deleteNotes([
+      await writeNote(phone, undefined, {title: 'Tea gone'}),
+    ]);
+    await editNote(phone, edited, {tags: 'x'});
+    expect(await titles({query: 'tea'})).toEqual([
+      'Teapot',
+      'Edited',
+      'Sencha',
+    ]);
+    expect(await titles({query: 'green sen'})).toEqual(['Sencha']);
+    expect(
+      idsOf((await search(phone, {query: 'tea'})).matching_folders),
+    ).toEqual([folder.id]);
+  });
+
+  test('filters combine, and work with no text', async () => {
+    const folder = await makeFolder(phone, 'A');
+    await writeNote(phone, undefined, {
+      title: 'One',
+      tags: 'Café',
+      items: ['x'],
+    });
+    const two = await writeNote(phone, folder, {
+      title: 'Two',
+      tags: 'cafe',
+      items: ['x'],
+    });
+    await writeNote(phone, folder, {title: 'Three'});
+    await editNote(phone, two, note =>
+      note.setReminder({local_at: '2030-01-01T09:00', repeat: 'none'}),
+    );
+    expect(await titles({})).toEqual([]);
+    expect(await titles({tag: 'CAFE'})).toEqual(['Two', 'One']);
+    expect(await titles({folder_id: folder.id})).toEqual(['Three', 'Two']);
+    expect(
+      await titles({
+        query: 'o',
+        tag: 'cafe',
+        has_reminder: true,
+        has_unchecked: true,
+      }),
+    ).toEqual(['Two']);
+    await editNote(phone, two, note =>
+      note.toggleRow(note.checklists[0].lines[0].id),
+    );
+    expect(await titles({has_unchecked: true})).toEqual(['One']);
+  });
+
+  test('a slow answer never replaces a newer one', async () => {
+    await writeNote(phone, undefined, {title: 'Apple'});
+    await writeNote(phone, undefined, {title: 'Pear'});
+    const model = phone.store.spawn(Search);
+    const slowly = call => new Promise(setImmediate).then(call);
+    phone.intercept = (name, [, params], call) =>
+      params?.includes('*apple*') ? slowly(call) : call();
+    const first = model.ask({query: 'apple'});
+    await new Promise(setImmediate);
+    await Promise.all([
+      first,
+      model.ask({query: 'pe'}),
+      model.ask({query: 'pear'}),
+    ]);
+    expect([labelsOf(model), model.words]).toEqual([['Pear'], ['pear']]);
+  });
+});
+
+test('after random use, and as FTS5 comes and goes, results equal a plain reading', () => {
+  const fragment = fc
+    .tuple(
+      fc.constantFrom(...WORDS, '12.5', '2027'),
+      fc.nat(3),
+      fc.integer({min: 1, max: 5}),
+    )
+    .map(
+      ([word, from, length]) =>
+        [...word].slice(from, from + length).join('') || word,
+    );
+  const queries = fc.array(fc.array(fragment, {minLength: 1, maxLength: 2}), {
+    minLength: 8,
+    maxLength: 8,
+  });
+  return fc.assert(
+    fc.asyncProperty(someSteps(), queries, async (steps, asked) => {
+      const phone = await furnishedPhone();
+      async function compare() {
+        const records = await everything(phone);
+        for (const request of asked.map(words => ({query: words.join(' ')}))) {
+          expect(idsOf((await search(phone, request)).rows)).toEqual(
+            plainSearch(records, request),
+          );
+        }
+      }
+      for (const has_fts5 of [false, true]) {
+        Object.assign(phone.sqlite, {has_fts5});
+        await phone.launch();
+        for (const step of steps) {
+          await take(phone, step);
+        }
+        await compare();
+        await restoreFile(phone, await savedCopy(phone));
+        await compare();
+      }
+    }),
+    {numRuns: 15},
+  );
+});

@@ -1,0 +1,115 @@
+import {DAY} from '../../src/rules/dates';
+import {daysLeft} from '../../src/rules/trash';
+import {launchedPhone} from '../support/phone';
+import {
+  failCalls,
+  folderCalled,
+  labelsIn,
+  makeFolder,
+  storedValues,
+  trashItems,
+  undo,
+  upkeep,
+  writeNote,
+} from '../support/use';
+
+let phone, trash, books, early, late;
+beforeEach(async () => {
+  phone = await launchedPhone();
+  trash = phone.store.trash;
+  books = await makeFolder(phone, 'Books', {Author: 'text'});
+  early = await writeNote(phone, books, {
+    title: 'Early',
+    values: {Author: 'Eliot'},
+  });
+  late = await writeNote(phone, books, {title: 'Late'});
+});
+
+const names = async () => (await trashItems(phone)).map(item => item.name);
+
+async function trashEarlyThenFolder() {
+  await trash.deleteNotes([early]);
+  phone.passTime(DAY);
+  await trash.deleteFolder(books);
+}
+
+test('a folder is one item, and comes back without notes trashed before it', async () => {
+  await trashEarlyThenFolder();
+  const [folder, note] = await trashItems(phone);
+  expect([folder, note]).toMatchObject([
+    {name: 'Books', note_count: 1},
+    {name: 'Early', folder_name: 'Books'},
+  ]);
+  expect(
+    [folder, note].map(it => daysLeft(it.deleted_at, phone.store.now())),
+  ).toEqual([30, 29]);
+  await trash.restore(folder);
+  expect(await labelsIn(phone, books)).toEqual(['Late']);
+  expect(await names()).toEqual(['Early']);
+});
+
+test('a note brings its folder back, renamed if the name is taken', async () => {
+  await trashEarlyThenFolder();
+  await makeFolder(phone, 'books');
+  await trash.restore({id: early});
+  expect(
+    await labelsIn(phone, folderCalled(phone, 'Books (restored)')),
+  ).toEqual(['Late', 'Early']);
+});
+
+test('a note whose folder is gone goes to the default folder, with its values retained', async () => {
+  await trashEarlyThenFolder();
+  await trash.purge({kind: 'folder', id: books.id});
+  await upkeep(phone);
+  await trash.restore({id: early});
+  expect(await labelsIn(phone, folderCalled(phone, 'Inbox'))).toEqual([
+    'Early',
+  ]);
+  expect(await storedValues(phone, early)).toEqual([
+    'Author: Eliot (retained)',
+  ]);
+});
+
+test('the default passes to the first remaining folder, back on Undo, and at last to Inbox', async () => {
+  const {folders, settings} = phone.store;
+  const other = await makeFolder(phone, 'Other');
+  await settings.setDefaultFolder(other.id);
+  await trash.deleteFolder(other);
+  expect(folders.default.name).toBe('Books');
+  await undo(phone);
+  expect(folders.default.name).toBe('Other');
+  await trash.deleteFolder(other);
+  await trash.deleteFolder(books);
+  await writeNote(phone, undefined, {text: 'Idea'});
+  expect(folders.default).toMatchObject({name: 'Inbox', note_count: 1});
+});
+
+test('items are purged after 30 days, and a failed purge is retried at the next launch', async () => {
+  await trashEarlyThenFolder();
+  phone.passTime(29 * DAY - 1000);
+  await upkeep(phone);
+  expect(await names()).toEqual(['Books', 'Early']);
+  phone.passTime(1000);
+  const mend = failCalls(phone, /DELETE FROM notes/);
+  await upkeep(phone);
+  expect(await names()).toEqual(['Books', 'Early']);
+  mend();
+  await phone.launch();
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(await names()).toEqual(['Books']);
+  phone.passTime(DAY);
+  await upkeep(phone);
+  expect(
+    phone.sqlite.query(
+      'SELECT id FROM notes UNION SELECT id FROM folders UNION SELECT id FROM fields',
+    ),
+  ).toEqual([]);
+});
+
+test('Delete now never touches a note that has come back', async () => {
+  await trash.deleteNotes([early, late]);
+  await undo(phone);
+  await trash.purge({id: early});
+  await trash.empty();
+  expect(folderCalled(phone, 'Books').note_count).toBe(2);
+});
