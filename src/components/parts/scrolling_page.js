@@ -36,7 +36,7 @@ export default function ScrollingPage({children}) {
         // What is taller than the frame follows its own cursor.
         if (below < above && (above < 0 || below > 0)) {
           const y = page.offset.get() + (above < 0 ? above : below);
-          scroller.current.scrollTo({y, animated: false});
+          scroller.current?.scrollTo({y, animated: false});
         }
       });
     },
