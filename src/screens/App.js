@@ -1,6 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {StatusBar} from 'react-native';
 import {SheetProvider} from 'react-native-actions-sheet';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -10,6 +10,7 @@ import {
 } from 'react-native-safe-area-context';
 import {AppContext, useStore} from '../components/app_context';
 import {Loading} from '../components/parts/empty_state';
+import {abandonSheets} from '../components/sheets/open';
 import '../components/sheets/sheets';
 import Incoming from '../components/shell/incoming';
 import Progress from '../components/shell/progress';
@@ -32,6 +33,7 @@ const navigationTheme = ({is_dark, colors}) => ({
 
 const Shell = observer(() => {
   const {status} = useStore();
+  useEffect(() => abandonSheets, []);
   const theme = useTheme();
   const [canNavigate, setCanNavigate] = useState(false);
   return (
@@ -43,13 +45,14 @@ const Shell = observer(() => {
         documentTitle={{enabled: false}}
         onReady={() => setCanNavigate(true)}>
         <SheetProvider>
-          {status === 'opening' ? (
-            <Loading />
-          ) : (
-            <MainStack isReadable={status === 'ready'} />
-          )}
+          <Progress>
+            {status === 'opening' ? (
+              <Loading />
+            ) : (
+              <MainStack isReadable={status === 'ready'} />
+            )}
+          </Progress>
           {status === 'ready' && canNavigate && <Incoming />}
-          <Progress />
         </SheetProvider>
       </NavigationContainer>
     </GestureHandlerRootView>

@@ -20,7 +20,7 @@ const TAGS_SHOWN = 3;
 
 export function Marker({label, ...icon}) {
   return (
-    <View role="img" aria-label={label}>
+    <View accessible role="img" aria-label={label}>
       <Icon size={14} color="soft" {...icon} />
     </View>
   );

@@ -58,11 +58,11 @@ const NoteLink = observer(({note, line, style}) => {
   );
 });
 
-function Words({note, line, name, amount, label, isTyped, isTyping, style}) {
+function Words({note, line, name, amount, label, isTyped, typingAt, style}) {
   const styles = useStyles();
   if (isTyped) {
     return (
-      <LineInput note={note} line={line} isTyping={isTyping} style={style} />
+      <LineInput note={note} line={line} typingAt={typingAt} style={style} />
     );
   }
   if (line.linked_note_id) {

@@ -1,16 +1,41 @@
 import {useLayoutEffect, useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import Input from '../parts/input';
 
-export default function LineInput({note, line, isTyping, style}) {
+const MOMENT_MS = 150;
+
+/** Returns a function that says whether `value` has only just changed. */
+function useJustChanged(value) {
+  const last = useRef({value, at: 0});
+  useLayoutEffect(() => {
+    const isChange =
+      value !== null &&
+      last.current.value !== null &&
+      value !== last.current.value;
+    last.current = {value, at: isChange ? Date.now() : 0};
+  }, [value]);
+  return () => Date.now() - last.current.at < MOMENT_MS;
+}
+
+/** `typingAt` is the row's position while it has the cursor, and otherwise null. */
+export default function LineInput({note, line, typingAt, style}) {
   const input = useRef(null);
   const selection = useRef(null);
+  const isTyping = typingAt !== null;
+  const hasJustMoved = useJustChanged(typingAt);
+  const hasJustBeenEdited = useJustChanged(line.text);
 
   useLayoutEffect(() => {
     if (isTyping && !input.current.isFocused()) {
       input.current.focus();
     }
   }, [isTyping]);
+
+  // A phone takes a row out and puts it back to move it, which blurs it.
+  const onBlur = () =>
+    hasJustMoved() && note.typing_line_id === line.id
+      ? input.current?.focus()
+      : note.stopTyping(line.id);
 
   function breakLine() {
     const {start = line.text.length, end = start} = selection.current ?? {};
@@ -21,7 +46,9 @@ export default function LineInput({note, line, isTyping, style}) {
   }
 
   function onKeyPress(event) {
-    if (event.nativeEvent.key === 'Backspace' && line.text === '') {
+    // Some Android keyboards report a Backspace after the change that it made.
+    const isEcho = Platform.OS === 'android' && hasJustBeenEdited();
+    if (event.nativeEvent.key === 'Backspace' && line.text === '' && !isEcho) {
       event.preventDefault();
       note.removeRow(line.id);
     }
@@ -41,7 +68,8 @@ export default function LineInput({note, line, isTyping, style}) {
       onSubmitEditing={breakLine}
       onKeyPress={onKeyPress}
       onFocus={() => note.startTyping(line.id)}
-      onBlur={() => note.stopTyping(line.id)}
+      onBlur={onBlur}
+      autoFocus={isTyping}
       style={[styles.input, style]}
     />
   );

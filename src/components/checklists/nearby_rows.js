@@ -54,7 +54,7 @@ export default observer(function NearbyRows({note, rows, sources}) {
         checked={row.checked}
         progress={row.is_group ? `${row.ticked}/${row.total}` : null}
         isTyped={row.is_typed}
-        isTyping={isTyping}
+        typingAt={isTyping ? rows.indexOf(row) : null}
         gapAbove={gap}
         heights={heights}
       />,

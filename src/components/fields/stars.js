@@ -20,6 +20,7 @@ const Star = ({isLit, size}) => (
 export function StarRating({value}) {
   return (
     <View
+      accessible
       role="img"
       aria-label={`${value.data} of 5 stars`}
       style={styles.shown}>

@@ -4,10 +4,12 @@ import {Platform, StyleSheet, View} from 'react-native';
 
 /** Makes header options, each a render function, from elements. */
 export const headerWith = ({left, title, right}) => ({
-  ...(left && {headerLeft: () => <View style={styles.side}>{left}</View>}),
+  ...(left && {
+    headerLeft: () => <View style={[styles.side, styles.left]}>{left}</View>,
+  }),
   ...(title && {headerTitle: typeof title === 'string' ? title : () => title}),
   headerRight: right
-    ? () => <View style={styles.side}>{right}</View>
+    ? () => <View style={[styles.side, styles.right]}>{right}</View>
     : undefined,
 });
 
@@ -21,11 +23,11 @@ export default function Header({left, title, right}) {
   return null;
 }
 
+// Each phone's bar has a margin of its own, and the buttons have padding.
+const OUTER_MARGIN = Platform.select({android: -12, ios: 0, default: 4});
+
 const styles = StyleSheet.create({
-  // Android's toolbar has a margin of its own, and the buttons have padding.
-  side: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: Platform.OS === 'android' ? -12 : 4,
-  },
+  side: {flexDirection: 'row', alignItems: 'center'},
+  left: {marginStart: OUTER_MARGIN},
+  right: {marginEnd: OUTER_MARGIN},
 });

@@ -1,8 +1,9 @@
 import {useContext, useImperativeHandle, useRef} from 'react';
-import {TextInput, View} from 'react-native';
+import {Platform, TextInput, View} from 'react-native';
 import layout from '../../theme/layout';
 import {themed, useTheme} from '../../theme/theme';
 import {CORNER, TOUCH, TYPE} from '../../theme/tokens';
+import useAnnouncement from '../hooks/use_announcement';
 import {IconButton} from './button';
 import Icon from './icon';
 import {PageContext} from './scrolling_page';
@@ -21,7 +22,8 @@ export default function Input({
   const styles = useStyles();
   const page = useContext(PageContext);
   const input = useRef(null);
-  useImperativeHandle(ref, () => input.current);
+  useImperativeHandle(ref, () => input.current, []);
+
   // iOS sets a single line off centre if it is given a line height.
   const {lineHeight, ...type} = TYPE[face];
   return (
@@ -30,6 +32,7 @@ export default function Input({
       aria-label={label}
       placeholderTextColor={colors.hint}
       cursorColor={colors.accent}
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       scrollEnabled={!props.multiline}
       style={[styles.input, type, props.multiline && {lineHeight}, style]}
       onFocus={event => {
@@ -42,14 +45,10 @@ export default function Input({
 }
 
 export function Problem({text}) {
+  useAnnouncement(text);
   const styles = useStyles();
   return text ? (
-    <Txt
-      role="alert"
-      aria-live="polite"
-      face="tiny"
-      color="danger"
-      style={styles.problem}>
+    <Txt role="alert" face="tiny" color="danger" style={styles.problem}>
       {text}
     </Txt>
   ) : null;

@@ -10,7 +10,11 @@ const BREATHING_ROOM = 48;
 export const PageContext = createContext(null);
 
 /** A scroll view that keeps whatever is being typed in above the keyboard. */
-export default function ScrollingPage({children}) {
+export default function ScrollingPage({
+  Scroller = ScrollView,
+  style = layout.fill,
+  ...props
+}) {
   const frame = useRef(null);
   const scroller = useRef(null);
   const [page] = useState(() => ({
@@ -48,9 +52,9 @@ export default function ScrollingPage({children}) {
       <View
         ref={frame}
         collapsable={false}
-        style={layout.fill}
+        style={style}
         onLayout={revealAgain}>
-        <ScrollView
+        <Scroller
           ref={scroller}
           keyboardShouldPersistTaps="always"
           keyboardDismissMode="interactive"
@@ -59,9 +63,9 @@ export default function ScrollingPage({children}) {
             runInAction(() => page.offset.set(nativeEvent.contentOffset.y))
           }
           onScrollBeginDrag={() => (page.revealed = null)}
-          contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+          contentContainerStyle={styles.content}
+          {...props}
+        />
       </View>
     </PageContext>
   );

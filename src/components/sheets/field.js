@@ -10,7 +10,7 @@ import Button from '../parts/button';
 import Chip from '../parts/chip';
 import {Group, Row, SectionLabel} from '../parts/group';
 import {BoxedInput, Problem} from '../parts/input';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {focusInSheet, useAnswerSheet} from './sheet';
 
 const BLANK = {name: '', type: 'text', options: []};
 
@@ -84,10 +84,12 @@ export default function FieldSheet({field, saved, others, defaultCurrency}) {
     <Sheet
       title={field ? 'Edit field' : 'New field'}
       footer={footer}
-      closeOnTouchBackdrop={form === first}>
+      closeOnTouchBackdrop={form === first}
+      closeOnPressBack={form === first}
+      gestureEnabled={form === first}>
       <BoxedInput
         label="Field name"
-        autoFocus={!field}
+        ref={field ? undefined : focusInSheet}
         value={form.name}
         problem={shown.name}
         onChangeText={name => change({name})}

@@ -1,7 +1,15 @@
-import {Keyboard} from 'react-native';
+import {Keyboard, Platform} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
+import {wait} from '../../utils/tasks';
 
-const showing = new Set();
+// A sheet answers before its modal has gone, and until then iOS shows no other.
+const SETTLING_MS = Platform.OS === 'ios' ? 100 : 0;
+
+/** By name, the function that ends the wait for each open sheet. */
+const showing = new Map();
+
+/** Android can rebuild the screens while JavaScript lives on, and no sheet answers. */
+export const abandonSheets = () => showing.forEach(finish => finish());
 
 /** Shows a sheet and, once it has closed, gives its answer: undefined if dismissed. */
 export async function openSheet(name, payload) {
@@ -9,9 +17,12 @@ export async function openSheet(name, payload) {
   if (showing.has(name)) {
     return undefined;
   }
-  showing.add(name);
   Keyboard.dismiss();
-  const result = await SheetManager.show(name, {payload});
+  const result = await new Promise(finish => {
+    showing.set(name, finish);
+    SheetManager.show(name, {payload}).then(finish);
+  });
+  await wait(SETTLING_MS);
   showing.delete(name);
   return result?.answer;
 }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import Button from '../parts/button';
 import {BoxedInput} from '../parts/input';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {focusInSheet, useAnswerSheet} from './sheet';
 
 /**
  * One line of text that `check` must find no problem with. Gives `input`, props
@@ -23,7 +23,7 @@ export function useCheckedText(initial, check, accept) {
       value: text,
       onChangeText: setText,
       onSubmitEditing: submit,
-      autoFocus: true,
+      ref: focusInSheet,
       problem,
     },
   };

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import ActionSheet, {
   FlatList,
   ScrollView,
@@ -8,9 +8,19 @@ import layout from '../../theme/layout';
 import {themed, useTheme} from '../../theme/theme';
 import {MARGIN, SHEET_CORNER} from '../../theme/tokens';
 import {IconButton} from '../parts/button';
+import ScrollingPage from '../parts/scrolling_page';
 import Txt from '../parts/txt';
 
 const RISE = {damping: 60, mass: 1, stiffness: 900, overshootClamping: true};
+
+// Until a sheet's window has the focus, Android gives a cursor but no keyboard.
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 250 : 0;
+
+/** The `ref` for an input that takes the cursor when its sheet opens. */
+export function focusInSheet(input) {
+  const timer = setTimeout(() => input.focus(), FOCUS_DELAY_MS);
+  return () => clearTimeout(timer);
+}
 
 /** Returns a function that closes the sheet with an answer. */
 export function useAnswerSheet() {
@@ -44,7 +54,7 @@ export default function Sheet({
     <ActionSheet
       gestureEnabled
       drawUnderStatusBar={false}
-      enableGesturesInScrollView={false}
+      headerAlwaysVisible
       disableElevation
       overlayColor={colors.scrim}
       defaultOverlayOpacity={1}
@@ -84,7 +94,9 @@ export default function Sheet({
           <FlatList {...scrolling} {...list} />
         </>
       ) : (
-        <ScrollView {...scrolling}>{children}</ScrollView>
+        <ScrollingPage Scroller={ScrollView} {...scrolling}>
+          {children}
+        </ScrollingPage>
       )}
       <View style={[styles.inset, styles.footer]}>{footer}</View>
     </ActionSheet>

@@ -56,10 +56,22 @@ const ProgressSheet = observer(({jobs}) => {
   );
 });
 
-/** Covers the app during long work. It is no modal, so pickers can open over it. */
-export default observer(function Progress() {
+/** Covers its children during long work. It is no modal, so pickers can open over it. */
+export default observer(function Progress({children}) {
   const {jobs} = useStore();
-  return jobs.title ? <ProgressSheet jobs={jobs} /> : null;
+  const isCovered = jobs.title !== null;
+  return (
+    <>
+      <View
+        collapsable={false}
+        accessibilityElementsHidden={isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        style={layout.fill}>
+        {children}
+      </View>
+      {isCovered && <ProgressSheet jobs={jobs} />}
+    </>
+  );
 });
 
 const useStyles = themed(colors => ({

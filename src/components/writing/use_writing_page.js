@@ -1,8 +1,11 @@
 import {observable, reaction, runInAction} from 'mobx';
 import {useEffect, useState} from 'react';
+import {Keyboard, Platform} from 'react-native';
 import {imageBlocks, replaceBlocks} from '../../rules/document';
 import {isSame} from '../../utils/compare';
 import {ignore} from '../../utils/tasks';
+
+const KEYBOARD_RISE_MS = 300;
 
 /** The app's side of the conversation with the editor's web page. */
 function createWritingPage(note, startsFocused) {
@@ -14,12 +17,18 @@ function createWritingPage(note, startsFocused) {
   let waiting = [];
   let hasStarted = false;
 
+  function takeFocus() {
+    call('focus');
+    // This also gives the web view itself the focus, which Android needs.
+    page.link.bridge.focus(null);
+  }
+
+  const handOver = () => page.wants_focus && page.is_ready && takeFocus();
+
   const listeners = {
     loaded({height}) {
       set({is_ready: true, height});
-      if (page.wants_focus) {
-        call('focus');
-      }
+      handOver();
       waiting.forEach(run => run());
       waiting = [];
     },
@@ -75,7 +84,18 @@ function createWritingPage(note, startsFocused) {
         message.epoch === note.writing_epoch &&
         listeners[message.name](message),
 
-      focus: () => (page.is_ready ? call('focus') : set({wants_focus: true})),
+      /** A web view cannot raise Android's keyboard, so the key catcher goes first. */
+      focus() {
+        if (
+          page.is_ready &&
+          (Platform.OS !== 'android' || Keyboard.isVisible())
+        ) {
+          takeFocus();
+        } else {
+          set({wants_focus: true});
+          setTimeout(handOver, KEYBOARD_RISE_MS);
+        }
+      },
 
       stopWantingFocus: () => set({wants_focus: false}),
 

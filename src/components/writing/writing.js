@@ -90,7 +90,9 @@ export default observer(function Writing({note, page}) {
       {page.wants_focus && (
         <KeyCatcher note={note} onBlur={page.stopWantingFocus} />
       )}
-      <View style={page.is_ready ? {height: page.height} : styles.unseen}>
+      <View
+        collapsable={false}
+        style={page.is_ready ? {height: page.height} : styles.unseen}>
         {mayStart && <Editor key={page.generation} page={page} />}
       </View>
     </View>

@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {Platform} from 'react-native';
 import BackButton, {CloseButton} from '../../components/header/back';
 import DoneButton from '../../components/header/done';
 import {headerWith} from '../../components/header/header';
@@ -36,16 +37,18 @@ const EVERY_SCREEN = {
 // refuse to show the app's sheets.
 const RISING = {animation: 'slide_from_bottom', animationDuration: 250};
 
+const brand = () => (
+  <Txt role="heading" face="brand" maxFontSizeMultiplier={1.2}>
+    Sheaf
+  </Txt>
+);
+
 const HOME = {
-  ...headerWith({
-    title: (
-      <Txt role="heading" face="brand" maxFontSizeMultiplier={1.2}>
-        Sheaf
-      </Txt>
-    ),
-    right: <HomeButtons />,
-  }),
-  headerLeft: undefined,
+  ...headerWith({right: <HomeButtons />}),
+  // iOS centres any title.
+  ...(Platform.OS === 'ios'
+    ? {title: '', headerLeft: brand, headerLeftBackgroundVisible: false}
+    : {headerTitle: brand, headerLeft: undefined}),
 };
 const QUICK_NOTE = {
   ...RISING,
