@@ -1,0 +1,57 @@
+import {expect, test} from './support/fixture';
+
+test('a crash in one screen shows a way back', async ({app, page, faults}) => {
+  await app.open();
+  // Formats are kept once made, and making the sample library has made them.
+  await app.reload();
+  // Prices are drawn with a number format, so this breaks Purchases alone.
+  await page.evaluate(() => {
+    Intl.NumberFormat = new Proxy(Intl.NumberFormat, {
+      construct(Format, [locale, options]) {
+        if (options?.currency) {
+          throw new Error('Broken on purpose');
+        }
+        return new Format(locale, options);
+      },
+    });
+  });
+  await app.tap(/^Purchases/);
+  await app.sees('Something went wrong');
+  await app.tap('Go back', /^Books/);
+  await app.sees('Middlemarch');
+  expect(faults.splice(0)).toEqual([
+    expect.stringContaining('Broken on purpose'),
+  ]);
+});
+
+test('a second tab says that Sheaf is open elsewhere', async ({
+  app,
+  context,
+}) => {
+  await app.open();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Sheaf is open in another tab.')).toBeVisible({
+    timeout: 30000,
+  });
+  await second.close();
+  await app.tap(/^Books/);
+  await app.sees('Middlemarch');
+});
+
+test('a wide window shows the phone beside a panel that drives it', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 1280, height: 900});
+  await page.goto('/');
+  const phone = page.getByTitle('Sheaf', {exact: true});
+  await expect(page.getByRole('heading', {name: 'Sheaf preview'})).toBeVisible({
+    timeout: 30000,
+  });
+  expect((await phone.boundingBox()).width).toBeLessThan(450);
+  await page.getByRole('button', {name: 'Run'}).click();
+  await phone.contentFrame().getByRole('button', {name: 'Create note'}).click();
+  await expect(
+    phone.contentFrame().getByRole('textbox', {name: 'Title'}),
+  ).toHaveValue('Dune');
+});

@@ -1,0 +1,127 @@
+import {expect} from '@playwright/test';
+import {BLOCKED, fileOf} from './steps';
+
+/**
+ * Between them, these visit every screen and sheet of the sample library, and
+ * call `look(name)` at each. Names may have been lengthened at their ends.
+ */
+export default {
+  async 'home and the folder editor'(app, look) {
+    await app.control('permitNotifications', false);
+    await app.sees(BLOCKED);
+    await look('Home');
+    await app.tap('Quick note');
+    await look('Quick note');
+    await app.tap(/^Folder: /);
+    await look('Folder choice');
+    await app.answer(/^Books/);
+    await look('Quick note with fields');
+    await app.tap('Done', 'New folder');
+    await app.find('radio', 'Book').click();
+    await look('Folder editor');
+    for (const sheet of ['More icons', /^Status/, 'Save as template']) {
+      await app.tap(sheet);
+      await look(`Sheet of ${sheet}`);
+      await app.answer('Close');
+    }
+    await app.type('Folder name', 'W'.repeat(60));
+    await app.tap('Close');
+    await look('Discard question');
+    await app.answer('Keep editing');
+    await app.tap('Save');
+    await app.sees('No notes in this folder');
+    await look('Empty folder');
+  },
+
+  async 'folders and search'(app, look) {
+    await app.tap(/^Books/);
+    await app.sees(/^Middlemarch/);
+    await look('Folder');
+    for (const sheet of [/^Sort: /, 'Filter']) {
+      await app.tap(sheet);
+      await look(`Sheet of ${sheet}`);
+      await app.answer('Close');
+    }
+    await app.tap('Select', 'Select all');
+    await app.sees('11 selected');
+    await look('Select mode');
+    await app.tap('Move');
+    await look('Move');
+    await app.tap(/^Recipes/);
+    await app.sees('Mapped');
+    await look('Move preview');
+    await app.answer('Confirm');
+    await app.tap('Back', /^Purchases/, 'Table');
+    await app.sees('Total');
+    await look('Table');
+    await app.tap('More');
+    await look('Menu');
+    await app.pick('Search in folder');
+    await app.type('Search', 'middle');
+    await app.sees('No matches');
+    await look('No matches');
+    await app.tap('Any folder');
+    await app.sees(/^Middlemarch/);
+    await look('Search results');
+  },
+
+  async notes(app, look) {
+    await app.tap(/^Books/, /^Middlemarch/);
+    await app.chooseFiles(
+      'Attach file',
+      fileOf(`${'notes'.repeat(20)}.txt`, 'x'),
+    );
+    await app.sees('Attachments');
+    await expect(app.editor).toContainText('villain');
+    await app.tap('Add tag');
+    await look('Note');
+    for (const sheet of ['Add reminder', 'Add link']) {
+      await app.tap(sheet);
+      await look(`Sheet of ${sheet}`);
+      await app.answer('Close');
+    }
+    await app.tap('History');
+    await app.sees(/^Before a move/);
+    await look('History');
+    await app.tap(/Before a move/);
+    await app.sees('Reading');
+    await look('Version changes');
+    await app.find('radio', 'Whole note').click();
+    await look('Whole version');
+    await app.answer('Close');
+    await app.tap('Back', 'Back', 'Back', /^Shopping/, /^Saturday/, 'Add item');
+    await look('Checklist');
+    for (const sheet of [/^flour 600/, 'Add linked ingredients']) {
+      await app.tap(sheet);
+      await look(`Sheet of ${sheet}`);
+      await app.answer('Close');
+    }
+  },
+
+  async 'settings and recovery'(app, look) {
+    await app.tap('Settings', 'Backup now');
+    await app.sees(/^Backed up \d+ notes/);
+    await look('Settings');
+    await app.tap('Export');
+    await look('Export');
+    await app.answer('Close');
+    await app.tap(/^Trash/);
+    await app.sees('Soda bread');
+    await look('Trash');
+    await app.tap('Back', /^Backups on/);
+    await app.sees(/^Made by you/);
+    await look('Backups');
+    await app.tap(/Made by you/);
+    await app.answer('Restore this backup');
+    await app.sees('Restore this backup?');
+    await look('Restore');
+    await app.answer('Cancel');
+    await app.control('damageDatabase');
+    await app.reload();
+    await app.tap('Try again');
+    await app.sees('Your notes still cannot be opened');
+    await look('Recovery');
+    await app.open('/?empty');
+    await look('Empty install');
+  },
+};
