@@ -68,9 +68,16 @@ function layerRules([layer, allowed]) {
 module.exports = {
   root: true,
   extends: '@react-native',
+  plugins: ['import'],
+  settings: {'import/ignore': ['node_modules']},
   env: {es2022: true},
   ignorePatterns: ['build/', 'test-results/', 'android/', 'ios/'],
-  rules: {'no-unused-vars': ['error', {ignoreRestSiblings: true}]},
+  rules: {
+    'no-unused-vars': ['error', {ignoreRestSiblings: true}],
+    'import/default': 'error',
+    'import/named': 'error',
+    'import/no-cycle': ['error', {ignoreExternal: true}],
+  },
   overrides: [
     {
       files: ['src/**', './index.js'],

@@ -12,7 +12,7 @@ import Icon from '../parts/icon';
 import Touchable from '../parts/touchable';
 import Txt from '../parts/txt';
 import FieldButton from './field_button';
-import {Controls} from './value_line';
+import {Controls} from './named_line';
 
 /** A calendar date that opens the platform's picker. Blank is no date. */
 export default function DateButton({

@@ -7,7 +7,7 @@ import {isSame} from '../../utils/compare';
 import {Group} from '../parts/group';
 import {Problem} from '../parts/input';
 import {FIELD_INPUTS} from './field_inputs';
-import {NamedLine} from './value_line';
+import {NamedLine} from './named_line';
 
 const FieldLine = observer(({note, field, chain}) => {
   // Compared by content, so that a key in one field redraws no other.

@@ -10,7 +10,7 @@ import {BoxedInput} from '../parts/input';
 import DateButton from './date_button';
 import {StarPicker} from './stars';
 import {NUMBER_KEYBOARD} from './typed_inputs';
-import {Controls, NamedLine} from './value_line';
+import {Controls, NamedLine} from './named_line';
 
 const BOUNDS = [
   ['min', 'From'],

@@ -6,7 +6,7 @@ import {IconButton} from '../parts/button';
 import {Group, Row} from '../parts/group';
 import Input, {Problem} from '../parts/input';
 import FieldButton from './field_button';
-import {Controls} from './value_line';
+import {Controls} from './named_line';
 
 export const newOption = () => ({id: newId(), text: '', was: null});
 

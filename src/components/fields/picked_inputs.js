@@ -7,7 +7,7 @@ import Icon from '../parts/icon';
 import {ActionMenu} from '../parts/more_menu';
 import Txt from '../parts/txt';
 import DateButton from './date_button';
-import {Controls} from './value_line';
+import {Controls} from './named_line';
 
 export const DateInput = ({note, field, state}) => (
   <DateButton

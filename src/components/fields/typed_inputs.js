@@ -9,7 +9,7 @@ import Input from '../parts/input';
 import {chooseCurrency} from './choose_currency';
 import FieldButton from './field_button';
 import {StarPicker} from './stars';
-import {Controls} from './value_line';
+import {Controls} from './named_line';
 
 // Each has digits, both decimal marks and a minus sign.
 export const NUMBER_KEYBOARD =

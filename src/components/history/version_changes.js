@@ -3,7 +3,7 @@ import {SAME, summariseChanges, wordChanges} from '../../rules/differences';
 import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import FieldValue from '../fields/field_value';
-import {Controls, NamedLine} from '../fields/value_line';
+import {Controls, NamedLine} from '../fields/named_line';
 import {Group} from '../parts/group';
 import Icon from '../parts/icon';
 import TickBox from '../parts/tick_box';

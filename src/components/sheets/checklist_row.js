@@ -5,7 +5,7 @@ import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import {TOUCH} from '../../theme/tokens';
 import {ROW_MOVES} from '../checklists/row_moves';
-import {Controls} from '../fields/value_line';
+import {Controls} from '../fields/named_line';
 import Button from '../parts/button';
 import Chip from '../parts/chip';
 import {Group, Row} from '../parts/group';
