@@ -39,6 +39,7 @@ function sqliteService(remote) {
   return {
     open: () => remote.open().then(() => ({execute, close: remote.close})),
     setAside: remote.setAside,
+    putBack: remote.putBack,
     erase: remote.erase,
     damage: remote.damage,
     failWrites: count => (failures = count),

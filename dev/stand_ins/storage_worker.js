@@ -45,6 +45,10 @@ const sqlite = {
       pool.unlink(name);
     }
   },
+  async putBack(dir) {
+    await sqlite.erase();
+    pool.importDb(FILE, await disk.read(dir + FILE));
+  },
   damage() {
     sqlite.close();
     pool.importDb(FILE, pool.exportFile(FILE).fill(0xff, 100, 4096));

@@ -83,6 +83,12 @@ export async function ensureDefaultFolder(sql, now) {
   return id;
 }
 
+/** A folder that the user called Inbox becomes the default once it is used. */
+export const adoptInbox = (sql, folderId) => sql`
+  UPDATE settings SET default_folder_id = ${folderId}
+  WHERE default_folder_id IS NULL AND EXISTS (
+    SELECT 1 FROM folders WHERE id = ${folderId} AND name_key = ${nameKey(INBOX.name)})`;
+
 /** If a folder that is going is the default, the first remaining one takes over. */
 export const passOnDefault = (sql, goingId) => sql`
   UPDATE settings SET default_folder_id = (

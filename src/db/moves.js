@@ -72,13 +72,13 @@ async function returnNotes(sql, batch, folderId, moves) {
       ),
     }));
   await writeValues(sql, notes);
-  await sql`UPDATE notes SET folder_id = ${folderId}, trashed_with_folder = 0
+  await sql`UPDATE notes SET folder_id = ${folderId}
     WHERE id IN ${oneOf(idsOf(notes))}`;
 }
 
 export async function undoMove(sql, batchId) {
   const [batch] = await sql`SELECT * FROM move_batches WHERE id = ${batchId}`;
-  if (!batch) {
+  if (!batch || !(await isLiveFolder(sql, batch.to_folder_id))) {
     throw new Refusal('It is too late to undo this move.');
   }
   await inPages(

@@ -1,9 +1,10 @@
+import {checkFitsInBackup} from '../rules/backup_format';
 import {cutLinks, linkedNoteIds} from '../rules/checklists/sources';
 import {CONTENT_PARTS} from '../rules/notes';
-import {versionReason} from '../rules/versions';
+import {fullerOf, versionsDue} from '../rules/versions';
 import {isSame} from '../utils/compare';
 import {pick} from '../utils/lists';
-import {ensureDefaultFolder, isLiveFolder} from './folders';
+import {adoptInbox, ensureDefaultFolder, isLiveFolder} from './folders';
 import {targetsLeadingTo} from './note_links';
 import {insertNotes, readNote, updateNote} from './notes';
 import {indexEditedNote} from './search_index';
@@ -25,10 +26,12 @@ async function inItsPlace(sql, note, now) {
 }
 
 /**
- * Saves the named parts of an open note, and gives the id of its folder.
- * Without `is_edit`, as for a pin, neither its date nor its history changes.
+ * Saves the named parts of an open note. Without `is_edit`, as for a pin, neither
+ * its date nor its history changes. Gives the `note` as stored, and the `fullest`
+ * that it has been since its last version, to be handed back at the next save.
  */
-export async function saveNote(sql, note, {parts, is_edit}, now) {
+export async function saveNote(sql, note, {parts, is_edit, fullest}, now) {
+  checkFitsInBackup(note);
   const stored = await readNote(sql, note.id);
   if (!stored) {
     const live = {...note, deleted_at: null, trashed_with_folder: false};
@@ -36,7 +39,8 @@ export async function saveNote(sql, note, {parts, is_edit}, now) {
     const times = {created_at: now, updated_at: now, versioned_at: now};
     await insertNotes(sql, [{...fresh, ...times}], now);
     await indexEditedNote(sql, note.id);
-    return fresh.folder_id;
+    await adoptInbox(sql, fresh.folder_id);
+    return {note: fresh};
   }
   const changed = parts.filter(part => !isSame(stored[part], note[part]));
   let next = {...stored, ...pick(note, changed)};
@@ -45,11 +49,12 @@ export async function saveNote(sql, note, {parts, is_edit}, now) {
     changed.push('values');
   }
   const hasNewContent = changed.some(part => CONTENT_PARTS.includes(part));
+  let peak = fullerOf(stored, fullest);
   if (hasNewContent && is_edit) {
-    const reason = versionReason(stored, next, now);
-    if (reason) {
-      await takeVersions(sql, [stored], reason, now);
+    for (const [earlier, reason] of versionsDue(stored, peak, next, now)) {
+      await takeVersions(sql, [earlier], reason, now);
       next.versioned_at = now;
+      peak = undefined;
     }
     next.updated_at = now;
   }
@@ -57,7 +62,7 @@ export async function saveNote(sql, note, {parts, is_edit}, now) {
   if (hasNewContent) {
     await indexEditedNote(sql, note.id, {is_newest: is_edit});
   }
-  return next.folder_id;
+  return {note: next, fullest: peak};
 }
 
 /** Drops a new note that was left blank. If it has a history, Trash keeps it. */

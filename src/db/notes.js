@@ -103,6 +103,9 @@ export async function readNotes(sql, ids) {
       versioned_at, deleted_at, trashed_with_folder
     FROM notes CROSS JOIN note_bodies ON note_id = id
     WHERE id IN ${oneOf(ids)} ORDER BY id`;
+  if (rows.length === 0) {
+    return [];
+  }
   const found = idsOf(rows);
   const blocksOf = await readPart(sql, 'checklists', found);
   const linesOf = await readPart(sql, 'checklist_lines', found);

@@ -1,7 +1,10 @@
 import {ignore, oneAtATime} from '../utils/tasks';
 import {clause, decodeRows} from './statements';
 
-const DAMAGE = /disk image is malformed|not a database|malformed database/i;
+export const isDamage = error =>
+  /disk image is malformed|not a database|malformed database|fts5: corrupt/i.test(
+    error.message,
+  );
 
 /**
  * The one way in to a connection. Jobs run in turn, so a read never sees half
@@ -14,12 +17,7 @@ export function createQueue(connection) {
 
   async function sql(strings, ...values) {
     const {text, params} = clause(strings, ...values);
-    try {
-      return decodeRows(await connection.execute(text, params));
-    } catch (error) {
-      queue.is_damaged ||= DAMAGE.test(error.message);
-      throw error;
-    }
+    return decodeRows(await connection.execute(text, params));
   }
 
   async function rollBack() {
@@ -58,7 +56,6 @@ export function createQueue(connection) {
     });
 
   const queue = {
-    is_damaged: false,
     /** How many writes have been asked for, so that long work can give way. */
     writes_asked: 0,
     read,

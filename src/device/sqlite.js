@@ -45,4 +45,12 @@ export default {
     closeCurrent();
     await files.move(`${PRIVATE_DIR}/${FOLDER}`, `${dir}/${FOLDER}`);
   },
+
+  async putBack(dir) {
+    closeCurrent();
+    if (await files.exists(`${PRIVATE_DIR}/${FOLDER}`)) {
+      await files.remove(`${PRIVATE_DIR}/${FOLDER}`);
+    }
+    await files.move(`${dir}/${FOLDER}`, `${PRIVATE_DIR}/${FOLDER}`);
+  },
 };

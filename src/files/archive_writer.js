@@ -1,6 +1,8 @@
 import {readAllRecords} from '../db/library_records';
 import {createTally} from '../rules/backup_audit';
 import {FORMAT} from '../rules/backup_format';
+import {splitExtension} from '../rules/file_names';
+import {isWhole} from './attachments';
 import {writeDataFile} from './data_file';
 import {attachmentPath} from './places';
 
@@ -20,9 +22,9 @@ export async function stageLibrary(files, db, dir, now, onProgress) {
   await files.makeDir(`${dir}/attachments`);
   for (const file_name of tally.file_names) {
     const source = attachmentPath(files, file_name);
-    if (await files.exists(source)) {
+    if (await isWhole(files, file_name)) {
       await files.copy(source, `${dir}/attachments/${file_name}`);
-      attachments.push({file_name, sha256: await files.sha256(source)});
+      attachments.push({file_name, sha256: splitExtension(file_name)[0]});
     } else {
       missing.push(file_name);
     }

@@ -5,16 +5,21 @@ import {fileSize} from '../rules/words';
 import {newId} from '../utils/ids';
 import {attachmentPath, attachmentsDir, removeIfPresent} from './places';
 
+/** Whether a stored file is there, with the content that its name promises. */
+export async function isWhole(files, fileName) {
+  const path = attachmentPath(files, fileName);
+  return (
+    (await files.exists(path)) && fileName.startsWith(await files.sha256(path))
+  );
+}
+
 /**
  * Copies a file in beside the other attachments. It gets its name only when
  * whole, and replaces a file of that name only if that one is damaged.
  */
 export async function keepFile(files, source, fileName) {
   const target = attachmentPath(files, fileName);
-  if (
-    (await files.exists(target)) &&
-    fileName.startsWith(await files.sha256(target))
-  ) {
+  if (await isWhole(files, fileName)) {
     return;
   }
   const partial = attachmentPath(files, `${newId()}.partial`);

@@ -20,11 +20,14 @@ export async function listBackups(files) {
     .sort((a, b) => b.created_at - a.created_at);
 }
 
-async function check(services, archive, onProgress) {
+export const checkArchive = (services, archive, onProgress) =>
+  withScratch(services.files, dir =>
+    openArchive(services, archive, dir, onProgress),
+  );
+
+async function checkNew(services, archive, onProgress) {
   try {
-    await withScratch(services.files, dir =>
-      openArchive(services, archive, dir, onProgress),
-    );
+    await checkArchive(services, archive, onProgress);
   } catch (error) {
     throw error instanceof Refusal && causeOf(error) !== NO_SPACE
       ? new Refusal('The new backup did not pass its check.')
@@ -52,7 +55,7 @@ export async function makeBackup(services, db, kind, {onRead, onCheck}) {
       await zip.pack(dir, partial);
       return staged;
     });
-    await check(services, partial, onCheck);
+    await checkNew(services, partial, onCheck);
     const name = backupFileName({kind, created_at, ...manifest.counts});
     await files.move(partial, backupPath(files, {name}));
     return {

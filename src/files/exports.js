@@ -16,7 +16,7 @@ import {
   withScratch,
 } from './places';
 
-/** Where the file to share goes. It stays until the next export: apps read it late. */
+/** Other apps read a shared file late, so it stays until the next export or launch. */
 async function outputPath(files, name, extension) {
   await removeIfPresent(files, exportsDir(files));
   await files.makeDir(exportsDir(files));

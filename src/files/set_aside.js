@@ -1,14 +1,28 @@
 import {newId} from '../utils/ids';
 import {listBackups} from './backups';
-import {attachmentsDir, setAsideDir} from './places';
+import {attachmentsDir, removeIfPresent, setAsideDir} from './places';
 
-/** Moves a closed, damaged database and its attachments out of the way. */
-export async function setLibraryAside({files, sqlite}) {
+/**
+ * Moves a closed, damaged database and its attachments out of the way of
+ * `replace`, and back again if that fails.
+ */
+export async function withLibrarySetAside({files, sqlite}, replace) {
   const dir = `${setAsideDir(files)}/${newId()}`;
   await files.makeDir(dir);
   await sqlite.setAside(dir);
-  if (await files.exists(attachmentsDir(files))) {
-    await files.move(attachmentsDir(files), `${dir}/attachments`);
+  const [attachments, aside] = [attachmentsDir(files), `${dir}/attachments`];
+  try {
+    if (await files.exists(attachments)) {
+      await files.move(attachments, aside);
+    }
+    await replace();
+  } catch (error) {
+    if (await files.exists(aside)) {
+      await removeIfPresent(files, attachments);
+      await files.move(aside, attachments);
+    }
+    await sqlite.putBack(dir);
+    throw error;
   }
 }
 

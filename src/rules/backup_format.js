@@ -4,6 +4,7 @@ import {isWellNested} from './checklists/lines';
 import {isCalendarDate} from './dates';
 import {FIELD_TYPES, typeOf} from './field_types';
 import {isStoredFileName} from './file_names';
+import {checkLimit, pastLimit} from './limits';
 import {Refusal} from './refusal';
 import {REPEATS} from './repeats';
 
@@ -205,6 +206,13 @@ export function readRecord(json) {
 
 const escapeUnit = unit =>
   `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** Refuses a note that no backup could hold. An escape is six characters long. */
+export function checkFitsInBackup(note) {
+  if (pastLimit('backup_record', JSON.stringify(note).length * 6)) {
+    checkLimit('backup_record', writeRecord(['note', note]).length + 1024);
+  }
+}
 
 /** ASCII only, so that the file can be read in pages cut at any byte. */
 export const writeRecord = ([kind, record]) =>

@@ -1,7 +1,7 @@
 // A backup's file name says all that its list shows, so the list needs no
 // database and one rename makes a backup appear whole.
 import {groupBy} from '../utils/lists';
-import {DAY} from './dates';
+import {DAY, MINUTE} from './dates';
 
 const NAME =
   /^sheaf-(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)-(\d{3})Z-(automatic|manual|safety)-(\d+)-notes-(\d+)-files\.zip$/;
@@ -28,20 +28,31 @@ export function readBackupFileName(name) {
   };
 }
 
+const fullestOf = backups =>
+  backups.reduce((a, b) => (b.notes > a.notes ? b : a), backups[0]);
+
 /**
- * Of backups listed newest first, those that can go. The fullest stays for 30
- * days after the next was made, so an emptied library cannot push it out.
+ * The backups that stay so that an emptied library cannot push a full one out:
+ * the fullest of the last 30 days. After a long rest the last full one is older
+ * than that, so its days count from the next, which stays to mark the date.
  */
+function protectedBackups(backups, now) {
+  const isRecent = backup => now - backup.created_at < FULLEST_KEPT_FOR;
+  const fullest = fullestOf(backups.filter(isRecent));
+  const next = backups.findLast(isRecent);
+  const beforeRest = backups.find(backup => !isRecent(backup));
+  return beforeRest?.notes > fullest?.notes
+    ? [fullest, beforeRest, next]
+    : [fullest];
+}
+
+/** Of backups listed newest first, those that can go. */
 export function outdatedBackups(backups, now) {
-  const recent = backups.filter(
-    (backup, index) =>
-      index === 0 || now - backups[index - 1].created_at < FULLEST_KEPT_FOR,
-  );
-  const fullest = recent.reduce(
-    (a, b) => (b.notes > a.notes ? b : a),
-    recent[0],
-  );
-  return [...groupBy(backups, backup => backup.kind).values()]
+  // One dated in the future was made on a wrong clock, and is not the newest.
+  const isAhead = backup => Number(backup.created_at > now + MINUTE);
+  const ranked = [...backups].sort((a, b) => isAhead(a) - isAhead(b));
+  const kept = protectedBackups(backups, now);
+  return [...groupBy(ranked, backup => backup.kind).values()]
     .flatMap(ofKind => ofKind.slice(KEPT_OF_EACH_KIND))
-    .filter(backup => backup !== fullest);
+    .filter(backup => !kept.includes(backup));
 }

@@ -82,7 +82,8 @@ export function planFieldChanges(savedFields, editedFields) {
       return retain(value);
     }
     if (after.type !== before.type) {
-      const content = convert(value, before, after);
+      // A retained value, perhaps in another folder, is left exactly as it is.
+      const content = !value.retained && convert(value, before, after);
       return content
         ? {...value, ...content, type: after.type}
         : retain({...value, field_id: keepers.get(before.id).id});

@@ -10,7 +10,7 @@ import {
   showNumber,
 } from './numbers';
 import {Refusal} from './refusal';
-import {characterCount, isBlank} from './text';
+import {characterCount, isBlank, oneLine} from './text';
 import {isWebLink, readWebLink} from './web_links';
 
 const isRating = data => Number.isInteger(data) && data >= 1 && data <= 5;
@@ -167,7 +167,7 @@ export function readValue(field, text, locale) {
   }
   try {
     checkLimit('short_text', characterCount(text));
-    const read = typeOf(field).read(text, {...field, locale});
+    const read = typeOf(field).read(oneLine(text), {...field, locale});
     return {content: {currency: null, ...read}};
   } catch (error) {
     if (error instanceof Refusal) {

@@ -2,9 +2,9 @@ import {Refusal} from './refusal';
 
 const MB = 1024 * 1024;
 
-export const LIMITS = {
+const LIMITS = {
   attachment: [25 * MB, 'A file can be up to 25 MB.'],
-  backup_record: [32 * MB, 'A note in a backup can be up to 32 MB.'],
+  backup_record: [32 * MB, 'A note with its formatting can be up to 32 MB.'],
   checklist_lines: [1000, 'A note can hold up to 1,000 checklist items.'],
   fields: [100, 'A folder can have up to 100 fields.'],
   link_text: [100000, 'A link can carry up to 100,000 characters.'],

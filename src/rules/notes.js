@@ -1,9 +1,9 @@
 import {newId} from '../utils/ids';
-import {sum} from '../utils/lists';
+
 import {newChecklist} from './checklists/lines';
 import {INGREDIENTS} from './checklists/sources';
 import {cleanDocument} from './clean_document';
-import {EMPTY_DOCUMENT, imagesIn, plainText, writingLength} from './document';
+import {EMPTY_DOCUMENT, imagesIn, plainText} from './document';
 import {cut, isBlank, tidy} from './text';
 
 /** The parts of a note that a version holds. */
@@ -60,14 +60,9 @@ export const hasContent = note =>
   !note.checklists.every(isBlankChecklist) ||
   !isBlank(plainText(note.body));
 
-export const contentLength = note =>
-  note.title.length +
-  writingLength(note.body) +
-  sum(note.values.map(value => String(value.data).length)) +
-  sum(linesOf(note).map(line => line.text.length));
-
 /** What a note is called in lists, and the start of the text that follows. */
-export function describeNote(note, writing = plainText(note.body)) {
+export function describeNote(note) {
+  const writing = plainText(note.body);
   const text = isBlank(writing)
     ? linesOf(note)
         .map(line => line.text)

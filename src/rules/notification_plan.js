@@ -1,3 +1,4 @@
+import {byId} from '../utils/lists';
 import {DAY} from './dates';
 import {nextOccurrence, occurrence, occurrencesAfter} from './repeats';
 
@@ -44,14 +45,18 @@ function nearest(reminders, now, room, systemRepeats) {
   ];
 }
 
-/** An inexact alarm can run late. Cancelling it then would lose the reminder. */
+/**
+ * An inexact alarm can run late, and after a flight east its time on the clock
+ * may have passed. Cancelling it then would lose the reminder.
+ */
 function isRunningLate({id}, reminders, now) {
   const [reminderId, at, repeat] = id.split('@');
+  const reminder = reminders.find(it => it.id === reminderId);
   return (
+    !!reminder &&
     repeat === 'none' &&
-    Number(at) <= now &&
     now - Number(at) < DAY &&
-    reminders.some(reminder => reminder.id === reminderId)
+    (Number(at) <= now || nextOccurrence(reminder, now) === null)
   );
 }
 
@@ -59,10 +64,10 @@ function isRunningLate({id}, reminders, now) {
 export function planNotifications(reminders, pending, now, {limit, repeats}) {
   const late = pending.filter(it => isRunningLate(it, reminders, now));
   const wanted = nearest(reminders, now, limit - late.length, repeats);
-  const isIn = (list, {id, title}) =>
-    list.some(other => other.id === id && other.title === title);
+  const [kept, held] = [byId([...late, ...wanted]), byId(pending)];
   return {
-    cancel: pending.filter(it => !late.includes(it) && !isIn(wanted, it)),
-    schedule: wanted.filter(it => !isIn(pending, it)),
+    cancel: pending.filter(({id}) => !kept.has(id)),
+    // Scheduling an id again replaces it, so a new title leaves no gap.
+    schedule: wanted.filter(({id, title}) => held.get(id)?.title !== title),
   };
 }

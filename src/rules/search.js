@@ -23,7 +23,7 @@ const spellingsOf = (value, locale) =>
 
 /**
  * Every text that search reads besides the title, with the name of its place.
- * A searchable note is `{title, label, tags, values, checklist_text, writing}`.
+ * A searchable note is `{label, excerpt, tags, values, checklist_text, writing}`.
  */
 const placesIn = (note, locale) => [
   ...note.values.map(value => ({

@@ -10,11 +10,12 @@ export const cut = (text, start, end) =>
 
 export const splitLines = text => text.split(/\r\n|[\n\r\u2028\u2029]/);
 
-export const oneLine = text => splitLines(text).join(' ');
+// NUL counts as a space throughout, since SQLite cannot hold one in text.
+export const oneLine = text => splitLines(text).join(' ').replaceAll('\0', ' ');
 
-export const tidy = text => text.replace(/\s+/g, ' ').trim();
+export const tidy = text => text.replace(/[\s\0]+/g, ' ').trim();
 
-export const isBlank = text => !/\S/.test(text);
+export const isBlank = text => !/[^\s\0]/.test(text);
 
 /** Two names are the same when their keys are: case and spacing aside. */
 export const nameKey = name =>

@@ -1,6 +1,7 @@
 import {readSettings} from '../db/settings';
 import {
   backupPath,
+  checkArchive,
   listBackups,
   makeBackup,
   rotateBackups,
@@ -45,7 +46,7 @@ export default Store.named('Backups')
       if (backup.missing > 0) {
         toasts.show({
           message: `Backed up without ${counted(backup.missing, 'attachment')}`,
-          detail: 'The files were already missing from this phone.',
+          detail: 'They were already missing or damaged on this phone.',
           is_error: true,
         });
       }
@@ -65,15 +66,9 @@ export default Store.named('Backups')
     const run = (failure, work) =>
       self.root.toasts.attempt(failure, async () => {
         // A note that cannot be saved is no reason to go without a backup.
-        await self.root.notes.saveAll().catch(ignore);
+        await self.root.notes.saveAll();
         await self.root.jobs.run('Backing up', work);
       });
-
-    async function upToDate() {
-      const {changed_since_backup, last_backup_at} = self.root.settings;
-      const backups = changed_since_backup ? [] : await listBackups(files);
-      return backups.find(backup => backup.created_at === last_backup_at);
-    }
 
     async function isDue() {
       const isRecent = ({kind, created_at}) =>
@@ -121,8 +116,14 @@ export default Store.named('Backups')
       /** Saves the given backup, or one of the library as it is, outside the app. */
       saveCopy: chosen =>
         run('The copy was not saved', async report => {
-          const backup =
-            chosen ?? (await upToDate()) ?? (await makeManual(report));
+          if (chosen) {
+            await checkArchive(
+              self.services,
+              backupPath(files, chosen),
+              report,
+            );
+          }
+          const backup = chosen ?? (await makeManual(report));
           const name = `Sheaf backup ${toCalendarDate(backup.created_at)}.zip`;
           self.root.jobs.retitle('Saving a copy');
           if (
@@ -135,7 +136,9 @@ export default Store.named('Backups')
             await self.root.settings
               .update({last_copy_at: self.now()})
               .catch(ignore);
-            self.root.toasts.show({message: 'Copy saved'});
+            if (!backup.missing) {
+              self.root.toasts.show({message: 'Copy saved'});
+            }
           }
         }),
 

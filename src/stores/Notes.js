@@ -1,4 +1,4 @@
-import {observable} from 'mobx';
+import {observable, when} from 'mobx';
 import {flow} from 'mobx-state-tree';
 import {discardNote} from '../db/note_saves';
 import {readNote, readNotes} from '../db/notes';
@@ -6,6 +6,7 @@ import {attachmentPath} from '../files/places';
 import {documentFromText} from '../rules/document';
 import {newNote} from '../rules/notes';
 import {Refusal} from '../rules/refusal';
+import {byId, idsOf} from '../utils/lists';
 import {ignore} from '../utils/tasks';
 import Note from './models/Note';
 import Store from './Store';
@@ -48,7 +49,10 @@ export default Store.named('Notes')
 
       /** Opens a note for as long as `change(note)` takes. */
       async edit(id, change) {
-        const note = await self.open(id);
+        const note =
+          self.get(id)?.deleted_at === null
+            ? self.get(id)
+            : await self.open(id);
         const release = self.hold(note);
         try {
           await change(note);
@@ -70,7 +74,7 @@ export default Store.named('Notes')
 
       /** Keeps a note open until the returned function is called. */
       hold(note) {
-        self.opened.set(note.id, note);
+        self.opened.set(note.id, self.get(note.id) ?? note);
         holders.set(note, (holders.get(note) ?? 0) + 1);
         return () => {
           holders.set(note, holders.get(note) - 1);
@@ -87,42 +91,68 @@ export default Store.named('Notes')
           }
           return;
         }
+        const isUnwanted = () => note.is_new && !note.is_worth_keeping;
+        if (
+          isUnwanted() &&
+          note.has_offered_undo &&
+          self.root.toasts.has_offers
+        ) {
+          when(() => !self.root.toasts.has_offers).then(() => self.close(note));
+          return;
+        }
         if (isHeld() || self.get(note.id) !== note) {
           return;
         }
         holders.delete(note);
         self.opened.delete(note.id);
-        if (note.is_new && note.is_stored && !note.is_worth_keeping) {
+        if (isUnwanted() && note.is_stored) {
           yield self.root
             .write((sql, now) => discardNote(sql, note.id, now))
             .catch(ignore);
         }
       }),
 
+      /** Says whether every open note is now saved. */
       async saveAll() {
         const saved = await Promise.all(
           [...self.opened.values()].map(it => it.save()),
         );
-        if (saved.includes(false)) {
+        return !saved.includes(false);
+      },
+
+      async requireSaved() {
+        if (!(await self.saveAll())) {
           throw new Refusal('A note that you were editing is not saved yet.');
         }
       },
 
       /** A write that may touch open notes: they save first, and then follow it. */
       async write(job) {
-        await self.saveAll();
+        await self.requireSaved();
         return self.writeAndFollow(job);
       },
 
       async writeAndFollow(job, write) {
-        const {result, records} = await self.root.write(
-          async (sql, now) => ({
-            result: await job(sql, now),
-            records: await readNotes(sql, [...self.opened.keys()]),
-          }),
+        const {result, stored, records} = await self.root.write(
+          async (sql, now) => {
+            const done = {
+              result: await job(sql, now),
+              stored: [...self.opened.values()].filter(it => it.is_stored),
+            };
+            return {
+              ...done,
+              records: byId(await readNotes(sql, idsOf(done.stored))),
+            };
+          },
           write,
         );
-        records.forEach(record => self.get(record.id)?.follow(record));
+        for (const note of stored) {
+          if (records.has(note.id)) {
+            note.follow(records.get(note.id));
+          } else if (!note.needs_saving) {
+            note.set({deleted_at: self.now()});
+          }
+        }
         return result;
       },
     };

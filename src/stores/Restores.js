@@ -1,10 +1,14 @@
 import {countNotesChangedSince, replaceAllRecords} from '../db/library_records';
+import {openDatabase} from '../db/open';
+import {isDamage} from '../db/queue';
+import {updateSettings} from '../db/settings';
 import {openArchive} from '../files/archive_reader';
 import {keepFile} from '../files/attachments';
 import {backupPath, makeBackup} from '../files/backups';
 import {discard, withScratch} from '../files/places';
-import {setLibraryAside} from '../files/set_aside';
+import {withLibrarySetAside} from '../files/set_aside';
 import {counted} from '../rules/words';
+import {pick} from '../utils/lists';
 import Store from './Store';
 
 const FAILED = 'Restore failed; your data is unchanged';
@@ -15,15 +19,13 @@ const FAILED = 'Restore failed; your data is unchanged';
  */
 export default Store.named('Restores').actions(self => {
   const {files, pickers} = self.services;
-  const isUnreadable = () =>
-    self.root.status !== 'ready' || self.root.db.is_damaged;
 
-  /** Damage that shows only now must not stand in the way of its own cure. */
+  /** Null if damage stops `work`: that must not stand in the way of its own cure. */
   async function unlessUnreadable(work) {
     try {
-      return isUnreadable() ? null : await work();
+      return self.root.status === 'ready' ? await work() : null;
     } catch (error) {
-      if (isUnreadable()) {
+      if (isDamage(error)) {
         return null;
       }
       throw error;
@@ -50,35 +52,49 @@ export default Store.named('Restores').actions(self => {
     );
   }
 
-  /** Gives the safety backup. Nothing is written between taking it and the switch. */
-  async function replaceSafely(archive, report) {
+  async function replaceUnreadable(archive, report) {
+    const {root} = self;
+    const ownChoices = pick(root.settings, [
+      'voice_enabled',
+      'diagnostics_enabled',
+    ]);
+    root.set({status: 'unreadable'});
+    await root.disconnect();
+    await withLibrarySetAside(self.services, async () => {
+      const db = await openDatabase(self.services.sqlite);
+      await db.write(sql => updateSettings(sql, ownChoices));
+      await replaceWith(archive, db.write, report);
+      root.becomeReady(db);
+    }).finally(root.start);
+  }
+
+  /** Gives the safety backup, if one could be taken. */
+  async function replace(archive, report) {
     const {db, jobs, notes} = self.root;
-    await notes.saveAll();
-    return db.holdWrites(async write => {
+    let safety = null;
+    // Nothing is written between taking the safety backup and the switch.
+    async function backUpAndSwitch(write) {
       jobs.retitle('Backing up what you have now');
-      const safety = await makeBackup(self.services, db, 'safety', {
+      safety = await makeBackup(self.services, db, 'safety', {
         onRead: share => report(share / 2),
         onCheck: share => report(0.5 + share / 2),
       });
-      try {
-        await replaceWith(archive, write, report);
-      } catch (error) {
-        // Kept, it would push out the safety backup of a restore that did happen.
-        await discard(files, backupPath(files, safety));
-        throw error;
+      await replaceWith(archive, write, report);
+    }
+    await notes.saveAll();
+    try {
+      if (
+        (await unlessUnreadable(() => db.holdWrites(backUpAndSwitch))) !== null
+      ) {
+        return safety;
       }
-      return safety;
-    });
-  }
-
-  async function replaceUnreadable(archive, report) {
-    const {root} = self;
-    root.set({status: 'unreadable'});
-    await root.disconnect();
-    await setLibraryAside(self.services);
-    await root.connect();
-    await replaceWith(archive, root.db.write, report);
-    root.becomeReady();
+    } catch (error) {
+      // Kept, it would push out the safety backup of a restore that did happen.
+      await (safety && discard(files, backupPath(files, safety)));
+      throw error;
+    }
+    await replaceUnreadable(archive, report);
+    return safety;
   }
 
   async function summarise({created_at, counts, missing_attachments}) {
@@ -98,12 +114,10 @@ export default Store.named('Restores').actions(self => {
         if (!(await confirm(summary))) {
           return;
         }
-        const safety = await unlessUnreadable(() =>
-          replaceSafely(archive, report),
-        );
-        await (safety
-          ? backups.rotate(safety)
-          : replaceUnreadable(archive, report));
+        const safety = await replace(archive, report);
+        if (safety) {
+          await backups.rotate(safety);
+        }
         await reminders.sync();
         diagnostics.record({
           name: 'backup_restored',

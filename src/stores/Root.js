@@ -93,16 +93,11 @@ const Root = Store.named('Root')
       /** The same for this phone's own records, which call for no backup. */
       writeLocal: job => commit(job, self.db.write),
 
-      connect: flow(function* () {
-        yield self.disconnect();
-        self.db = yield openDatabase(self.services.sqlite);
-        adopt(yield self.db.read(readOverview));
-      }),
-
       disconnect: async () => self.db?.close().catch(ignore),
 
-      becomeReady() {
-        self.status = 'ready';
+      /** Only now can anything else reach the database, and so write to it. */
+      becomeReady(db) {
+        self.set({db, status: 'ready'});
         self.upkeep.start();
       },
 
@@ -114,12 +109,20 @@ const Root = Store.named('Root')
           }
           const began = self.now();
           try {
-            await self.connect();
-            const isNew = self.settings.change_count === 0;
-            if (isNew && (await hadLibrary(self.services.files))) {
-              throw new Error('The database has gone');
+            await self.disconnect();
+            const db = await openDatabase(self.services.sqlite);
+            try {
+              const overview = await db.read(readOverview);
+              const isNew = overview.settings.change_count === 0;
+              if (isNew && (await hadLibrary(self.services.files))) {
+                throw new Error('The database has gone');
+              }
+              adopt(overview);
+            } catch (error) {
+              await db.close();
+              throw error;
             }
-            self.becomeReady();
+            self.becomeReady(db);
             self.diagnostics.record({name: 'launched', ms: self.now() - began});
           } catch (error) {
             self.set({status: 'unreadable', cause: causeOf(error)});

@@ -24,7 +24,7 @@ export default Store.named('Shortcuts').actions(self => {
     diagnostics.record({name: 'shortcut_run'});
     const actions = self.root.spawn(ShortcutActions);
     actions.set({link, ui, trusted});
-    return actions[link.action]();
+    return actions.run();
   }
 
   async function deliver(delivery, ui) {

@@ -33,7 +33,10 @@ export default Store.named('Trash').actions(self => {
 
   const deleteForGood = job =>
     self.root.toasts.attempt(NOT_DELETED, async () => {
-      await change('Deleting', job);
+      // This frees space, so a note that a full disk cannot save must not stop it.
+      await self.root.jobs.show('Deleting', () =>
+        self.root.notes.writeAndFollow(job),
+      );
       self.root.toasts.withdrawOffers();
       await self.root.upkeep.sweep();
     });

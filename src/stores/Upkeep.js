@@ -9,6 +9,7 @@ import {coalesced, ignore} from '../utils/tasks';
 import Store from './Store';
 
 const QUIET_MS = 3000;
+const EVERY_MS = 60 * MINUTE;
 const BACKUP_RETRY_MS = MINUTE;
 
 /** Work that nobody waits for. It runs after launch, and only between edits. */
@@ -18,6 +19,7 @@ export default Store.named('Upkeep')
     const {files, links, system} = self.services;
     let quietTimer = null;
     let runTimer = null;
+    let lastRunAt = 0;
     let stopListening = null;
 
     function runAfter(ms) {
@@ -32,6 +34,9 @@ export default Store.named('Upkeep')
         await dropUnusedFields(sql);
       });
 
+    const clearLeftovers = () =>
+      self.root.jobs.runUnseen(() => sweepLeftovers(files));
+
     async function backUp() {
       if (!(await self.root.backups.backUpIfDue())) {
         runAfter(BACKUP_RETRY_MS);
@@ -41,9 +46,11 @@ export default Store.named('Upkeep')
     function onActiveChange(isActive) {
       if (isActive) {
         self.root.reminders.sync();
-        runAfter(QUIET_MS);
+        if (Math.abs(self.now() - lastRunAt) >= EVERY_MS) {
+          runAfter(QUIET_MS);
+        }
       } else {
-        self.root.notes.saveAll().catch(ignore);
+        self.root.notes.saveAll();
       }
     }
 
@@ -72,20 +79,25 @@ export default Store.named('Upkeep')
       },
 
       sweep: () =>
-        self.root.jobs.runUnseen(async () => {
-          await sweepLeftovers(files).catch(ignore);
-          await self.sweepAttachments();
-        }),
+        clearLeftovers()
+          .catch(ignore)
+          .then(() => self.root.jobs.runUnseen(self.sweepAttachments)),
 
-      /** A step that fails is tried again at the next launch or return. */
+      /**
+       * A step that fails is tried again next time. The backup goes before the
+       * purge, in case it is a wrong clock that says the time is up.
+       */
       run: coalesced(async () => {
         const {reminders, trash} = self.root;
+        lastRunAt = self.now();
+        runAfter(EVERY_MS);
         for (const step of [
           reminders.sync,
+          clearLeftovers,
+          backUp,
           trash.purgeExpired,
           forgetOldRecords,
           self.sweep,
-          backUp,
         ]) {
           await self.whenQuiet();
           if (self.root.status === 'ready') {

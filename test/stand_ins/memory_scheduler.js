@@ -15,6 +15,7 @@ export default function createScheduler(clock, platform = ANDROID) {
       if (notification.at <= clock.now()) {
         throw new Error('The date must be in the future');
       }
+      scheduler.notifications.delete(notification.id);
       if (scheduler.notifications.size >= scheduler.limit) {
         throw new Error('Too many notifications are pending');
       }

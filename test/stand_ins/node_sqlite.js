@@ -31,6 +31,8 @@ export default function createSqlite(sqlite3) {
       sqlite.load(new Uint8Array(0));
     },
 
+    putBack: async dir => sqlite.load(fs.readFileSync(`${dir}/sheaf.sqlite`)),
+
     close: () => database?.close(),
 
     query: (sql, ...params) => executeStrictly(database, sql, params),

@@ -119,8 +119,9 @@ test('the daily backup runs once a day, and only after a change', async () => {
 
 test('the daily backup gives way to an edit, and tries again', async () => {
   const edit = editDuringBackup();
-  await upkeep(phone);
+  upkeep(phone);
   await edit;
+  await phone.store.jobs.runUnseen(() => {});
   expect([await listed(), lastToast(phone)]).toEqual([[], undefined]);
   await jest.advanceTimersByTimeAsync(60000);
   await phone.store.jobs.runUnseen(() => {});
@@ -137,6 +138,7 @@ test('each kind keeps its newest two, and the fullest stays for 30 days', async 
     await backups.backUpNow();
   }
   expect(await listed()).toEqual([
+    'manual 0',
     'manual 0',
     'manual 0',
     'manual 2',

@@ -43,6 +43,7 @@ describe('a quick note', () => {
     const inbox = await makeFolder(phone, 'iNBOX');
     await writeNote(phone, undefined, {text: 'Idea'});
     expect(phone.store.folders.all).toHaveLength(1);
+    expect(phone.store.settings.default_folder_id).toBe(inbox.id);
     expect(await labelsIn(phone, inbox)).toEqual(['Idea']);
   });
 

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import {MINUTE} from '../../src/rules/dates';
-import {imagesIn} from '../../src/rules/document';
+import {imagesIn, plainText} from '../../src/rules/document';
 import {launchedPhone} from '../support/phone';
 import {
   attach,
@@ -60,6 +60,36 @@ test.each([
     expect(await history(id)).toHaveLength(count);
   },
 );
+
+test.each([
+  ['pasted over', text => ['z'.repeat(text.length)], 1],
+  [
+    'erased bit by bit',
+    text => [0.8, 0.6, 0.4].map(share => text.slice(0, text.length * share)),
+    1,
+  ],
+  [
+    'split into paragraphs',
+    text => [text.replace('100 ', '100\n'), text.replace(/0 /g, '0\n')],
+    0,
+  ],
+  ['added to at both ends', text => [`a${text}`, `a${text}z`], 0],
+])('a long note that is %s', async (how, edits, count) => {
+  const text = Array.from({length: 200}, (_, n) => n).join(' ');
+  const id = await writeNote(phone, undefined, {text});
+  await editNote(phone, id, async note => {
+    for (const edited of edits(text)) {
+      fill(note, {text: edited});
+      await note.save();
+    }
+  });
+  const kept = await Promise.all(
+    (await history(id)).map(it => phone.store.versions.preview(id, it)),
+  );
+  expect(kept.map(({content}) => plainText(content.body))).toEqual(
+    Array(count).fill(text),
+  );
+});
 
 test('no version is blank', async () => {
   const id = await writeNote(phone, undefined, {text: 'a'});

@@ -87,6 +87,13 @@ test('09:00 is 09:00 in a new time zone', async () => {
   expect(await pending()).toEqual(['Call 2027-01-10T09:00']);
 });
 
+test('a reminder whose hour is flown past still fires', async () => {
+  await remind('Call', '2027-01-08T18:00');
+  global.setTimeZone('Asia/Tokyo');
+  phone.setActive(true);
+  expect(await pending()).toEqual(['Call 2027-01-09T03:00']);
+});
+
 test('every reminder’s next time comes before any later repeat', async () => {
   await remind('Daily', '2027-01-09T09:00', 'daily');
   await remind('Far', '2029-01-01T09:00');

@@ -132,6 +132,12 @@ test.each([
   expect(lastToast(phone).message).toMatch(cause);
 });
 
+test('dictated words go to Quick note when the name was misheard', async () => {
+  await send('append?note=June&text=Spoken', true);
+  expect(lastToast(phone).message).toMatch(/no note called “June”/);
+  expect(plainText(ui.showQuickNote.mock.calls[0][0].body)).toBe('Spoken');
+});
+
 test('an append to the open note survives its autosave', async () => {
   await editNote(phone, dune, async note => {
     fill(note, {text: 'Unsaved'});

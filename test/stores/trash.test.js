@@ -1,3 +1,4 @@
+import {when} from 'mobx';
 import {DAY} from '../../src/rules/dates';
 import {daysLeft} from '../../src/rules/trash';
 import {launchedPhone} from '../support/phone';
@@ -96,6 +97,7 @@ test('items are purged after 30 days, and a failed purge is retried at the next 
   mend();
   await phone.launch();
   await jest.advanceTimersByTimeAsync(3000);
+  await when(() => phone.store.revision > 0);
   expect(await names()).toEqual(['Books']);
   phone.passTime(DAY);
   await upkeep(phone);

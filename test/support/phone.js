@@ -93,7 +93,11 @@ export function createPhone({
         },
         sqlite: watched(
           'sqlite',
-          {open, setAside: phone.sqlite.setAside},
+          {
+            open,
+            setAside: phone.sqlite.setAside,
+            putBack: phone.sqlite.putBack,
+          },
           around,
         ),
         system: {

@@ -1,4 +1,5 @@
 // Each edit takes a checklist and gives a new one, or the same if nothing moves.
+import {isSame} from '../../utils/compare';
 import {idsOf, spliced} from '../../utils/lists';
 import {checkLimit} from '../limits';
 import {Refusal} from '../refusal';
@@ -126,18 +127,19 @@ export function withLinesBack(block, before, ids) {
       ? {...line, depth: depthBefore.get(line.id)}
       : line,
   );
-  const isLinked = id => block.sources.some(source => source.note_id === id);
+  // A recipe's line stays out if the recipe has been updated or removed since.
+  const copiedFor = ({sources}, line) =>
+    sources.find(it => it.note_id === line.source_note_id)?.texts;
+  const isWanted = line =>
+    ids.includes(line.id) &&
+    isSame(copiedFor(block, line), copiedFor(before, line));
   let at = 0;
   for (const line of before.lines) {
     const present = lines.findIndex(other => other.id === line.id);
     if (present >= 0) {
       at = present + 1;
-    } else if (ids.includes(line.id)) {
-      const {source_note_id: source} = line;
-      lines.splice(at++, 0, {
-        ...line,
-        source_note_id: isLinked(source) ? source : null,
-      });
+    } else if (isWanted(line)) {
+      lines.splice(at++, 0, line);
     }
   }
   let deepest = 0;

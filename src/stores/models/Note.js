@@ -143,6 +143,7 @@ export default types
       changeWithUndo(message, parts, reverse) {
         const {notes, toasts} = self.root;
         self.change(parts);
+        self.has_offered_undo = true;
         toasts.offerUndo(message, () =>
           notes.edit(self.id, note => note.takeBack(reverse)),
         );
@@ -154,7 +155,7 @@ export default types
         if (ids.length === 0) {
           return self.change(reverse(self));
         }
-        await self.root.notes.saveAll();
+        await self.root.notes.requireSaved();
         const circular = await self.root.db.read(sql =>
           targetsLeadingTo(sql, self.id, ids),
         );

@@ -85,7 +85,14 @@ export default types
               message: 'Sheaf is not allowed to open your photos',
               action: {
                 label: 'Choose a file',
-                run: () => self.attachFiles(options),
+                run: () =>
+                  self.root.toasts.attempt(NOT_ATTACHED, () =>
+                    self.root.notes.edit(self.id, note =>
+                      note.attachFiles(
+                        note === self ? options : {inWriting: true},
+                      ),
+                    ),
+                  ),
               },
             });
           } else {

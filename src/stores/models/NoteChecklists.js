@@ -62,7 +62,11 @@ export default types
     return {
       putChecklist(block, options) {
         const checklists = withItem(self.checklists, block);
-        checkLimit('checklist_lines', linesOf({checklists}).length);
+        if (
+          block.lines.length > (self.checklist(block.id)?.lines.length ?? 0)
+        ) {
+          checkLimit('checklist_lines', linesOf({checklists}).length);
+        }
         self.change({checklists}, options);
       },
 

@@ -55,7 +55,7 @@ export default types
       if (ids.includes(self.id)) {
         throw new Refusal('A note cannot link to itself.');
       }
-      await self.root.notes.saveAll();
+      await self.root.notes.requireSaved();
       return self.root.db.read(async sql => {
         const notes = byId(await readNotes(sql, ids));
         const [circular] = await targetsLeadingTo(sql, self.id, ids);

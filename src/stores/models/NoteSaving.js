@@ -3,7 +3,12 @@ import {flow, types} from 'mobx-state-tree';
 import {markHandled} from '../../db/handled_links';
 import {saveNote} from '../../db/note_saves';
 import {EMPTY_DOCUMENT} from '../../rules/document';
-import {EDITABLE_PARTS, hasContent, storedForm} from '../../rules/notes';
+import {
+  EDITABLE_PARTS,
+  hasContent,
+  labelOf,
+  storedForm,
+} from '../../rules/notes';
 import {causeOf} from '../../rules/refusal';
 import {isSame} from '../../utils/compare';
 import {pick} from '../../utils/lists';
@@ -25,6 +30,7 @@ export default Store.named('NoteSaving')
     is_new: false,
     is_stored: false,
     failure: null,
+    has_offered_undo: false,
     /** Rises when the writing changes other than by typing, so the editor reloads. */
     writing_epoch: 0,
   }))
@@ -52,12 +58,25 @@ export default Store.named('NoteSaving')
   .actions(self => {
     let pauseTimer = null;
     let deadlineTimer = null;
+    let fullest;
     let unsaved = {is_edit: false, link_ids: []};
 
     function saveAfter(ms) {
       clearTimeout(pauseTimer);
       pauseTimer = setTimeout(self.save, ms);
       deadlineTimer ??= setTimeout(self.save, LONGEST_UNSAVED_MS);
+    }
+
+    /** Takes on stored parts that differ, except where newer edits wait. */
+    function adopt(record, candidates, known = self.saved) {
+      const parts = candidates.filter(
+        part =>
+          !self.changed_parts.includes(part) &&
+          !isSame(known[part], record[part]),
+      );
+      self.saved = {...self.saved, ...pick(record, parts)};
+      self.set(pick(record, parts));
+      return parts;
     }
 
     const remember = ({is_edit, link_ids}) => {
@@ -73,16 +92,10 @@ export default Store.named('NoteSaving')
         self.set({...self.saved, ...state});
       },
 
-      /** Takes on what changed in the database, except where newer edits wait. */
+      /** Follows a change made in the database, such as a move. */
       follow(record) {
-        const known = storedForm(self.saved);
-        const parts = EDITABLE_PARTS.filter(
-          part =>
-            !self.changed_parts.includes(part) &&
-            !isSame(known[part], record[part]),
-        );
-        self.saved = {...self.saved, ...pick(record, parts)};
-        self.set(pick(record, [...parts, 'deleted_at']));
+        const parts = adopt(record, EDITABLE_PARTS, storedForm(self.saved));
+        self.deleted_at = record.deleted_at;
         self.writing_epoch += Number(parts.includes('body'));
         if (parts.includes('values')) {
           self.entries.clear();
@@ -117,13 +130,15 @@ export default Store.named('NoteSaving')
         if (!self.needs_saving) {
           return true;
         }
-        const saving = {...unsaved, parts: self.changed_parts};
+        const saving = {...unsaved, fullest, parts: self.changed_parts};
         const parts = pick(self, EDITABLE_PARTS);
-        const hasReminders =
-          parts.reminders.length + self.saved.reminders.length > 0;
+        const altersReminders =
+          parts.reminders !== self.saved.reminders ||
+          (parts.reminders.length > 0 &&
+            labelOf(parts) !== labelOf(self.saved));
         unsaved = {is_edit: false, link_ids: []};
         try {
-          const folder_id = yield self.root.write(async (sql, now) => {
+          const result = yield self.root.write(async (sql, now) => {
             await markHandled(sql, saving.link_ids, now);
             return saveNote(
               sql,
@@ -132,14 +147,11 @@ export default Store.named('NoteSaving')
               now,
             );
           });
-          if (self.folder_id === parts.folder_id) {
-            self.folder_id = folder_id;
-          }
-          self.set({
-            saved: {...parts, folder_id},
-            is_stored: true,
-            failure: null,
-          });
+          fullest = result.fullest;
+          const saved = {...self.saved, ...pick(parts, saving.parts)};
+          self.set({saved, is_stored: true, failure: null});
+          // Saving finds the note a folder, and its values their fields.
+          adopt(result.note, ['folder_id', 'values']);
         } catch (error) {
           self.failure = {cause: causeOf(error)};
           self.root.diagnostics.record({name: 'save_failed'});
@@ -148,7 +160,7 @@ export default Store.named('NoteSaving')
           return false;
         }
         self.root.diagnostics.record({name: 'note_saved'});
-        if (hasReminders) {
+        if (altersReminders) {
           self.root.reminders.sync();
         }
         return true;

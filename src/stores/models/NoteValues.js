@@ -2,7 +2,7 @@ import {observable} from 'mobx';
 import {types} from 'mobx-state-tree';
 import {suggestValues} from '../../db/suggestions';
 import {readValue, typeOf} from '../../rules/field_types';
-import {liveValue} from '../../rules/placing';
+import {liveValue, placeValues} from '../../rules/placing';
 import {newId} from '../../utils/ids';
 import {withItem, without} from '../../utils/lists';
 
@@ -102,7 +102,10 @@ export default types
           `Removed ${value.name}`,
           {values: without(self.values, value.id)},
           note => ({
-            values: withItem(note.values, value),
+            values: placeValues(
+              withItem(note.values, value),
+              note.folder.fields,
+            ),
           }),
         ),
 

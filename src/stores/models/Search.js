@@ -1,6 +1,6 @@
 import {types} from 'mobx-state-tree';
 import {readSearchPage} from '../../db/search';
-import {suggestTags} from '../../db/suggestions';
+import {readAllTags} from '../../db/suggestions';
 import {checkLimit} from '../../rules/limits';
 import {queryWords, wordsBeyond} from '../../rules/search';
 import {characterCount} from '../../rules/text';
@@ -78,7 +78,7 @@ export default Pages.named('Search')
       };
     },
 
-    allTags: () => self.root.db.read(sql => suggestTags(sql, '', -1)),
+    allTags: () => self.root.db.read(readAllTags),
   }))
   .actions(self => ({
     /** Changes the `query` or any of the filters. */

@@ -47,7 +47,7 @@ export default Store.named('ShortcutActions')
       }));
 
     async function findNote(name) {
-      await notes.saveAll().catch(ignore);
+      await notes.saveAll();
       const matches = await self.root.db.read(sql =>
         findNotesCalled(sql, name),
       );
@@ -72,8 +72,8 @@ export default Store.named('ShortcutActions')
       return {saved: note.whenSaved().then(() => self.ui.showNote(note.id))};
     }
 
-    function startQuickNote(folder) {
-      self.ui.showQuickNote(notes.create(folder, self.link.text));
+    function startQuickNote(folder, text = self.link.text) {
+      self.ui.showQuickNote(notes.create(folder, text));
       return finish().then(ignore);
     }
 
@@ -92,7 +92,7 @@ export default Store.named('ShortcutActions')
       await finish();
     }
 
-    return {
+    const ACTIONS = {
       'quick-note': () => startQuickNote(),
 
       async 'create-note'() {
@@ -158,6 +158,23 @@ export default Store.named('ShortcutActions')
           await createFolder(sql, folder, now);
         });
         self.ui.showFolder(folder.id);
+      },
+    };
+
+    return {
+      async run() {
+        try {
+          return await ACTIONS[self.link.action]();
+        } catch (error) {
+          // Dictated words exist nowhere else, so a misheard name must not lose them.
+          const dictated = [self.link.title, self.link.text]
+            .filter(Boolean)
+            .join('\n');
+          if (error instanceof Refusal && self.trusted && dictated) {
+            await startQuickNote(undefined, dictated);
+          }
+          throw error;
+        }
       },
     };
   });
