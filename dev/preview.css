@@ -174,3 +174,9 @@ div:has(> input[role='switch']) {
     font-family: Inter-SemiBold;
   }
 }
+
+/* As on a phone, a covered screen keeps its layout, so its list keeps its place. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

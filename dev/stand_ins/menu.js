@@ -10,6 +10,7 @@ const within = (wanted, size, room) =>
 
 export default function Menu({
   label,
+  value,
   actions,
   onSelect,
   opensOnLongPress,
@@ -34,9 +35,10 @@ export default function Menu({
         cloneElement(children, {onLongPress: open})
       ) : (
         <Pressable
-          role="button"
+          role={value === undefined ? 'button' : 'combobox'}
           aria-label={label}
-          aria-haspopup="menu"
+          aria-haspopup="dialog"
+          aria-expanded={!!place}
           onPress={open}>
           {children}
         </Pressable>

@@ -48,3 +48,10 @@ document.addEventListener(
   },
   {capture: true},
 );
+
+// An input that starts with text takes the cursor at its end.
+document.addEventListener('focusin', ({target}) => {
+  if (target.selectionEnd === 0) {
+    target.selectionStart = target.value.length;
+  }
+});

@@ -13,14 +13,15 @@ const fieldNames = ({fields}) =>
 
 export default function FolderRow({folder, isDefault, isLifted, ...props}) {
   const styles = useStyles();
+  const detail = isDefault ? 'Quick notes land here' : fieldNames(folder);
   return (
     <View style={[styles.frame, isLifted && styles.lifted]}>
       <Row
-        label={`${folder.name}, ${counted(folder.note_count, 'note')}`}
+        label={`${folder.name}, ${detail}, ${counted(folder.note_count, 'note')}`}
         leading={<Tile icon={folder.icon} color={folder.color} />}
         title={folder.name}
         weight="semibold"
-        detail={isDefault ? 'Quick notes land here' : fieldNames(folder)}
+        detail={detail}
         value={thousands(folder.note_count)}
         style={styles.row}
         {...props}

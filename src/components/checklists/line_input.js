@@ -1,8 +1,9 @@
-import {useLayoutEffect, useRef} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import Input from '../parts/input';
 
 const MOMENT_MS = 150;
+const AT_START = {start: 0, end: 0};
 
 /** Returns a function that says whether `value` has only just changed. */
 function useJustChanged(value) {
@@ -22,6 +23,7 @@ export default function LineInput({note, line, typingAt, style}) {
   const input = useRef(null);
   const selection = useRef(null);
   const isTyping = typingAt !== null;
+  const [isAtStart, setAtStart] = useState(isTyping && note.types_at_start);
   const hasJustMoved = useJustChanged(typingAt);
   const hasJustBeenEdited = useJustChanged(line.text);
 
@@ -61,9 +63,11 @@ export default function LineInput({note, line, typingAt, style}) {
       multiline
       value={line.text}
       onChangeText={text => note.typeLine(line.id, text)}
-      onSelectionChange={({nativeEvent}) =>
-        (selection.current = nativeEvent.selection)
-      }
+      selection={isAtStart ? AT_START : undefined}
+      onSelectionChange={({nativeEvent}) => {
+        selection.current = nativeEvent.selection;
+        setAtStart(false);
+      }}
       submitBehavior="submit"
       onSubmitEditing={breakLine}
       onKeyPress={onKeyPress}

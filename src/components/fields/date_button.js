@@ -28,7 +28,9 @@ export default function DateButton({
   return (
     <Controls>
       <Touchable
+        role="combobox"
         label={label}
+        aria-expanded={isPicking}
         accessibilityValue={{text: date ? shown : ''}}
         style={[layout.row, styles.button]}
         onPress={() => {

@@ -124,6 +124,8 @@ window.sheaf = (() => {
       post('loaded', {height: editor.view.dom.getBoundingClientRect().height});
     },
 
+    echo: () => post('echoed'),
+
     focus() {
       editor.commands.focus('end');
       editor.view.focus();

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {observable, reaction, runInAction} from 'mobx';
 import {useEffect, useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
@@ -6,6 +7,7 @@ import {isSame} from '../../utils/compare';
 import {ignore} from '../../utils/tasks';
 
 const KEYBOARD_RISE_MS = 300;
+const LONGEST_ECHO_MS = 1000;
 
 /** The app's side of the conversation with the editor's web page. */
 function createWritingPage(note, startsFocused) {
@@ -16,6 +18,7 @@ function createWritingPage(note, startsFocused) {
     );
   let waiting = [];
   let hasStarted = false;
+  let onEcho = ignore;
 
   function takeFocus() {
     call('focus');
@@ -41,6 +44,7 @@ function createWritingPage(note, startsFocused) {
         ...(!isSame(formats, page.formats) && {formats}),
       });
     },
+    echoed: () => onEcho(),
     blurred: () => set({caret: null}),
     linkTapped: ({href}) => note.openLink(href),
     needsPicture: ({file_name}) =>
@@ -120,6 +124,14 @@ function createWritingPage(note, startsFocused) {
         return page.is_ready;
       },
 
+      /** Messages keep their order, so an echo follows every key typed so far. */
+      caughtUp: () =>
+        new Promise(resolve => {
+          onEcho = resolve;
+          setTimeout(resolve, LONGEST_ECHO_MS);
+          call('echo');
+        }),
+
       closed: () => set({is_ready: false}),
     },
     {},
@@ -137,5 +149,27 @@ export default function useWritingPage(note, startsFocused) {
       page.closed();
     };
   }, [note, page]);
+
+  // Back waits for keys still on their way from the page. A swipe back is slow
+  // enough as it is, and a failing save holds the screen with its question.
+  const navigation = useNavigation();
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', async event => {
+        const {action} = event.data;
+        if (
+          action.type === 'GO_BACK' &&
+          page.is_ready &&
+          note.status !== 'failed'
+        ) {
+          event.preventDefault();
+          await page.caughtUp();
+          if (navigation.isFocused()) {
+            navigation.dispatch(action);
+          }
+        }
+      }),
+    [navigation, note, page],
+  );
   return page;
 }

@@ -22,6 +22,8 @@ export default types
   .volatile(() => ({
     /** The line that has the cursor, or should take it. */
     typing_line_id: null,
+    /** After Return splits a line, the cursor goes before the text that moved down. */
+    types_at_start: false,
   }))
   .views(self => ({
     checklist: id => self.checklists.find(block => block.id === id),
@@ -103,6 +105,7 @@ export default types
         self.putChecklist({...self.checklist(blockId), merges}),
 
       startTyping(lineId) {
+        self.types_at_start = false;
         self.typing_line_id = lineId;
       },
 
@@ -114,13 +117,12 @@ export default types
 
       typeLine: (lineId, text) =>
         refusable(() => {
-          const [block, nextId] = typeInLine(
-            self.checklistWith(lineId),
-            lineId,
-            text,
-          );
+          const before = self.checklistWith(lineId);
+          const line = before.lines.find(it => it.id === lineId);
+          const [block, nextId] = typeInLine(before, lineId, text);
           self.putChecklist(block);
           self.typing_line_id = nextId;
+          self.types_at_start = text.replace('\n', '') === line.text;
         }),
 
       /** Edits a part of a merged row, from outside the list. */
