@@ -25,24 +25,28 @@ export const HAS_UNCHECKED = filter(
 );
 
 /** Bounds and choices are sort keys. */
-export const hasValue = (fieldId, {any_of, min, max, contains}) =>
-  filter(
-    'field_values',
+export function hasValue(fieldId, {any_of, min, max, contains}) {
+  const within = key =>
     allOf(
       clause`field_id = ${fieldId} AND retained = 0`,
-      any_of && clause`sort_key IN ${oneOf(any_of)}`,
-      min !== undefined && clause`sort_key >= ${min}`,
-      max !== undefined && clause`sort_key <= ${max}`,
-      contains !== undefined && clause`instr(sort_key, ${contains})`,
-    ),
-  );
+      any_of && clause`${key} IN ${oneOf(any_of)}`,
+      min !== undefined && clause`${key} >= ${min}`,
+      max !== undefined && clause`${key} <= ${max}`,
+      contains !== undefined && clause`instr(${key}, ${contains})`,
+    );
+  return {
+    ...filter('field_values', within(raw('sort_key'))),
+    // Without the plus, SQLite walks the whole range to check each note.
+    check: within(raw('+sort_key')),
+  };
+}
 
 /** The condition that the note whose id is in `column` passes the filters. */
 export const passing = (filters, column) =>
   allOf(
     filters.map(
-      ({table, id, where}) =>
-        clause`EXISTS (SELECT 1 FROM ${table} WHERE ${where} AND ${id} = ${raw(column)})`,
+      ({table, id, where, check = where}) =>
+        clause`EXISTS (SELECT 1 FROM ${table} WHERE ${check} AND ${id} = ${raw(column)})`,
     ),
   );
 
