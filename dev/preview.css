@@ -65,6 +65,9 @@ textarea {
 .app :is(input, textarea) {
   caret-color: var(--accent);
 }
+.app input {
+  text-overflow: ellipsis;
+}
 .app * {
   scrollbar-width: none;
 }

@@ -58,8 +58,8 @@ export default defineConfig(({command, mode}) => ({
     extensions,
   },
   optimizeDeps: {
-    // Only the workers import this, and the first scan does not follow them.
-    include: ['fflate'],
+    // The first scan sees neither the workers' imports nor those that JSX adds.
+    include: ['fflate', 'react/jsx-runtime'],
     exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: {moduleTypes, resolve: {extensions}, plugins: [worklets]},
   },

@@ -8,7 +8,8 @@ function forgetLaunchLink() {
 
 export default function createLinks(launchLink) {
   let listener = null;
-  const open = url => listener({url, trusted: false});
+  const open = url =>
+    listener ? listener({url, trusted: false}) : (launchLink = url);
   return {
     open,
     setVoiceEnabled: async () => {},

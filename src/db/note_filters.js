@@ -25,11 +25,12 @@ export const HAS_UNCHECKED = filter(
 );
 
 /** Bounds and choices are sort keys. */
-export function hasValue(fieldId, {any_of, min, max, contains}) {
+export function hasValue(fieldId, {any_of, min, max, contains, currency}) {
   const within = key =>
     allOf(
       clause`field_id = ${fieldId} AND retained = 0`,
       any_of && clause`${key} IN ${oneOf(any_of)}`,
+      currency && clause`currency = ${currency}`,
       min !== undefined && clause`${key} >= ${min}`,
       max !== undefined && clause`${key} <= ${max}`,
       contains !== undefined && clause`instr(${key}, ${contains})`,

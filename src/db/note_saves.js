@@ -74,6 +74,7 @@ export async function discardNote(sql, id, now) {
   }
 }
 
+/** Gives the content that it replaced. */
 export async function restoreVersion(sql, noteId, content, now) {
   const stored = await readNote(sql, noteId);
   await takeVersions(sql, [stored], 'restore', now);
@@ -92,4 +93,5 @@ export async function restoreVersion(sql, noteId, content, now) {
   };
   await updateNote(sql, restored, CONTENT_PARTS, now);
   await indexEditedNote(sql, noteId);
+  return pick(stored, CONTENT_PARTS);
 }

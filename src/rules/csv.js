@@ -14,7 +14,7 @@ const asCell = cell =>
 const csvLines = rows =>
   `${Papa.unparse(rows.map(cells => cells.map(asCell)))}\r\n`;
 
-const headersOf = field => typeOf(field).csvHeaders(field.name);
+const headersOf = field => typeOf(field).cellNames(field.name);
 
 export function csvHeader(fields) {
   const names = [
@@ -31,7 +31,7 @@ const cellsOf = (row, fields) => [
   row.label,
   ...fields.flatMap(field => {
     const value = liveValue(row.values, field);
-    return value ? typeOf(field).csvCells(value) : headersOf(field).fill('');
+    return value ? typeOf(field).cells(value) : headersOf(field).fill('');
   }),
   row.values
     .filter(value => value.retained)

@@ -15,8 +15,8 @@ export const fromCalendarDate = date => parseISO(`${date}T12:00`);
 export const isCalendarDate = text =>
   /^\d{4}-\d\d-\d\d$/.test(text) && isValid(fromCalendarDate(text));
 
-export const showCalendarDate = date =>
-  format(fromCalendarDate(date), 'd MMM yyyy');
+export const showCalendarDate = (date, month = 'MMM') =>
+  format(fromCalendarDate(date), `d ${month} yyyy`);
 
 export const showTime = moment => format(moment, 'HH:mm');
 

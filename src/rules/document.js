@@ -9,6 +9,8 @@ const paragraph = text =>
     ? {type: 'paragraph', content: [{type: 'text', text}]}
     : {type: 'paragraph'};
 
+const image = src => ({type: 'image', attrs: {src}});
+
 export const documentFromText = text => ({
   type: 'doc',
   content: splitLines(text).map(paragraph),
@@ -88,9 +90,37 @@ export function openingBlocks({content}, characters) {
 
 /** Images, and a line after them on which to go on writing. */
 export const imageBlocks = fileNames => [
-  ...fileNames.map(src => ({type: 'image', attrs: {src}})),
+  ...fileNames.map(image),
   paragraph(''),
 ];
+
+export const withoutImage = (node, fileName) =>
+  node.content
+    ? {
+        ...node,
+        content: node.content
+          .filter(child => child.attrs?.src !== fileName)
+          .map(child => withoutImage(child, fileName)),
+      }
+    : node;
+
+/** The images that an edit took out, each with the block that it was `at`. */
+export function removedImages(before, after) {
+  const untouched = new Set(after.content);
+  return before.content
+    .flatMap((block, at) =>
+      untouched.has(block) ? [] : imagesIn(block).map(src => ({src, at})),
+    )
+    .filter(({src}) => !imagesIn(after).includes(src));
+}
+
+export const withImagesBack = (doc, removed) =>
+  removed
+    .filter(({src}) => !imagesIn(doc).includes(src))
+    .reduce(
+      (sofar, {src, at}) => replaceBlocks(sofar, at, at, [image(src)]),
+      doc,
+    );
 
 export const appendImages = (doc, fileNames) =>
   appendBlocks(doc, imageBlocks(fileNames));

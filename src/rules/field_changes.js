@@ -35,7 +35,8 @@ function convert(value, before, after) {
   if (value.currency !== null && value.currency !== before.currency) {
     return null;
   }
-  return readValue(after, typeOf(before).typed(value, 'en'), 'en').content;
+  const [plain] = typeOf(before).cells(value);
+  return readValue(after, plain.decimal ?? plain, 'en').content;
 }
 
 const affectsValues = (before, after) =>

@@ -11,7 +11,7 @@ import {
 } from './numbers';
 import {Refusal} from './refusal';
 import {characterCount, isBlank, oneLine} from './text';
-import {isWebLink, readWebLink} from './web_links';
+import {isWebLink, readWebLink, shortLink} from './web_links';
 
 const isRating = data => Number.isInteger(data) && data >= 1 && data <= 5;
 const pointAndComma = decimal => [decimal, decimal.replace('.', ',')];
@@ -37,9 +37,9 @@ const TEXT = {
   /** Ways to search for the value, besides how it is shown. */
   spellings: () => [],
   exported: ({data}) => data,
-  csvHeaders: name => [name],
-  /** A string is text; `{decimal}` is a number. */
-  csvCells: ({data}) => [data],
+  cellNames: name => [name],
+  /** The plain form, as in CSV: a string is text, and `{decimal}` a number. */
+  cells: ({data}) => [data],
 };
 
 const NUMBER = {
@@ -56,7 +56,7 @@ const NUMBER = {
   typed: ({data}, locale) => asTyped(plainDecimal(data), locale),
   sortKey: ({data}) => data,
   spellings: ({data}) => pointAndComma(plainDecimal(data)),
-  csvCells: ({data}) => [{decimal: plainDecimal(data)}],
+  cells: ({data}) => [{decimal: plainDecimal(data)}],
 };
 
 /** Everything that depends on a field's type, apart from its input. */
@@ -85,8 +85,8 @@ export const FIELD_TYPES = {
     spellings: value =>
       pointAndComma(`${plainAmount(value)} ${value.currency}`),
     exported: value => `${plainAmount(value)} ${value.currency}`,
-    csvHeaders: name => [name, `${name} currency`],
-    csvCells: value => [{decimal: plainAmount(value)}, value.currency],
+    cellNames: name => [name, `${name} currency`],
+    cells: value => [{decimal: plainAmount(value)}, value.currency],
   },
   date: {
     ...TEXT,
@@ -99,7 +99,7 @@ export const FIELD_TYPES = {
     holds: ({data}) => isCalendarDate(data),
     read: text => accept(text, isCalendarDate(text), 'Choose a real date'),
     show: ({data}) => showCalendarDate(data),
-    spellings: ({data}) => [data],
+    spellings: ({data}) => [showCalendarDate(data, 'MMMM'), data],
   },
   rating: {
     ...NUMBER,
@@ -119,7 +119,8 @@ export const FIELD_TYPES = {
     converts_to: 'text',
     holds: ({data}) => isWebLink(data),
     read: text => ({data: readWebLink(text)}),
-    show: ({data}) => data.replace(/^https:\/\//, ''),
+    show: ({data}) => shortLink(data),
+    typed: ({data}) => shortLink(data),
     sortKey: ({data}) => fold(data.replace(/^https?:\/\//, '')),
     spellings: ({data}) => [data],
   },
@@ -136,7 +137,7 @@ export const FIELD_TYPES = {
     typed: ({data}) => (data ? 'Yes' : 'No'),
     spellings: () => [],
     exported: ({data}) => data === 1,
-    csvCells: ({data}) => [data ? 'Yes' : 'No'],
+    cells: ({data}) => [data ? 'Yes' : 'No'],
   },
   choice: {
     ...TEXT,

@@ -1,21 +1,20 @@
 // A field's filter holds text, as typed or chosen: `{any_of, min, max, contains}`.
-import {FIELD_TYPES, readValue, typeOf} from './field_types';
-import {fold} from './folding';
+import {readValue, typeOf} from './field_types';
 import {isBlank} from './text';
 
-/** Reads one bound or choice into `{key}`, which is undefined if blank, or `{problem}`. */
+/** Reads a bound or a choice into `{key, currency}`, both absent if blank, or `{problem}`. */
 export function readBound(field, text, locale) {
-  // A range of money is of the amounts as they read, whatever their currency.
-  const type = typeOf(field).filter === 'range' ? 'number' : field.type;
-  const {content, problem} = readValue(
-    {...field, type},
-    type === field.type ? text : text.replace(/\p{Sc}/u, ''),
-    locale,
-  );
-  return {
-    problem,
-    key: content ? FIELD_TYPES[type].sortKey(content) : undefined,
-  };
+  // A bare number in a range of money means that amount of any currency.
+  const bare =
+    typeOf(field).has_currency &&
+    readValue({type: 'number'}, text, locale).content;
+  if (bare) {
+    return {key: bare.data};
+  }
+  const {content, problem} = readValue(field, text, locale);
+  return content
+    ? {key: typeOf(field).sortKey(content), currency: content.currency}
+    : {problem};
 }
 
 function conditionFor(
@@ -23,18 +22,21 @@ function conditionFor(
   {any_of = [], min = '', max = '', contains = ''},
   locale,
 ) {
-  const keyOf = text => readBound(field, text, locale).key;
-  const choices = any_of.map(keyOf).filter(key => key !== undefined);
+  const read = text => readBound(field, text, locale);
+  const choices = any_of
+    .map(text => read(text).key)
+    .filter(key => key !== undefined);
   const parts = {
     any_of: choices.length > 0 ? choices : undefined,
-    min: keyOf(min),
-    max: keyOf(max),
+    min: read(min).key,
+    max: read(max).key,
     contains: isBlank(contains)
       ? undefined
-      : typeOf(field).sortKey({data: fold(contains.trim())}),
+      : typeOf(field).sortKey({data: contains.trim()}),
   };
+  const currency = read(min).currency ?? read(max).currency;
   return Object.values(parts).some(part => part !== undefined)
-    ? [{field_id: field.id, ...parts}]
+    ? [{field_id: field.id, ...parts, currency}]
     : [];
 }
 

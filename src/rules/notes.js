@@ -74,7 +74,12 @@ export function describeNote(note) {
     .filter(Boolean);
   const label =
     tidy(note.title) || cut(lines.shift() ?? 'Untitled', 0, LABEL_LENGTH);
-  const rest = lines.join(isBlank(writing) ? ', ' : ' ');
+  const rest =
+    lines
+      .join('\n')
+      .replace(/(\p{P})\n/gu, '$1 ')
+      .replaceAll('\n', isBlank(writing) ? ', ' : ' · ') ||
+    note.attachments.map(attachment => attachment.name).join(', ');
   return {label, excerpt: cut(rest, 0, EXCERPT_LENGTH)};
 }
 

@@ -17,6 +17,12 @@ export const isSafeLink = href =>
   typeof href === 'string' &&
   (isWebLink(href) || /^(mailto|tel):\S+$/i.test(href));
 
+/** A link without its "https://", if it would read back the same. */
+export function shortLink(link) {
+  const rest = link.replace(/^https:\/\//, '');
+  return BARE_ADDRESS.test(rest) && !OTHER_SCHEME.test(rest) ? rest : link;
+}
+
 /** Reads an address as typed: "example.com/page" becomes an https link. */
 export function readWebLink(typed) {
   const text = typed.trim();

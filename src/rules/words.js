@@ -1,3 +1,10 @@
+import {cut} from './text';
+
+const SHORT = 32;
+
+export const shortened = name =>
+  name.length > SHORT ? `${cut(name, 0, SHORT).trimEnd()}…` : name;
+
 export const thousands = count =>
   String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 

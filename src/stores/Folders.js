@@ -20,6 +20,11 @@ export default Store.named('Folders')
       );
     },
 
+    /** Where a quick note can go: Inbox too, even before it is made. */
+    get destinations() {
+      return self.default ? self.all : [INBOX, ...self.all];
+    },
+
     get note_count() {
       return sum(self.all.map(folder => folder.note_count));
     },

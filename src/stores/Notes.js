@@ -105,6 +105,7 @@ export default Store.named('Notes')
         }
         holders.delete(note);
         self.opened.delete(note.id);
+        note.reportInvalidInput();
         if (isUnwanted() && note.is_stored) {
           yield self.root
             .write((sql, now) => discardNote(sql, note.id, now))

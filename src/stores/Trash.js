@@ -14,7 +14,7 @@ import {
   trashNotes,
 } from '../db/trash';
 import {purgeCutoff} from '../rules/trash';
-import {counted} from '../rules/words';
+import {counted, shortened} from '../rules/words';
 import Store from './Store';
 
 const NOT_DELETED = 'Nothing was deleted';
@@ -44,9 +44,9 @@ export default Store.named('Trash').actions(self => {
   return {
     count: () => self.root.db.read(countTrash),
 
-    deleteNotes: ids =>
+    deleteNotes: (ids, name = counted(ids.length, 'note')) =>
       deleteWithUndo(
-        `Moved ${counted(ids.length, 'note')} to Trash`,
+        `Moved ${shortened(name)} to Trash`,
         (sql, now) => trashNotes(sql, ids, now),
         (sql, now) => restoreNotes(sql, ids, now),
       ),
@@ -54,7 +54,7 @@ export default Store.named('Trash').actions(self => {
     deleteFolder({id, name}) {
       const wasDefault = self.root.settings.default_folder_id === id;
       return deleteWithUndo(
-        `Moved ${name} to Trash`,
+        `Moved ${shortened(name)} to Trash`,
         (sql, now) => trashFolder(sql, id, now),
         async sql => {
           await restoreFolder(sql, id);

@@ -16,6 +16,14 @@ async function compare(sql, note, version) {
 export default Store.named('Versions').actions(self => {
   const read = job => self.root.db.read(job);
 
+  async function put(noteId, content) {
+    const replaced = await self.root.notes.write((sql, now) =>
+      restoreVersion(sql, noteId, content, now),
+    );
+    self.root.reminders.sync();
+    return replaced;
+  }
+
   return {
     /** Newest first, each with a `summary` of how it differs from the note now. */
     async list(noteId) {
@@ -37,12 +45,13 @@ export default Store.named('Versions').actions(self => {
       self.root.toasts.attempt(
         'The version was not restored; the note is unchanged',
         async () => {
-          await self.root.notes.write(async (sql, now) => {
-            const [{content}] = await readVersions(sql, [version.seq]);
-            await restoreVersion(sql, noteId, content, now);
-          });
-          self.root.toasts.show({message: 'Version restored'});
-          self.root.reminders.sync();
+          const [{content}] = await read(sql =>
+            readVersions(sql, [version.seq]),
+          );
+          const replaced = await put(noteId, content);
+          self.root.toasts.offerUndo('Version restored', () =>
+            put(noteId, replaced),
+          );
         },
       ),
   };

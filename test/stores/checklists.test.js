@@ -49,6 +49,16 @@ describe('editing', () => {
     expect(rows()).toEqual(['a', 'b', 'c', 'x d', '-5 degrees']);
   });
 
+  test('Return on an empty line steps out, then ends the list, leaving no blank row', () => {
+    list('a', 'b');
+    shift('b', 'in');
+    note.typeLine(line('b'), 'b\n');
+    note.typeLine(line(''), '\n');
+    expect(rows()).toEqual(['a', ' b', '']);
+    note.typeLine(line(''), '\n');
+    expect([rows(), note.typing_line_id]).toEqual([['a', ' b'], null]);
+  });
+
   test('items nest three deep, move with their children, and no deeper', () => {
     list('a', 'b', 'c', 'd', 'e');
     shift('b', 'in');
@@ -63,7 +73,8 @@ describe('editing', () => {
   });
 
   test('ticking a group ticks its children, and progress counts leaves', async () => {
-    list('a', 'b', 'c', 'd', '');
+    list('a', 'b', 'c', 'd');
+    note.addLine(block().id);
     shift('b', 'in');
     shift('c', 'in');
     note.toggleRow(line('a'));

@@ -135,6 +135,7 @@ describe('a value', () => {
     });
     expect(await storedValues(phone, id)).toEqual(['Pages: 7']);
     expect((await storedNote(phone, id)).title).toBe('Saved');
+    expect(lastToast(phone).message).toBe('Not saved: Pages “12x”');
   });
 
   test('keeps its own currency when the field’s default changes', async () => {
@@ -232,6 +233,13 @@ describe('changing a field', () => {
       expect((await values())[1]).toBe(before[1]);
     },
   );
+
+  test('a link keeps its whole address as text', async () => {
+    const folder = await makeFolder(phone, 'A', {F: 'link'});
+    const values = await notesWith(folder, 'F', ['a.org/b']);
+    await changeField(phone, folder, 'F', {type: 'text'});
+    expect(await values()).toEqual(['F: https://a.org/b']);
+  });
 
   test('other changes of type are refused', async () => {
     const folder = await makeFolder(phone, 'A', {F: 'text'});

@@ -195,6 +195,19 @@ describe('attachments', () => {
     ]);
   });
 
+  test('an image typed over can be brought back, even after leaving', async () => {
+    const id = await writeNote(phone, undefined, note =>
+      attach(phone, note, 'cat.png', 'pixels'),
+    );
+    await editNote(phone, id, {text: 'x'});
+    await undo(phone);
+    const {body, attachments} = await storedNote(phone, id);
+    expect([imagesIn(body), plainText(body)]).toEqual([
+      [attachments[0].file_name],
+      '\nx',
+    ]);
+  });
+
   test('a file goes only when nothing, not even an Undo, refers to it', async () => {
     const [first, second] = [
       await writeNote(phone, undefined, note =>

@@ -22,6 +22,7 @@ export default function FolderRow({folder, isDefault, isLifted, ...props}) {
         title={folder.name}
         weight="semibold"
         detail={detail}
+        detailLines={1}
         value={thousands(folder.note_count)}
         style={styles.row}
         {...props}

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {Fragment} from 'react';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {showDay} from '../../rules/dates';
 import {liveValues} from '../../rules/placing';
 import {dotted} from '../../rules/words';
@@ -16,7 +16,17 @@ import NoteTarget from './note_target';
 import SwipeToDelete from './swipe_to_delete';
 
 const VALUES_SHOWN = 2;
-const TAGS_SHOWN = 3;
+const BESIDE_TAGS = 150;
+
+/** Whole tags, going by their length, and then a count of the rest. */
+function tagsThatFit(tags, room) {
+  let used = 0;
+  const shown = tags.filter(
+    (tag, index) => (used += 30 + tag.length * 6.5) <= room || index === 0,
+  );
+  const rest = tags.length - shown.length;
+  return [...shown.map(tag => `#${tag}`), ...(rest > 0 ? [`+${rest}`] : [])];
+}
 
 export function Marker({label, ...icon}) {
   return (
@@ -51,17 +61,19 @@ function Summary({row, fields}) {
   );
 }
 
-function Footer({row, ink}) {
+function Footer({row, ink, isNarrowed}) {
   const styles = useStyles();
   const store = useStore();
-  const extra = row.tags.length - TAGS_SHOWN;
-  const tags = row.tags.slice(0, TAGS_SHOWN).map(tag => `#${tag}`);
+  const {width, fontScale} = useWindowDimensions();
+  const beside =
+    BESIDE_TAGS + (row.item_count > 0 ? 50 : 0) + (isNarrowed ? 34 : 0);
+  const tags = tagsThatFit(row.tags, width / fontScale - beside);
   const progress =
     row.item_count > 0 && `${row.ticked_count}/${row.item_count}`;
   return (
     <View style={[layout.tightRow, styles.footer]}>
       <View style={styles.tags}>
-        {(extra > 0 ? [...tags, `+${extra}`] : tags).map((tag, index) => (
+        {tags.map((tag, index) => (
           <Txt key={index} face="tiny" color={ink} lines={1} style={styles.tag}>
             {tag}
           </Txt>
@@ -85,7 +97,9 @@ export default observer(function NoteCard({list, row, folder}) {
       <SwipeToDelete
         id={row.id}
         enabled={!list.is_selecting}
-        onDelete={() => trash.deleteNotes([row.id]).then(list.refresh)}>
+        onDelete={() =>
+          trash.deleteNotes([row.id], row.label).then(list.refresh)
+        }>
         <NoteTarget
           list={list}
           row={row}
@@ -109,7 +123,7 @@ export default observer(function NoteCard({list, row, folder}) {
               )}
             </View>
             <Summary row={row} fields={folder.fields} />
-            <Footer row={row} ink={ink} />
+            <Footer row={row} ink={ink} isNarrowed={list.is_selecting} />
           </View>
         </NoteTarget>
       </SwipeToDelete>

@@ -8,7 +8,7 @@ import {addLinkedIngredients} from './linking';
 import NearbyRows from './nearby_rows';
 import Sources from './sources';
 
-const Ending = memo(({note, blockId}) => (
+const Ending = memo(({note, blockId, merges}) => (
   <>
     <Row
       icon="plus"
@@ -21,8 +21,8 @@ const Ending = memo(({note, blockId}) => (
     <Row
       icon="linked"
       title="Add linked ingredients"
-      color="accent"
-      weight="semibold"
+      color={merges ? 'accent' : 'soft'}
+      weight={merges ? 'semibold' : 'regular'}
       trailing={false}
       style={styles.action}
       onPress={() => addLinkedIngredients(note, blockId)}
@@ -51,7 +51,7 @@ const Checklist = observer(({note, block}) => {
         rows={rows.filter(row => !row.is_hidden)}
         sources={block.sources}
       />
-      <Ending note={note} blockId={block.id} />
+      <Ending note={note} blockId={block.id} merges={block.merges} />
     </View>
   );
 });

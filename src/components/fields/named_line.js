@@ -21,6 +21,11 @@ export const Controls = ({children}) => (
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', gap: 8},
-  name: {width: '29%', alignSelf: 'flex-start', marginVertical: 12},
+  name: {
+    width: '29%',
+    minWidth: 88,
+    alignSelf: 'flex-start',
+    marginVertical: 12,
+  },
   controls: {flexDirection: 'row', alignItems: 'center', minHeight: TOUCH},
 });

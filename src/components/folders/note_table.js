@@ -5,7 +5,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import {typeOf} from '../../rules/field_types';
+import {showValue, typeOf} from '../../rules/field_types';
 import {liveValue} from '../../rules/placing';
 import {sortChoices} from '../../rules/sorting';
 import layout from '../../theme/layout';
@@ -24,6 +24,26 @@ import Txt from '../parts/txt';
 const ROW_HEIGHT = 46;
 const TITLE_WIDTH = 136;
 
+const CELL_PADDING = 12;
+const DIGIT_WIDTH = 9.5;
+
+/** A column of figures grows to its longest, since a cut number reads as another. */
+function columnWidth({rows, totals, root}, field) {
+  const figures = typeOf(field).has_total
+    ? [...rows.map(row => liveValue(row.values, field)), ...totals].filter(
+        it => it?.field_id === field.id,
+      )
+    : [];
+  return figures.reduce(
+    (widest, value) =>
+      Math.max(
+        widest,
+        showValue(value, root.locale).length * DIGIT_WIDTH + 2 * CELL_PADDING,
+      ),
+    FIELD_INPUTS[field.type].column_width,
+  );
+}
+
 /** One line of the table. Its first cell stays put as the rest scroll under it. */
 function Line({table, ground, first, cellFor}) {
   const styles = useStyles();
@@ -34,7 +54,11 @@ function Line({table, ground, first, cellFor}) {
         {backgroundColor: ground, minHeight: table.rowHeight},
       ]}>
       <Animated.View
-        style={[styles.first, {backgroundColor: ground}, table.staysPut]}>
+        style={[
+          styles.first,
+          {backgroundColor: ground, width: table.titleWidth},
+          table.staysPut,
+        ]}>
         {first}
       </Animated.View>
       {table.fields.map(field => (
@@ -169,15 +193,19 @@ export default observer(function NoteTable({list, folder}) {
     [scrolled],
   );
   const scale = Math.max(1, fontScale);
+  const widths = new Map(
+    folder.fields.map(field => [field, columnWidth(list, field)]),
+  );
   const table = {
     fields: folder.fields,
     rowHeight: ROW_HEIGHT * scale,
-    widthOf: field => FIELD_INPUTS[field.type].column_width * scale,
+    titleWidth: Math.min(TITLE_WIDTH * scale, windowWidth / 2),
+    widthOf: field => widths.get(field) * scale,
     staysPut,
   };
   const width = folder.fields.reduce(
     (all, field) => all + table.widthOf(field),
-    TITLE_WIDTH,
+    table.titleWidth,
   );
   return (
     <Animated.ScrollView
@@ -216,7 +244,7 @@ const useStyles = themed(colors => ({
   },
   first: {
     zIndex: 1,
-    width: TITLE_WIDTH,
+
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -225,7 +253,7 @@ const useStyles = themed(colors => ({
     borderEndWidth: 1,
     borderEndColor: colors.line,
   },
-  cell: {justifyContent: 'center', paddingHorizontal: 12},
+  cell: {justifyContent: 'center', paddingHorizontal: CELL_PADDING},
   figures: {alignItems: 'flex-end'},
   sums: {alignItems: 'flex-end', gap: 2, paddingVertical: 8},
   heading: {minHeight: ROW_HEIGHT - 1, maxWidth: '100%'},

@@ -1,3 +1,4 @@
+import {Fragment} from 'react';
 import {Text, View} from 'react-native';
 import {SAME, summariseChanges, wordChanges} from '../../rules/differences';
 import layout from '../../theme/layout';
@@ -24,8 +25,11 @@ function Change({value, added, removed}) {
 
 const TextChanges = ({face, texts}) => (
   <Txt face={face}>
-    {wordChanges(...texts).map((part, index) => (
-      <Change key={index} {...part} />
+    {wordChanges(...texts).map((part, index, parts) => (
+      <Fragment key={index}>
+        {part.added && parts[index - 1]?.removed && ' '}
+        <Change {...part} />
+      </Fragment>
     ))}
   </Txt>
 );

@@ -14,7 +14,7 @@ export default function QuickToolbar({note}) {
   };
   return (
     <Toolbar label="Quick note tools">
-      <View style={layout.row}>
+      <View style={[layout.tightRow, layout.fill]}>
         <Tool
           label="Formatting"
           icon="formatting"

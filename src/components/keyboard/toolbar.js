@@ -11,7 +11,7 @@ export function Tool({isOn, onPress, ...props}) {
       color={isOn ? 'accent' : 'text'}
       accessibilityState={{selected: isOn}}
       onPress={() => onPress()}
-      style={isOn && styles.on}
+      style={[styles.tool, isOn && styles.on]}
       {...props}
     />
   );
@@ -41,5 +41,7 @@ const useStyles = themed(colors => ({
     paddingHorizontal: 8,
     paddingVertical: 2,
   },
+  // Eight fit on the narrowest phone.
+  tool: {flexGrow: 1, width: 38, maxWidth: 52},
   on: {borderRadius: CORNER, backgroundColor: colors.well},
 }));

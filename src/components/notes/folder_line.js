@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
-import {INBOX} from '../../rules/templates';
 import layout from '../../theme/layout';
 import {useTone} from '../../theme/theme';
 import {useStore} from '../app_context';
@@ -26,14 +25,18 @@ export const FolderLine = observer(({note}) => {
 });
 
 /** The same for Quick note, where the folder can be changed. */
-export const FolderChipLine = observer(({note}) => {
+export const FolderChipLine = observer(({note, onChosen}) => {
   const {folders} = useStore();
   async function change() {
-    const all = folders.default ? folders.all : [INBOX, ...folders.all];
-    const folder = await chooseFolder('Save this note in', all, note.folder);
+    const folder = await chooseFolder(
+      'Save this note in',
+      folders.destinations,
+      note.folder,
+    );
     if (folder) {
       note.setFolder(folder);
     }
+    onChosen();
   }
   return (
     <View style={[layout.row, styles.apart]}>

@@ -30,6 +30,6 @@ export const noteActions = (store, note) => ({
     title: 'Delete',
     symbol: 'trash',
     destructive: true,
-    run: () => store.trash.deleteNotes([note.id]),
+    run: () => store.trash.deleteNotes([note.id], note.label),
   },
 });

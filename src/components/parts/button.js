@@ -57,6 +57,7 @@ const centred = {alignItems: 'center', justifyContent: 'center'};
 const styles = StyleSheet.create({
   button: {
     ...centred,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     gap: 8,
     minHeight: 50,

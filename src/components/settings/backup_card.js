@@ -12,7 +12,10 @@ import Icon from '../parts/icon';
 import Txt from '../parts/txt';
 
 export const contentsOf = backup =>
-  `${counted(backup.notes, 'note')} and ${counted(backup.attachments, 'attachment')}`;
+  counted(backup.notes, 'note') +
+  (backup.attachments > 0
+    ? ` and ${counted(backup.attachments, 'attachment')}`
+    : '');
 
 export default observer(function BackupCard() {
   const store = useStore();
@@ -31,7 +34,7 @@ export default observer(function BackupCard() {
       };
   const lastCopy = settings.last_copy_at
     ? `Last copy saved outside Sheaf: ${midSentence(showLongDay(settings.last_copy_at, store.now()))}.`
-    : 'No copy saved outside Sheaf yet. Backups inside it go if it is uninstalled.';
+    : 'No copy saved outside Sheaf yet. Uninstalling Sheaf deletes its backups.';
   return (
     <View style={[styles.card, {backgroundColor: card}]}>
       <Row

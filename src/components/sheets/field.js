@@ -24,6 +24,7 @@ const toForm = (field, saved, defaultCurrency) => ({
     return {
       ...newOption(),
       text,
+      is_fresh: text === '',
       was: saved?.options.includes(old) ? old : null,
     };
   }),
@@ -63,22 +64,23 @@ export default function FieldSheet({field, saved, others, defaultCurrency}) {
     }
   }
 
+  const finish = () => (problems ? setTried(true) : answer(fromForm(form)));
+
   const footer = (
-    <View style={layout.row}>
-      {field && (
-        <Button
-          title="Remove field"
-          kind="wary"
-          style={layout.fill}
-          onPress={() => answer('remove')}
-        />
-      )}
-      <Button
-        title="Done"
-        style={layout.fill}
-        onPress={() => (problems ? setTried(true) : answer(fromForm(form)))}
-      />
-    </View>
+    <>
+      <Problem text={shown.options} />
+      <View style={layout.row}>
+        {field && (
+          <Button
+            title="Remove field"
+            kind="wary"
+            style={layout.fill}
+            onPress={() => answer('remove')}
+          />
+        )}
+        <Button title="Done" style={layout.fill} onPress={finish} />
+      </View>
+    </>
   );
   return (
     <Sheet
@@ -114,7 +116,6 @@ export default function FieldSheet({field, saved, others, defaultCurrency}) {
           <SectionLabel title="Options" />
           <OptionList
             options={form.options}
-            problem={shown.options}
             onChange={options => change({options})}
           />
         </>

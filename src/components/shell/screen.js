@@ -6,8 +6,8 @@ import useBottomInset from '../hooks/use_bottom_inset';
 import Toasts from './toasts';
 
 /**
- * A screen's frame. The `footer` rides on the keyboard, and toasts stack above
- * it and the `floating` button, so that none hides another.
+ * A screen's frame. Toasts stack above the `floating` button. The `footer` rides
+ * on the keyboard; above it toasts take room, so as not to cover the cursor.
  */
 export default function Screen({ruled, floating, footer, children}) {
   const styles = useStyles();
@@ -17,10 +17,11 @@ export default function Screen({ruled, floating, footer, children}) {
       <View style={layout.fill}>
         {children}
         <View style={styles.overlay}>
-          <Toasts />
+          {!footer && <Toasts />}
           {floating}
         </View>
       </View>
+      {footer && <Toasts style={styles.aboveFooter} />}
       {footer}
     </View>
   );
@@ -28,6 +29,7 @@ export default function Screen({ruled, floating, footer, children}) {
 
 const useStyles = themed(colors => ({
   ruled: {borderTopWidth: 1, borderTopColor: colors.line},
+  aboveFooter: {marginHorizontal: MARGIN, marginBottom: 6},
   overlay: {
     position: 'absolute',
     left: MARGIN,

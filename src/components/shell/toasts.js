@@ -11,16 +11,20 @@ import {IconButton, TextButton} from '../parts/button';
 import Icon from '../parts/icon';
 import Txt from '../parts/txt';
 
-function Toast({message, detail, is_error, action, onAct, onDismiss}) {
+function Toast({message, detail, is_error, action, onAct, onDismiss, style}) {
   const styles = useStyles();
   useAnnouncement([message, detail].filter(Boolean).join('. '));
   return (
     <View
       role={is_error ? 'alert' : 'status'}
-      style={[layout.row, styles.toast]}>
+      style={[layout.row, styles.toast, style]}>
       {is_error && <Icon name="warning" size={18} color="toast_danger" />}
       <View style={styles.words}>
-        <Txt face="small" weight="medium" color="on_toast" lines={4}>
+        <Txt
+          face="small"
+          weight="medium"
+          color="on_toast"
+          lines={is_error ? 4 : 2}>
           {message}
         </Txt>
         {!!detail && (
@@ -29,9 +33,10 @@ function Toast({message, detail, is_error, action, onAct, onDismiss}) {
           </Txt>
         )}
       </View>
-      {action ? (
+      {action && (
         <TextButton title={action.label} color="toast_action" onPress={onAct} />
-      ) : (
+      )}
+      {onDismiss && (
         <IconButton
           label="Dismiss"
           icon="close"
@@ -44,7 +49,7 @@ function Toast({message, detail, is_error, action, onAct, onDismiss}) {
   );
 }
 
-export default observer(function Toasts() {
+export default observer(function Toasts({style}) {
   const {notes, toasts} = useStore();
   const {params} = useRoute();
   const go = useGo();
@@ -59,6 +64,7 @@ export default observer(function Toasts() {
           message={`“${unsaved.label}” is not saved yet`}
           detail="Sheaf keeps trying while it is open."
           is_error
+          style={style}
           action={{label: 'Open'}}
           onAct={() => go.showNote(unsaved.id)}
         />
@@ -67,6 +73,7 @@ export default observer(function Toasts() {
         <Toast
           key={toast.id}
           {...toast}
+          style={style}
           onAct={() => toasts.act(toast)}
           onDismiss={() => toasts.dismiss(toast.id)}
         />

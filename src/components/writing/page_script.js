@@ -93,13 +93,16 @@ window.sheaf = (() => {
     });
     editor.on('blur', () => post('blurred'));
     // While reading, a tap follows a link. While writing, it places the caret.
+    // It never selects a picture, which the next key would then replace.
     editor.view.dom.addEventListener('mousedown', event => {
-      const link = event.target.closest('a');
-      if (link && !editor.isFocused) {
+      const link = !editor.isFocused && event.target.closest('a');
+      const picture = event.target.closest('img[title]');
+      if (link || picture) {
         event.preventDefault();
         event.stopImmediatePropagation();
-        post('linkTapped', {href: link.getAttribute('href')});
       }
+      if (link) post('linkTapped', {href: link.getAttribute('href')});
+      if (picture) post('pictureTapped', {file_name: picture.title});
     }, true);
   }
 
@@ -129,6 +132,13 @@ window.sheaf = (() => {
     focus() {
       editor.commands.focus('end');
       editor.view.focus();
+    },
+
+    startLine() {
+      const {doc} = editor.state;
+      if (doc.lastChild.type.name !== 'paragraph' || doc.lastChild.childCount > 0) {
+        editor.commands.insertContentAt(doc.content.size, {type: 'paragraph'});
+      }
     },
 
     insert(blocks) {

@@ -27,6 +27,8 @@ import {
 
 export const PLACEHOLDER = 'Start writing';
 
+const FOLLOWS_ITS_TEXT = {HTMLAttributes: {dir: 'auto'}};
+
 /** Only what Sheaf stores is switched on. */
 export const BRIDGES = [
   CoreBridge,
@@ -34,8 +36,8 @@ export const BRIDGES = [
   BoldBridge,
   ItalicBridge,
   HeadingBridge,
-  BulletListBridge,
-  OrderedListBridge,
+  BulletListBridge.configureExtension(FOLLOWS_ITS_TEXT),
+  OrderedListBridge.configureExtension(FOLLOWS_ITS_TEXT),
   ListItemBridge,
   LinkBridge,
   HardBreakBridge,

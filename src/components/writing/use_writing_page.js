@@ -5,6 +5,7 @@ import {Keyboard, Platform} from 'react-native';
 import {imageBlocks, replaceBlocks} from '../../rules/document';
 import {isSame} from '../../utils/compare';
 import {ignore} from '../../utils/tasks';
+import offerPicture from './offer_picture';
 
 const KEYBOARD_RISE_MS = 300;
 const LONGEST_ECHO_MS = 1000;
@@ -46,6 +47,7 @@ function createWritingPage(note, startsFocused) {
     },
     echoed: () => onEcho(),
     blurred: () => set({caret: null}),
+    pictureTapped: ({file_name}) => offerPicture(note, file_name),
     linkTapped: ({href}) => note.openLink(href),
     needsPicture: ({file_name}) =>
       note
@@ -112,10 +114,23 @@ function createWritingPage(note, startsFocused) {
         }
       },
 
-      command: (name, ...args) =>
-        page.whenReady(() => page.link.bridge[name](...args)),
+      /** With the cursor elsewhere, a format starts a new line and alters no old one. */
+      command(name, ...args) {
+        const startsLine = !page.caret && !page.wants_focus;
+        page.whenReady(() => {
+          if (startsLine) {
+            call('startLine');
+            takeFocus();
+          }
+          page.link.bridge[name](...args);
+        });
+      },
 
-      setLink: href => page.whenReady(() => call('setLink', href)),
+      setLink: href =>
+        page.whenReady(() => {
+          call('setLink', href);
+          page.link.bridge.focus(null);
+        }),
 
       placeImages(fileNames) {
         if (page.is_ready) {

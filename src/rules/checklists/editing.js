@@ -75,6 +75,10 @@ export function typeInLine(block, id, typed) {
     const above = newLine('', {depth: line.depth});
     return [replaceLines(block, index, index, [above]), above.id];
   }
+  const below = block.lines[index + 1];
+  if (typed === `${line.text}\n` && below?.text === '' && !line.folded) {
+    return [block, below.id];
+  }
   const [first, ...rest] =
     pasted.length > 1 ? pasted : texts.map(text => ({text}));
   const opensOntoChildren = hasChildren(block.lines, index) && !line.folded;

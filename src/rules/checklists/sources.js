@@ -61,22 +61,27 @@ function carryTicks(oldLines, freshLines) {
 /** Links `{note_id, title, texts}`, or brings an existing link up to date. */
 export function linkSource(block, source) {
   const stale = linesFrom(block, source.note_id);
+  const at = block.sources.findIndex(old => old.note_id === source.note_id);
+  const wasDeleted = text =>
+    block.sources[at]?.texts.includes(text) &&
+    !stale.some(line => line.text === text);
   const fresh = carryTicks(
     stale,
-    source.texts.map(text => newLine(text, {source_note_id: source.note_id})),
+    source.texts
+      .filter(text => !wasDeleted(text))
+      .map(text => newLine(text, {source_note_id: source.note_id})),
   );
   // An ingredient that is still needed keeps its place in the list.
   const lines = [...block.lines];
   for (const line of fresh) {
-    const at = stale.findIndex(old => mergeKeyOf(old) === mergeKeyOf(line));
-    if (at < 0) {
+    const twin = stale.findIndex(old => mergeKeyOf(old) === mergeKeyOf(line));
+    if (twin < 0) {
       lines.push(line);
     } else {
-      const [old] = stale.splice(at, 1);
+      const [old] = stale.splice(twin, 1);
       lines[lines.indexOf(old)] = {...line, id: old.id, depth: old.depth};
     }
   }
-  const at = block.sources.findIndex(old => old.note_id === source.note_id);
   return {
     ...removeLines({...block, lines}, idsOf(stale)),
     merges: block.merges || at < 0,

@@ -22,7 +22,13 @@ export default observer(function FolderScreen({route, navigation}) {
   if (!folder) {
     return null;
   }
-  const addNote = () => navigation.isFocused() && go.showNewNote(folder);
+  function addNote() {
+    if (navigation.isFocused()) {
+      go.showNewNote(folder);
+      // A filter would probably hide it.
+      list.setFilters({});
+    }
+  }
   return (
     <Screen
       footer={is_selecting && <SelectionBar list={list} />}

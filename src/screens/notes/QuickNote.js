@@ -11,12 +11,13 @@ import Screen from '../../components/shell/screen';
 export default function QuickNoteScreen({route}) {
   const note = useHeldNote(route.params.id);
   const writing = useRef(null);
+  const focusWriting = () => writing.current?.focus();
   return (
     <Screen footer={<QuickToolbar note={note} />}>
       <SaveFailure note={note} />
       <ScrollingPage>
-        <FolderChipLine note={note} />
-        <NoteHeading note={note} focusWriting={() => writing.current.focus()} />
+        <FolderChipLine note={note} onChosen={focusWriting} />
+        <NoteHeading note={note} focusWriting={focusWriting} />
         <PlainWriting note={note} inputRef={writing} />
       </ScrollingPage>
     </Screen>

@@ -27,10 +27,10 @@ export default observer(function SettingsScreen({navigation}) {
   async function chooseDefault() {
     const folder = await chooseFolder(
       'Quick notes land in',
-      folders.all,
-      folders.default,
+      folders.destinations,
+      folders.default ?? INBOX,
     );
-    if (folder) {
+    if (folder?.id) {
       settings.setDefaultFolder(folder.id);
     }
   }

@@ -10,7 +10,7 @@ import {localCurrency} from '../../rules/currencies';
 import {checkLimit} from '../../rules/limits';
 import {nameProblem} from '../../rules/names';
 import {BUILT_IN_TEMPLATES, newFolder, shapeField} from '../../rules/templates';
-import {tidy} from '../../rules/text';
+import {numberRepeats, tidy} from '../../rules/text';
 import {isSame} from '../../utils/compare';
 import {newId} from '../../utils/ids';
 import {moved, pick, withItem, without} from '../../utils/lists';
@@ -91,7 +91,10 @@ export default Store.named('FolderDraft')
         const own = self.fields.filter(
           field => !templateFields.includes(field),
         );
-        const nameFrom = it => it?.folder_name ?? it?.name ?? '';
+        const nameFrom = it =>
+          numberRepeats(self.root.folders.all.map(folder => folder.name))(
+            it?.folder_name ?? it?.name ?? '',
+          );
         templateFields = template.fields
           .filter(field => !nameProblem(field.name, own))
           .map(field => shapeField(field, self.default_currency));

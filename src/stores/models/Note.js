@@ -2,7 +2,7 @@ import {types} from 'mobx-state-tree';
 import {targetsLeadingTo} from '../../db/note_links';
 import {suggestTags} from '../../db/suggestions';
 import {cutLinks, linkedNoteIds} from '../../rules/checklists/sources';
-import {appendText, writingLength} from '../../rules/document';
+import {appendText, removedImages, writingLength} from '../../rules/document';
 import {checkLimit} from '../../rules/limits';
 import {isBlankChecklist, labelOf, startingChecklists} from '../../rules/notes';
 import {placeValues} from '../../rules/placing';
@@ -47,10 +47,14 @@ export default types
       checkLimit('writing', writingLength(body));
       // Which images are stored depends on the writing, so they save with it.
       const hasImages = self.attachments.some(attachment => attachment.inline);
+      const removed = hasImages ? removedImages(self.body, body) : [];
       self.change(
         {body, ...(hasImages && {attachments: [...self.attachments]})},
         options,
       );
+      if (removed.length > 0) {
+        self.offerImagesBack(removed);
+      }
     }
 
     return {
@@ -153,7 +157,9 @@ export default types
       async takeBack(reverse) {
         const ids = linkedNoteIds(reverse(self).checklists ?? []);
         if (ids.length === 0) {
-          return self.change(reverse(self));
+          const parts = reverse(self);
+          self.writing_epoch += Number('body' in parts);
+          return self.change(parts);
         }
         await self.root.notes.requireSaved();
         const circular = await self.root.db.read(sql =>

@@ -1,9 +1,11 @@
 import {types} from 'mobx-state-tree';
 import {describeAttachment, keepFile} from '../../files/attachments';
 import {attachmentPath, discard} from '../../files/places';
-import {appendImages} from '../../rules/document';
+import {cleanDocument} from '../../rules/clean_document';
+import {appendImages, withImagesBack, withoutImage} from '../../rules/document';
 import {isPicture} from '../../rules/file_names';
 import {Refusal} from '../../rules/refusal';
+import {counted, listed} from '../../rules/words';
 import {withItem, without} from '../../utils/lists';
 
 const NOT_ATTACHED = 'Not attached';
@@ -60,6 +62,12 @@ export default types
           if (kept.length > 0) {
             add(kept, placeImages);
           }
+          // The list of files may be out of sight. A refusal matters more, and stays.
+          if (kept.length === picked.length && kept.some(it => !it.inline)) {
+            self.root.toasts.show({
+              message: `Attached ${listed(kept.map(it => it.name))}`,
+            });
+          }
         });
       } finally {
         await release();
@@ -103,6 +111,23 @@ export default types
             );
           }
         }
+      },
+
+      removeImage: fileName =>
+        self.replaceWriting(cleanDocument(withoutImage(self.body, fileName))),
+
+      offerImagesBack(removed) {
+        const theirs = self.attachments.filter(
+          it => it.inline && removed.some(({src}) => src === it.file_name),
+        );
+        self.changeWithUndo(
+          `${counted(removed.length, 'photo')} removed`,
+          {},
+          note => ({
+            body: withImagesBack(note.body, removed),
+            attachments: theirs.reduce(withItem, note.attachments),
+          }),
+        );
       },
 
       removeAttachment: attachment =>

@@ -113,12 +113,22 @@ export default types
         if (self.typing_line_id === lineId) {
           self.typing_line_id = null;
         }
+        const {row} = self.checklistWith(lineId) ? self.rowOf(lineId) : {};
+        if (row && !row.is_group && isBlank(row.line.text)) {
+          self.removeRow(lineId);
+        }
       },
 
       typeLine: (lineId, text) =>
         refusable(() => {
           const before = self.checklistWith(lineId);
           const line = before.lines.find(it => it.id === lineId);
+          // Return on an empty line steps out a level, and at last ends the list.
+          if (line.text === '' && text === '\n') {
+            return line.depth > 0
+              ? self.shiftRow(lineId, 'out')
+              : self.stopTyping(lineId);
+          }
           const [block, nextId] = typeInLine(before, lineId, text);
           self.putChecklist(block);
           self.typing_line_id = nextId;
@@ -128,7 +138,7 @@ export default types
       /** Edits a part of a merged row, from outside the list. */
       rewordLine(lineId, text) {
         self.typeLine(lineId, text);
-        self.stopTyping();
+        self.typing_line_id = null;
       },
 
       toggleRow(lineId) {

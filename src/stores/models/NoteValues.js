@@ -3,6 +3,7 @@ import {types} from 'mobx-state-tree';
 import {suggestValues} from '../../db/suggestions';
 import {readValue, typeOf} from '../../rules/field_types';
 import {liveValue, placeValues} from '../../rules/placing';
+import {listed} from '../../rules/words';
 import {newId} from '../../utils/ids';
 import {withItem, without} from '../../utils/lists';
 
@@ -79,6 +80,20 @@ export default types
       finishValue(field) {
         if (!self.entries.get(field.id)?.problem) {
           self.entries.delete(field.id);
+        }
+      },
+
+      /** On leaving, when the error beside the input can no longer be seen. */
+      reportInvalidInput() {
+        const invalid = self.folder.fields.filter(
+          field => self.inputFor(field).problem,
+        );
+        if (invalid.length > 0) {
+          self.root.toasts.show({
+            message: `Not saved: ${listed(invalid.map(field => `${field.name} “${self.inputFor(field).text}”`))}`,
+            detail: self.inputFor(invalid[0]).problem,
+            is_error: true,
+          });
         }
       },
 
