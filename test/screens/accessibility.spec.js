@@ -2,6 +2,8 @@ import axe from 'axe-core';
 import {expect, test} from './support/fixture';
 import TOURS from './support/tours';
 
+const INKS = {dark: 'rgb(233, 237, 241)', light: 'rgb(21, 27, 35)'};
+
 /** Waits until a sheet, if one is rising, has stopped. */
 async function settled(app) {
   if (await app.find('heading').and(app.sheet.locator('*')).count()) {
@@ -78,12 +80,9 @@ for (const [part, tour] of Object.entries(TOURS)) {
     await app.open();
     await tour(app, async name => {
       await settled(app);
-      for (const colorScheme of ['dark', 'light']) {
+      for (const [colorScheme, ink] of Object.entries(INKS)) {
         await page.emulateMedia({colorScheme});
-        await page.evaluate(async () => {
-          await new Promise(requestAnimationFrame);
-          await new Promise(requestIdleCallback);
-        });
+        await expect(app.brand).toHaveCSS('color', ink);
         expect
           .soft(await page.evaluate(graveFaults), `${name}, ${colorScheme}`)
           .toEqual([]);

@@ -15,6 +15,17 @@ async function reopen(app, name) {
   await app.tap(/^Inbox/, name);
 }
 
+/** A tool lights up once the editor's page has taken its command. */
+async function switchTool(tool, isOn) {
+  const isLit = () =>
+    tool.evaluate(
+      it => getComputedStyle(it).backgroundColor !== 'rgba(0, 0, 0, 0)',
+    );
+  await expect.poll(isLit).toBe(!isOn);
+  await tool.click();
+  await expect.poll(isLit).toBe(isOn);
+}
+
 test('a dead editor comes back with the last text', async ({app}) => {
   await startNote(app, 'Fragile');
   await app.editor.click();
@@ -76,15 +87,17 @@ test('formatting, a link and an image survive a reload', async ({app}) => {
   await app.tap('New note');
   await keyboard.type('Styled\n');
   await expect(editor).toBeFocused();
-  for (const [tools, text] of [
-    [['Heading'], 'Top\n'],
-    [['Bold'], 'heavy'],
-    [['Bold', 'Italic'], 'leaning'],
-    [['Italic'], ' plain\n'],
-    [['Bulleted list'], 'dot\n\nbetween\n'],
-    [['Bulleted list', 'Numbered list'], 'first\n\n'],
+  for (const [formats, text] of [
+    [{Heading: true}, 'Top\n'],
+    [{Bold: true}, 'heavy'],
+    [{Bold: false, Italic: true}, 'leaning'],
+    [{Italic: false}, ' plain\n'],
+    [{'Bulleted list': true}, 'dot\n\nbetween\n'],
+    [{'Bulleted list': true, 'Numbered list': true}, 'first\n\n'],
   ]) {
-    await app.tap(...tools);
+    for (const [tool, isOn] of Object.entries(formats)) {
+      await switchTool(app.button(tool), isOn);
+    }
     await keyboard.type(text);
   }
   await app.tap('Add link');

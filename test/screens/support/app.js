@@ -6,6 +6,7 @@ export default class App {
   constructor(page) {
     this.page = page;
     this.keyboard = page.keyboard;
+    this.brand = this.find('heading', 'Sheaf', {includeHidden: true});
     this.sheet = page.getByRole('dialog').last();
     this.editorFrame = page
       .getByTitle('Editor', {exact: true})
@@ -26,10 +27,7 @@ export default class App {
   }
 
   started() {
-    return this.find('heading', 'Sheaf', {includeHidden: true}).waitFor({
-      state: 'attached',
-      timeout: 30000,
-    });
+    return this.brand.waitFor({state: 'attached', timeout: 30000});
   }
 
   /** Calls one of the preview's controls. */
