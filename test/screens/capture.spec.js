@@ -155,9 +155,9 @@ test('leaving a note that cannot be saved asks first, and saving goes on', async
   await app.control('failWrites', 1000);
   await startNote(app, 'Stuck');
   await app.sees('Not saved');
-  await app.tap('Back');
+  await app.button('Back').click();
   await app.answer('Stay');
-  await app.tap('Back');
+  await app.button('Back').click();
   await app.answer('Leave anyway');
   await app.sees('“Stuck” is not saved yet');
   await app.control('failWrites', 0);

@@ -1,6 +1,12 @@
 import {readFile} from 'node:fs/promises';
 import {expect} from '@playwright/test';
 
+async function clickAway(button) {
+  const element = await button.elementHandle();
+  await button.click();
+  await element.waitForElementState('hidden');
+}
+
 /** The preview as a user meets it. A string names a control exactly. */
 export default class App {
   constructor(page) {
@@ -86,7 +92,9 @@ export default class App {
   async tap(...names) {
     for (const name of names) {
       await this.idle();
-      await this.button(name).click();
+      const button = this.button(name);
+      // Back first waits for the editor's last keys.
+      await (name === 'Back' ? clickAway(button) : button.click());
     }
   }
 
@@ -96,11 +104,8 @@ export default class App {
   }
 
   /** Taps a button that closes the top sheet, and waits until it has gone. */
-  async answer(name) {
-    const button = this.sheet.getByRole('button', {name, exact: true});
-    const element = await button.elementHandle();
-    await button.click();
-    await element.waitForElementState('hidden');
+  answer(name) {
+    return clickAway(this.sheet.getByRole('button', {name, exact: true}));
   }
 
   pick(item) {
