@@ -4,7 +4,7 @@ import {TOUCH} from '../../theme/tokens';
 import Icon from '../parts/icon';
 import Touchable from '../parts/touchable';
 
-export const STARS = [1, 2, 3, 4, 5];
+const STARS = [1, 2, 3, 4, 5];
 
 const Star = ({isLit, size}) => (
   <View style={!isLit && styles.unlit}>

@@ -2,7 +2,7 @@ import {StyleSheet, Text} from 'react-native';
 import {useTheme} from '../../theme/theme';
 import {FONTS, TYPE} from '../../theme/tokens';
 
-export const faces = StyleSheet.create(TYPE);
+const faces = StyleSheet.create(TYPE);
 
 /** All text. `color` is a theme colour's name, or a colour. */
 export default function Txt({

@@ -1,0 +1,176 @@
+import {observer} from 'mobx-react';
+import {View} from 'react-native';
+import Animated from 'react-native-reanimated';
+import {typeOf} from '../../rules/field_types';
+import {liveValue} from '../../rules/placing';
+import {sortChoices} from '../../rules/sorting';
+import layout from '../../theme/layout';
+import {themed, useTheme, useTone} from '../../theme/theme';
+import {MARGIN} from '../../theme/tokens';
+import FieldValue from '../fields/field_value';
+import Icon from '../parts/icon';
+import TickBox from '../parts/tick_box';
+import Touchable from '../parts/touchable';
+import Txt from '../parts/txt';
+import {Marker} from './note_card';
+import NoteTarget from './note_target';
+
+export const ROW_HEIGHT = 46;
+export const CELL_PADDING = 12;
+
+/** One line of the table. Its first cell stays put as the rest scroll under it. */
+function Line({table, ground, first, cellFor}) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.line,
+        {backgroundColor: ground, minHeight: table.rowHeight},
+      ]}>
+      <Animated.View
+        style={[
+          styles.first,
+          {backgroundColor: ground, width: table.titleWidth},
+          table.staysPut,
+        ]}>
+        {first}
+      </Animated.View>
+      {table.fields.map(field => (
+        <View
+          key={field.id}
+          style={[
+            styles.cell,
+            typeOf(field).has_total && styles.figures,
+            {width: table.widthOf(field)},
+          ]}>
+          {cellFor(field)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function Headings({table, list, folder}) {
+  const styles = useStyles();
+  const {ink, card} = useTone(folder.color);
+  const choices = sortChoices(folder);
+  const heading = ({id}) => {
+    const {name, is_current, next_descending} = choices.find(
+      it => it.id === id,
+    );
+    return (
+      <Touchable
+        label={`Sort by ${name}`}
+        onPress={() => list.sortBy(id, next_descending)}
+        style={[layout.tightRow, styles.heading]}>
+        <Txt
+          face="small"
+          weight="semibold"
+          color={ink}
+          lines={1}
+          style={layout.shrink}>
+          {name}
+        </Txt>
+        {is_current && (
+          <Icon
+            name={folder.sort_descending ? 'arrow_down' : 'arrow_up'}
+            size={14}
+            color={ink}
+          />
+        )}
+      </Touchable>
+    );
+  };
+  return (
+    <Line
+      table={table}
+      ground={card}
+      first={heading({id: 'title'})}
+      cellFor={heading}
+    />
+  );
+}
+
+export const NoteLine = observer(({table, list, row}) => {
+  const {colors} = useTheme();
+  const first = (
+    <>
+      {list.is_selecting && <TickBox checked={list.selection.has(row.id)} />}
+      <Txt face="small" weight="semibold" lines={2} style={layout.shrink}>
+        {row.label}
+      </Txt>
+      {row.pinned && <Marker label="Pinned" name="pin" filled />}
+    </>
+  );
+  return (
+    <NoteTarget list={list} row={row}>
+      <Line
+        table={table}
+        ground={colors.background}
+        first={first}
+        cellFor={field => (
+          <FieldValue value={liveValue(row.values, field)} face="small" />
+        )}
+      />
+    </NoteTarget>
+  );
+});
+
+export const Totals = observer(({table, list}) => {
+  const {colors} = useTheme();
+  const {totals} = list;
+  const styles = useStyles();
+  const totalsOf = field => (
+    <View style={styles.sums}>
+      {totals
+        .filter(total => total.field_id === field.id)
+        .map(total => (
+          <FieldValue
+            key={total.currency}
+            value={total}
+            face="small"
+            weight="semibold"
+            lines={2}
+          />
+        ))}
+    </View>
+  );
+  const first = (
+    <Txt face="small" weight="semibold">
+      Total
+    </Txt>
+  );
+  return (
+    totals.length > 0 && (
+      <Line
+        table={table}
+        ground={colors.well}
+        first={first}
+        cellFor={totalsOf}
+      />
+    )
+  );
+});
+
+const useStyles = themed(colors => ({
+  line: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  first: {
+    zIndex: 1,
+
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingStart: MARGIN,
+    paddingEnd: 8,
+    borderEndWidth: 1,
+    borderEndColor: colors.line,
+  },
+  cell: {justifyContent: 'center', paddingHorizontal: CELL_PADDING},
+  figures: {alignItems: 'flex-end'},
+  sums: {alignItems: 'flex-end', gap: 2, paddingVertical: 8},
+  heading: {minHeight: ROW_HEIGHT - 1, maxWidth: '100%'},
+}));
