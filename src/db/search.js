@@ -65,7 +65,7 @@ async function scan(sql, search, pass, before, limit) {
       clause`${source.seq} < CAST(${before} AS INTEGER)`,
       clause`+s.folder_id IN ${oneOf(idsOf(pass.folders))}`,
       passing(search.filters, 's.note_id'),
-      pass.words.map(word => holds('t.folded', word)),
+      pass.words.map(word => holds('t.folded_text', word)),
       pass.except,
     )}
     ORDER BY ${source.seq} DESC LIMIT ${limit}`;
@@ -81,7 +81,7 @@ function ranksFor(words, folders) {
     return [[{table: 'search_texts', words, folders}]];
   }
   const except = clause`NOT EXISTS (SELECT 1 FROM search_titles
-    WHERE seq = s.seq AND ${allOf(words.map(word => holds('folded', word)))})`;
+    WHERE seq = s.seq AND ${allOf(words.map(word => holds('folded_text', word)))})`;
   const alike = groupBy(folders, folder =>
     wordsBeyond(folder, words).join(' '),
   );

@@ -38,7 +38,7 @@ export async function indexNotes(sql, ids) {
     await insertRows(
       sql,
       table,
-      seqs.map((seq, index) => ({seq, folded: entries[index][part]})),
+      seqs.map((seq, index) => ({seq, folded_text: entries[index][part]})),
     );
   }
 }

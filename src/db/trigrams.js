@@ -4,7 +4,7 @@ import {unique} from '../utils/lists';
 import {clause, raw} from './statements';
 
 const TABLES = ['search_titles', 'search_texts'];
-const MOST_TRIGRAMS = 12;
+const MOST_LETTERS = 14;
 const MOST_COMPLETIONS = 200;
 const SAMPLE = 100;
 const COMMON_IN_SAMPLE = 3;
@@ -19,11 +19,11 @@ const creation = table => [
   `DROP TABLE IF EXISTS ${table}_terms`,
   `DROP TABLE IF EXISTS ${table}_grams`,
   `CREATE VIRTUAL TABLE ${table}_grams USING fts5(x, content='',
-    contentless_delete=1, detail=none, tokenize='trigram case_sensitive 1')`,
+    contentless_delete=1, tokenize='trigram case_sensitive 1')`,
   `CREATE VIRTUAL TABLE ${table}_terms USING fts5vocab(${table}_grams, row)`,
-  `INSERT INTO ${table}_grams (rowid, x) SELECT seq, folded FROM ${table}`,
+  `INSERT INTO ${table}_grams (rowid, x) SELECT seq, folded_text FROM ${table}`,
   `CREATE TRIGGER ${table}_added AFTER INSERT ON ${table} BEGIN
-    INSERT INTO ${table}_grams (rowid, x) VALUES (new.seq, new.folded);
+    INSERT INTO ${table}_grams (rowid, x) VALUES (new.seq, new.folded_text);
   END`,
   `CREATE TRIGGER ${table}_removed AFTER DELETE ON ${table} BEGIN
     DELETE FROM ${table}_grams WHERE rowid = old.seq;
@@ -70,8 +70,8 @@ const quoted = term => `"${term.replaceAll('"', '""')}"`;
 /** The trigrams that start with a short word, or null if it is too common to help. */
 async function completionsOf(sql, table, word) {
   const [{hits}] = await sql`SELECT count(*) AS hits FROM (
-    SELECT 1 FROM (SELECT folded FROM ${raw(table)} ORDER BY seq DESC LIMIT ${SAMPLE})
-    WHERE ${holds('folded', word)} LIMIT ${COMMON_IN_SAMPLE})`;
+    SELECT 1 FROM (SELECT folded_text FROM ${raw(table)} ORDER BY seq DESC LIMIT ${SAMPLE})
+    WHERE ${holds('folded_text', word)} LIMIT ${COMMON_IN_SAMPLE})`;
   if (hits === COMMON_IN_SAMPLE) {
     return null;
   }
@@ -89,10 +89,7 @@ export async function trigramQuery(sql, table, words) {
   for (const word of words) {
     const letters = [...word];
     if (letters.length >= 3) {
-      const trigrams = letters
-        .slice(2)
-        .map((_, at) => letters.slice(at, at + 3).join(''));
-      terms.push(...trigrams.slice(0, MOST_TRIGRAMS).map(quoted));
+      terms.push(quoted(letters.slice(0, MOST_LETTERS).join('')));
       continue;
     }
     const completions = await completionsOf(sql, table, word);

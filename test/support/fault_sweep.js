@@ -94,7 +94,7 @@ export default async function sweepFaults(template, operation) {
   const known = new Set(JSON.stringify(await everything(template)).match(UUID));
   const libraryOf = async phone => {
     const indexed = phone.sqlite.query(
-      'SELECT note_id, folder_id, folded FROM search_notes JOIN search_texts USING (seq)',
+      'SELECT note_id, folder_id, folded_text FROM search_notes JOIN search_texts USING (seq)',
     );
     const counts = phone.store.folders.all.map(folder => folder.note_count);
     return JSON.stringify([await everything(phone), indexed, counts]).replace(

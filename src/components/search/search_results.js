@@ -102,6 +102,7 @@ export default observer(function SearchResults({search}) {
       ) : (
         <PagedList
           pages={search}
+          onEndReachedThreshold={0.75}
           data={items}
           renderItem={renderItem}
           keyboardDismissMode="on-drag"

@@ -225,10 +225,10 @@ export default [
   'CREATE INDEX search_by_folder ON search_notes (folder_id)',
   `CREATE TABLE search_titles (
     seq INTEGER PRIMARY KEY REFERENCES search_notes ON DELETE CASCADE,
-    folded TEXT NOT NULL
+    folded_text TEXT NOT NULL
   ) STRICT`,
   `CREATE TABLE search_texts (
     seq INTEGER PRIMARY KEY REFERENCES search_notes ON DELETE CASCADE,
-    folded TEXT NOT NULL
+    folded_text TEXT NOT NULL
   ) STRICT`,
 ];

@@ -30,6 +30,8 @@ export default Pages.named('Search')
     /** The words that `rows` answer, which may lag behind the query. */
     words: [],
     is_answered: false,
+    // A key costs in step with the results it finds, and this fills two screens.
+    page_size: 20,
   }))
   .views(self => ({
     get has_filters() {
