@@ -181,5 +181,5 @@ div:has(> input[role='switch']) {
 /* As on a phone, a covered screen keeps its layout, so its list keeps its place. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

@@ -86,7 +86,10 @@ export async function updateNote(sql, note, parts, now) {
 }
 
 async function readPart(sql, table, ids) {
-  const rows = await sql`SELECT * FROM ${raw(table)}
+  const rows =
+    ids.length === 0
+      ? []
+      : await sql`SELECT * FROM ${raw(table)}
     WHERE note_id IN ${oneOf(ids)} ORDER BY note_id, sort_index`;
   const byNote = groupBy(
     rows,
@@ -100,18 +103,19 @@ async function readPart(sql, table, ids) {
 export async function readNotes(sql, ids) {
   const rows = await sql`
     SELECT id, folder_id, title, body, tags, pinned, created_at, updated_at,
-      versioned_at, deleted_at, trashed_with_folder
+      versioned_at, deleted_at, trashed_with_folder,
+      EXISTS (SELECT 1 FROM checklists WHERE note_id = notes.id) OR
+      EXISTS (SELECT 1 FROM attachments WHERE note_id = notes.id) OR
+      EXISTS (SELECT 1 FROM reminders WHERE note_id = notes.id) AS has_parts
     FROM notes CROSS JOIN note_bodies ON note_id = id
     WHERE id IN ${oneOf(ids)} ORDER BY id`;
-  if (rows.length === 0) {
-    return [];
-  }
-  const found = idsOf(rows);
+  // Most notes have none of these, and each query is a trip to another thread.
+  const found = idsOf(rows.filter(row => row.has_parts));
   const blocksOf = await readPart(sql, 'checklists', found);
   const linesOf = await readPart(sql, 'checklist_lines', found);
   const attachmentsOf = await readPart(sql, 'attachments', found);
   const remindersOf = await readPart(sql, 'reminders', found);
-  return (await withValues(sql, rows)).map(note => {
+  return (await withValues(sql, rows)).map(({has_parts, ...note}) => {
     const lines = groupBy(
       linesOf(note),
       line => line.checklist_id,

@@ -7,6 +7,9 @@ import {insertRows, oneOf} from './statements';
 
 /** Gives each of the notes its `values`, with their field's name and type. */
 export async function withValues(sql, notes) {
+  if (notes.length === 0) {
+    return [];
+  }
   const rows = await sql`
     SELECT v.note_id, v.id, v.field_id, f.name, f.type, v.currency, v.retained,
       coalesce(v.value_text, v.value_number, v.value_date) AS data

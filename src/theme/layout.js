@@ -4,6 +4,7 @@ import {MARGIN} from './tokens';
 /** Arrangements that many components share. */
 export default StyleSheet.create({
   fill: {flex: 1},
+  rigid: {flexShrink: 0},
   shrink: {flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},
   tightRow: {flexDirection: 'row', alignItems: 'center', gap: 4},

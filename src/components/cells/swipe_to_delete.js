@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import {themed} from '../../theme/theme';
@@ -12,6 +12,7 @@ export default function SwipeToDelete({id, enabled, onDelete, children}) {
   const styles = useStyles();
   const swipeable = useRef(null);
   const isOpen = useRef(false);
+  const [wasPulled, setPulled] = useState(false);
 
   function close() {
     if (isOpen.current) {
@@ -25,6 +26,7 @@ export default function SwipeToDelete({id, enabled, onDelete, children}) {
     <Swipeable
       ref={swipeable}
       enabled={enabled}
+      onSwipeableOpenStartDrag={() => setPulled(true)}
       rightThreshold={FAR_ENOUGH}
       // A swipe to the right stays the system's way back.
       dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
@@ -35,7 +37,7 @@ export default function SwipeToDelete({id, enabled, onDelete, children}) {
       }}
       renderRightActions={() => (
         <View style={styles.behind}>
-          <Icon name="trash" color="on_danger" />
+          {wasPulled && <Icon name="trash" color="on_danger" />}
         </View>
       )}>
       {children}

@@ -1,33 +1,26 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {counted} from '../../rules/words';
 import {TOUCH} from '../../theme/tokens';
 import Icon from '../parts/icon';
 import Touchable from '../parts/touchable';
+import Txt from '../parts/txt';
 
 const STARS = [1, 2, 3, 4, 5];
 
-const Star = ({isLit, size}) => (
-  <View style={!isLit && styles.unlit}>
-    <Icon
-      name="star"
-      size={size}
-      color={isLit ? 'star' : 'soft'}
-      filled={isLit}
-    />
-  </View>
+const Star = ({isLit}) => (
+  <Icon name="star" color={isLit ? 'star' : 'soft'} filled={isLit} />
 );
 
+/** Letters of the font, as a list would be slow to draw five icons on each row. */
 export function StarRating({value}) {
   return (
-    <View
-      accessible
+    <Txt
       role="img"
       aria-label={`${value.data} of 5 stars`}
-      style={styles.shown}>
-      {STARS.map(star => (
-        <Star key={star} isLit={star <= value.data} size={14} />
-      ))}
-    </View>
+      face="small"
+      color="star">
+      {'★'.repeat(value.data).padEnd(STARS.length, '☆')}
+    </Txt>
   );
 }
 
@@ -41,13 +34,11 @@ export function StarPicker({stars = 0, onPick}) {
       aria-checked={star === stars}
       onPress={() => onPick(star === stars ? '' : String(star))}
       style={styles.choice}>
-      <Star isLit={star <= stars} size={22} />
+      <Star isLit={star <= stars} />
     </Touchable>
   ));
 }
 
 const styles = StyleSheet.create({
-  shown: {flexDirection: 'row', gap: 1},
-  unlit: {opacity: 0.7},
   choice: {flex: 1, maxWidth: 36, height: TOUCH, justifyContent: 'center'},
 });

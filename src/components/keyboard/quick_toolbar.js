@@ -8,8 +8,8 @@ import Toolbar, {Tool} from './toolbar';
 export default function QuickToolbar({note}) {
   const {replace} = useNavigation();
   const expand = start => replace('Note', {id: note.id, start, expanded: true});
-  const expandAnd = action => () => {
-    expand();
+  const expandAnd = (action, start) => () => {
+    expand(start);
     action();
   };
   return (
@@ -23,7 +23,7 @@ export default function QuickToolbar({note}) {
         <Tool
           label="Add checklist"
           icon="checklist"
-          onPress={expandAnd(note.addChecklist)}
+          onPress={expandAnd(note.addChecklist, 'checklist')}
         />
         <Tool
           label="Add photo"

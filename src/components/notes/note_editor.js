@@ -1,6 +1,8 @@
 import {Pressable, StyleSheet} from 'react-native';
+import {TOUCH} from '../../theme/tokens';
 import Checklists from '../checklists/checklists';
 import NoteToolbar from '../keyboard/note_toolbar';
+import Later from '../parts/later';
 import ScrollingPage from '../parts/scrolling_page';
 import Screen from '../shell/screen';
 import useWritingPage from '../writing/use_writing_page';
@@ -11,11 +13,16 @@ import NoteHeading from './note_heading';
 import {SaveFailure} from './save_state';
 import Tags from './tags';
 
-/** `start` says where the cursor begins: title, writing or tags. */
+/** `start` says where the cursor begins: title, writing, tags or checklist. */
 export default function NoteEditor({note, start}) {
   const page = useWritingPage(note, start === 'writing');
   return (
-    <Screen footer={<NoteToolbar note={note} page={page} />}>
+    <Screen
+      footer={
+        <Later>
+          <NoteToolbar note={note} page={page} />
+        </Later>
+      }>
       <SaveFailure note={note} />
       <ScrollingPage>
         <FolderLine note={note} />
@@ -24,10 +31,14 @@ export default function NoteEditor({note, start}) {
           startsInTitle={start === 'title'}
           focusWriting={page.focus}
         />
-        <Tags note={note} startsEditing={start === 'tags'} />
+        <Later height={TOUCH} unless={start === 'tags'}>
+          <Tags note={note} startsEditing={start === 'tags'} />
+        </Later>
         <Writing note={note} page={page} />
-        <Checklists note={note} />
-        <Attachments note={note} />
+        <Later unless={start === 'checklist'}>
+          <Checklists note={note} />
+          <Attachments note={note} />
+        </Later>
         <Pressable
           accessible={false}
           tabIndex={-1}

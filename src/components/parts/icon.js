@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {View} from 'react-native';
+
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Activity from 'lucide-react-native/icons/activity';
 import Archive from 'lucide-react-native/icons/archive';
@@ -89,6 +89,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import Wine from 'lucide-react-native/icons/wine';
 import Wrench from 'lucide-react-native/icons/wrench';
 import X from 'lucide-react-native/icons/x';
+import layout from '../../theme/layout';
 import {useTheme} from '../../theme/theme';
 
 const ICONS = {
@@ -189,8 +190,12 @@ export default memo(function Icon({name, size = 22, color = 'text', filled}) {
   const Drawing = ICONS[name] ?? Folder;
   const ink = colors[color] ?? color;
   return (
-    <View aria-hidden>
-      <Drawing size={size} color={ink} fill={filled ? ink : 'none'} />
-    </View>
+    <Drawing
+      aria-hidden
+      size={size}
+      color={ink}
+      fill={filled ? ink : 'none'}
+      style={layout.rigid}
+    />
   );
 });

@@ -5,6 +5,7 @@ import useFresh from '../../components/hooks/use_fresh';
 import useHeldNote from '../../components/hooks/use_held_note';
 import useLeaveWhen from '../../components/hooks/use_leave_when';
 import NoteEditor from '../../components/notes/note_editor';
+import Later from '../../components/parts/later';
 
 export default observer(function NoteScreen({route}) {
   const note = useHeldNote(route.params.id);
@@ -12,7 +13,9 @@ export default observer(function NoteScreen({route}) {
   useLeaveWhen(note.deleted_at !== null);
   return (
     <>
-      <Header right={<NoteButtons note={note} />} />
+      <Later>
+        <Header right={<NoteButtons note={note} />} />
+      </Later>
       <NoteEditor note={note} start={route.params.start} />
     </>
   );

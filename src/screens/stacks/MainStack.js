@@ -1,7 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Platform} from 'react-native';
 import BackButton, {CloseButton} from '../../components/header/back';
-import DoneButton from '../../components/header/done';
+
 import {headerWith} from '../../components/header/header';
 import HomeButtons from '../../components/header/home_buttons';
 import Txt from '../../components/parts/txt';
@@ -50,13 +50,10 @@ const HOME = {
     ? {title: '', headerLeft: brand, headerLeftBackgroundVisible: false}
     : {headerTitle: brand, headerLeft: undefined}),
 };
-const QUICK_NOTE = {
-  ...RISING,
-  ...headerWith({title: 'Quick note', right: <DoneButton />}),
-  headerLeft: () => null,
-};
+
 const FOLDER_EDITOR = {...RISING, ...headerWith({left: <CloseButton />})};
 const NO_HEADER = {headerShown: false};
+const QUICK_NOTE = {...RISING, ...NO_HEADER};
 
 const noteOptions = ({route}) => ({
   title: '',
