@@ -182,4 +182,5 @@ div:has(> input[role='switch']) {
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   content-visibility: hidden;
+  visibility: hidden;
 }

@@ -1,5 +1,5 @@
 import {wordsBeyond} from '../rules/search';
-import {byId, groupBy, idsOf, sum} from '../utils/lists';
+import {groupBy, idsOf, sum} from '../utils/lists';
 import {
   HAS_ITEMS,
   HAS_REMINDER,
@@ -8,9 +8,9 @@ import {
   hasTag,
   passing,
 } from './note_filters';
-import {readSearchable} from './search_index';
+
 import {allOf, clause, oneOf, raw} from './statements';
-import {NOWHERE, holds, trigramQuery} from './trigrams';
+import {NOWHERE, holds, isProvenByTrigrams, trigramQuery} from './trigrams';
 
 const NEWEST = Number.MAX_SAFE_INTEGER;
 // Reading a part of the library this small beats sifting the whole index.
@@ -38,6 +38,7 @@ async function chooseSource(sql, search, {table, words, folders}) {
   }
   if (query) {
     return {
+      proven: words.filter(isProvenByTrigrams),
       from: raw(
         `${table}_grams g CROSS JOIN search_notes s ON s.seq = g.rowid`,
       ),
@@ -57,15 +58,16 @@ async function scan(sql, search, pass, before, limit) {
   if (!source) {
     return [];
   }
+  const toRead = pass.words.filter(word => !source.proven?.includes(word));
   return sql`
     SELECT s.seq, s.note_id AS id FROM ${source.from}
-    ${raw(pass.words.length > 0 ? `CROSS JOIN ${pass.table} t ON t.seq = s.seq` : '')}
+    ${raw(toRead.length > 0 ? `CROSS JOIN ${pass.table} t ON t.seq = s.seq` : '')}
     WHERE ${allOf(
       source.where,
       clause`${source.seq} < CAST(${before} AS INTEGER)`,
       clause`+s.folder_id IN ${oneOf(idsOf(pass.folders))}`,
       passing(search.filters, 's.note_id'),
-      pass.words.map(word => holds('t.folded_text', word)),
+      toRead.map(word => holds('t.folded_text', word)),
       pass.except,
     )}
     ORDER BY ${source.seq} DESC LIMIT ${limit}`;
@@ -96,7 +98,7 @@ function ranksFor(words, folders) {
   ];
 }
 
-/** A page of searchable notes that hold every word and pass the filters. */
+/** A page of the `ids` of notes that hold every word and pass the filters. */
 export async function readSearchPage(sql, request, cursor, limit) {
   const {words, all_folders, folder_id, tag} = request;
   const filters = [
@@ -126,11 +128,8 @@ export async function readSearchPage(sql, request, cursor, limit) {
     [rank, before] =
       found.length < limit ? [rank + 1, NEWEST] : [rank, found.at(-1).seq];
   }
-  const notes = byId(
-    found.length > 0 ? await readSearchable(sql, idsOf(found)) : [],
-  );
   return {
-    rows: found.map(({id}) => notes.get(id)),
+    ids: idsOf(found),
     cursor: found.length === limit ? {rank, before} : null,
   };
 }

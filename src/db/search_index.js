@@ -3,27 +3,27 @@ import {indexEntry} from '../rules/search';
 import {idsOf} from '../utils/lists';
 import {BATCH_SIZE, inPages} from './batches';
 import {insertRows, oneOf, raw} from './statements';
-import {withValues} from './values';
 
 const ENROL = raw(`
   INSERT INTO search_notes (note_id, folder_id)
   SELECT id, iif(deleted_at IS NULL, folder_id, NULL) FROM notes`);
 
 /** What search needs of each note. */
-export const readSearchable = async (sql, ids) =>
-  withValues(
-    sql,
-    await sql`
-      SELECT n.id, s.seq, n.folder_id, label, excerpt, tags, plain_text AS writing,
-        concat_ws(char(10),
-          (SELECT group_concat(title, char(10)) FROM checklists WHERE note_id = n.id),
-          (SELECT group_concat(text, char(10)) FROM checklist_lines WHERE note_id = n.id)
-        ) AS checklist_text
-      FROM notes n
-        CROSS JOIN note_bodies b ON b.note_id = n.id
-        CROSS JOIN search_notes s ON s.note_id = n.id
-      WHERE n.id IN ${oneOf(ids)}`,
-  );
+export const readSearchable = (sql, ids) => sql`
+  SELECT n.id, s.seq, n.folder_id, label, excerpt, tags, plain_text AS writing,
+    concat_ws(char(10),
+      (SELECT group_concat(title, char(10)) FROM checklists WHERE note_id = n.id),
+      (SELECT group_concat(text, char(10)) FROM checklist_lines WHERE note_id = n.id)
+    ) AS checklist_text,
+    (SELECT json_group_array(json_object(
+        'name', f.name, 'type', f.type, 'currency', v.currency,
+        'data', coalesce(value_text, value_number, value_date)))
+      FROM field_values v CROSS JOIN fields f ON f.id = v.field_id WHERE v.note_id = n.id
+    ) AS "values"
+  FROM notes n
+    CROSS JOIN note_bodies b ON b.note_id = n.id
+    CROSS JOIN search_notes s ON s.note_id = n.id
+  WHERE n.id IN ${oneOf(ids)}`;
 
 /** Folds the text of these notes again, leaving their place in the order. */
 export async function indexNotes(sql, ids) {

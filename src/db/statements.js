@@ -3,9 +3,8 @@
 import {chunk} from '../utils/lists';
 
 const MAX_PARAMETERS = 4000;
-const JSON_COLUMNS = 'body content fields options places sources tags'.split(
-  ' ',
-);
+const JSON_COLUMNS =
+  'body content fields options places sources tags values'.split(' ');
 const BOOLEAN_COLUMNS = [
   'archived',
   'checked',

@@ -4,7 +4,8 @@ import {unique} from '../utils/lists';
 import {clause, raw} from './statements';
 
 const TABLES = ['search_titles', 'search_texts'];
-const MOST_LETTERS = 14;
+const LONGEST_WHOLE = 8;
+const END = 5;
 const MOST_COMPLETIONS = 200;
 const SAMPLE = 100;
 const COMMON_IN_SAMPLE = 3;
@@ -81,6 +82,10 @@ async function completionsOf(sql, table, word) {
   return rows.length < MOST_COMPLETIONS ? rows.map(row => row.term) : null;
 }
 
+/** Whether the index is asked for all of this word, so the text need not be read. */
+export const isProvenByTrigrams = word =>
+  [...word].length >= 3 && [...word].length <= LONGEST_WHOLE;
+
 export const NOWHERE = Symbol('no text holds these words');
 
 /** An FTS5 query that every text with these words matches; '' if none helps. */
@@ -89,7 +94,12 @@ export async function trigramQuery(sql, table, words) {
   for (const word of words) {
     const letters = [...word];
     if (letters.length >= 3) {
-      terms.push(quoted(letters.slice(0, MOST_LETTERS).join('')));
+      // Each trigram costs a walk of the index, and a word's ends narrow enough.
+      const parts =
+        letters.length > LONGEST_WHOLE
+          ? [letters.slice(0, END), letters.slice(-END)]
+          : [letters];
+      terms.push(...parts.map(part => quoted(part.join(''))));
       continue;
     }
     const completions = await completionsOf(sql, table, word);

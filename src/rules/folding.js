@@ -27,7 +27,8 @@ const HAS_PLAIN_FORM = new RegExp(
   `[${Object.keys(PLAIN_FORMS).join('')}]`,
   'g',
 );
-const LETTER_WITH_MARKS = /[^][\p{M}\uff9e\uff9f\u1160-\u11ff]*/gu;
+const PLAIN_RUN_OR_LETTER =
+  /[ -~]+(?!\p{M})|[^][\p{M}\uff9e\uff9f\u1160-\u11ff]*/gu;
 
 /** Text as search compares it: no case, no accents, straight quotes. */
 export function fold(text) {
@@ -44,22 +45,23 @@ export function fold(text) {
 
 /** Folded text, with the way back from its offsets to the original's. */
 function foldWithOffsets(text) {
-  if (!NOT_ASCII.test(text)) {
-    return {folded: fold(text), original: (start, end) => [start, end]};
-  }
-  const spans = [];
+  const pieces = [];
   let folded = '';
   let offset = 0;
-  for (const letter of text.match(LETTER_WITH_MARKS)) {
-    folded += fold(letter);
-    while (spans.length < folded.length) {
-      spans.push([offset, offset + letter.length]);
-    }
-    offset += letter.length;
+  for (const piece of text.match(PLAIN_RUN_OR_LETTER) ?? []) {
+    pieces.push({piece, offset, at: folded.length});
+    folded += fold(piece);
+    offset += piece.length;
+  }
+  function spanAt(index) {
+    const {piece, offset: from, at} = pieces.findLast(it => it.at <= index);
+    return NOT_ASCII.test(piece)
+      ? [from, from + piece.length]
+      : [from + index - at, from + index - at + 1];
   }
   return {
     folded,
-    original: (start, end) => [spans[start][0], spans[end - 1][1]],
+    original: (start, end) => [spanAt(start)[0], spanAt(end - 1)[1]],
   };
 }
 

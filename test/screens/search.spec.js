@@ -103,6 +103,7 @@ test('more results arrive as the list is scrolled', async ({app, page}) => {
   await app.menu('More', 'Search in folder');
   const results = app.button(/^(?!(Back|Inbox|Any folder|Tag|More results)$)/);
   const seen = new Set();
+  await expect(app.box('Search')).toBeVisible();
   await results.first().hover();
   await expect
     .poll(

@@ -1,5 +1,5 @@
 import {Pressable, StyleSheet} from 'react-native';
-import {TOUCH} from '../../theme/tokens';
+import {TOUCH, TYPE} from '../../theme/tokens';
 import Checklists from '../checklists/checklists';
 import NoteToolbar from '../keyboard/note_toolbar';
 import Later from '../parts/later';
@@ -23,9 +23,13 @@ export default function NoteEditor({note, start}) {
           <NoteToolbar note={note} page={page} />
         </Later>
       }>
-      <SaveFailure note={note} />
+      <Later>
+        <SaveFailure note={note} />
+      </Later>
       <ScrollingPage>
-        <FolderLine note={note} />
+        <Later height={TYPE.tiny.lineHeight}>
+          <FolderLine note={note} />
+        </Later>
         <NoteHeading
           note={note}
           startsInTitle={start === 'title'}

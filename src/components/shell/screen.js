@@ -16,10 +16,12 @@ export default function Screen({ruled, floating, footer, children}) {
     <View style={[layout.fill, ruled && styles.ruled, {paddingBottom}]}>
       <View style={layout.fill}>
         {children}
-        <View style={styles.overlay}>
-          {!footer && <Toasts />}
-          {floating}
-        </View>
+        {!footer && (
+          <View style={styles.overlay}>
+            <Toasts />
+            {floating}
+          </View>
+        )}
       </View>
       {footer && <Toasts style={styles.aboveFooter} />}
       {footer}

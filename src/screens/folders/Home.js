@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../components/app_context';
 import FolderList from '../../components/folders/folder_list';
+import HomeHeader from '../../components/header/home_header';
 import useGo from '../../components/hooks/use_go';
 import {FloatingButton} from '../../components/parts/button';
 import {SearchFrame} from '../../components/parts/input';
@@ -24,6 +25,7 @@ export default function HomeScreen({navigation}) {
           }
         />
       }>
+      <HomeHeader />
       <View style={styles.top}>
         <Touchable label="Search" onPress={() => navigation.navigate('Search')}>
           <SearchFrame>

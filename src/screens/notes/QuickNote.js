@@ -23,7 +23,9 @@ export default function QuickNoteScreen({route}) {
         </Later>
       }>
       <QuickNoteHeader note={note} />
-      <SaveFailure note={note} />
+      <Later>
+        <SaveFailure note={note} />
+      </Later>
       <ScrollingPage>
         <Later height={2 * TOUCH}>
           <FolderChipLine note={note} onChosen={focusWriting} />

@@ -1,10 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {Platform} from 'react-native';
 import BackButton, {CloseButton} from '../../components/header/back';
 
 import {headerWith} from '../../components/header/header';
-import HomeButtons from '../../components/header/home_buttons';
-import Txt from '../../components/parts/txt';
 import CrashGuard from '../../components/shell/crash_guard';
 import {FONTS} from '../../theme/tokens';
 import FolderScreen from '../folders/Folder';
@@ -37,20 +34,6 @@ const EVERY_SCREEN = {
 // refuse to show the app's sheets.
 const RISING = {animation: 'slide_from_bottom', animationDuration: 250};
 
-const brand = () => (
-  <Txt role="heading" face="brand" maxFontSizeMultiplier={1.2}>
-    Sheaf
-  </Txt>
-);
-
-const HOME = {
-  ...headerWith({right: <HomeButtons />}),
-  // iOS centres any title.
-  ...(Platform.OS === 'ios'
-    ? {title: '', headerLeft: brand, headerLeftBackgroundVisible: false}
-    : {headerTitle: brand, headerLeft: undefined}),
-};
-
 const FOLDER_EDITOR = {...RISING, ...headerWith({left: <CloseButton />})};
 const NO_HEADER = {headerShown: false};
 const QUICK_NOTE = {...RISING, ...NO_HEADER};
@@ -69,7 +52,11 @@ export default function MainStack({isReadable}) {
     <Stack.Navigator screenOptions={EVERY_SCREEN} screenLayout={guarded}>
       {isReadable ? (
         <>
-          <Stack.Screen name="Home" component={HomeScreen} options={HOME} />
+          <Stack.Screen
+            name="Home"
+            component={HomeScreen}
+            options={NO_HEADER}
+          />
           <Stack.Screen name="Folder" component={FolderScreen} getId={byId} />
           <Stack.Screen
             name="FolderEditor"

@@ -1,5 +1,6 @@
 import {types} from 'mobx-state-tree';
 import {readSearchPage} from '../../db/search';
+import {readSearchable} from '../../db/search_index';
 import {readAllTags} from '../../db/suggestions';
 import {checkLimit} from '../../rules/limits';
 import {queryWords, wordsBeyond} from '../../rules/search';
@@ -7,6 +8,7 @@ import {characterCount} from '../../rules/text';
 import {chunk, groupBy, pick, runsOf} from '../../utils/lists';
 import Pages from './Pages';
 
+const MOST_REMEMBERED = 200;
 const FILTERS = [
   'folder_id',
   'tag',
@@ -33,6 +35,25 @@ export default Pages.named('Search')
     // A key costs in step with the results it finds, and this fills two screens.
     page_size: 20,
   }))
+  .views(self => {
+    let known = {revision: null, notes: new Map()};
+    return {
+      /** The next key mostly finds the same notes, so they are not read twice. */
+      async notesWith(sql, ids) {
+        const {revision} = self.root;
+        if (known.revision !== revision || known.notes.size > MOST_REMEMBERED) {
+          known = {revision, notes: new Map()};
+        }
+        const unread = ids.filter(id => !known.notes.has(id));
+        for (const note of unread.length > 0
+          ? await readSearchable(sql, unread)
+          : []) {
+          known.notes.set(note.id, note);
+        }
+        return ids.map(id => known.notes.get(id));
+      },
+    };
+  })
   .views(self => ({
     get has_filters() {
       return FILTERS.some(filter => self[filter]);
@@ -73,8 +94,10 @@ export default Pages.named('Search')
         all_folders: self.root.folders.all,
         has_trigrams: self.root.db.has_trigrams,
       };
+      const {ids, ...page} = await readSearchPage(sql, request, cursor, limit);
       return {
-        ...(await readSearchPage(sql, request, cursor, limit)),
+        ...page,
+        rows: await self.notesWith(sql, ids),
         words,
         is_answered: true,
       };

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {IconButton} from '../parts/button';
+import TopBar from './top_bar';
 
-export default function HomeButtons() {
+export default function HomeHeader() {
   const {navigate} = useNavigation();
   return (
-    <>
+    <TopBar title="Sheaf" face="brand">
       <IconButton
         label="Settings"
         icon="settings"
@@ -16,6 +17,6 @@ export default function HomeButtons() {
         size={24}
         onPress={() => navigate('FolderEditor')}
       />
-    </>
+    </TopBar>
   );
 }
