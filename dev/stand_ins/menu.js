@@ -18,10 +18,12 @@ export default function Menu({
   children,
 }) {
   const anchor = useRef(null);
+  const wasPressed = useRef(false);
   const [place, setPlace] = useState(null);
   const close = () => setPlace(null);
 
   function open() {
+    wasPressed.current = false;
     const {left, bottom} = anchor.current.getBoundingClientRect();
     setPlace({
       left: within(left, WIDTH, window.innerWidth),
@@ -53,7 +55,12 @@ export default function Menu({
                 role={checked === undefined ? 'menuitem' : 'menuitemcheckbox'}
                 aria-checked={checked}
                 className={destructive ? 'destructive' : ''}
-                onClick={() => {
+                onPointerDown={() => (wasPressed.current = true)}
+                onClick={event => {
+                  // Lifting the finger that opened the menu chooses nothing.
+                  if (event.detail > 0 && !wasPressed.current) {
+                    return;
+                  }
                   close();
                   // As on a phone, the menu has gone before its action runs.
                   setTimeout(() => onSelect(id));

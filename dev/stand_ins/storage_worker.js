@@ -29,6 +29,7 @@ const sqlite = {
     pool = await sqlite3.installOpfsSAHPoolVfs({directory: `${home}/database`});
   },
   open() {
+    sqlite.close();
     database = new pool.OpfsSAHPoolDb(FILE);
     // Without shared memory, WAL needs this.
     database.exec('PRAGMA locking_mode = EXCLUSIVE');

@@ -22,6 +22,10 @@ const FREQUENCIES = {
   weekly: RepeatFrequency.WEEKLY,
 };
 
+// A force stop clears Android's alarms and not notifee's list of them. So those
+// from an earlier run are reported without a title, and get scheduled again.
+const armed = new Set();
+
 let tapListener = null;
 let waitingTap = null;
 let lastTapped = null;
@@ -68,7 +72,10 @@ export default {
 
   async hasPermission() {
     const {authorizationStatus} = await notifee.getNotificationSettings();
-    return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+    return (
+      authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+      !(await notifee.isChannelBlocked(CHANNEL.id))
+    );
   },
 
   async requestPermission() {
@@ -80,7 +87,7 @@ export default {
     const triggers = await notifee.getTriggerNotifications();
     return triggers.map(({notification: {id, data}}) => ({
       id,
-      title: data?.title,
+      title: IS_IOS || armed.has(id) ? data?.title : null,
     }));
   },
 
@@ -107,6 +114,7 @@ export default {
         alarmManager: {type: await alarmType()},
       },
     );
+    armed.add(id);
   },
 
   cancel: async id => notifee.cancelTriggerNotification(id),

@@ -1,6 +1,24 @@
 import {newId} from '../utils/ids';
 import {listBackups} from './backups';
-import {attachmentsDir, removeIfPresent, setAsideDir} from './places';
+import {
+  attachmentsDir,
+  discard,
+  listIfPresent,
+  removeIfPresent,
+  setAsideDir,
+} from './places';
+
+// In a set-aside folder, this file says that nothing has taken its place yet.
+const UNFINISHED = 'unfinished';
+
+async function putBack({files, sqlite}, dir) {
+  if (await files.exists(`${dir}/attachments`)) {
+    await removeIfPresent(files, attachmentsDir(files));
+    await files.move(`${dir}/attachments`, attachmentsDir(files));
+  }
+  await removeIfPresent(files, `${dir}/${UNFINISHED}`);
+  await sqlite.putBack(dir);
+}
 
 /**
  * Moves a closed, damaged database and its attachments out of the way of
@@ -10,20 +28,29 @@ export async function withLibrarySetAside({files, sqlite}, replace) {
   const dir = `${setAsideDir(files)}/${newId()}`;
   await files.makeDir(dir);
   await sqlite.setAside(dir);
-  const [attachments, aside] = [attachmentsDir(files), `${dir}/attachments`];
   try {
-    if (await files.exists(attachments)) {
-      await files.move(attachments, aside);
+    await files.writeText(`${dir}/${UNFINISHED}`, '');
+    if (await files.exists(attachmentsDir(files))) {
+      await files.move(attachmentsDir(files), `${dir}/attachments`);
     }
     await replace();
   } catch (error) {
-    if (await files.exists(aside)) {
-      await removeIfPresent(files, attachments);
-      await files.move(aside, attachments);
-    }
-    await sqlite.putBack(dir);
+    await putBack({files, sqlite}, dir);
     throw error;
   }
+  await discard(files, `${dir}/${UNFINISHED}`);
+}
+
+/** If the app died in the middle of that, puts the library back and says so. */
+export async function undoUnfinishedSetAside({files, sqlite}) {
+  for (const {name} of await listIfPresent(files, setAsideDir(files))) {
+    const dir = `${setAsideDir(files)}/${name}`;
+    if (await files.exists(`${dir}/${UNFINISHED}`)) {
+      await putBack({files, sqlite}, dir);
+      return true;
+    }
+  }
+  return false;
 }
 
 /** Whether the files show that this phone had notes, so a new database is wrong. */

@@ -34,15 +34,18 @@ const fullestOf = backups =>
 /**
  * The backups that stay so that an emptied library cannot push a full one out:
  * the fullest of the last 30 days. After a long rest the last full one is older
- * than that, so its days count from the next, which stays to mark the date.
+ * than that, so it stays too, with the backups on either side of the rest to mark its end.
  */
 function protectedBackups(backups, now) {
   const isRecent = backup => now - backup.created_at < FULLEST_KEPT_FOR;
   const fullest = fullestOf(backups.filter(isRecent));
   const next = backups.findLast(isRecent);
-  const beforeRest = backups.find(backup => !isRecent(backup));
+  const older = backups.filter(backup => !isRecent(backup));
+  const beforeRest = fullestOf(
+    older.filter(it => older[0].created_at - it.created_at < FULLEST_KEPT_FOR),
+  );
   return beforeRest?.notes > fullest?.notes
-    ? [fullest, beforeRest, next]
+    ? [fullest, beforeRest, older[0], next]
     : [fullest];
 }
 

@@ -26,7 +26,9 @@ export default Store.named('Notes')
 
     usesFile: fileName =>
       [...self.opened.values()].some(note =>
-        note.attachments.some(it => it.file_name === fileName),
+        [...note.attachments, ...(note.fullest?.attachments ?? [])].some(
+          it => it.file_name === fileName,
+        ),
       ),
   }))
   .actions(self => {

@@ -1,8 +1,7 @@
 import {flow, getEnv, types} from 'mobx-state-tree';
 import {readFolders} from '../db/folders';
-import {openDatabase} from '../db/open';
 import {countChange, readSettings} from '../db/settings';
-import {hadLibrary} from '../files/set_aside';
+import {openLibrary} from '../files/library';
 import {causeOf} from '../rules/refusal';
 import {ignore, oneAtATime} from '../utils/tasks';
 import Backups from './Backups';
@@ -110,18 +109,8 @@ const Root = Store.named('Root')
           const began = self.now();
           try {
             await self.disconnect();
-            const db = await openDatabase(self.services.sqlite);
-            try {
-              const overview = await db.read(readOverview);
-              const isNew = overview.settings.change_count === 0;
-              if (isNew && (await hadLibrary(self.services.files))) {
-                throw new Error('The database has gone');
-              }
-              adopt(overview);
-            } catch (error) {
-              await db.close();
-              throw error;
-            }
+            const db = await openLibrary(self.services);
+            adopt(await db.read(readOverview));
             self.becomeReady(db);
             self.diagnostics.record({name: 'launched', ms: self.now() - began});
           } catch (error) {

@@ -22,7 +22,7 @@ const STORED = {
   Weight: '1234.5',
   Price: '12.00',
   Score: '4',
-  Site: 'https://example.com/page',
+  Site: 'example.com/page',
 };
 
 async function reopen(app) {

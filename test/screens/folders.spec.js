@@ -17,7 +17,7 @@ test('a dragged folder stays where it was dropped', async ({app}) => {
 test('a swipe deletes a note, and Undo brings it back', async ({app}) => {
   await app.tap(/^Books/);
   await swipeLeft(app.button(/^Persuasion/));
-  await app.sees('Moved 1 note to Trash');
+  await app.sees('Moved Persuasion to Trash');
   await expect(app.button(/^Persuasion/)).toBeHidden();
   await expect(app.button(/^Walden/)).toBeInViewport({ratio: 1});
   await app.tap('Undo');

@@ -86,6 +86,32 @@ test('a failed restore over a damaged database puts it back, and lets no save in
   expect(await storedText(phone, id)).toBe('two');
 });
 
+test('dying during a restore over a damaged database leaves the old library', async () => {
+  const copy = await savedCopy(phone);
+  await editNote(phone, id, note => attach(phone, note, 'a.pdf', 'paper'));
+  const [before, files] = [await everything(phone), storedFiles(phone)];
+  phone.sqlite.load(phone.sqlite.dump());
+  await phone.launch();
+  await new Promise(died => {
+    phone.intercept = (name, [sql], call) => {
+      if (/^INSERT INTO notes/.test(sql)) {
+        died();
+        return new Promise(() => {});
+      }
+      return /octet_length/.test(sql)
+        ? Promise.reject(new Error(MALFORMED))
+        : call();
+    };
+    restoreFile(phone, copy);
+  });
+  phone.intercept = (name, args, call) => call();
+  await phone.launch();
+  expect([await everything(phone), storedFiles(phone)]).toEqual([
+    before,
+    files,
+  ]);
+});
+
 test('an open note that a restore removes counts as deleted', async () => {
   const copy = await savedCopy(phone);
   const note = await held(await writeNote(phone, undefined, {text: 'Newer'}));

@@ -20,6 +20,7 @@ export const INDENT = 28;
 async function showDetails(note, line) {
   const act = await openSheet('checklist-row', {note, lineId: line.id});
   act?.();
+  note.dropBlankLines();
 }
 
 const NoteLink = observer(({note, line, style}) => {

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import layout from '../../theme/layout';
 import {newId} from '../../utils/ids';
 import {moved, withItem, without} from '../../utils/lists';
@@ -11,6 +12,7 @@ export const newOption = () => ({id: newId(), text: '', was: null});
 
 /** A choice field's options: `{id, text, was}`, where `was` is the saved name. */
 export default function OptionList({options, onChange}) {
+  const inputs = useRef({});
   const add = () => onChange([...options, {...newOption(), is_fresh: true}]);
   return (
     <Group>
@@ -26,7 +28,14 @@ export default function OptionList({options, onChange}) {
             onChangeText={text =>
               onChange(withItem(options, {...option, text}))
             }
-            onSubmitEditing={add}
+            ref={input => {
+              inputs.current[option.id] = input;
+            }}
+            onSubmitEditing={() =>
+              options[index + 1]
+                ? inputs.current[options[index + 1].id].focus()
+                : add()
+            }
             style={layout.fill}
           />
           {index > 0 && (

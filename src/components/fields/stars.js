@@ -19,7 +19,10 @@ export function StarRating({value}) {
       aria-label={`${value.data} of 5 stars`}
       face="small"
       color="star">
-      {'★'.repeat(value.data).padEnd(STARS.length, '☆')}
+      {'★'.repeat(value.data)}
+      <Txt face="small" color="track">
+        {'☆'.repeat(STARS.length - value.data)}
+      </Txt>
     </Txt>
   );
 }

@@ -30,6 +30,15 @@ export async function openSheet(name, payload) {
 /** `{title, message, quote, action, cancel, isDestructive}` */
 export const confirm = question => openSheet('confirm', question);
 
+export const confirmDiscard = what =>
+  confirm({
+    title: 'Discard your changes?',
+    message: `Your changes to this ${what} have not been saved.`,
+    action: 'Discard',
+    cancel: 'Keep editing',
+    isDestructive: true,
+  });
+
 /** `{title, chosen, options: [{value, title, detail, icon, folder}]}` */
 export const choose = question => openSheet('choose', question);
 

@@ -11,6 +11,7 @@ import {IconButton} from '../parts/button';
 import ScrollingPage from '../parts/scrolling_page';
 import Txt from '../parts/txt';
 
+const FALL = {duration: 130};
 const RISE = {damping: 60, mass: 1, stiffness: 900, overshootClamping: true};
 
 // Until a sheet's window has the focus, Android gives a cursor but no keyboard.
@@ -39,6 +40,7 @@ export default function Sheet({
   footer,
   list,
   isTall,
+  mayClose = () => true,
   children,
   ...props
 }) {
@@ -59,6 +61,7 @@ export default function Sheet({
       overlayColor={colors.scrim}
       defaultOverlayOpacity={1}
       openAnimationConfig={RISE}
+      closeAnimationConfig={FALL}
       backdropProps={{accessible: false, tabIndex: -1}}
       containerStyle={[styles.sheet, isTall && styles.tall]}
       indicatorStyle={styles.handle}
@@ -80,7 +83,7 @@ export default function Sheet({
           icon="close"
           size={20}
           color="soft"
-          onPress={() => answer()}
+          onPress={async () => (await mayClose()) && answer()}
         />
       </View>
       {!!subtitle && (

@@ -5,6 +5,7 @@ import {isSame} from '../../utils/compare';
 import {ignore} from '../../utils/tasks';
 import offerPicture from './offer_picture';
 
+const ABOUT_THE_WRITING = ['loaded', 'changed', 'caretMoved'];
 const KEYBOARD_RISE_MS = 300;
 const LONGEST_ECHO_MS = 1000;
 
@@ -85,7 +86,8 @@ export default function createWritingPage(note, startsFocused) {
 
       /** A message about writing that has since been replaced is out of date. */
       heard: message =>
-        message.epoch === note.writing_epoch &&
+        (message.epoch === note.writing_epoch ||
+          !ABOUT_THE_WRITING.includes(message.name)) &&
         listeners[message.name](message),
 
       /** A web view cannot raise Android's keyboard, so the key catcher goes first. */

@@ -5,7 +5,7 @@ import FolderForm from '../../components/folders/folder_form';
 import Header from '../../components/header/header';
 import useModel from '../../components/hooks/use_model';
 import {TextButton} from '../../components/parts/button';
-import {confirm} from '../../components/sheets/open';
+import {confirm, confirmDiscard} from '../../components/sheets/open';
 import Screen from '../../components/shell/screen';
 import {counted} from '../../rules/words';
 import FolderDraft from '../../stores/models/FolderDraft';
@@ -24,22 +24,13 @@ const confirmImpact = ({converted, retained}) =>
     action: 'Save changes',
   });
 
-const confirmDiscard = () =>
-  confirm({
-    title: 'Discard your changes?',
-    message: 'Your changes to this folder have not been saved.',
-    action: 'Discard',
-    cancel: 'Keep editing',
-    isDestructive: true,
-  });
-
 export default observer(function FolderEditorScreen({route, navigation}) {
   const {id, template} = route.params ?? {};
   const draft = useModel(FolderDraft, {folder_id: id, template_id: template});
   const [stage, setStage] = useState('editing');
 
   usePreventRemove(draft.is_changed, async ({data}) => {
-    if (await confirmDiscard()) {
+    if (await confirmDiscard('folder')) {
       navigation.dispatch(data.action);
     }
   });

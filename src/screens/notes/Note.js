@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react';
+import {useLayoutEffect} from 'react';
 import Header from '../../components/header/header';
 import NoteButtons from '../../components/header/note_buttons';
 import useFresh from '../../components/hooks/use_fresh';
@@ -10,6 +11,7 @@ import Later from '../../components/parts/later';
 export default observer(function NoteScreen({route}) {
   const note = useHeldNote(route.params.id);
   useFresh(note.refreshLinks);
+  useLayoutEffect(() => note.dropBlankLines, [note]);
   useLeaveWhen(note.deleted_at !== null);
   return (
     <>

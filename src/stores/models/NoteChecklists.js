@@ -119,6 +119,19 @@ export default types
         }
       },
 
+      /** Lines left with nothing in them or under them. */
+      dropBlankLines() {
+        self.typing_line_id = null;
+        for (const block of self.checklists) {
+          const blank = layOut(block).rows.filter(row => row.total === 0);
+          if (blank.length > 0) {
+            self.putChecklist(removeLines(block, idsOf(blank)), {
+              is_edit: false,
+            });
+          }
+        }
+      },
+
       typeLine: (lineId, text) =>
         refusable(() => {
           const before = self.checklistWith(lineId);

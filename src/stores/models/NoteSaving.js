@@ -31,6 +31,8 @@ export default Store.named('NoteSaving')
     is_stored: false,
     failure: null,
     has_offered_undo: false,
+    /** An earlier stored state, which may yet become a version. */
+    fullest: undefined,
     /** Rises when the writing changes other than by typing, so the editor reloads. */
     writing_epoch: 0,
   }))
@@ -58,7 +60,7 @@ export default Store.named('NoteSaving')
   .actions(self => {
     let pauseTimer = null;
     let deadlineTimer = null;
-    let fullest;
+
     let unsaved = {is_edit: false, link_ids: []};
 
     function saveAfter(ms) {
@@ -130,7 +132,11 @@ export default Store.named('NoteSaving')
         if (!self.needs_saving) {
           return true;
         }
-        const saving = {...unsaved, fullest, parts: self.changed_parts};
+        const saving = {
+          ...unsaved,
+          fullest: self.fullest,
+          parts: self.changed_parts,
+        };
         const parts = pick(self, EDITABLE_PARTS);
         const altersReminders =
           parts.reminders !== self.saved.reminders ||
@@ -147,7 +153,7 @@ export default Store.named('NoteSaving')
               now,
             );
           });
-          fullest = result.fullest;
+          self.fullest = result.fullest;
           const saved = {...self.saved, ...pick(parts, saving.parts)};
           self.set({saved, is_stored: true, failure: null});
           // Saving finds the note a folder, and its values their fields.
