@@ -112,6 +112,19 @@ async function writeRecords(sql, records, now) {
   }
 }
 
+/** Sorting once is quicker than putting each row in its place in a large index. */
+async function withIndexesRebuilt(sql, work) {
+  const indexes = await sql`SELECT name, sql AS creation FROM sqlite_schema
+    WHERE type = 'index' AND sql IS NOT NULL AND tbl_name IN ('notes', 'field_values', 'note_tags')`;
+  for (const {name} of indexes) {
+    await sql`DROP INDEX ${raw(name)}`;
+  }
+  await work();
+  for (const {creation} of indexes) {
+    await sql`${raw(creation)}`;
+  }
+}
+
 /** Replaces the library with the records that `supply` hands to its callback. */
 export const replaceAllRecords = (sql, supply, now, onIndexed) =>
   withTrigramsRebuilt(sql, async () => {
@@ -124,7 +137,9 @@ export const replaceAllRecords = (sql, supply, now, onIndexed) =>
     ]) {
       await sql`DELETE FROM ${raw(table)}`;
     }
-    await supply(records => writeRecords(sql, records, now));
+    await withIndexesRebuilt(sql, () =>
+      supply(records => writeRecords(sql, records, now)),
+    );
     await indexAllNotes(sql, onIndexed);
   });
 

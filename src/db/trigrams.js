@@ -1,4 +1,4 @@
-// An FTS5 index of trigrams over each table of folded text. It only narrows a
+// An FTS5 index of trigrams over each table of folded text. It only speeds a
 // search, so the app works the same where SQLite was built without it.
 import {unique} from '../utils/lists';
 import {clause, raw} from './statements';
@@ -15,6 +15,12 @@ const removal = table => [
   `DROP TRIGGER IF EXISTS ${table}_removed`,
 ];
 
+const merging = (table, settings) =>
+  Object.entries(settings).map(
+    ([name, value]) =>
+      `INSERT INTO ${table}_grams (${table}_grams, rank) VALUES ('${name}', ${value})`,
+  );
+
 const creation = table => [
   ...removal(table),
   `DROP TABLE IF EXISTS ${table}_terms`,
@@ -22,7 +28,11 @@ const creation = table => [
   `CREATE VIRTUAL TABLE ${table}_grams USING fts5(x, content='',
     contentless_delete=1, tokenize='trigram case_sensitive 1')`,
   `CREATE VIRTUAL TABLE ${table}_terms USING fts5vocab(${table}_grams, row)`,
+  // One merge at the end is far less work than merging all along the way.
+  ...merging(table, {automerge: 0, crisismerge: 500}),
   `INSERT INTO ${table}_grams (rowid, x) SELECT seq, folded_text FROM ${table}`,
+  `INSERT INTO ${table}_grams (${table}_grams) VALUES ('optimize')`,
+  ...merging(table, {automerge: 4, crisismerge: 16}),
   `CREATE TRIGGER ${table}_added AFTER INSERT ON ${table} BEGIN
     INSERT INTO ${table}_grams (rowid, x) VALUES (new.seq, new.folded_text);
   END`,
