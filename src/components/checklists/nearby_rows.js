@@ -24,7 +24,9 @@ export default observer(function NearbyRows({note, rows, sources}) {
   const follow = useCallback(
     () =>
       isLong &&
-      page.locate(frame, top => setScrolled(Math.round(-top / STEP) * STEP)),
+      page.locate(frame, top =>
+        setScrolled(Math.round((page.offset.get() - top) / STEP) * STEP),
+      ),
     [page, isLong],
   );
   useEffect(() => reaction(() => page.offset.get(), follow), [page, follow]);

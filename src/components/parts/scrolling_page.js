@@ -13,47 +13,54 @@ export const PageContext = createContext(null);
 export default function ScrollingPage({
   Scroller = ScrollView,
   style = layout.fill,
+  children,
   ...props
 }) {
-  const frame = useRef(null);
+  const content = useRef(null);
   const scroller = useRef(null);
   const [page] = useState(() => ({
     offset: observable.box(0),
+    room: null,
     revealed: null,
 
-    /** Tells `found` a view's top and height in the frame, and the frame's height. */
+    /**
+     * Tells `found` a view's top and height within the content. Its place on the
+     * screen would not do, since news of a scroll can lag behind quick typing.
+     */
     locate(view, found) {
-      frame.current?.measureInWindow(
-        (frameX, frameTop, frameWidth, frameHeight) =>
-          view.current?.measureInWindow((x, top, width, height) =>
-            found(top - frameTop, height, frameHeight),
-          ),
-      );
+      if (content.current) {
+        view.current?.measureLayout(content.current, (x, top, width, height) =>
+          found(top, height),
+        );
+      }
     },
 
     /** Scrolls a view into sight, or only the `{top, bottom}` part of it. */
     reveal(view, part) {
       page.revealed = [view, part];
-      page.locate(view, (top, height, room) => {
-        const above = top + (part?.top ?? 0);
-        const below = top + (part?.bottom ?? height) + BREATHING_ROOM - room;
+      page.locate(view, (top, height) => {
+        const most = top + (part?.top ?? 0);
+        const least =
+          top + (part?.bottom ?? height) + BREATHING_ROOM - page.room;
+        const y = Math.min(most, Math.max(least, page.offset.get()));
         // What is taller than the frame follows its own cursor.
-        if (below < above && (above < 0 || below > 0)) {
-          const y = page.offset.get() + (above < 0 ? above : below);
+        if (least < most && y !== page.offset.get()) {
           scroller.current?.scrollTo({y, animated: false});
         }
       });
     },
   }));
-  const revealAgain = () => page.revealed && page.reveal(...page.revealed);
+
+  function onLayout({nativeEvent}) {
+    page.room = nativeEvent.layout.height;
+    if (page.revealed) {
+      page.reveal(...page.revealed);
+    }
+  }
 
   return (
     <PageContext value={page}>
-      <View
-        ref={frame}
-        collapsable={false}
-        style={style}
-        onLayout={revealAgain}>
+      <View style={style} onLayout={onLayout}>
         <Scroller
           ref={scroller}
           keyboardShouldPersistTaps="always"
@@ -63,14 +70,18 @@ export default function ScrollingPage({
             runInAction(() => page.offset.set(nativeEvent.contentOffset.y))
           }
           onScrollBeginDrag={() => (page.revealed = null)}
-          contentContainerStyle={styles.content}
-          {...props}
-        />
+          contentContainerStyle={styles.container}
+          {...props}>
+          <View ref={content} collapsable={false} style={styles.content}>
+            {children}
+          </View>
+        </Scroller>
       </View>
     </PageContext>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingHorizontal: MARGIN},
+  container: {flexGrow: 1, paddingHorizontal: MARGIN},
+  content: {flexGrow: 1},
 });
