@@ -1,5 +1,5 @@
-import {BATCH_SIZE} from '../db/batches';
-import {readFolderPage} from '../db/folder_pages';
+import {BATCH_SIZE, inBatches} from '../db/batches';
+import {readFolderPage, readMatchingIds} from '../db/folder_pages';
 import {readLinkTargets} from '../db/note_links';
 import {readNotes} from '../db/notes';
 import {linkedNoteIds, withLinkLabels} from '../rules/checklists/sources';
@@ -8,7 +8,7 @@ import {safeFileName, splitExtension} from '../rules/file_names';
 import {noteToMarkdown} from '../rules/markdown';
 import {labelOf} from '../rules/notes';
 import {numberRepeats} from '../rules/text';
-import {idsOf, sum} from '../utils/lists';
+import {sum} from '../utils/lists';
 import {
   attachmentPath,
   exportsDir,
@@ -108,13 +108,15 @@ export function exportFolders(services, db, name, folders, onProgress) {
       const dir = `${root}/${dirName(safeFileName(folder.name))}`;
       const write = markdownWriter(services.files, dir, folder);
       await services.files.makeDir(dir);
-      await forEachPage(db, folder, async rows => {
-        for (const note of await db.read(sql =>
-          readForExport(sql, idsOf(rows)),
-        )) {
+      // In order of id, neighbours are stored together.
+      const ids = (
+        await db.read(sql => readMatchingIds(sql, folder, []))
+      ).sort();
+      await inBatches(ids, async some => {
+        for (const note of await db.read(sql => readForExport(sql, some))) {
           await write(note);
         }
-        onProgress((done += rows.length) / total);
+        onProgress((done += some.length) / total);
       });
     }
   });
