@@ -12,8 +12,8 @@ import {sum} from '../utils/lists';
 import {
   attachmentPath,
   exportsDir,
+  newScratchPath,
   removeIfPresent,
-  withScratch,
 } from './places';
 
 /** Other apps read a shared file late, so it stays until the next export or launch. */
@@ -74,15 +74,17 @@ function markdownWriter(files, dir, folder) {
   };
 }
 
-const zipped = ({files, zip}, name, fill) =>
-  withScratch(files, async dir => {
-    await fill(dir);
-    const path = await outputPath(files, name, '.zip');
-    await zip.pack(dir, path);
-    // iOS does not report a failed write, but an archive cut short will not open.
-    await zip.unpackedSize(path);
-    return {path, mime_type: 'application/zip'};
-  });
+/** Deleting many files is slow, so the staged ones are left for the next sweep. */
+async function zipped({files, zip}, name, fill) {
+  const dir = newScratchPath(files);
+  await files.makeDir(dir);
+  await fill(dir);
+  const path = await outputPath(files, name, '.zip');
+  await zip.pack(dir, path);
+  // iOS does not report a failed write, but an archive cut short will not open.
+  await zip.unpackedSize(path);
+  return {path, mime_type: 'application/zip'};
+}
 
 /** One Markdown file, or a zip of it with its attachments. */
 export async function exportNote(services, db, id, folder) {

@@ -23,9 +23,11 @@ export async function removeIfPresent(files, path) {
 export const discard = (files, path) =>
   removeIfPresent(files, path).catch(ignore);
 
+export const newScratchPath = files => `${scratchDir(files)}/${newId()}`;
+
 /** Gives `work` an empty folder, which is gone again afterwards. */
 export async function withScratch(files, work) {
-  const dir = `${scratchDir(files)}/${newId()}`;
+  const dir = newScratchPath(files);
   try {
     await files.makeDir(dir);
     return await work(dir);

@@ -11,9 +11,9 @@ export default Store.named('Exports').actions(self => {
       if (!hasNotes()) {
         throw new Refusal('There is nothing to export yet.');
       }
-      const {path, mime_type} = await jobs.run('Exporting', report =>
-        db.holdWrites(() => write(db, report)),
-      );
+      const {path, mime_type} = await jobs
+        .run('Exporting', report => db.holdWrites(() => write(db, report)))
+        .finally(self.root.upkeep.sweepSoon);
       await self.services.sharing.share(path, mime_type);
     });
 

@@ -69,6 +69,8 @@ export default Store.named('Upkeep')
         quietTimer = setTimeout(() => self.set({is_quiet: true}), QUIET_MS);
       },
 
+      sweepSoon: () => setTimeout(self.sweep, QUIET_MS),
+
       whenQuiet: () => when(() => self.is_quiet),
 
       sweepAttachments() {

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import Papa from 'papaparse';
 import {defaultMarkdownParser} from 'prosemirror-markdown';
 import {parse} from 'yaml';
@@ -11,6 +12,7 @@ import {
   makeFolder,
   removeField,
   storedNote,
+  upkeep,
   writeNote,
 } from '../support/use';
 
@@ -269,6 +271,16 @@ test('CSV reads back exactly, and no text becomes a formula', async () => {
       '2027-01-08T12:00:00Z',
     ],
   ]);
+});
+
+test('the staged files are swept soon after sharing', async () => {
+  const scratch = `${phone.home}/cache/scratch`;
+  await writeNote(phone, undefined, {text: 'Idea'});
+  await upkeep(phone);
+  await phone.store.exports.everything();
+  expect([phone.sent.length, fs.existsSync(scratch)]).toEqual([1, true]);
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(fs.existsSync(scratch)).toBe(false);
 });
 
 test('an empty library says so, and shares nothing', async () => {
