@@ -117,7 +117,7 @@ const CHECKS = {
     await expect(
       app.find('menuitemcheckbox', 'Merge quantities'),
     ).toBeChecked();
-    await app.keyboard.press('Escape');
+    await app.page.locator('.veil').click({position: {x: 2, y: 2}});
     await app.tap('Add item');
     await app.keyboard.type('milk 1 cup\nmilk 2');
     await app.tap('Done');

@@ -1,13 +1,29 @@
 import {FlashList} from '@shopify/flash-list';
 import {reaction} from 'mobx';
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
+import {View} from 'react-native';
 
 // A new first row should push the others down, and not arrive out of sight.
 const FOLLOWS_TOP = {disabled: true};
 
+// FlashList throws if it hears of a row's size after the list has grown shorter.
+function cellWithin(count) {
+  return function Cell({index, onLayout, ...props}) {
+    return (
+      <View
+        {...props}
+        onLayout={event => index < count.current && onLayout(event)}
+      />
+    );
+  };
+}
+
 /** A list over a paged model, which reads more as its end nears. */
 export default function PagedList({pages, ...props}) {
   const list = useRef(null);
+  const count = useRef(0);
+  count.current = props.data.length;
+  const [Cell] = useState(() => cellWithin(count));
   useEffect(
     () =>
       reaction(
@@ -19,6 +35,7 @@ export default function PagedList({pages, ...props}) {
   return (
     <FlashList
       ref={list}
+      CellRendererComponent={Cell}
       keyExtractor={item => item.id}
       getItemType={item => item.kind}
       onEndReached={() => pages.loadMore()}
