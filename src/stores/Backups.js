@@ -142,6 +142,8 @@ export default Store.named('Backups')
           }
         }),
 
+      isDue,
+
       /** The daily backup. Says false if it gave way, and should be tried again. */
       async backUpIfDue() {
         try {

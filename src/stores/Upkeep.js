@@ -43,6 +43,12 @@ export default Store.named('Upkeep')
       }
     }
 
+    async function purgeOnceBackedUp() {
+      if (!(await self.root.backups.isDue())) {
+        await self.root.trash.purgeExpired();
+      }
+    }
+
     function onActiveChange(isActive) {
       if (isActive) {
         self.root.reminders.sync();
@@ -90,14 +96,14 @@ export default Store.named('Upkeep')
        * purge, in case it is a wrong clock that says the time is up.
        */
       run: coalesced(async () => {
-        const {reminders, trash} = self.root;
+        const {reminders} = self.root;
         lastRunAt = self.now();
         runAfter(EVERY_MS);
         for (const step of [
           reminders.sync,
           clearLeftovers,
           backUp,
-          trash.purgeExpired,
+          purgeOnceBackedUp,
           forgetOldRecords,
           self.sweep,
         ]) {

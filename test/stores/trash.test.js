@@ -108,6 +108,17 @@ test('items are purged after 30 days, and a failed purge is retried at the next 
   ).toEqual([]);
 });
 
+test('nothing is purged until the daily backup has been made', async () => {
+  await trash.deleteNotes([early]);
+  phone.passTime(400 * DAY);
+  const mend = failCalls(phone, /^zip\./);
+  await upkeep(phone);
+  expect(await names()).toEqual(['Early']);
+  mend();
+  await upkeep(phone);
+  expect(await names()).toEqual([]);
+});
+
 test('Delete now never touches a note that has come back', async () => {
   await trash.deleteNotes([early, late]);
   await undo(phone);
