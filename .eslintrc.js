@@ -7,6 +7,7 @@ const LAYERS = {
   db: ['rules', 'utils'],
   rules: ['utils'],
   device: ['rules', 'theme', 'utils'],
+  web_view: ['rules', 'utils'],
   theme: [],
   utils: [],
 };
@@ -94,6 +95,11 @@ module.exports = {
       },
     },
     ...Object.entries(LAYERS).map(layerRules),
+    {
+      files: ['src/web_view/**'],
+      env: {browser: true},
+      rules: {'no-restricted-globals': 'off'},
+    },
     {
       files: ['dev/**', 'test/**', 'bench/**'],
       env: {browser: true, node: true},

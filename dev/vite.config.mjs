@@ -1,5 +1,10 @@
 import {transformAsync} from '@babel/core';
+import {execFileSync} from 'node:child_process';
 import {defineConfig, transformWithOxc} from 'vite';
+
+execFileSync(process.execPath, ['../scripts/web_view.mjs'], {
+  cwd: import.meta.dirname,
+});
 
 // Libraries ship their own .web.js files; the app has none.
 const extensions = ['.web.js', '.mjs', '.js', '.json'];

@@ -1,4 +1,4 @@
-import {describeAttachment, keepFile} from '../../src/files/attachments';
+import {describeAttachment, storeFile} from '../../src/files/attachments';
 
 const [WIDTH, HEIGHT] = [1600, 900];
 
@@ -34,6 +34,6 @@ export default async function attachHills(files, disk, hue = 160) {
     bytes: blob.size,
   };
   const attachment = await describeAttachment(files, picked, true);
-  await keepFile(files, path, attachment.file_name);
+  await storeFile(files, path, attachment.file_name);
   return attachment;
 }

@@ -11,10 +11,10 @@ import {oneOf} from './statements';
 import {readNoteValues, writeValues} from './values';
 
 /** Notes with a value that will change, or a retained one that may revive. */
-async function affectedNoteIds(sql, folderId, {altered, inviting}) {
-  const namesakes = (await sql`SELECT id, name, type FROM fields`).filter(
+async function affectedNoteIds(sql, folderId, {altered, reviving}) {
+  const sameNamed = (await sql`SELECT id, name, type FROM fields`).filter(
     field =>
-      inviting.some(
+      reviving.some(
         it =>
           it.type === field.type && nameKey(it.name) === nameKey(field.name),
       ),
@@ -23,7 +23,7 @@ async function affectedNoteIds(sql, folderId, {altered, inviting}) {
     SELECT note_id AS id FROM field_values WHERE field_id IN ${oneOf(idsOf(altered))}
     UNION
     SELECT note_id FROM field_values CROSS JOIN notes ON notes.id = note_id
-    WHERE field_id IN ${oneOf(idsOf([...namesakes, ...inviting]))}
+    WHERE field_id IN ${oneOf(idsOf([...sameNamed, ...reviving]))}
       AND retained = 1 AND folder_id = ${folderId}`;
   return idsOf(rows);
 }
@@ -85,8 +85,8 @@ export async function saveFolderEdit(sql, folder, now, onProgress) {
     reworded.push(...idsOf(notes.filter(readsDifferently)));
     return writeValues(sql, notes);
   };
-  await forAffectedNotes(sql, folder, plan, rewrite, share =>
-    onProgress(share / 2),
+  await forAffectedNotes(sql, folder, plan, rewrite, fraction =>
+    onProgress(fraction / 2),
   );
   await writeFields(sql, folder.id, folder.fields);
   await sql`UPDATE fields SET archived = 1
@@ -97,6 +97,6 @@ export async function saveFolderEdit(sql, folder, now, onProgress) {
   await inBatches(
     reworded,
     ids => indexNotes(sql, ids),
-    share => onProgress(0.5 + share / 2),
+    fraction => onProgress(0.5 + fraction / 2),
   );
 }

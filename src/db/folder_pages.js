@@ -1,4 +1,4 @@
-// A folder's order is a series of stretches, such as pinned notes or notes with
+// A folder's order is a series of segments, such as pinned notes or notes with
 // no value. Each is read straight off an index, so a page costs the same in a
 // folder of any size.
 import {typeOf} from '../rules/field_types';
@@ -8,7 +8,7 @@ import {readRows} from './note_rows';
 import {allOf, clause, raw} from './statements';
 
 const NOTES = raw('notes n');
-const FIRST = {stretch: 0, last: null};
+const FIRST = {segment: 0, last: null};
 
 const asFilters = conditions =>
   conditions.map(({field_id, ...condition}) => hasValue(field_id, condition));
@@ -18,7 +18,7 @@ const inFolder = (folder, conditions) => clause`
   AND ${passing(asFilters(conditions), 'n.id')}`;
 
 /** `notes` is a source of few enough notes to sort, or null. */
-function stretchesOf(folder, notes) {
+function segmentsOf(folder, notes) {
   const descending = folder.sort_descending;
   const field = folder.fields.find(({id}) => id === folder.sort_by);
   const byNote = {from: notes ?? NOTES, id: 'n.id', key: 'n.updated_at'};
@@ -51,7 +51,7 @@ function stretchesOf(folder, notes) {
   ];
 }
 
-function readStretch(
+function readSegment(
   sql,
   {from, where, id, key, descending},
   within,
@@ -74,26 +74,26 @@ export async function readFolderPage(sql, folder, conditions, cursor, limit) {
   const few =
     candidates &&
     clause`json_each(${candidates}) c CROSS JOIN notes n ON n.id = c.value`;
-  const stretches = [true, false].flatMap(pinned =>
-    stretchesOf(folder, few ?? (pinned ? NOTES : null)).map(it => ({
+  const segments = [true, false].flatMap(pinned =>
+    segmentsOf(folder, few ?? (pinned ? NOTES : null)).map(it => ({
       ...it,
       pinned,
     })),
   );
   const found = [];
-  let {stretch, last} = cursor ?? FIRST;
-  while (stretch < stretches.length && found.length < limit) {
-    const current = stretches[stretch];
+  let {segment, last} = cursor ?? FIRST;
+  while (segment < segments.length && found.length < limit) {
+    const current = segments[segment];
     const within = clause`${inFolder(folder, conditions)} AND n.pinned = ${current.pinned}`;
     found.push(
-      ...(await readStretch(sql, current, within, last, limit - found.length)),
+      ...(await readSegment(sql, current, within, last, limit - found.length)),
     );
-    [stretch, last] =
-      found.length < limit ? [stretch + 1, null] : [stretch, found.at(-1)];
+    [segment, last] =
+      found.length < limit ? [segment + 1, null] : [segment, found.at(-1)];
   }
   return {
     rows: await readRows(sql, idsOf(found)),
-    cursor: last && {stretch, last},
+    cursor: last && {segment, last},
   };
 }
 

@@ -90,7 +90,7 @@ export const adoptInbox = (sql, folderId) => sql`
     SELECT 1 FROM folders WHERE id = ${folderId} AND name_key = ${nameKey(INBOX.name)})`;
 
 /** If a folder that is going is the default, the first remaining one takes over. */
-export const passOnDefault = (sql, goingId) => sql`
+export const reassignDefault = (sql, goingId) => sql`
   UPDATE settings SET default_folder_id = (
     SELECT id FROM folders WHERE deleted_at IS NULL AND id != ${goingId}
     ORDER BY sort_index, id LIMIT 1

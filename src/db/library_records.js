@@ -52,7 +52,7 @@ async function readEntries(sql, entries) {
 }
 
 /**
- * Gives `take` every record, a few at a time, with the share done so far. Other
+ * Gives `take` every record, a few at a time, with the fraction done so far. Other
  * reads go on meanwhile; the caller sees to it that nothing is written.
  */
 export async function readAllRecords(db, take) {

@@ -4,7 +4,7 @@ import {newId} from '../utils/ids';
 import {byId, groupBy, idsOf} from '../utils/lists';
 import {BATCH_SIZE, inBatches, inPages} from './batches';
 import {readFields} from './fields';
-import {createFolder, isLiveFolder, passOnDefault} from './folders';
+import {createFolder, isLiveFolder, reassignDefault} from './folders';
 import {readNotes} from './notes';
 import {insertRows, oneOf} from './statements';
 import {readNoteValues, writeValues} from './values';
@@ -96,7 +96,7 @@ export async function undoMove(sql, batchId) {
   const remaining =
     await sql`SELECT 1 FROM notes WHERE folder_id = ${created} LIMIT 1`;
   if (created && remaining.length === 0) {
-    await passOnDefault(sql, created);
+    await reassignDefault(sql, created);
     await sql`DELETE FROM folders WHERE id = ${created}`;
   }
   await sql`DELETE FROM move_batches WHERE id = ${batchId}`;

@@ -1,7 +1,7 @@
 import {checkFitsInBackup} from '../rules/backup_format';
 import {cutLinks, linkedNoteIds} from '../rules/checklists/sources';
 import {CONTENT_PARTS} from '../rules/notes';
-import {fullerOf, versionsDue} from '../rules/versions';
+import {longerOf, versionsDue} from '../rules/versions';
 import {isSame} from '../utils/compare';
 import {pick} from '../utils/lists';
 import {adoptInbox, ensureDefaultFolder, isLiveFolder} from './folders';
@@ -9,17 +9,17 @@ import {targetsLeadingTo} from './note_links';
 import {insertNotes, readNote, updateNote} from './notes';
 import {indexEditedNote} from './search_index';
 import {trashNotes} from './trash';
-import {adoptValues} from './values';
+import {placeAndStoreFields} from './values';
 import {listVersions, takeVersions} from './versions';
 
 /** A note may have been open while its folder or fields changed. */
-async function inItsPlace(sql, note, now) {
+async function withCurrentFolder(sql, note, now) {
   const stays =
     note.deleted_at !== null || (await isLiveFolder(sql, note.folder_id));
   const folder_id = stays
     ? note.folder_id
     : await ensureDefaultFolder(sql, now);
-  const values = await adoptValues(sql, note.values, folder_id, {
+  const values = await placeAndStoreFields(sql, note.values, folder_id, {
     revive: false,
   });
   return {...note, folder_id, values};
@@ -27,15 +27,15 @@ async function inItsPlace(sql, note, now) {
 
 /**
  * Saves the named parts of an open note. Without `is_edit`, as for a pin, neither
- * its date nor its history changes. Gives the `note` as stored, and the `fullest`
+ * its date nor its history changes. Gives the `note` as stored, and the `longest`
  * that it has been since its last version, to be handed back at the next save.
  */
-export async function saveNote(sql, note, {parts, is_edit, fullest}, now) {
+export async function saveNote(sql, note, {parts, is_edit, longest}, now) {
   checkFitsInBackup(note);
   const stored = await readNote(sql, note.id);
   if (!stored) {
     const live = {...note, deleted_at: null, trashed_with_folder: false};
-    const fresh = await inItsPlace(sql, live, now);
+    const fresh = await withCurrentFolder(sql, live, now);
     const times = {created_at: now, updated_at: now, versioned_at: now};
     await insertNotes(sql, [{...fresh, ...times}], now);
     await indexEditedNote(sql, note.id);
@@ -45,16 +45,21 @@ export async function saveNote(sql, note, {parts, is_edit, fullest}, now) {
   const changed = parts.filter(part => !isSame(stored[part], note[part]));
   let next = {...stored, ...pick(note, changed)};
   if (changed.includes('values') || changed.includes('folder_id')) {
-    next = await inItsPlace(sql, next, now);
+    next = await withCurrentFolder(sql, next, now);
     changed.push('values');
   }
   const hasNewContent = changed.some(part => CONTENT_PARTS.includes(part));
-  let peak = fullerOf(stored, fullest);
+  let longestSoFar = longerOf(stored, longest);
   if (hasNewContent && is_edit) {
-    for (const [earlier, reason] of versionsDue(stored, peak, next, now)) {
+    for (const [earlier, reason] of versionsDue(
+      stored,
+      longestSoFar,
+      next,
+      now,
+    )) {
       await takeVersions(sql, [earlier], reason, now);
       next.versioned_at = now;
-      peak = undefined;
+      longestSoFar = undefined;
     }
     next.updated_at = now;
   }
@@ -62,7 +67,7 @@ export async function saveNote(sql, note, {parts, is_edit, fullest}, now) {
   if (hasNewContent) {
     await indexEditedNote(sql, note.id, {is_newest: is_edit});
   }
-  return {note: next, fullest: peak};
+  return {note: next, longest: longestSoFar};
 }
 
 /** Drops a new note that was left blank. If it has a history, Trash keeps it. */
@@ -86,7 +91,7 @@ export async function restoreVersion(sql, noteId, content, now) {
   const restored = {
     ...stored,
     ...content,
-    values: await adoptValues(sql, content.values, stored.folder_id),
+    values: await placeAndStoreFields(sql, content.values, stored.folder_id),
     checklists: cutLinks(content.checklists, circular),
     updated_at: now,
     versioned_at: now,

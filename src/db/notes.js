@@ -4,7 +4,7 @@ import {linkedNoteIds} from '../rules/checklists/sources';
 import {plainText} from '../rules/document';
 import {fold} from '../rules/folding';
 import {describeNote} from '../rules/notes';
-import {standingOf} from '../rules/repeats';
+import {reminderStatus} from '../rules/repeats';
 import {groupBy, idsOf} from '../utils/lists';
 import {insertRows, oneOf, raw, upsertRows} from './statements';
 import {valueRow, withValues} from './values';
@@ -20,7 +20,9 @@ const PART_TABLES = {
   attachments: {attachments: inOrder},
   reminders: {
     reminders: (reminders, now) =>
-      inOrder(reminders.map(it => ({...it, state: standingOf(it, now).state}))),
+      inOrder(
+        reminders.map(it => ({...it, state: reminderStatus(it, now).state})),
+      ),
   },
   checklists: {
     checklists: blocks => inOrder(blocks.map(({lines, ...block}) => block)),

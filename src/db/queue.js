@@ -1,4 +1,4 @@
-import {ignore, oneAtATime} from '../utils/tasks';
+import {ignore, createTaskQueue} from '../utils/tasks';
 import {clause, decodeRows} from './statements';
 
 export const isDamage = error =>
@@ -11,8 +11,8 @@ export const isDamage = error =>
  * of a write. Each job is given `sql`, a template tag that runs one statement.
  */
 export function createQueue(connection) {
-  const inTurn = oneAtATime();
-  const writersInTurn = oneAtATime();
+  const enqueue = createTaskQueue();
+  const writersInTurn = createTaskQueue();
   let mayBeInTransaction = false;
 
   async function sql(strings, ...values) {
@@ -33,7 +33,7 @@ export function createQueue(connection) {
   }
 
   const read = job =>
-    inTurn(async () => {
+    enqueue(async () => {
       if (mayBeInTransaction) {
         await rollBack();
       }
@@ -66,7 +66,7 @@ export function createQueue(connection) {
       queue.writes_asked += 1;
       return writersInTurn(() => work(transaction));
     },
-    close: () => inTurn(() => connection.close()),
+    close: () => enqueue(() => connection.close()),
   };
   return queue;
 }

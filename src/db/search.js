@@ -14,7 +14,7 @@ import {NOWHERE, holds, isProvenByTrigrams, trigramQuery} from './trigrams';
 
 const NEWEST = Number.MAX_SAFE_INTEGER;
 // Reading a part of the library this small beats sifting the whole index.
-const SMALL_SHARE = 0.02;
+const SMALL_FRACTION = 0.02;
 
 const sizeOf = folders => sum(folders.map(folder => folder.note_count));
 
@@ -27,7 +27,7 @@ async function chooseSource(sql, search, {table, words, folders}) {
       SELECT seq FROM search_notes WHERE note_id IN ${oneOf(search.candidates)})`;
     return {...notes, where};
   }
-  if (sizeOf(folders) < SMALL_SHARE * sizeOf(search.all_folders)) {
+  if (sizeOf(folders) < SMALL_FRACTION * sizeOf(search.all_folders)) {
     const where = clause`s.seq IN (
       SELECT seq FROM search_notes WHERE folder_id IN ${inFolders})`;
     return {...notes, where};

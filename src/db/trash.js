@@ -1,7 +1,7 @@
 import {restoredName} from '../rules/names';
 import {
   ensureDefaultFolder,
-  passOnDefault,
+  reassignDefault,
   readLiveFolders,
   updateFolder,
 } from './folders';
@@ -12,7 +12,7 @@ export const trashNotes = (sql, ids, now) => sql`
   WHERE id IN ${oneOf(ids)} AND deleted_at IS NULL`;
 
 export async function trashFolder(sql, id, now) {
-  await passOnDefault(sql, id);
+  await reassignDefault(sql, id);
   await sql`UPDATE notes SET deleted_at = ${now}, trashed_with_folder = 1
     WHERE folder_id = ${id} AND deleted_at IS NULL`;
   await updateFolder(sql, id, {deleted_at: now});

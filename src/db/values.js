@@ -86,7 +86,7 @@ export async function placeHeldValues(sql, held, folderId, options) {
 }
 
 /** As `placeHeldValues`, and makes sure that every value's field exists. */
-export async function adoptValues(sql, held, folderId, options) {
+export async function placeAndStoreFields(sql, held, folderId, options) {
   const placed = await placeHeldValues(sql, held, folderId, options);
   await writeFields(sql, null, placed.lost_fields);
   return placed.values;

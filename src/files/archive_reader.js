@@ -63,9 +63,9 @@ export async function openArchive({files, zip}, archive, dir, onProgress) {
     await checkFile(files, pathOf(file_name), sha256, 'an attachment');
   }
   const audit = createAudit(manifest);
-  await readRecords((records, share) => {
+  await readRecords((records, fraction) => {
     records.forEach(audit.add);
-    return onProgress(share);
+    return onProgress(fraction);
   });
   audit.finish();
   return {manifest, pathOf, readRecords};

@@ -2,16 +2,16 @@ import {readAllRecords} from '../db/library_records';
 import {createTally} from '../rules/backup_audit';
 import {FORMAT} from '../rules/backup_format';
 import {splitExtension} from '../rules/file_names';
-import {isWhole} from './attachments';
+import {isIntact} from './attachments';
 import {writeDataFile} from './data_file';
-import {attachmentPath} from './places';
+import {attachmentPath} from './paths';
 
 /** Copies the library into an empty folder, laid out as the archive will be. */
 export async function stageLibrary(files, db, dir, now, onProgress) {
   const tally = createTally();
   await writeDataFile(files, `${dir}/data.json`, write =>
-    readAllRecords(db, async (records, share) => {
-      await onProgress(share * 0.8);
+    readAllRecords(db, async (records, fraction) => {
+      await onProgress(fraction * 0.8);
       records.forEach(tally.add);
       await write(records);
     }),
@@ -22,7 +22,7 @@ export async function stageLibrary(files, db, dir, now, onProgress) {
   await files.makeDir(`${dir}/attachments`);
   for (const file_name of tally.file_names) {
     const source = attachmentPath(files, file_name);
-    if (await isWhole(files, file_name)) {
+    if (await isIntact(files, file_name)) {
       await files.copy(source, `${dir}/attachments/${file_name}`);
       attachments.push({file_name, sha256: splitExtension(file_name)[0]});
     } else {

@@ -3,10 +3,10 @@ import {pastLimit} from '../rules/limits';
 import {Refusal} from '../rules/refusal';
 import {fileSize} from '../rules/words';
 import {newId} from '../utils/ids';
-import {attachmentPath, attachmentsDir, removeIfPresent} from './places';
+import {attachmentPath, attachmentsDir, removeIfPresent} from './paths';
 
 /** Whether a stored file is there, with the content that its name promises. */
-export async function isWhole(files, fileName) {
+export async function isIntact(files, fileName) {
   const path = attachmentPath(files, fileName);
   return (
     (await files.exists(path)) && fileName.startsWith(await files.sha256(path))
@@ -17,9 +17,9 @@ export async function isWhole(files, fileName) {
  * Copies a file in beside the other attachments. It gets its name only when
  * whole, and replaces a file of that name only if that one is damaged.
  */
-export async function keepFile(files, source, fileName) {
+export async function storeFile(files, source, fileName) {
   const target = attachmentPath(files, fileName);
-  if (await isWhole(files, fileName)) {
+  if (await isIntact(files, fileName)) {
     return;
   }
   const partial = attachmentPath(files, `${newId()}.partial`);

@@ -8,7 +8,7 @@ import {NO_SPACE, Refusal, causeOf} from '../rules/refusal';
 import {newId} from '../utils/ids';
 import {openArchive} from './archive_reader';
 import {stageLibrary} from './archive_writer';
-import {backupsDir, discard, listIfPresent, withScratch} from './places';
+import {backupsDir, discard, listIfPresent, withScratch} from './paths';
 
 export const backupPath = (files, {name}) => `${backupsDir(files)}/${name}`;
 

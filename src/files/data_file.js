@@ -17,7 +17,7 @@ export async function writeDataFile(files, path, supply) {
   await files.appendText(path, '\n]\n');
 }
 
-/** Gives `take` each page of valid records, with the share read so far. */
+/** Gives `take` each page of valid records, with the fraction read so far. */
 export async function readDataFile(files, path, take) {
   const size = await files.size(path);
   let unfinished = '';

@@ -14,7 +14,7 @@ import {
   exportsDir,
   newScratchPath,
   removeIfPresent,
-} from './places';
+} from './paths';
 
 /** Other apps read a shared file late, so it stays until the next export or launch. */
 async function outputPath(files, name, extension) {

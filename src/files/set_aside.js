@@ -6,7 +6,7 @@ import {
   listIfPresent,
   removeIfPresent,
   setAsideDir,
-} from './places';
+} from './paths';
 
 // In a set-aside folder, this file says that nothing has taken its place yet.
 const UNFINISHED = 'unfinished';

@@ -7,7 +7,7 @@ import {
   listIfPresent,
   removeIfPresent,
   scratchDir,
-} from './places';
+} from './paths';
 
 /**
  * Deletes attachment files that nothing stored refers to and `isInUse` does not

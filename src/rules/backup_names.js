@@ -6,7 +6,7 @@ import {DAY, MINUTE} from './dates';
 const NAME =
   /^sheaf-(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)-(\d{3})Z-(automatic|manual|safety)-(\d+)-notes-(\d+)-files\.zip$/;
 const KEPT_OF_EACH_KIND = 2;
-const FULLEST_KEPT_FOR = 30 * DAY;
+const LARGEST_KEPT_FOR = 30 * DAY;
 
 export function backupFileName({created_at, kind, notes, attachments}) {
   const moment = new Date(created_at).toISOString().replace(/[:.]/g, '-');
@@ -28,25 +28,25 @@ export function readBackupFileName(name) {
   };
 }
 
-const fullestOf = backups =>
+const largestOf = backups =>
   backups.reduce((a, b) => (b.notes > a.notes ? b : a), backups[0]);
 
 /**
  * The backups that stay so that an emptied library cannot push a full one out:
- * the fullest of the last 30 days. After a long rest the last full one is older
+ * the largest of the last 30 days. After a long rest the last full one is older
  * than that, so it stays too, with the backups on either side of the rest to mark its end.
  */
 function protectedBackups(backups, now) {
-  const isRecent = backup => now - backup.created_at < FULLEST_KEPT_FOR;
-  const fullest = fullestOf(backups.filter(isRecent));
+  const isRecent = backup => now - backup.created_at < LARGEST_KEPT_FOR;
+  const largest = largestOf(backups.filter(isRecent));
   const next = backups.findLast(isRecent);
   const older = backups.filter(backup => !isRecent(backup));
-  const beforeRest = fullestOf(
-    older.filter(it => older[0].created_at - it.created_at < FULLEST_KEPT_FOR),
+  const beforeRest = largestOf(
+    older.filter(it => older[0].created_at - it.created_at < LARGEST_KEPT_FOR),
   );
-  return beforeRest?.notes > fullest?.notes
-    ? [fullest, beforeRest, older[0], next]
-    : [fullest];
+  return beforeRest?.notes > largest?.notes
+    ? [largest, beforeRest, older[0], next]
+    : [largest];
 }
 
 /** Of backups listed newest first, those that can go. */

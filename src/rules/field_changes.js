@@ -45,7 +45,7 @@ const affectsValues = (before, after) =>
   after.renamed_options?.length > 0 ||
   before.options.some(option => !after.options.includes(option));
 
-const invitesValues = (before, after) =>
+const mayReviveValues = (before, after) =>
   !before ||
   after.type !== before.type ||
   nameKey(after.name) !== nameKey(before.name) ||
@@ -56,7 +56,7 @@ const invitesValues = (before, after) =>
  * may carry `renamed_options`, pairs of old and new names.
  *
  * - `altered`: saved fields whose values may change.
- * - `inviting`: edited fields that retained values may now join.
+ * - `reviving`: edited fields that retained values may now join.
  * - `added`: new fields, and an archived twin of each retyped one, which keeps
  *   the values that do not fit.
  * - `change(value)`: the value afterwards, before it is placed again.
@@ -67,7 +67,7 @@ export function planFieldChanges(savedFields, editedFields) {
   const altered = savedFields.filter(it =>
     affectsValues(it, edited.get(it.id)),
   );
-  const keepers = new Map(
+  const archivedCopies = new Map(
     altered
       .filter(it => edited.has(it.id) && edited.get(it.id).type !== it.type)
       .map(it => [it.id, {...it, id: newId(), archived: true}]),
@@ -87,7 +87,7 @@ export function planFieldChanges(savedFields, editedFields) {
       const content = !value.retained && convert(value, before, after);
       return content
         ? {...value, ...content, type: after.type}
-        : retain({...value, field_id: keepers.get(before.id).id});
+        : retain({...value, field_id: archivedCopies.get(before.id).id});
     }
     const renamed = after.renamed_options?.find(([old]) => old === value.data);
     return renamed ? {...value, data: renamed[1]} : value;
@@ -95,10 +95,10 @@ export function planFieldChanges(savedFields, editedFields) {
 
   return {
     altered,
-    inviting: editedFields.filter(it => invitesValues(saved.get(it.id), it)),
+    reviving: editedFields.filter(it => mayReviveValues(saved.get(it.id), it)),
     added: [
       ...editedFields.filter(it => !saved.has(it.id)),
-      ...keepers.values(),
+      ...archivedCopies.values(),
     ],
     change,
   };

@@ -50,7 +50,7 @@ export const nextOccurrence = (reminder, now) =>
   occurrencesAfter(reminder, now, 1)[0] ?? null;
 
 /** When the reminder is next due, or last was, and whether it is still to come. */
-export function standingOf(reminder, now) {
+export function reminderStatus(reminder, now) {
   const next = nextOccurrence(reminder, now);
   return next === null
     ? {state: 'fired', fire_at: fromLocalTime(reminder.local_at)}
@@ -60,7 +60,7 @@ export function standingOf(reminder, now) {
 /** "Tomorrow, 09:00 · Weekly" */
 export const showReminder = (reminder, now) =>
   dotted(
-    showMoment(standingOf(reminder, now).fire_at, now),
+    showMoment(reminderStatus(reminder, now).fire_at, now),
     reminder.repeat !== 'none' && REPEATS[reminder.repeat].label,
   );
 

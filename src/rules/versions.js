@@ -41,16 +41,16 @@ function losesMost(earlier, edited) {
     return false;
   }
   const [pairs, remaining] = [wordPairs(gone), new Set(wordPairs(come))];
-  const keptShare =
+  const keptFraction =
     pairs.filter(pair => remaining.has(pair)).length / pairs.length;
   return (
-    gone.length - Math.min(come.length, gone.length * keptShare) >
+    gone.length - Math.min(come.length, gone.length * keptFraction) >
     before.length / 2
   );
 }
 
 /** The stored note, or a longer state that it has had since its last version. */
-export const fullerOf = (stored, earlier) =>
+export const longerOf = (stored, earlier) =>
   earlier?.versioned_at === stored.versioned_at &&
   textOf(earlier).length > textOf(stored).length
     ? earlier
@@ -58,10 +58,10 @@ export const fullerOf = (stored, earlier) =>
 
 /**
  * The `[note, reason]` pairs to keep as versions before an edit. Comparing with
- * the `fullest` too catches a note erased a little at each save.
+ * the `longest` too catches a note erased a little at each save.
  */
-export function versionsDue(stored, fullest, edited, now) {
-  const removed = [...new Set([fullest, stored])].filter(it =>
+export function versionsDue(stored, longest, edited, now) {
+  const removed = [...new Set([longest, stored])].filter(it =>
     losesMost(it, edited),
   );
   if (removed.length > 0) {

@@ -1,12 +1,12 @@
 import {flow} from 'mobx-state-tree';
-import {oneAtATime} from '../utils/tasks';
+import {createTaskQueue} from '../utils/tasks';
 import Store from './Store';
 
 /** Long work: its progress on screen, and its turn with the app's files. */
 export default Store.named('Jobs')
   .volatile(() => ({title: null, share: 0, running: 0}))
   .actions(self => {
-    const withFiles = oneAtATime();
+    const withFiles = createTaskQueue();
 
     return {
       /** Shows progress during `work`, which is given `report(share)`. */

@@ -2,7 +2,7 @@ import {observable, when} from 'mobx';
 import {flow} from 'mobx-state-tree';
 import {discardNote} from '../db/note_saves';
 import {readNote, readNotes} from '../db/notes';
-import {attachmentPath} from '../files/places';
+import {attachmentPath} from '../files/paths';
 import {documentFromText} from '../rules/document';
 import {newNote} from '../rules/notes';
 import {Refusal} from '../rules/refusal';

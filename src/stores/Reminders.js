@@ -1,7 +1,7 @@
 import {readActiveReminders, setReminderState} from '../db/reminders';
 import {DAY} from '../rules/dates';
 import {planNotifications} from '../rules/notification_plan';
-import {nextOccurrence, standingOf, toLocalTime} from '../rules/repeats';
+import {nextOccurrence, reminderStatus, toLocalTime} from '../rules/repeats';
 import {groupBy, idsOf} from '../utils/lists';
 import {coalesced, ignore} from '../utils/tasks';
 import Store from './Store';
@@ -19,7 +19,7 @@ export default Store.named('Reminders')
     let retryTimer = null;
 
     async function updateStates(reminders, now) {
-      const stateOf = reminder => standingOf(reminder, now).state;
+      const stateOf = reminder => reminderStatus(reminder, now).state;
       const changed = reminders.filter(it => stateOf(it) !== it.state);
       for (const [state, some] of groupBy(changed, stateOf)) {
         await self.root.writeLocal(sql =>

@@ -3,9 +3,9 @@ import {openDatabase} from '../db/open';
 import {isDamage} from '../db/queue';
 import {updateSettings} from '../db/settings';
 import {openArchive} from '../files/archive_reader';
-import {keepFile} from '../files/attachments';
+import {storeFile} from '../files/attachments';
 import {backupPath, makeBackup} from '../files/backups';
-import {discard, withScratch} from '../files/places';
+import {discard, withScratch} from '../files/paths';
 import {withLibrarySetAside} from '../files/set_aside';
 import {counted} from '../rules/words';
 import {pick} from '../utils/lists';
@@ -41,7 +41,7 @@ export default Store.named('Restores').actions(self => {
       });
     self.root.jobs.retitle('Restoring');
     for (const {file_name} of manifest.attachments) {
-      await keepFile(files, pathOf(file_name), file_name);
+      await storeFile(files, pathOf(file_name), file_name);
     }
     await self.root.notes.writeAndFollow(
       (sql, now) =>

@@ -3,7 +3,7 @@ import {readFolders} from '../db/folders';
 import {countChange, readSettings} from '../db/settings';
 import {openLibrary} from '../files/library';
 import {causeOf} from '../rules/refusal';
-import {ignore, oneAtATime} from '../utils/tasks';
+import {ignore, createTaskQueue} from '../utils/tasks';
 import Backups from './Backups';
 import Diagnostics from './Diagnostics';
 import Exports from './Exports';
@@ -62,7 +62,7 @@ const Root = Store.named('Root')
     spawn: (model, props) => model.create(props, getEnv(self)),
   }))
   .actions(self => {
-    const inTurn = oneAtATime();
+    const enqueue = createTaskQueue();
 
     function adopt({folders, settings}) {
       self.folders.adopt(folders);
@@ -102,7 +102,7 @@ const Root = Store.named('Root')
 
       /** Opens the library. Safe to call again, as Try again does. */
       start: () =>
-        inTurn(async () => {
+        enqueue(async () => {
           if (self.status === 'ready') {
             return;
           }

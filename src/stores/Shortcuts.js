@@ -2,13 +2,13 @@ import {when} from 'mobx';
 import {wasHandled} from '../db/handled_links';
 import {actionOf, isVoiceAction, readAppLink} from '../rules/app_links';
 import {Refusal} from '../rules/refusal';
-import {oneAtATime} from '../utils/tasks';
+import {createTaskQueue} from '../utils/tasks';
 import ShortcutActions from './models/ShortcutActions';
 import Store from './Store';
 
 /** Routes `sheaf://` links, from the voice assistant, shortcuts or other apps. */
 export default Store.named('Shortcuts').actions(self => {
-  const inTurn = oneAtATime();
+  const enqueue = createTaskQueue();
   const underWay = new Map();
 
   async function route({url, trusted}, ui) {
@@ -30,7 +30,7 @@ export default Store.named('Shortcuts').actions(self => {
   async function deliver(delivery, ui) {
     try {
       // Waiting for a slow save is left outside the turn, so later links still run.
-      const {saved} = (await inTurn(() => route(delivery, ui))) ?? {};
+      const {saved} = (await enqueue(() => route(delivery, ui))) ?? {};
       await saved;
     } catch (error) {
       if (error instanceof Refusal) {

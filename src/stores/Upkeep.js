@@ -2,7 +2,7 @@ import {when} from 'mobx';
 import {dropUnusedFields} from '../db/fields';
 import {forgetHandledLinks} from '../db/handled_links';
 import {forgetMoves} from '../db/moves';
-import {discard, exportsDir} from '../files/places';
+import {discard, exportsDir} from '../files/paths';
 import {sweepAttachments, sweepLeftovers} from '../files/sweep';
 import {DAY, MINUTE} from '../rules/dates';
 import {coalesced, ignore} from '../utils/tasks';

@@ -15,7 +15,7 @@ export default StyleSheet.create({
     columnGap: 8,
   },
   stack: {gap: 12},
-  page: {paddingHorizontal: MARGIN, paddingBottom: 2 * MARGIN},
+  content: {paddingHorizontal: MARGIN, paddingBottom: 2 * MARGIN},
   centred: {textAlign: 'center'},
   struck: {textDecorationLine: 'line-through'},
 });

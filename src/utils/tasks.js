@@ -3,7 +3,7 @@ export const ignore = () => {};
 export const wait = ms => new Promise(resolve => setTimeout(resolve, ms));
 
 /** Returns a function that runs the tasks given to it one after another. */
-export function oneAtATime() {
+export function createTaskQueue() {
   let last = Promise.resolve();
   return task => {
     const result = last.then(() => task());
@@ -17,10 +17,10 @@ export function oneAtATime() {
  * further run, so the last state is always seen and no backlog builds up.
  */
 export function coalesced(task) {
-  const inTurn = oneAtATime();
+  const enqueue = createTaskQueue();
   let waiting = null;
   return () =>
-    (waiting ??= inTurn(() => {
+    (waiting ??= enqueue(() => {
       waiting = null;
       return task();
     }));

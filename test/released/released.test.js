@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import {gunzipSync} from 'node:zlib';
 import {entriesOf, readArchive} from '../support/archives';
 import {createPhone, launchedPhone} from '../support/phone';
-import {recordsOf} from '../support/plain_reading';
+import {recordsOf} from '../support/reference_search';
 import {
   editNote,
   everything,

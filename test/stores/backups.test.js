@@ -128,7 +128,7 @@ test('the daily backup gives way to an edit, and tries again', async () => {
   expect(await listed()).toEqual(['automatic 1']);
 });
 
-test('each kind keeps its newest two, and the fullest stays for 30 days', async () => {
+test('each kind keeps its newest two, and the largest stays for 30 days', async () => {
   await upkeep(phone);
   const second = await writeNote(phone, undefined, {text: 'Second'});
   await backups.backUpNow();

@@ -145,13 +145,13 @@ describe('saving', () => {
   });
 
   test('that fails keeps the text, says why, and tries again even after closing', async () => {
-    const mend = failCalls(phone, /COMMIT/, 'database or disk is full');
+    const fix = failCalls(phone, /COMMIT/, 'database or disk is full');
     const [note, close] = startNote('Precious');
     await close();
     expect(note.failure.cause).toMatch(/not enough space/);
     expect(phone.store.notes.failing).toEqual([note]);
     expect(await phone.store.notes.open(note.id)).toBe(note);
-    mend();
+    fix();
     await jest.advanceTimersByTimeAsync(2000);
     expect(await storedText(phone, note.id)).toBe('Precious');
     expect(phone.store.notes.opened.size).toBe(0);

@@ -4,7 +4,7 @@ import {linkedNoteIds} from '../../src/rules/checklists/sources';
 import {MINUTE} from '../../src/rules/dates';
 import {byId} from '../../src/utils/lists';
 import {launchedPhone} from '../support/phone';
-import {recordsOf} from '../support/plain_reading';
+import {recordsOf} from '../support/reference_search';
 import {
   addItems,
   editNote,

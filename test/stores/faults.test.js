@@ -15,7 +15,7 @@ import {
   writeNote,
 } from '../support/use';
 
-async function furnish() {
+async function populate() {
   const phone = await launchedPhone();
   const folder = await makeFolder(phone, 'Books', {
     Author: 'text',
@@ -85,7 +85,7 @@ const docs = fs.readFileSync('docs/testing.md', 'utf8');
 test.each(Object.keys(OPERATIONS))(
   '%s leaves all of the old or all of the new, whichever call fails',
   async name => {
-    const library = await furnish();
+    const library = await populate();
     const {points, changes} = await sweepFaults(library.phone, phone =>
       phone.store.toasts.attempt('Not opened', () =>
         OPERATIONS[name](phone, library),

@@ -65,7 +65,8 @@ test.each([
   ['pasted over', text => ['z'.repeat(text.length)], 1],
   [
     'erased bit by bit',
-    text => [0.8, 0.6, 0.4].map(share => text.slice(0, text.length * share)),
+    text =>
+      [0.8, 0.6, 0.4].map(fraction => text.slice(0, text.length * fraction)),
     1,
   ],
   [

@@ -6,7 +6,7 @@ import NoteList from '../../src/stores/models/NoteList';
 import Search from '../../src/stores/models/Search';
 import {idsOf} from '../../src/utils/lists';
 import {launchedPhone} from '../support/phone';
-import {plainSearch, recordsOf} from '../support/plain_reading';
+import {referenceSearch, recordsOf} from '../support/reference_search';
 import {
   everything,
   fieldCalled,
@@ -50,7 +50,7 @@ test('3,000 notes page, filter, search, back up and restore as a few do', async 
     {has_unchecked: true},
   ]) {
     const found = await readToEnd(store.spawn(Search, request), 150);
-    expect(idsOf(found.rows)).toEqual(plainSearch(records, request));
+    expect(idsOf(found.rows)).toEqual(referenceSearch(records, request));
   }
 
   const other = await launchedPhone();

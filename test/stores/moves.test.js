@@ -3,8 +3,8 @@ import {typeOf} from '../../src/rules/field_types';
 import MovePreview from '../../src/stores/models/MovePreview';
 import {byId, hasRepeats, idsOf} from '../../src/utils/lists';
 import {launchedPhone} from '../support/phone';
-import {recordsOf} from '../support/plain_reading';
-import {furnishedPhone, someSteps, take} from '../support/random_use';
+import {recordsOf} from '../support/reference_search';
+import {populatedPhone, someSteps, take} from '../support/random_use';
 import {
   editNote,
   everything,
@@ -187,7 +187,7 @@ test('no run of field changes, moves and undos loses a value, and a move then Un
     fc.asyncProperty(
       someSteps(['fill', 'addField', 'removeField', 'retype', 'move', 'undo']),
       async steps => {
-        phone = await furnishedPhone();
+        phone = await populatedPhone();
         for (const step of steps) {
           const before = await everything(phone);
           await take(phone, step);

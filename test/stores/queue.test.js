@@ -34,8 +34,8 @@ test('a read never sees half of a write', async () => {
 });
 
 test('a write whose COMMIT and ROLLBACK both fail is still undone before the next read', async () => {
-  const mend = failCalls(phone, /COMMIT|ROLLBACK/);
+  const fix = failCalls(phone, /COMMIT|ROLLBACK/);
   await expect(db.write(sql => add(sql, 'a'))).rejects.toThrow('I/O error');
-  mend();
+  fix();
   expect(await count()).toBe(0);
 });

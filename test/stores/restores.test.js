@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import {DAY, MINUTE} from '../../src/rules/dates';
 import {altered, entriesOf, zipOf} from '../support/archives';
 import {launchedPhone} from '../support/phone';
-import {furnishedPhone, someSteps, take} from '../support/random_use';
+import {populatedPhone, someSteps, take} from '../support/random_use';
 import {
   attach,
   editNote,
@@ -219,7 +219,7 @@ test('with any one byte changed, or cut short anywhere, it is refused or exact',
 test('backup then restore reproduces a random library', () =>
   fc.assert(
     fc.asyncProperty(someSteps(), async steps => {
-      const [from, to] = [await furnishedPhone(), await furnishedPhone()];
+      const [from, to] = [await populatedPhone(), await populatedPhone()];
       for (const step of steps) {
         await take(from, step);
       }
@@ -250,9 +250,9 @@ describe('a database that will not open', () => {
   }
 
   test('opens on Try again, if the fault has passed', async () => {
-    const mend = failCalls(phone, /sqlite.open/);
+    const fix = failCalls(phone, /sqlite.open/);
     expect((await phone.launch()).status).toBe('unreadable');
-    mend();
+    fix();
     await phone.store.start();
     expect(phone.store.folders.note_count).toBe(2);
   });
@@ -280,9 +280,9 @@ describe('a database that will not open', () => {
   test('is not replaced by an empty one when that restore fails', async () => {
     phone.sqlite.load(new Uint8Array(8192).fill(7));
     await phone.launch();
-    const mend = failCalls(phone, /INSERT INTO notes/);
+    const fix = failCalls(phone, /INSERT INTO notes/);
     expect(await restoreLatest()).toBe(false);
-    mend();
+    fix();
     expect((await phone.launch()).status).toBe('unreadable');
   });
 

@@ -3,8 +3,8 @@ import {describeMatch} from '../../src/rules/search';
 import Search from '../../src/stores/models/Search';
 import {idsOf} from '../../src/utils/lists';
 import {createPhone} from '../support/phone';
-import {plainSearch} from '../support/plain_reading';
-import {WORDS, furnishedPhone, someSteps, take} from '../support/random_use';
+import {referenceSearch} from '../support/reference_search';
+import {WORDS, populatedPhone, someSteps, take} from '../support/random_use';
 import {
   editNote,
   everything,
@@ -205,12 +205,12 @@ test('after random use, and as FTS5 comes and goes, results equal a plain readin
   });
   return fc.assert(
     fc.asyncProperty(someSteps(), queries, async (steps, asked) => {
-      const phone = await furnishedPhone();
+      const phone = await populatedPhone();
       async function compare() {
         const records = await everything(phone);
         for (const request of asked.map(words => ({query: words.join(' ')}))) {
           expect(idsOf((await search(phone, request)).rows)).toEqual(
-            plainSearch(records, request),
+            referenceSearch(records, request),
           );
         }
       }

@@ -162,12 +162,12 @@ test('an action delivered again, even after a relaunch, happens once', async () 
 });
 
 test('a queued action is not called done until it is stored', async () => {
-  const mend = failCalls(phone, /COMMIT/);
+  const fix = failCalls(phone, /COMMIT/);
   const done = jest.fn();
   send('append?note=Dune&text=Late&id=1', true).then(done);
   await jest.advanceTimersByTimeAsync(100);
   expect(done).not.toHaveBeenCalled();
-  mend();
+  fix();
   await jest.advanceTimersByTimeAsync(2000);
   expect([done.mock.calls.length, await storedText(phone, dune)]).toEqual([
     1,

@@ -91,10 +91,10 @@ test('items are purged after 30 days, and a failed purge is retried at the next 
   await upkeep(phone);
   expect(await names()).toEqual(['Books', 'Early']);
   phone.passTime(1000);
-  const mend = failCalls(phone, /DELETE FROM notes/);
+  const fix = failCalls(phone, /DELETE FROM notes/);
   await upkeep(phone);
   expect(await names()).toEqual(['Books', 'Early']);
-  mend();
+  fix();
   await phone.launch();
   await jest.advanceTimersByTimeAsync(3000);
   await when(() => phone.store.revision > 0);
@@ -111,10 +111,10 @@ test('items are purged after 30 days, and a failed purge is retried at the next 
 test('nothing is purged until the daily backup has been made', async () => {
   await trash.deleteNotes([early]);
   phone.passTime(400 * DAY);
-  const mend = failCalls(phone, /^zip\./);
+  const fix = failCalls(phone, /^zip\./);
   await upkeep(phone);
   expect(await names()).toEqual(['Early']);
-  mend();
+  fix();
   await upkeep(phone);
   expect(await names()).toEqual([]);
 });

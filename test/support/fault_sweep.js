@@ -119,10 +119,10 @@ export default async function sweepFaults(template, operation) {
       const library = await libraryOf(phone);
       // What the app said must be true. If it died, it said nothing.
       const allowed = dies ? [before, after] : [saidFailed ? before : after];
-      expect({point, dies, isWhole: allowed.includes(library)}).toEqual({
+      expect({point, dies, isIntact: allowed.includes(library)}).toEqual({
         point,
         dies,
-        isWhole: true,
+        isIntact: true,
       });
       expectFilesToMatch(phone, library);
       expect(fs.readdirSync(`${phone.home}/documents/backups`)).toEqual(

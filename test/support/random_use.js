@@ -159,7 +159,7 @@ export async function take(phone, [name, a, b]) {
 }
 
 /** A phone with three folders whose fields share names, and a filled note in each. */
-export async function furnishedPhone() {
+export async function populatedPhone() {
   const phone = await launchedPhone();
   const shapes = [
     {F: 'text', G: 'number', H: ['Yes', 'abc']},

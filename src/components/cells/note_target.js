@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useStore} from '../app_context';
-import useGo from '../hooks/use_go';
+import useScreens from '../hooks/use_screens';
 import {noteActions} from '../notes/note_actions';
 import {ActionMenu} from '../parts/more_menu';
 import Touchable from '../parts/touchable';
@@ -8,7 +8,7 @@ import Touchable from '../parts/touchable';
 /** What a touch does to a note in a list: open it, show its menu, or select it. */
 export default observer(function NoteTarget({list, row, ...props}) {
   const store = useStore();
-  const go = useGo();
+  const screens = useScreens();
   if (list.is_selecting) {
     return (
       <Touchable
@@ -27,7 +27,7 @@ export default observer(function NoteTarget({list, row, ...props}) {
   };
   return (
     <ActionMenu opensOnLongPress actions={[pin, move, select, share, remove]}>
-      <Touchable onPress={() => go.showNote(row.id)} {...props} />
+      <Touchable onPress={() => screens.showNote(row.id)} {...props} />
     </ActionMenu>
   );
 });

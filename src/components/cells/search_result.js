@@ -4,7 +4,7 @@ import {describeMatch} from '../../rules/search';
 import {themed, useTone} from '../../theme/theme';
 import {CORNER, FONTS} from '../../theme/tokens';
 import {useStore} from '../app_context';
-import useGo from '../hooks/use_go';
+import useScreens from '../hooks/use_screens';
 import Touchable from '../parts/touchable';
 import Txt from '../parts/txt';
 
@@ -23,12 +23,12 @@ export function Marked({runs}) {
 
 export default memo(function SearchResult({note, words, color}) {
   const styles = useStyles();
-  const go = useGo();
+  const screens = useScreens();
   const {card} = useTone(color);
   const {title, place, snippet} = describeMatch(note, words, useStore().locale);
   return (
     <Touchable
-      onPress={() => go.showNote(note.id)}
+      onPress={() => screens.showNote(note.id)}
       style={[styles.card, {backgroundColor: card}]}>
       <Txt face="name" lines={2}>
         <Marked runs={title} />

@@ -31,7 +31,7 @@ function Line({table, ground, first, cellFor}) {
         style={[
           styles.first,
           {backgroundColor: ground, width: table.titleWidth},
-          table.staysPut,
+          table.stickyStyle,
         ]}>
         {first}
       </Animated.View>

@@ -5,7 +5,7 @@ import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import {FONTS, TOUCH} from '../../theme/tokens';
 import FieldButton from '../fields/field_button';
-import useGo from '../hooks/use_go';
+import useScreens from '../hooks/use_screens';
 import Icon from '../parts/icon';
 import TickBox from '../parts/tick_box';
 import Touchable from '../parts/touchable';
@@ -25,14 +25,14 @@ async function showDetails(note, line) {
 
 const NoteLink = observer(({note, line, style}) => {
   const styles = useStyles();
-  const go = useGo();
+  const screens = useScreens();
   const state = LINK_STATES[note.linkState(line.linked_note_id)];
   const color = state ? 'soft' : 'accent';
   return (
     <>
       <Touchable
         role="link"
-        onPress={() => go.showNote(line.linked_note_id)}
+        onPress={() => screens.showNote(line.linked_note_id)}
         style={styles.words}>
         <View style={styles.link}>
           <Icon name="note" size={17} color={color} />

@@ -3,7 +3,7 @@ import {observer} from 'mobx-react';
 import {useCallback, useContext, useEffect, useRef, useState} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import {sourceLabel, wordsOf} from '../../rules/checklists/rows';
-import {PageContext} from '../parts/scrolling_page';
+import {ScrollAreaContext} from '../parts/scroll_area';
 import ChecklistRow, {ROW_HEIGHT} from './checklist_row';
 
 const DRAWN_WHOLE = 40;
@@ -14,22 +14,25 @@ const STEP = 4 * ROW_HEIGHT;
  * rows near the screen, with blank space of the right height for the rest.
  */
 export default observer(function NearbyRows({note, rows, sources}) {
-  const page = useContext(PageContext);
+  const area = useContext(ScrollAreaContext);
   const {height: screen} = useWindowDimensions();
   const frame = useRef(null);
   const [heights] = useState(() => new Map());
   const [scrolled, setScrolled] = useState(0);
   const isLong = rows.length > DRAWN_WHOLE;
 
-  const follow = useCallback(
+  const trackScroll = useCallback(
     () =>
       isLong &&
-      page.locate(frame, top =>
-        setScrolled(Math.round((page.offset.get() - top) / STEP) * STEP),
+      area.locate(frame, top =>
+        setScrolled(Math.round((area.offset.get() - top) / STEP) * STEP),
       ),
-    [page, isLong],
+    [area, isLong],
   );
-  useEffect(() => reaction(() => page.offset.get(), follow), [page, follow]);
+  useEffect(
+    () => reaction(() => area.offset.get(), trackScroll),
+    [area, trackScroll],
+  );
 
   const drawn = [];
   let top = 0;
@@ -67,7 +70,7 @@ export default observer(function NearbyRows({note, rows, sources}) {
     <View
       ref={frame}
       collapsable={false}
-      onLayout={follow}
+      onLayout={trackScroll}
       style={{paddingBottom: gap}}>
       {drawn}
     </View>

@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {View} from 'react-native';
 import {dotted} from '../../rules/words';
 import layout from '../../theme/layout';
-import useGo from '../hooks/use_go';
+import useScreens from '../hooks/use_screens';
 import Banner from '../parts/banner';
 import Chip from '../parts/chip';
 
@@ -10,7 +10,7 @@ export const LINK_STATES = {live: '', trashed: 'In Trash', gone: 'Deleted'};
 
 /** The recipes that a checklist draws on. */
 export default observer(function Sources({note, blockId, sources}) {
-  const go = useGo();
+  const screens = useScreens();
   return (
     <>
       <View style={layout.wrap}>
@@ -23,7 +23,7 @@ export default observer(function Sources({note, blockId, sources}) {
               LINK_STATES[note.linkState(source.note_id)],
             )}
             removeLabel={`Remove ${source.title}`}
-            onPress={() => go.showNote(source.note_id)}
+            onPress={() => screens.showNote(source.note_id)}
             onRemove={() => note.unlinkRecipe(blockId, source)}
           />
         ))}

@@ -3,7 +3,7 @@ import {Platform, View} from 'react-native';
 import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import {TOUCH} from '../../theme/tokens';
-import {useAnswer} from '../hooks/use_answer';
+import {useAsync} from '../hooks/use_async';
 import Chip from '../parts/chip';
 import Input from '../parts/input';
 import {chooseCurrency} from './choose_currency';
@@ -39,12 +39,12 @@ export const NumberInput = props => (
 );
 
 function Suggestions({note, field, text}) {
-  const {answer = []} = useAnswer(
+  const {data = []} = useAsync(
     useCallback(() => note.suggestionsFor(field, text), [note, field, text]),
   );
   return (
     <View style={layout.wrap}>
-      {answer.map(suggestion => (
+      {data.map(suggestion => (
         <Chip
           key={suggestion}
           title={suggestion}

@@ -129,7 +129,7 @@ export default observer(function FolderForm({draft}) {
     <ReorderableList
       items={draft.fields}
       onMove={draft.moveField}
-      contentContainerStyle={layout.page}
+      contentContainerStyle={layout.content}
       ListHeaderComponent={<Details draft={draft} />}
       ListFooterComponent={<Ending draft={draft} count={count} />}
       renderRow={({item, index, drag, isActive, moveActions}) => (

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
 import {useStore} from '../app_context';
 import FolderRow from '../cells/folder_row';
-import useGo from '../hooks/use_go';
+import useScreens from '../hooks/use_screens';
 import Button from '../parts/button';
 import EmptyState from '../parts/empty_state';
 import {SectionLabel} from '../parts/group';
@@ -13,7 +13,7 @@ import ReorderableList from '../parts/reorderable_list';
 export default observer(function FolderList() {
   const {folders} = useStore();
   const {navigate} = useNavigation();
-  const go = useGo();
+  const screens = useScreens();
   const defaultId = folders.default?.id;
 
   if (folders.all.length === 0) {
@@ -49,7 +49,7 @@ export default observer(function FolderList() {
           folder={item}
           isDefault={item.id === defaultId}
           isLifted={isActive}
-          onPress={() => go.showFolder(item.id)}
+          onPress={() => screens.showFolder(item.id)}
           onLongPress={drag}
           {...moveActions}
         />

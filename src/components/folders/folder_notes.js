@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import useGo from '../hooks/use_go';
+import useScreens from '../hooks/use_screens';
 import Button from '../parts/button';
 import EmptyState, {Loaded} from '../parts/empty_state';
 import NoteCards from './note_cards';
@@ -7,7 +7,7 @@ import NoteTable from './note_table';
 import ViewBar from './view_bar';
 
 export default observer(function FolderNotes({list, folder}) {
-  const go = useGo();
+  const screens = useScreens();
   if (folder.note_count === 0) {
     return (
       <EmptyState
@@ -19,7 +19,7 @@ export default observer(function FolderNotes({list, folder}) {
             ? 'Each note here gets this folder’s fields, and room to write.'
             : 'Write the first one, or move some here.'
         }>
-        <Button title="New note" onPress={() => go.showNewNote(folder)} />
+        <Button title="New note" onPress={() => screens.showNewNote(folder)} />
       </EmptyState>
     );
   }

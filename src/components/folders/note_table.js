@@ -48,7 +48,7 @@ export default observer(function NoteTable({list, folder}) {
     },
     [scrolled],
   );
-  const staysPut = useAnimatedStyle(
+  const stickyStyle = useAnimatedStyle(
     () => ({transform: [{translateX: scrolled.value}]}),
     [scrolled],
   );
@@ -61,7 +61,7 @@ export default observer(function NoteTable({list, folder}) {
     rowHeight: ROW_HEIGHT * scale,
     titleWidth: Math.min(TITLE_WIDTH * scale, windowWidth / 2),
     widthOf: field => widths.get(field) * scale,
-    staysPut,
+    stickyStyle,
   };
   const width = folder.fields.reduce(
     (all, field) => all + table.widthOf(field),

@@ -26,7 +26,7 @@ export default observer(function SelectionBar({list}) {
       <Button
         title="Delete"
         icon="trash"
-        kind="wary"
+        kind="destructive"
         {...actOn(store.trash.deleteNotes)}
       />
     </View>

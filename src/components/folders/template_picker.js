@@ -1,10 +1,10 @@
 import {observer} from 'mobx-react';
-import {useAnswer} from '../hooks/use_answer';
+import {useAsync} from '../hooks/use_async';
 import Chip, {ChipScroller} from '../parts/chip';
 import {SectionLabel} from '../parts/group';
 
 export default observer(function TemplatePicker({draft}) {
-  useAnswer(draft.loadTemplates);
+  useAsync(draft.loadTemplates);
   return (
     <>
       <SectionLabel

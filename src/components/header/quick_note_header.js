@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {TextButton} from '../parts/button';
-import Later from '../parts/later';
+import Deferred from '../parts/deferred';
 import TopBar from './top_bar';
 
 export default function QuickNoteHeader({note}) {
@@ -18,9 +18,9 @@ export default function QuickNoteHeader({note}) {
 
   return (
     <TopBar title="Quick note" face="name">
-      <Later>
+      <Deferred>
         <TextButton title="Done" onPress={finish} />
-      </Later>
+      </Deferred>
     </TopBar>
   );
 }

@@ -4,19 +4,19 @@ import {ROW_MOVES} from '../checklists/row_moves';
 import {openSheet} from '../sheets/open';
 import Toolbar, {Tool} from './toolbar';
 
-const WritingToolbar = observer(({note, page}) => {
-  const {bold, italic, heading, bulletList, orderedList, link} = page.formats;
+const WritingToolbar = observer(({note, editor}) => {
+  const {bold, italic, heading, bulletList, orderedList, link} = editor.formats;
 
   async function editLink() {
     const answer = await openSheet('link', {href: link, onOpen: note.openLink});
     if (answer) {
-      page.setLink(answer.href);
+      editor.setLink(answer.href);
     }
   }
   const format =
     (command, ...args) =>
     () =>
-      page.command(command, ...args);
+      editor.command(command, ...args);
 
   return (
     <Toolbar label="Writing tools">
@@ -66,7 +66,7 @@ const WritingToolbar = observer(({note, page}) => {
         label="Add photo"
         icon="image"
         onPress={() =>
-          note.attachPhotos({inWriting: true, placeImages: page.placeImages})
+          note.attachPhotos({inWriting: true, placeImages: editor.placeImages})
         }
       />
       <Tool
@@ -105,10 +105,10 @@ function ChecklistToolbar({note}) {
 }
 
 /** Follows the focus: checklist tools in a checklist, otherwise formatting. */
-export default observer(function NoteToolbar({note, page}) {
+export default observer(function NoteToolbar({note, editor}) {
   return note.typing_line_id ? (
     <ChecklistToolbar note={note} />
   ) : (
-    <WritingToolbar note={note} page={page} />
+    <WritingToolbar note={note} editor={editor} />
   );
 });

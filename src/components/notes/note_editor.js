@@ -2,10 +2,10 @@ import {Pressable, StyleSheet} from 'react-native';
 import {TOUCH, TYPE} from '../../theme/tokens';
 import Checklists from '../checklists/checklists';
 import NoteToolbar from '../keyboard/note_toolbar';
-import Later from '../parts/later';
-import ScrollingPage from '../parts/scrolling_page';
+import Deferred from '../parts/deferred';
+import ScrollArea from '../parts/scroll_area';
 import Screen from '../shell/screen';
-import useWritingPage from '../writing/use_writing_page';
+import useEditor from '../writing/use_editor';
 import Writing from '../writing/writing';
 import Attachments from './attachments';
 import {FolderLine} from './folder_line';
@@ -15,41 +15,41 @@ import Tags from './tags';
 
 /** `start` says where the cursor begins: title, writing, tags or checklist. */
 export default function NoteEditor({note, start}) {
-  const page = useWritingPage(note, start === 'writing');
+  const editor = useEditor(note, start === 'writing');
   return (
     <Screen
       footer={
-        <Later>
-          <NoteToolbar note={note} page={page} />
-        </Later>
+        <Deferred>
+          <NoteToolbar note={note} editor={editor} />
+        </Deferred>
       }>
-      <Later>
+      <Deferred>
         <SaveFailure note={note} />
-      </Later>
-      <ScrollingPage>
-        <Later height={TYPE.tiny.lineHeight}>
+      </Deferred>
+      <ScrollArea>
+        <Deferred height={TYPE.tiny.lineHeight}>
           <FolderLine note={note} />
-        </Later>
+        </Deferred>
         <NoteHeading
           note={note}
           startsInTitle={start === 'title'}
-          focusWriting={page.focus}
+          focusWriting={editor.focus}
         />
-        <Later height={TOUCH} unless={start === 'tags'}>
+        <Deferred height={TOUCH} unless={start === 'tags'}>
           <Tags note={note} startsEditing={start === 'tags'} />
-        </Later>
-        <Writing note={note} page={page} />
-        <Later unless={start === 'checklist'}>
+        </Deferred>
+        <Writing note={note} editor={editor} />
+        <Deferred unless={start === 'checklist'}>
           <Checklists note={note} />
           <Attachments note={note} />
-        </Later>
+        </Deferred>
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={() => note.checklists.length === 0 && page.focus()}
+          onPress={() => note.checklists.length === 0 && editor.focus()}
           style={styles.rest}
         />
-      </ScrollingPage>
+      </ScrollArea>
     </Screen>
   );
 }

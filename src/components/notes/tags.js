@@ -4,7 +4,7 @@ import {useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import layout from '../../theme/layout';
 import {TOUCH} from '../../theme/tokens';
-import {useAnswer} from '../hooks/use_answer';
+import {useAsync} from '../hooks/use_async';
 import Chip, {ChipScroller} from '../parts/chip';
 import Icon from '../parts/icon';
 import Input from '../parts/input';
@@ -15,7 +15,7 @@ const TagInput = observer(({note, onDone}) => {
   const {tags} = note;
   const [text, setText] = useState('');
   const unfinished = useRef('');
-  const {answer: suggestions = []} = useAnswer(
+  const {data: suggestions = []} = useAsync(
     useCallback(() => note.tagSuggestions(text, tags), [note, text, tags]),
   );
   function type(next) {

@@ -1,7 +1,7 @@
 import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../theme/theme';
 import {FLOATING_CLEARANCE} from '../../theme/tokens';
-import useAfter from '../hooks/use_after';
+import useDelay from '../hooks/use_delay';
 import Button from './button';
 import Tile from './tile';
 import Txt from './txt';
@@ -16,7 +16,7 @@ export default function EmptyState({
 }) {
   return (
     <ScrollView
-      contentContainerStyle={styles.page}
+      contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled">
       <Tile icon={icon} color={color} size={80} />
       <Txt role="heading" face="title" style={[styles.text, styles.title]}>
@@ -32,11 +32,11 @@ export default function EmptyState({
 
 export function Loading() {
   const {colors} = useTheme();
-  return useAfter(300) ? (
+  return useDelay(300) ? (
     <ActivityIndicator
       aria-label="Loading"
       color={colors.accent}
-      style={styles.page}
+      style={styles.content}
     />
   ) : null;
 }
@@ -58,7 +58,7 @@ export function Loaded({status, onRetry, children}) {
 }
 
 const styles = StyleSheet.create({
-  page: {
+  content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

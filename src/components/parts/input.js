@@ -6,7 +6,7 @@ import {CORNER, TOUCH, TYPE} from '../../theme/tokens';
 import useAnnouncement from '../hooks/use_announcement';
 import {IconButton} from './button';
 import Icon from './icon';
-import {PageContext} from './scrolling_page';
+import {ScrollAreaContext} from './scroll_area';
 import Txt from './txt';
 
 /** A bare text input that keeps itself in view above the keyboard. */
@@ -20,7 +20,7 @@ export default function Input({
 }) {
   const {colors} = useTheme();
   const styles = useStyles();
-  const page = useContext(PageContext);
+  const area = useContext(ScrollAreaContext);
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current, []);
 
@@ -36,7 +36,7 @@ export default function Input({
       scrollEnabled={!props.multiline}
       style={[styles.input, type, props.multiline && {lineHeight}, style]}
       onFocus={event => {
-        page?.reveal(input);
+        area?.reveal(input);
         onFocus?.(event);
       }}
       {...props}

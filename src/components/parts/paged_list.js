@@ -4,7 +4,7 @@ import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 
 // A new first row should push the others down, and not arrive out of sight.
-const FOLLOWS_TOP = {disabled: true};
+const KEEP_AT_TOP = {disabled: true};
 
 // FlashList throws if it hears of a row's size after the list has grown shorter.
 function cellWithin(count) {
@@ -40,7 +40,7 @@ export default function PagedList({pages, ...props}) {
       getItemType={item => item.kind}
       onEndReached={() => pages.loadMore()}
       onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={FOLLOWS_TOP}
+      maintainVisibleContentPosition={KEEP_AT_TOP}
       keyboardShouldPersistTaps="handled"
       {...props}
     />

@@ -5,7 +5,7 @@ import {counted} from '../../rules/words';
 import layout from '../../theme/layout';
 import {useTone} from '../../theme/theme';
 import SearchResult, {Marked} from '../cells/search_result';
-import useGo from '../hooks/use_go';
+import useScreens from '../hooks/use_screens';
 import Button from '../parts/button';
 import EmptyState, {Loaded} from '../parts/empty_state';
 import {Row} from '../parts/group';
@@ -15,14 +15,14 @@ import Tile from '../parts/tile';
 import Txt from '../parts/txt';
 
 function FolderResult({folder, words}) {
-  const go = useGo();
+  const screens = useScreens();
   return (
     <Row
       leading={<Tile icon={folder.icon} color={folder.color} />}
       title={<Marked runs={markWords(folder.name, words)} />}
       weight="semibold"
       detail={`Folder with ${counted(folder.note_count, 'note')}`}
-      onPress={() => go.showFolder(folder.id)}
+      onPress={() => screens.showFolder(folder.id)}
     />
   );
 }
@@ -106,7 +106,7 @@ export default observer(function SearchResults({search}) {
           data={items}
           renderItem={renderItem}
           keyboardDismissMode="on-drag"
-          contentContainerStyle={layout.page}
+          contentContainerStyle={layout.content}
           ListFooterComponent={
             search.cursor && (
               <Button

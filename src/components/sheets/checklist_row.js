@@ -11,7 +11,7 @@ import Chip from '../parts/chip';
 import {Group, Row} from '../parts/group';
 import Input from '../parts/input';
 import Txt from '../parts/txt';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {useCloseSheet} from './sheet';
 
 function Parts({note, row, sources}) {
   const styles = useStyles();
@@ -46,18 +46,18 @@ function Parts({note, row, sources}) {
 
 /** A merged, linked or copied row: its parts, and its moves. Answers with an action to run. */
 export default function ChecklistRowSheet({note, lineId}) {
-  const answer = useAnswerSheet();
+  const close = useCloseSheet();
   // Held still, since editing a part can take it out of the row.
   const [{row}] = useState(() => note.rowOf(lineId));
   const footer = (
     <View style={layout.row}>
       <Button
         title="Delete item"
-        kind="wary"
+        kind="destructive"
         style={layout.fill}
-        onPress={() => answer(() => note.removeRow(lineId))}
+        onPress={() => close(() => note.removeRow(lineId))}
       />
-      <Button title="Done" style={layout.fill} onPress={() => answer()} />
+      <Button title="Done" style={layout.fill} onPress={() => close()} />
     </View>
   );
   return (
@@ -77,7 +77,7 @@ export default function ChecklistRowSheet({note, lineId}) {
             <Chip
               key={direction}
               title={label}
-              onPress={() => answer(() => note.shiftRow(lineId, direction))}
+              onPress={() => close(() => note.shiftRow(lineId, direction))}
             />
           ))}
         </View>

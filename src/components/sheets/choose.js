@@ -4,7 +4,7 @@ import {GroupItem, Row} from '../parts/group';
 import Icon from '../parts/icon';
 import {SearchInput} from '../parts/input';
 import Tile from '../parts/tile';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {useCloseSheet} from './sheet';
 
 const LONG_LIST = 9;
 
@@ -17,7 +17,7 @@ export const NoMatches = ({title = 'No matches'}) => (
 );
 
 export default function ChooseSheet({title, subtitle, options, chosen, none}) {
-  const answer = useAnswerSheet();
+  const close = useCloseSheet();
   const [query, setQuery] = useState('');
   const isLong = options.length > LONG_LIST;
   const shown = options.filter(it =>
@@ -32,7 +32,7 @@ export default function ChooseSheet({title, subtitle, options, chosen, none}) {
         trailing={
           value === chosen && <Icon name="check" size={20} color="accent" />
         }
-        onPress={() => answer(value)}
+        onPress={() => close(value)}
         {...words}
       />
     </GroupItem>

@@ -3,18 +3,18 @@ import layout from '../../theme/layout';
 import Button from '../parts/button';
 import {Group} from '../parts/group';
 import Txt from '../parts/txt';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {useCloseSheet} from './sheet';
 
 export function YesOrNo({action, cancel = 'Cancel', isDestructive}) {
-  const answer = useAnswerSheet();
+  const close = useCloseSheet();
   return (
     <>
       <Button
         title={action}
         kind={isDestructive ? 'danger' : 'main'}
-        onPress={() => answer(true)}
+        onPress={() => close(true)}
       />
-      <Button title={cancel} kind="plain" onPress={() => answer(false)} />
+      <Button title={cancel} kind="plain" onPress={() => close(false)} />
     </>
   );
 }

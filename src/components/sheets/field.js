@@ -11,7 +11,7 @@ import Chip from '../parts/chip';
 import {Group, Row, SectionLabel} from '../parts/group';
 import {BoxedInput, Problem} from '../parts/input';
 import {confirmDiscard} from './open';
-import Sheet, {focusInSheet, useAnswerSheet} from './sheet';
+import Sheet, {focusInSheet, useCloseSheet} from './sheet';
 
 const BLANK = {name: '', type: 'text', options: []};
 
@@ -46,7 +46,7 @@ function fromForm(form) {
 
 /** Answers with the edited field, or 'remove'. `saved` is the field as stored. */
 export default function FieldSheet({field, saved, others, defaultCurrency}) {
-  const answer = useAnswerSheet();
+  const close = useCloseSheet();
   const [first] = useState(() =>
     toForm(field ?? BLANK, saved, defaultCurrency),
   );
@@ -65,7 +65,7 @@ export default function FieldSheet({field, saved, others, defaultCurrency}) {
     }
   }
 
-  const finish = () => (problems ? setTried(true) : answer(fromForm(form)));
+  const finish = () => (problems ? setTried(true) : close(fromForm(form)));
 
   const footer = (
     <>
@@ -74,9 +74,9 @@ export default function FieldSheet({field, saved, others, defaultCurrency}) {
         {field && (
           <Button
             title="Remove field"
-            kind="wary"
+            kind="destructive"
             style={layout.fill}
-            onPress={() => answer('remove')}
+            onPress={() => close('remove')}
           />
         )}
         <Button title="Done" style={layout.fill} onPress={finish} />

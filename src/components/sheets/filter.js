@@ -6,10 +6,10 @@ import layout from '../../theme/layout';
 import {FILTER_INPUTS} from '../fields/filter_inputs';
 import Button from '../parts/button';
 import {SectionLabel} from '../parts/group';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {useCloseSheet} from './sheet';
 
 export default observer(function FilterSheet({list}) {
-  const close = useAnswerSheet();
+  const close = useCloseSheet();
   const {filters, folder, conditions} = list;
   const count = conditions.length > 0 ? list.match_count : folder.note_count;
   const footer = (

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {FOLDER_ICONS} from '../../theme/tokens';
 import {IconChoice} from '../folders/look_picker';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {useCloseSheet} from './sheet';
 
 export default function IconsSheet({icon, color}) {
-  const answer = useAnswerSheet();
+  const close = useCloseSheet();
   return (
     <Sheet title="Icon">
       <View style={styles.grid}>
@@ -14,7 +14,7 @@ export default function IconsSheet({icon, color}) {
             name={name}
             color={color}
             selected={name === icon}
-            onPress={() => answer(name)}
+            onPress={() => close(name)}
           />
         ))}
       </View>

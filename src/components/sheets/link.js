@@ -5,18 +5,18 @@ import layout from '../../theme/layout';
 import Button from '../parts/button';
 import {BoxedInput} from '../parts/input';
 import {useCheckedText} from './prompt';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {useCloseSheet} from './sheet';
 
 const read = text =>
   isSafeLink(text) ? {content: {data: text}} : readValue({type: 'link'}, text);
 
 /** Answers `{href}`, with none to take the link away. */
 export default function LinkSheet({href = '', onOpen}) {
-  const answer = useAnswerSheet();
+  const close = useCloseSheet();
   const {input, submit} = useCheckedText(
     href,
     text => read(text).problem,
-    text => answer({href: read(text).content?.data}),
+    text => close({href: read(text).content?.data}),
   );
   const footer = (
     <>
@@ -31,9 +31,9 @@ export default function LinkSheet({href = '', onOpen}) {
           />
           <Button
             title="Remove link"
-            kind="wary"
+            kind="destructive"
             style={layout.fill}
-            onPress={() => answer({})}
+            onPress={() => close({})}
           />
         </View>
       )}

@@ -12,12 +12,12 @@ import {Group, Row} from '../parts/group';
 import {BoxedInput} from '../parts/input';
 import {FolderTile} from './choose';
 import {useCheckedText} from './prompt';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {useCloseSheet} from './sheet';
 
 /** Asks where to, shows what will become of each value, and answers with the folder. */
 export default observer(function MoveSheet({noteIds, fromId}) {
   const store = useStore();
-  const answer = useAnswerSheet();
+  const close = useCloseSheet();
   const [{isNaming, folder, preview}, setStep] = useState({});
   const title = `Move ${counted(noteIds.length, 'note')} to`;
   const back = () => setStep({});
@@ -42,7 +42,7 @@ export default observer(function MoveSheet({noteIds, fromId}) {
         subtitle="Writing, checklists, reminders and attachments move as they are. Retained values stay on the note."
         onBack={back}
         isTall={noteIds.length > 2}
-        footer={<Button title="Confirm" onPress={() => answer(folder)} />}
+        footer={<Button title="Confirm" onPress={() => close(folder)} />}
         list={{
           data: preview.rows,
           renderItem: ({item}) => <MovePreviewCell row={item} />,

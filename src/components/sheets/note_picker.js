@@ -11,7 +11,7 @@ import {GroupItem, Row} from '../parts/group';
 import {SearchInput} from '../parts/input';
 import TickBox from '../parts/tick_box';
 import {FolderTile, NoMatches} from './choose';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {useCloseSheet} from './sheet';
 
 /** Answers with notes: one, or with `picksRecipes`, any that have a checklist. */
 export default observer(function NotePickerSheet({
@@ -20,7 +20,7 @@ export default observer(function NotePickerSheet({
   hiddenIds = [],
 }) {
   const {folders} = useStore();
-  const answer = useAnswerSheet();
+  const close = useCloseSheet();
   const search = useModel(Search, {lists_all: true, has_items: picksRecipes});
   const [picked, setPicked] = useState([]);
   useEffect(() => {
@@ -49,7 +49,7 @@ export default observer(function NotePickerSheet({
           title={note.label}
           detail={dotted(folder.name, note.excerpt)}
           detailLines={1}
-          onPress={() => answer([note])}
+          onPress={() => close([note])}
           {...asOneOfMany}
         />
       </GroupItem>
@@ -72,7 +72,7 @@ export default observer(function NotePickerSheet({
                 : 'Link recipes'
             }
             disabled={picked.length === 0}
-            onPress={() => answer(picked)}
+            onPress={() => close(picked)}
           />
         )
       }

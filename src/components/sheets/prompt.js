@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import Button from '../parts/button';
 import {BoxedInput} from '../parts/input';
-import Sheet, {focusInSheet, useAnswerSheet} from './sheet';
+import Sheet, {focusInSheet, useCloseSheet} from './sheet';
 
 /**
  * One line of text that `check` must find no problem with. Gives `input`, props
@@ -36,7 +36,7 @@ export default function PromptSheet({
   action,
   check,
 }) {
-  const {input, submit} = useCheckedText(initial, check, useAnswerSheet());
+  const {input, submit} = useCheckedText(initial, check, useCloseSheet());
   return (
     <Sheet title={title} footer={<Button title={action} onPress={submit} />}>
       <BoxedInput label={label} {...input} />

@@ -5,7 +5,7 @@ import {
   REPEATS,
   fromLocalTime,
   quickTimes,
-  standingOf,
+  reminderStatus,
   timeProblem,
   toLocalTime,
 } from '../../rules/repeats';
@@ -15,12 +15,12 @@ import Button from '../parts/button';
 import Chip from '../parts/chip';
 import {Group, Row, SectionLabel} from '../parts/group';
 import {Problem} from '../parts/input';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {useCloseSheet} from './sheet';
 
 const startingForm = (reminder, now) =>
   reminder
     ? {
-        local_at: toLocalTime(standingOf(reminder, now).fire_at),
+        local_at: toLocalTime(reminderStatus(reminder, now).fire_at),
         repeat: reminder.repeat,
       }
     : {local_at: quickTimes(now)[0].local_at, repeat: 'none'};
@@ -29,7 +29,7 @@ const startingForm = (reminder, now) =>
 export default function ReminderSheet({reminder}) {
   const store = useStore();
   const {DatePicker} = useViews();
-  const answer = useAnswerSheet();
+  const close = useCloseSheet();
   const [first] = useState(() => startingForm(reminder, store.now()));
   const [form, setForm] = useState(first);
   const [picking, setPicking] = useState(null);
@@ -46,15 +46,15 @@ export default function ReminderSheet({reminder}) {
   }
 
   // Left as it was, a monthly reminder keeps the day that it started on.
-  const save = () => answer(reminder && form === first ? undefined : form);
+  const save = () => close(reminder && form === first ? undefined : form);
   const footer = (
     <View style={layout.row}>
       {reminder && (
         <Button
           title="Remove"
-          kind="wary"
+          kind="destructive"
           style={layout.fill}
-          onPress={() => answer('remove')}
+          onPress={() => close('remove')}
         />
       )}
       <Button

@@ -8,7 +8,7 @@ import layout from '../../theme/layout';
 import {themed, useTheme} from '../../theme/theme';
 import {MARGIN, SHEET_CORNER} from '../../theme/tokens';
 import {IconButton} from '../parts/button';
-import ScrollingPage from '../parts/scrolling_page';
+import ScrollArea from '../parts/scroll_area';
 import Txt from '../parts/txt';
 
 const FALL = {duration: 130};
@@ -24,7 +24,7 @@ export function focusInSheet(input) {
 }
 
 /** Returns a function that closes the sheet with an answer. */
-export function useAnswerSheet() {
+export function useCloseSheet() {
   const sheet = useSheetRef();
   return answer => sheet.current.hide({answer});
 }
@@ -46,7 +46,7 @@ export default function Sheet({
 }) {
   const styles = useStyles();
   const {colors} = useTheme();
-  const answer = useAnswerSheet();
+  const close = useCloseSheet();
   const scrolling = {
     keyboardShouldPersistTaps: 'handled',
     style: isTall ? layout.fill : styles.scroller,
@@ -83,7 +83,7 @@ export default function Sheet({
           icon="close"
           size={20}
           color="soft"
-          onPress={async () => (await mayClose()) && answer()}
+          onPress={async () => (await mayClose()) && close()}
         />
       </View>
       {!!subtitle && (
@@ -97,9 +97,9 @@ export default function Sheet({
           <FlatList {...scrolling} {...list} />
         </>
       ) : (
-        <ScrollingPage Scroller={ScrollView} {...scrolling}>
+        <ScrollArea Scroller={ScrollView} {...scrolling}>
           {children}
-        </ScrollingPage>
+        </ScrollArea>
       )}
       <View style={[styles.inset, styles.footer]}>{footer}</View>
     </ActionSheet>

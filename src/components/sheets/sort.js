@@ -2,10 +2,10 @@ import {typeOf} from '../../rules/field_types';
 import {sortChoices} from '../../rules/sorting';
 import {Group, Row} from '../parts/group';
 import Icon from '../parts/icon';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {useCloseSheet} from './sheet';
 
 export default function SortSheet({list}) {
-  const close = useAnswerSheet();
+  const close = useCloseSheet();
   const {folder} = list;
   return (
     <Sheet

@@ -5,19 +5,19 @@ import layout from '../../theme/layout';
 import {useStore} from '../app_context';
 import VersionChanges from '../history/version_changes';
 import VersionContent from '../history/version_content';
-import {useAnswer} from '../hooks/use_answer';
+import {useAsync} from '../hooks/use_async';
 import Button from '../parts/button';
 import Chip from '../parts/chip';
 import {Loaded} from '../parts/empty_state';
 import Txt from '../parts/txt';
-import Sheet, {useAnswerSheet} from './sheet';
+import Sheet, {useCloseSheet} from './sheet';
 
 /** Answers true to restore the version. */
 export default function VersionSheet({noteId, version}) {
   const store = useStore();
-  const close = useAnswerSheet();
+  const close = useCloseSheet();
   const [showsWhole, setShowsWhole] = useState(false);
-  const {status, answer, retry} = useAnswer(
+  const {status, data, retry} = useAsync(
     useCallback(
       () => store.versions.preview(noteId, version),
       [store, noteId, version],
@@ -27,7 +27,7 @@ export default function VersionSheet({noteId, version}) {
     <>
       <Button
         title="Restore this version"
-        disabled={!answer}
+        disabled={!data}
         onPress={() => close(true)}
       />
       <Txt face="small" color="soft" style={layout.centred}>
@@ -59,9 +59,9 @@ export default function VersionSheet({noteId, version}) {
         </View>
         <Loaded status={status} onRetry={retry}>
           {showsWhole ? (
-            <VersionContent {...answer?.content} />
+            <VersionContent {...data?.content} />
           ) : (
-            <VersionChanges changes={answer?.changes} />
+            <VersionChanges changes={data?.changes} />
           )}
         </Loaded>
       </View>

@@ -11,7 +11,7 @@ import layout from '../../theme/layout';
 import {themed, useTheme} from '../../theme/theme';
 import {MARGIN, SHEET_CORNER} from '../../theme/tokens';
 import {useStore} from '../app_context';
-import useAfter from '../hooks/use_after';
+import useDelay from '../hooks/use_delay';
 import useAnnouncement from '../hooks/use_announcement';
 import useBottomInset from '../hooks/use_bottom_inset';
 import Txt from '../parts/txt';
@@ -20,8 +20,8 @@ const ProgressSheet = observer(({jobs}) => {
   const styles = useStyles();
   const {colors} = useTheme();
   const paddingBottom = useBottomInset() + 2 * MARGIN;
-  const isSlow = useAfter(250);
-  const percent = Math.round(jobs.share * 100);
+  const isSlow = useDelay(250);
+  const percent = Math.round(jobs.fraction * 100);
   useAnnouncement(isSlow && jobs.title);
   useEffect(() => {
     if (Platform.OS === 'android') {

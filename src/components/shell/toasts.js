@@ -6,7 +6,7 @@ import {themed} from '../../theme/theme';
 import {CORNER} from '../../theme/tokens';
 import {useStore} from '../app_context';
 import useAnnouncement from '../hooks/use_announcement';
-import useGo from '../hooks/use_go';
+import useScreens from '../hooks/use_screens';
 import {IconButton, TextButton} from '../parts/button';
 import Icon from '../parts/icon';
 import Txt from '../parts/txt';
@@ -52,7 +52,7 @@ function Toast({message, detail, is_error, action, onAct, onDismiss, style}) {
 export default observer(function Toasts({style}) {
   const {notes, toasts} = useStore();
   const {params} = useRoute();
-  const go = useGo();
+  const screens = useScreens();
   if (!useIsFocused()) {
     return null;
   }
@@ -66,7 +66,7 @@ export default observer(function Toasts({style}) {
           is_error
           style={style}
           action={{label: 'Open'}}
-          onAct={() => go.showNote(unsaved.id)}
+          onAct={() => screens.showNote(unsaved.id)}
         />
       )}
       {toasts.shown.map(toast => (

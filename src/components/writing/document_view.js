@@ -4,7 +4,12 @@ import {themed} from '../../theme/theme';
 import {FONTS} from '../../theme/tokens';
 import Txt from '../parts/txt';
 import Picture from './picture';
-import {HEADING_GAP, IMAGE_GAP, LIST_INDENT, headingFace} from './writing_look';
+import {
+  HEADING_GAP,
+  IMAGE_GAP,
+  LIST_INDENT,
+  headingFace,
+} from './writing_style';
 
 function Run({node}) {
   const styles = useStyles();

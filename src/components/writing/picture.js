@@ -3,7 +3,7 @@ import {Image, View} from 'react-native';
 import {themed} from '../../theme/theme';
 import {CORNER} from '../../theme/tokens';
 import {useStore} from '../app_context';
-import {useAnswer} from '../hooks/use_answer';
+import {useAsync} from '../hooks/use_async';
 import Icon from '../parts/icon';
 
 const withShape = uri =>
@@ -19,15 +19,15 @@ const withShape = uri =>
 export default function Picture({fileName, style}) {
   const styles = useStyles();
   const {notes} = useStore();
-  const {answer} = useAnswer(
+  const {data} = useAsync(
     useCallback(() => notes.uriOf(fileName).then(withShape), [notes, fileName]),
   );
-  return answer ? (
+  return data ? (
     <Image
       aria-label="Photo"
-      source={{uri: answer.uri}}
+      source={{uri: data.uri}}
       resizeMethod="resize"
-      style={[styles.picture, {aspectRatio: answer.aspectRatio}, style]}
+      style={[styles.picture, {aspectRatio: data.aspectRatio}, style]}
     />
   ) : (
     <View style={[styles.picture, styles.absent, style]}>

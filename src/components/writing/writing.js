@@ -18,52 +18,52 @@ import {EMPTY_DOCUMENT, openingBlocks} from '../../rules/document';
 import {useTheme} from '../../theme/theme';
 import {isSame} from '../../utils/compare';
 import {useViews} from '../app_context';
-import useAfter from '../hooks/use_after';
-import {PageContext} from '../parts/scrolling_page';
+import useDelay from '../hooks/use_delay';
+import {ScrollAreaContext} from '../parts/scroll_area';
 import Txt from '../parts/txt';
 import DocumentView from './document_view';
-import KeyCatcher from './key_catcher';
-import {BRIDGES, PAGE_SOURCE, PLACEHOLDER, pageVariables} from './page_source';
-import {SMALLEST_HEIGHT, WRITING_PADDING} from './writing_look';
+import KeystrokeCatcher from './keystroke_catcher';
+import {BRIDGES, EDITOR_HTML, PLACEHOLDER, themeVariables} from './editor_html';
+import {SMALLEST_HEIGHT, WRITING_PADDING} from './writing_style';
 
 const FIRST_CHARACTERS = 1500;
-const SEE_THROUGH = {webview: {backgroundColor: 'transparent'}};
+const TRANSPARENT = {webview: {backgroundColor: 'transparent'}};
 
-const Editor = memo(({page}) => {
+const Editor = memo(({editor}) => {
   const {EditorFrame} = useViews();
   const {colors} = useTheme();
   const {fontScale} = useWindowDimensions();
   const bridgeExtensions = useMemo(() => {
     const listeners = {
-      [CoreEditorActionType.EditorReady]: page.started,
-      [CoreEditorActionType.DocumentHeight]: page.resized,
-      sheaf: page.heard,
+      [CoreEditorActionType.EditorReady]: editor.started,
+      [CoreEditorActionType.DocumentHeight]: editor.resized,
+      sheaf: editor.onMessage,
     };
     const onEditorMessage = ({type, payload}) => listeners[type]?.(payload);
     return [
       ...BRIDGES,
       new BridgeExtension({forceName: 'sheaf', onEditorMessage}),
     ];
-  }, [page]);
+  }, [editor]);
   const bridge = useEditorBridge({
     bridgeExtensions,
-    customSource: PAGE_SOURCE,
+    customSource: EDITOR_HTML,
     dynamicHeight: true,
     disableColorHighlight: true,
-    theme: SEE_THROUGH,
+    theme: TRANSPARENT,
   });
   useLayoutEffect(() => {
-    Object.assign(page.link, {
+    Object.assign(editor.link, {
       bridge,
-      variables: pageVariables(colors, fontScale),
+      variables: themeVariables(colors, fontScale),
     });
-    page.dress();
+    editor.applyTheme();
   });
-  return <EditorFrame editor={bridge} onDeath={page.died} />;
+  return <EditorFrame editor={bridge} onDeath={editor.died} />;
 });
 
-const FirstLook = observer(({note, page}) => (
-  <Pressable onPress={page.focus} tabIndex={-1} style={styles.firstLook}>
+const NativePreview = observer(({note, editor}) => (
+  <Pressable onPress={editor.focus} tabIndex={-1} style={styles.preview}>
     {isSame(note.body, EMPTY_DOCUMENT) ? (
       <Txt face="writing" color="hint">
         {PLACEHOLDER}
@@ -75,32 +75,35 @@ const FirstLook = observer(({note, page}) => (
 ));
 
 /** A note's writing: drawn natively at once, then by the editor when it is ready. */
-export default observer(function Writing({note, page}) {
-  const scroller = useContext(PageContext);
+export default observer(function Writing({note, editor}) {
+  const scroller = useContext(ScrollAreaContext);
   const frame = useRef(null);
   // Starting the editor is slow, and must not hold up the first drawing.
-  const mayStart = useAfter(50);
+  const mayStart = useDelay(50);
   const revealCaret = useRef(
-    () => page.caret && scroller.reveal(frame, page.caret),
+    () => editor.caret && scroller.reveal(frame, editor.caret),
   ).current;
-  useEffect(() => reaction(() => page.caret, revealCaret), [page, revealCaret]);
+  useEffect(
+    () => reaction(() => editor.caret, revealCaret),
+    [editor, revealCaret],
+  );
   return (
     <View ref={frame} collapsable={false} onLayout={revealCaret}>
-      {!page.is_ready && <FirstLook note={note} page={page} />}
-      {page.wants_focus && (
-        <KeyCatcher note={note} onBlur={page.stopWantingFocus} />
+      {!editor.is_ready && <NativePreview note={note} editor={editor} />}
+      {editor.wants_focus && (
+        <KeystrokeCatcher note={note} onBlur={editor.stopWantingFocus} />
       )}
       <View
         collapsable={false}
-        style={page.is_ready ? {height: page.height} : styles.unseen}>
-        {mayStart && <Editor key={page.generation} page={page} />}
+        style={editor.is_ready ? {height: editor.height} : styles.unseen}>
+        {mayStart && <Editor key={editor.generation} editor={editor} />}
       </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  firstLook: {minHeight: SMALLEST_HEIGHT, paddingVertical: WRITING_PADDING},
+  preview: {minHeight: SMALLEST_HEIGHT, paddingVertical: WRITING_PADDING},
   unseen: {
     position: 'absolute',
     left: 0,

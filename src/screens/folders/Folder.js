@@ -3,8 +3,8 @@ import {observer} from 'mobx-react';
 import FolderNotes from '../../components/folders/folder_notes';
 import SelectionBar from '../../components/folders/selection_bar';
 import FolderHeader from '../../components/header/folder_header';
-import useFresh from '../../components/hooks/use_fresh';
-import useGo from '../../components/hooks/use_go';
+import useLibraryRefresh from '../../components/hooks/use_library_refresh';
+import useScreens from '../../components/hooks/use_screens';
 import useLeaveWhen from '../../components/hooks/use_leave_when';
 import useModel from '../../components/hooks/use_model';
 import {FloatingButton} from '../../components/parts/button';
@@ -12,10 +12,10 @@ import Screen from '../../components/shell/screen';
 import NoteList from '../../stores/models/NoteList';
 
 export default observer(function FolderScreen({route, navigation}) {
-  const go = useGo();
+  const screens = useScreens();
   const list = useModel(NoteList, {folder_id: route.params.id});
   const {folder, is_selecting} = list;
-  useFresh(list.update);
+  useLibraryRefresh(list.update);
   useLeaveWhen(!folder);
   // The system's Back leaves Select mode first.
   usePreventRemove(is_selecting, list.stopSelecting);
@@ -24,7 +24,7 @@ export default observer(function FolderScreen({route, navigation}) {
   }
   function addNote() {
     if (navigation.isFocused()) {
-      go.showNewNote(folder);
+      screens.showNewNote(folder);
       // A filter would probably hide it.
       list.setFilters({});
     }

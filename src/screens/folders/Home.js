@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../components/app_context';
 import FolderList from '../../components/folders/folder_list';
 import HomeHeader from '../../components/header/home_header';
-import useGo from '../../components/hooks/use_go';
+import useScreens from '../../components/hooks/use_screens';
 import {FloatingButton} from '../../components/parts/button';
 import {SearchFrame} from '../../components/parts/input';
 import Touchable from '../../components/parts/touchable';
@@ -13,7 +13,7 @@ import {MARGIN} from '../../theme/tokens';
 
 export default function HomeScreen({navigation}) {
   const {notes} = useStore();
-  const go = useGo();
+  const screens = useScreens();
   return (
     <Screen
       floating={
@@ -21,7 +21,7 @@ export default function HomeScreen({navigation}) {
           title="Quick note"
           icon="write"
           onPress={() =>
-            navigation.isFocused() && go.showQuickNote(notes.create())
+            navigation.isFocused() && screens.showQuickNote(notes.create())
           }
         />
       }>

@@ -1,7 +1,7 @@
 import {Fragment, useCallback} from 'react';
 import {ScrollView} from 'react-native';
 import {useStore} from '../../components/app_context';
-import {useFreshAnswer} from '../../components/hooks/use_answer';
+import {useLibraryQuery} from '../../components/hooks/use_async';
 import EmptyState, {Loaded} from '../../components/parts/empty_state';
 import {Group, Row, SectionLabel} from '../../components/parts/group';
 import {openSheet} from '../../components/sheets/open';
@@ -22,9 +22,9 @@ export default function HistoryScreen({route, navigation}) {
   const noteId = route.params.id;
   const {
     status,
-    answer: versions = [],
+    data: versions = [],
     retry,
-  } = useFreshAnswer(
+  } = useLibraryQuery(
     useCallback(() => store.versions.list(noteId), [store, noteId]),
   );
   const days = groupBy(versions, version =>
@@ -50,7 +50,7 @@ export default function HistoryScreen({route, navigation}) {
             message="Sheaf keeps a version every five minutes while you edit, and before a move or a restore."
           />
         ) : (
-          <ScrollView contentContainerStyle={layout.page}>
+          <ScrollView contentContainerStyle={layout.content}>
             {[...days].map(([day, ofDay]) => (
               <Fragment key={day}>
                 <SectionLabel title={day} />

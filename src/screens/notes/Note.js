@@ -2,22 +2,22 @@ import {observer} from 'mobx-react';
 import {useLayoutEffect} from 'react';
 import Header from '../../components/header/header';
 import NoteButtons from '../../components/header/note_buttons';
-import useFresh from '../../components/hooks/use_fresh';
+import useLibraryRefresh from '../../components/hooks/use_library_refresh';
 import useHeldNote from '../../components/hooks/use_held_note';
 import useLeaveWhen from '../../components/hooks/use_leave_when';
 import NoteEditor from '../../components/notes/note_editor';
-import Later from '../../components/parts/later';
+import Deferred from '../../components/parts/deferred';
 
 export default observer(function NoteScreen({route}) {
   const note = useHeldNote(route.params.id);
-  useFresh(note.refreshLinks);
+  useLibraryRefresh(note.refreshLinks);
   useLayoutEffect(() => note.dropBlankLines, [note]);
   useLeaveWhen(note.deleted_at !== null);
   return (
     <>
-      <Later>
+      <Deferred>
         <Header right={<NoteButtons note={note} />} />
-      </Later>
+      </Deferred>
       <NoteEditor note={note} start={route.params.start} />
     </>
   );

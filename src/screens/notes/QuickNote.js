@@ -6,8 +6,8 @@ import {FolderChipLine} from '../../components/notes/folder_line';
 import NoteHeading from '../../components/notes/note_heading';
 import PlainWriting from '../../components/notes/plain_writing';
 import {SaveFailure} from '../../components/notes/save_state';
-import Later from '../../components/parts/later';
-import ScrollingPage from '../../components/parts/scrolling_page';
+import Deferred from '../../components/parts/deferred';
+import ScrollArea from '../../components/parts/scroll_area';
 import Screen from '../../components/shell/screen';
 import {TOUCH} from '../../theme/tokens';
 
@@ -18,21 +18,21 @@ export default function QuickNoteScreen({route}) {
   return (
     <Screen
       footer={
-        <Later>
+        <Deferred>
           <QuickToolbar note={note} />
-        </Later>
+        </Deferred>
       }>
       <QuickNoteHeader note={note} />
-      <Later>
+      <Deferred>
         <SaveFailure note={note} />
-      </Later>
-      <ScrollingPage>
-        <Later height={2 * TOUCH}>
+      </Deferred>
+      <ScrollArea>
+        <Deferred height={2 * TOUCH}>
           <FolderChipLine note={note} onChosen={focusWriting} />
           <NoteHeading note={note} focusWriting={focusWriting} />
-        </Later>
+        </Deferred>
         <PlainWriting note={note} inputRef={writing} />
-      </ScrollingPage>
+      </ScrollArea>
     </Screen>
   );
 }

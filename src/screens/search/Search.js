@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import BackButton from '../../components/header/back';
-import useFresh from '../../components/hooks/use_fresh';
+import useLibraryRefresh from '../../components/hooks/use_library_refresh';
 import useModel from '../../components/hooks/use_model';
 import {SearchInput} from '../../components/parts/input';
 import SearchFilters from '../../components/search/search_filters';
@@ -27,7 +27,7 @@ export default function SearchScreen({route}) {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const search = useModel(Search, route.params);
-  useFresh(search.refresh);
+  useLibraryRefresh(search.refresh);
   return (
     <Screen>
       <View style={[styles.top, {paddingTop: top}]}>

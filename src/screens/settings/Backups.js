@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {ScrollView} from 'react-native';
 import {useStore} from '../../components/app_context';
-import {useFreshAnswer} from '../../components/hooks/use_answer';
+import {useLibraryQuery} from '../../components/hooks/use_async';
 import Button from '../../components/parts/button';
 import EmptyState, {Loaded} from '../../components/parts/empty_state';
 import {Introduction} from '../../components/parts/group';
@@ -11,7 +11,7 @@ import layout from '../../theme/layout';
 
 export default observer(function BackupsScreen() {
   const {backups} = useStore();
-  const {status, retry} = useFreshAnswer(backups.list);
+  const {status, retry} = useLibraryQuery(backups.list);
   return (
     <Screen ruled>
       <Loaded status={status} onRetry={retry}>
@@ -23,7 +23,7 @@ export default observer(function BackupsScreen() {
             <Button title="Backup now" onPress={() => backups.backUpNow()} />
           </EmptyState>
         ) : (
-          <ScrollView contentContainerStyle={layout.page}>
+          <ScrollView contentContainerStyle={layout.content}>
             <Introduction text="These go if Sheaf is uninstalled or the phone is lost. Save a copy somewhere else to be safe." />
             <BackupList />
           </ScrollView>

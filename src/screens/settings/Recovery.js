@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useStore} from '../../components/app_context';
-import {useAnswer} from '../../components/hooks/use_answer';
+import {useAsync} from '../../components/hooks/use_async';
 import Button from '../../components/parts/button';
 import EmptyState from '../../components/parts/empty_state';
 import BackupList, {
@@ -10,7 +10,7 @@ import Screen from '../../components/shell/screen';
 
 export default observer(function RecoveryScreen() {
   const store = useStore();
-  useAnswer(store.backups.list);
+  useAsync(store.backups.list);
 
   async function tryAgain() {
     await store.start();

@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {version} from '../../../package.json';
 import {useStore} from '../../components/app_context';
-import {useFreshAnswer} from '../../components/hooks/use_answer';
+import {useLibraryQuery} from '../../components/hooks/use_async';
 import {
   Group,
   Row,
@@ -21,8 +21,8 @@ import layout from '../../theme/layout';
 export default observer(function SettingsScreen({navigation}) {
   const store = useStore();
   const {backups, folders, restores, settings, trash} = store;
-  const {answer: trashCount} = useFreshAnswer(trash.count);
-  useFreshAnswer(backups.list);
+  const {data: trashCount} = useLibraryQuery(trash.count);
+  useLibraryQuery(backups.list);
 
   async function chooseDefault() {
     const folder = await chooseFolder(
@@ -37,7 +37,7 @@ export default observer(function SettingsScreen({navigation}) {
 
   return (
     <Screen ruled>
-      <ScrollView contentContainerStyle={layout.page}>
+      <ScrollView contentContainerStyle={layout.content}>
         <SectionLabel title="Capture" />
         <Group>
           <Row

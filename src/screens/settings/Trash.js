@@ -2,8 +2,8 @@ import {observer} from 'mobx-react';
 import {useStore} from '../../components/app_context';
 import TrashItem from '../../components/cells/trash_item';
 import Header from '../../components/header/header';
-import {useFreshAnswer} from '../../components/hooks/use_answer';
-import useFresh from '../../components/hooks/use_fresh';
+import {useLibraryQuery} from '../../components/hooks/use_async';
+import useLibraryRefresh from '../../components/hooks/use_library_refresh';
 import useModel from '../../components/hooks/use_model';
 import {TextButton} from '../../components/parts/button';
 import EmptyState, {Loaded} from '../../components/parts/empty_state';
@@ -21,9 +21,9 @@ const PROMISE = `Items stay here for ${TRASH_DAYS} days, with their history and 
 export default observer(function TrashScreen() {
   const {trash} = useStore();
   const list = useModel(TrashList);
-  const {answer: count} = useFreshAnswer(trash.count);
+  const {data: count} = useLibraryQuery(trash.count);
   const {rows} = list;
-  useFresh(list.refresh);
+  useLibraryRefresh(list.refresh);
 
   async function empty() {
     const isSure = await confirm({
@@ -58,7 +58,7 @@ export default observer(function TrashScreen() {
           <PagedList
             pages={list}
             data={rows}
-            contentContainerStyle={layout.page}
+            contentContainerStyle={layout.content}
             ListHeaderComponent={<Introduction text={PROMISE} />}
             renderItem={({item, index}) => (
               <GroupItem index={index} count={rows.length}>

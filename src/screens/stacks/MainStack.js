@@ -2,7 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import BackButton, {CloseButton} from '../../components/header/back';
 
 import {headerWith} from '../../components/header/header';
-import CrashGuard from '../../components/shell/crash_guard';
+import ErrorBoundary from '../../components/shell/error_boundary';
 import {FONTS} from '../../theme/tokens';
 import FolderScreen from '../folders/Folder';
 import FolderEditorScreen from '../folders/FolderEditor';
@@ -44,7 +44,7 @@ const noteOptions = ({route}) => ({
 });
 const byId = ({params}) => params.id;
 const guarded = ({navigation, children}) => (
-  <CrashGuard navigation={navigation}>{children}</CrashGuard>
+  <ErrorBoundary navigation={navigation}>{children}</ErrorBoundary>
 );
 
 export default function MainStack({isReadable}) {

@@ -67,13 +67,13 @@ export default types
       /** For typing, where the screen already shows the change. */
       setWriting(body) {
         const accepted = refusable(() => write(body));
-        self.writing_epoch += Number(!accepted);
+        self.writing_revision += Number(!accepted);
         return accepted;
       },
 
       replaceWriting(body, options) {
         write(body, options);
-        self.writing_epoch += 1;
+        self.writing_revision += 1;
       },
 
       append: (text, linkId) =>
@@ -158,7 +158,7 @@ export default types
         const ids = linkedNoteIds(reverse(self).checklists ?? []);
         if (ids.length === 0) {
           const parts = reverse(self);
-          self.writing_epoch += Number('body' in parts);
+          self.writing_revision += Number('body' in parts);
           return self.change(parts);
         }
         await self.root.notes.requireSaved();

@@ -1,6 +1,6 @@
 import {types} from 'mobx-state-tree';
-import {describeAttachment, keepFile} from '../../files/attachments';
-import {attachmentPath, discard} from '../../files/places';
+import {describeAttachment, storeFile} from '../../files/attachments';
+import {attachmentPath, discard} from '../../files/paths';
 import {cleanDocument} from '../../rules/clean_document';
 import {appendImages, withImagesBack, withoutImage} from '../../rules/document';
 import {isPicture} from '../../rules/file_names';
@@ -24,7 +24,7 @@ export default types
     async function keep(picked, inline) {
       try {
         const attachment = await describeAttachment(files, picked, inline);
-        await keepFile(files, picked.path, attachment.file_name);
+        await storeFile(files, picked.path, attachment.file_name);
         return [attachment];
       } catch (error) {
         self.root.toasts.fail(NOT_ATTACHED, error);

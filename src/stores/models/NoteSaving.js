@@ -34,7 +34,7 @@ export default Store.named('NoteSaving')
     /** An earlier stored state, which may yet become a version. */
     fullest: undefined,
     /** Rises when the writing changes other than by typing, so the editor reloads. */
-    writing_epoch: 0,
+    writing_revision: 0,
   }))
   .views(self => ({
     get changed_parts() {
@@ -98,7 +98,7 @@ export default Store.named('NoteSaving')
       follow(record) {
         const parts = adopt(record, EDITABLE_PARTS, storedForm(self.saved));
         self.deleted_at = record.deleted_at;
-        self.writing_epoch += Number(parts.includes('body'));
+        self.writing_revision += Number(parts.includes('body'));
         if (parts.includes('values')) {
           self.entries.clear();
         }

@@ -1,6 +1,6 @@
 import {isSame} from '../../utils/compare';
 import {byId} from '../../utils/lists';
-import {coalesced, oneAtATime} from '../../utils/tasks';
+import {coalesced, createTaskQueue} from '../../utils/tasks';
 import Store from '../Store';
 
 /**
@@ -18,7 +18,7 @@ export default Store.named('Pages')
   }))
   .actions(self => {
     // Reads run in turn, so an older answer can never replace a newer one.
-    const inTurn = oneAtATime();
+    const enqueue = createTaskQueue();
     let startsAgain = false;
 
     async function load(cursor, limit, merge) {
@@ -43,7 +43,7 @@ export default Store.named('Pages')
     return {
       /** Reads again as much as has been read so far. */
       refresh: coalesced(() =>
-        inTurn(() => {
+        enqueue(() => {
           const limit = Math.max(
             self.page_size,
             startsAgain ? 0 : self.rows.length + 1,
@@ -61,7 +61,7 @@ export default Store.named('Pages')
       },
 
       loadMore: coalesced(() =>
-        inTurn(
+        enqueue(
           () =>
             self.cursor &&
             !startsAgain &&

@@ -2,6 +2,6 @@ import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 
 /** Draws its children just after the rest of a new screen, keeping `height` for them. */
-export default function Later({height, unless = false, children}) {
+export default function Deferred({height, unless = false, children}) {
   return useDeferredValue(true, unless) ? children : <View style={{height}} />;
 }

@@ -4,7 +4,7 @@ import {useCallback} from 'react';
 import {useStore} from '../app_context';
 
 /** Calls `refresh` when the screen shows, and when the library changes under it. */
-export default function useFresh(refresh) {
+export default function useLibraryRefresh(refresh) {
   const store = useStore();
   useFocusEffect(
     useCallback(

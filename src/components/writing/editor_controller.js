@@ -7,26 +7,26 @@ import offerPicture from './offer_picture';
 
 const ABOUT_THE_WRITING = ['loaded', 'changed', 'caretMoved'];
 const KEYBOARD_RISE_MS = 300;
-const LONGEST_ECHO_MS = 1000;
+const FLUSH_TIMEOUT_MS = 1000;
 
-/** The app's side of the conversation with the editor's web page. */
-export default function createWritingPage(note, startsFocused) {
-  const set = changes => runInAction(() => Object.assign(page, changes));
+/** The app's side of the conversation with the editor's web view. */
+export default function createEditorController(note, startsFocused) {
+  const set = changes => runInAction(() => Object.assign(editor, changes));
   const call = (name, ...args) =>
-    page.link.bridge.injectJS(
+    editor.link.bridge.injectJS(
       `sheaf.${name}(...${JSON.stringify(args)}); true;`,
     );
   let waiting = [];
   let hasStarted = false;
-  let onEcho = ignore;
+  let onFlushed = ignore;
 
   function takeFocus() {
     call('focus');
     // This also gives the web view itself the focus, which Android needs.
-    page.link.bridge.focus(null);
+    editor.link.bridge.focus(null);
   }
 
-  const handOver = () => page.wants_focus && page.is_ready && takeFocus();
+  const handOver = () => editor.wants_focus && editor.is_ready && takeFocus();
 
   const listeners = {
     loaded({height}) {
@@ -41,10 +41,10 @@ export default function createWritingPage(note, startsFocused) {
       set({
         caret,
         wants_focus: false,
-        ...(!isSame(formats, page.formats) && {formats}),
+        ...(!isSame(formats, editor.formats) && {formats}),
       });
     },
-    echoed: () => onEcho(),
+    flushed: () => onFlushed(),
     blurred: () => set({caret: null}),
     pictureTapped: ({file_name}) => offerPicture(note, file_name),
     linkTapped: ({href}) => note.openLink(href),
@@ -54,11 +54,11 @@ export default function createWritingPage(note, startsFocused) {
         .then(uri => call('showPicture', file_name, uri), ignore),
   };
 
-  const page = observable(
+  const editor = observable(
     {
-      /** Set by the component that draws the page: `{bridge, variables}`. */
+      /** Set by the component that draws the web view: `{bridge, variables}`. */
       link: {},
-      /** Rises when the page has died, so that a new one is made. */
+      /** Rises when the web view has died, so that a new one is made. */
       generation: 0,
       is_ready: false,
       wants_focus: startsFocused,
@@ -66,34 +66,34 @@ export default function createWritingPage(note, startsFocused) {
       caret: null,
       formats: {},
 
-      dress: () => hasStarted && call('dress', page.link.variables),
+      applyTheme: () => hasStarted && call('applyTheme', editor.link.variables),
 
-      load: () => hasStarted && call('load', note.body, note.writing_epoch),
+      load: () => hasStarted && call('load', note.body, note.writing_revision),
 
-      /** iOS starts the page twice, so this is not only a first step. */
+      /** iOS starts the web view twice, so this is not only a first step. */
       started() {
         hasStarted = true;
-        page.dress();
-        page.load();
+        editor.applyTheme();
+        editor.load();
       },
 
       died() {
         hasStarted = false;
-        set({is_ready: false, caret: null, generation: page.generation + 1});
+        set({is_ready: false, caret: null, generation: editor.generation + 1});
       },
 
-      resized: height => page.is_ready && set({height}),
+      resized: height => editor.is_ready && set({height}),
 
       /** A message about writing that has since been replaced is out of date. */
-      heard: message =>
-        (message.epoch === note.writing_epoch ||
+      onMessage: message =>
+        (message.revision === note.writing_revision ||
           !ABOUT_THE_WRITING.includes(message.name)) &&
         listeners[message.name](message),
 
       /** A web view cannot raise Android's keyboard, so the key catcher goes first. */
       focus() {
         if (
-          page.is_ready &&
+          editor.is_ready &&
           (Platform.OS !== 'android' || Keyboard.isVisible())
         ) {
           takeFocus();
@@ -106,45 +106,45 @@ export default function createWritingPage(note, startsFocused) {
       stopWantingFocus: () => set({wants_focus: false}),
 
       whenReady(run) {
-        if (page.is_ready) {
+        if (editor.is_ready) {
           run();
         } else {
           waiting.push(run);
-          page.focus();
+          editor.focus();
         }
       },
 
       /** With the cursor elsewhere, a format starts a new line and alters no old one. */
       command(name, ...args) {
-        const startsLine = !page.caret && !page.wants_focus;
-        page.whenReady(() => {
+        const startsLine = !editor.caret && !editor.wants_focus;
+        editor.whenReady(() => {
           if (startsLine) {
             call('startLine');
             takeFocus();
           }
-          page.link.bridge[name](...args);
+          editor.link.bridge[name](...args);
         });
       },
 
       setLink: href =>
-        page.whenReady(() => {
+        editor.whenReady(() => {
           call('setLink', href);
-          page.link.bridge.focus(null);
+          editor.link.bridge.focus(null);
         }),
 
       placeImages(fileNames) {
-        if (page.is_ready) {
+        if (editor.is_ready) {
           call('insert', imageBlocks(fileNames));
         }
-        return page.is_ready;
+        return editor.is_ready;
       },
 
-      /** Messages keep their order, so an echo follows every key typed so far. */
-      caughtUp: () =>
+      /** Messages keep their order, so the reply comes after every keystroke so far. */
+      flush: () =>
         new Promise(resolve => {
-          onEcho = resolve;
-          setTimeout(resolve, LONGEST_ECHO_MS);
-          call('echo');
+          onFlushed = resolve;
+          setTimeout(resolve, FLUSH_TIMEOUT_MS);
+          call('flush');
         }),
 
       closed: () => set({is_ready: false}),
@@ -152,5 +152,5 @@ export default function createWritingPage(note, startsFocused) {
     {},
     {deep: false},
   );
-  return page;
+  return editor;
 }

@@ -4,7 +4,7 @@ import Button from '../parts/button';
 import EmptyState from '../parts/empty_state';
 
 /** Keeps a fault in one screen from blanking the app. React needs a class here. */
-export default class CrashGuard extends Component {
+export default class ErrorBoundary extends Component {
   static contextType = AppContext;
 
   static getDerivedStateFromError = () => ({hasCrashed: true});

@@ -3,7 +3,7 @@ import {StyleSheet, TextInput} from 'react-native';
 import {continueWriting} from '../../rules/document';
 
 /** Holds the keyboard up, and adds keys to the note, until the editor can. */
-export default function KeyCatcher({note, onBlur}) {
+export default function KeystrokeCatcher({note, onBlur}) {
   const last = useRef({typed: ''});
 
   function take(typed) {

@@ -14,8 +14,9 @@ import {
   editorHtml,
 } from '@10play/tentap-editor';
 import fonts from '../../../assets/fonts/editor_fonts.json';
+import script from '../../../build/web_view.json';
 import {CORNER, TYPE} from '../../theme/tokens';
-import pageScript from './page_script';
+
 import {
   HEADING_GAP,
   IMAGE_GAP,
@@ -23,11 +24,11 @@ import {
   SMALLEST_HEIGHT,
   WRITING_PADDING,
   headingFace,
-} from './writing_look';
+} from './writing_style';
 
 export const PLACEHOLDER = 'Start writing';
 
-const FOLLOWS_ITS_TEXT = {HTMLAttributes: {dir: 'auto'}};
+const AUTO_DIRECTION = {HTMLAttributes: {dir: 'auto'}};
 
 /** Only what Sheaf stores is switched on. */
 export const BRIDGES = [
@@ -36,8 +37,8 @@ export const BRIDGES = [
   BoldBridge,
   ItalicBridge,
   HeadingBridge,
-  BulletListBridge.configureExtension(FOLLOWS_ITS_TEXT),
-  OrderedListBridge.configureExtension(FOLLOWS_ITS_TEXT),
+  BulletListBridge.configureExtension(AUTO_DIRECTION),
+  OrderedListBridge.configureExtension(AUTO_DIRECTION),
   ListItemBridge,
   LinkBridge,
   HardBreakBridge,
@@ -85,14 +86,14 @@ html { overflow: hidden; background: var(--background); -webkit-text-size-adjust
 #root img.ProseMirror-selectednode { outline: 3px solid var(--accent); outline-offset: -3px; }
 #root .is-editor-empty:first-child::before { color: var(--hint); }`;
 
-export const PAGE_SOURCE = editorHtml.replace(
+export const EDITOR_HTML = editorHtml.replace(
   '<head>',
   () => `<head><meta charset="UTF-8">
     <meta http-equiv="Content-Security-Policy" content="${POLICY}">
-    <style>${STYLE}</style><style id="pictures"></style><script>${pageScript}</script>`,
+    <style>${STYLE}</style><style id="pictures"></style><script>${script}</script>`,
 );
 
-export const pageVariables = (colors, fontScale) => ({
+export const themeVariables = (colors, fontScale) => ({
   '--scale': fontScale,
   ...Object.fromEntries(
     ['background', 'text', 'accent', 'hint', 'well'].map(name => [

@@ -1,4 +1,4 @@
-// Shared by the editor's page and the native drawing, so that one can take the
+// Shared by the editor's web view and the native drawing, so that one can take the
 // other's place without a line moving.
 import {FONTS, TYPE} from '../../theme/tokens';
 

@@ -9,7 +9,7 @@ import {byId, idsOf} from '../../src/utils/lists';
 export const recordsOf = (records, wanted) =>
   records.filter(([kind]) => kind === wanted).map(([, record]) => record);
 
-export function plainSearch(
+export function referenceSearch(
   records,
   {query = '', tag, folder_id, has_unchecked},
 ) {

@@ -1,22 +1,22 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
-import useFresh from './use_fresh';
+import useLibraryRefresh from './use_library_refresh';
 
 function useLatest(ask) {
-  const [state, setState] = useState({status: 'loading', answer: undefined});
+  const [state, setState] = useState({status: 'loading', data: undefined});
   const latest = useRef(null);
   const retry = useCallback(() => {
     const asked = (latest.current = Promise.resolve(ask()));
     const settle = next => latest.current === asked && setState(next);
     asked.then(
-      answer => settle({status: 'ready', answer}),
-      () => settle({status: 'failed', answer: undefined}),
+      data => settle({status: 'ready', data}),
+      () => settle({status: 'failed', data: undefined}),
     );
   }, [ask]);
   return {...state, retry};
 }
 
-/** `{status, answer, retry}` for the latest call of a memoised async function. */
-export function useAnswer(ask) {
+/** `{status, data, retry}` for the latest call of a memoised async function. */
+export function useAsync(ask) {
   const result = useLatest(ask);
   const {retry} = result;
   useEffect(retry, [retry]);
@@ -24,8 +24,8 @@ export function useAnswer(ask) {
 }
 
 /** The same for a screen, asking again whenever the library may have changed. */
-export function useFreshAnswer(ask) {
+export function useLibraryQuery(ask) {
   const result = useLatest(ask);
-  useFresh(result.retry);
+  useLibraryRefresh(result.retry);
   return result;
 }

@@ -4,13 +4,13 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import layout from '../../theme/layout';
 import {MARGIN} from '../../theme/tokens';
 
-const BREATHING_ROOM = 48;
+const CARET_MARGIN = 48;
 
-/** `{reveal, locate, offset}` of the page that a component is on. */
-export const PageContext = createContext(null);
+/** `{reveal, locate, offset}` of the area that a component is on. */
+export const ScrollAreaContext = createContext(null);
 
 /** A scroll view that keeps whatever is being typed in above the keyboard. */
-export default function ScrollingPage({
+export default function ScrollArea({
   Scroller = ScrollView,
   style = layout.fill,
   children,
@@ -18,7 +18,7 @@ export default function ScrollingPage({
 }) {
   const content = useRef(null);
   const scroller = useRef(null);
-  const [page] = useState(() => ({
+  const [area] = useState(() => ({
     offset: observable.box(0),
     room: null,
     revealed: null,
@@ -37,14 +37,13 @@ export default function ScrollingPage({
 
     /** Scrolls a view into sight, or only the `{top, bottom}` part of it. */
     reveal(view, part) {
-      page.revealed = [view, part];
-      page.locate(view, (top, height) => {
+      area.revealed = [view, part];
+      area.locate(view, (top, height) => {
         const most = top + (part?.top ?? 0);
-        const least =
-          top + (part?.bottom ?? height) + BREATHING_ROOM - page.room;
-        const y = Math.min(most, Math.max(least, page.offset.get()));
+        const least = top + (part?.bottom ?? height) + CARET_MARGIN - area.room;
+        const y = Math.min(most, Math.max(least, area.offset.get()));
         // What is taller than the frame follows its own cursor.
-        if (least < most && y !== page.offset.get()) {
+        if (least < most && y !== area.offset.get()) {
           scroller.current?.scrollTo({y, animated: false});
         }
       });
@@ -52,14 +51,14 @@ export default function ScrollingPage({
   }));
 
   function onLayout({nativeEvent}) {
-    page.room = nativeEvent.layout.height;
-    if (page.revealed) {
-      page.reveal(...page.revealed);
+    area.room = nativeEvent.layout.height;
+    if (area.revealed) {
+      area.reveal(...area.revealed);
     }
   }
 
   return (
-    <PageContext value={page}>
+    <ScrollAreaContext value={area}>
       <View style={style} onLayout={onLayout}>
         <Scroller
           ref={scroller}
@@ -67,9 +66,9 @@ export default function ScrollingPage({
           keyboardDismissMode="interactive"
           scrollEventThrottle={16}
           onScroll={({nativeEvent}) =>
-            runInAction(() => page.offset.set(nativeEvent.contentOffset.y))
+            runInAction(() => area.offset.set(nativeEvent.contentOffset.y))
           }
-          onScrollBeginDrag={() => (page.revealed = null)}
+          onScrollBeginDrag={() => (area.revealed = null)}
           contentContainerStyle={styles.container}
           {...props}>
           <View ref={content} collapsable={false} style={styles.content}>
@@ -77,7 +76,7 @@ export default function ScrollingPage({
           </View>
         </Scroller>
       </View>
-    </PageContext>
+    </ScrollAreaContext>
   );
 }
 

@@ -6,7 +6,7 @@ import {useStore} from '../app_context';
 const POP = {pop: true};
 
 /** The ways to the screens that show one note or folder. */
-export default function useGo() {
+export default function useScreens() {
   const navigation = useNavigation();
   const {notes, toasts} = useStore();
   return useMemo(

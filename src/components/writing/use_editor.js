@@ -1,19 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {reaction} from 'mobx';
 import {useEffect, useState} from 'react';
-import createWritingPage from './writing_page';
+import createEditorController from './editor_controller';
 
-export default function useWritingPage(note, startsFocused) {
-  const [page] = useState(() => createWritingPage(note, startsFocused));
+export default function useEditor(note, startsFocused) {
+  const [editor] = useState(() => createEditorController(note, startsFocused));
   useEffect(() => {
-    const stop = reaction(() => note.writing_epoch, page.load);
+    const stop = reaction(() => note.writing_revision, editor.load);
     return () => {
       stop();
-      page.closed();
+      editor.closed();
     };
-  }, [note, page]);
+  }, [note, editor]);
 
-  // Back waits for keys still on their way from the page. A swipe back is slow
+  // Back waits for keys still on their way from the web view. A swipe back is slow
   // enough as it is, and a failing save holds the screen with its question.
   const navigation = useNavigation();
   useEffect(
@@ -22,17 +22,17 @@ export default function useWritingPage(note, startsFocused) {
         const {action} = event.data;
         if (
           action.type === 'GO_BACK' &&
-          page.is_ready &&
+          editor.is_ready &&
           note.status !== 'failed'
         ) {
           event.preventDefault();
-          await page.caughtUp();
+          await editor.flush();
           if (navigation.isFocused()) {
             navigation.dispatch(action);
           }
         }
       }),
-    [navigation, note, page],
+    [navigation, note, editor],
   );
-  return page;
+  return editor;
 }
