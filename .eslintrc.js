@@ -44,6 +44,16 @@ const MISSING_PROPERTIES = [
   ].map(property => ({object: 'Intl', property})),
 ];
 
+const DROPPED_ERRORS = [
+  'CatchClause[param=null]',
+  'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+  'CallExpression[callee.property.name="catch"] > Identifier[name="noop"]',
+].map(selector => ({selector, message: 'Give the error to the log service.'}));
+const ASYNC_IN_STORE = {
+  selector: ':function[async=true]',
+  message: 'Use flow, so that the order of locks is checked after each yield.',
+};
+
 function layerRules([layer, allowed]) {
   const refused = [...Object.keys(LAYERS), 'dev', 'test', 'bench'].filter(
     other => other !== layer && !allowed.includes(other),
@@ -91,10 +101,17 @@ module.exports = {
           'error',
           ...MISSING_PROPERTIES.map(it => ({...it, message: NOT_ON_A_PHONE})),
         ],
+        'no-restricted-syntax': ['error', ...DROPPED_ERRORS],
         'react-native/no-raw-text': ['error', {skip: ['Txt']}],
       },
     },
     ...Object.entries(LAYERS).map(layerRules),
+    {
+      files: ['src/stores/**'],
+      rules: {
+        'no-restricted-syntax': ['error', ...DROPPED_ERRORS, ASYNC_IN_STORE],
+      },
+    },
     {
       files: ['src/web_view/**'],
       env: {browser: true},

@@ -5,23 +5,29 @@ import {name} from './app.json';
 import DatePicker from './src/device/date_picker';
 import EditorFrame from './src/device/editor_frame';
 import files from './src/device/files';
-import links from './src/device/links';
+import createLinks from './src/device/links';
 import Menu from './src/device/menu';
 import pickers from './src/device/pickers';
 import scheduler, {listenToNotifications} from './src/device/scheduler';
 import sharing from './src/device/sharing';
 import sqlite from './src/device/sqlite';
 import system from './src/device/system';
+import logUncaughtErrors from './src/device/uncaught_errors';
 import zip from './src/device/zip';
+import createErrorLog from './src/files/error_log';
 import App from './src/screens/App';
 import createStore from './src/stores/Root';
+
+const log = createErrorLog(files, Date);
+logUncaughtErrors(log);
 
 const store = createStore({
   clock: Date,
   // Sheaf has no server, so on a phone there is nowhere for events to go.
   diagnostics: {record() {}},
   files,
-  links,
+  links: createLinks(log),
+  log,
   pickers,
   scheduler,
   sharing,
@@ -30,7 +36,7 @@ const store = createStore({
   zip,
 });
 const views = {DatePicker, EditorFrame, Menu};
-const started = store.start();
+const started = store.library.open();
 
 listenToNotifications(() => started.then(store.reminders.sync));
 

@@ -12,6 +12,12 @@ export default function createControls(store, disk) {
     failWrites: sqlite.failWrites,
     damageDatabase: sqlite.damage,
 
+    /** Waits for the reads and writes that the app has begun. */
+    async idle() {
+      await store.locks.take('writes', () => {});
+      await (store.library.status === 'ready' && store.library.read(() => {}));
+    },
+
     async reset() {
       clock.reset();
       await sqlite.erase();
@@ -20,7 +26,7 @@ export default function createControls(store, disk) {
     },
 
     loadLargeLibrary: options =>
-      store.jobs.show('Writing notes', report =>
+      store.jobs.run('Writing notes', report =>
         loadLargeLibrary(store, options, report),
       ),
 

@@ -9,6 +9,7 @@ import DatePicker from './stand_ins/date_picker';
 import createDiagnostics from './stand_ins/diagnostics';
 import EditorFrame from './stand_ins/editor_frame';
 import createLinks from './stand_ins/links';
+import createWatchedLog from './stand_ins/log';
 import Menu from './stand_ins/menu';
 import {createPickers, createSharing} from './stand_ins/pickers';
 import createScheduler from './stand_ins/scheduler';
@@ -27,6 +28,9 @@ async function launch({sqlite, files, zip, disk}) {
     diagnostics: createDiagnostics(),
     files,
     links: createLinks(options.get('link')),
+    log: createWatchedLog(files, clock, (error, context) =>
+      console.error(`${context}:`, error),
+    ),
     pickers: createPickers(disk, files),
     scheduler: createScheduler(
       clock,
@@ -39,12 +43,12 @@ async function launch({sqlite, files, zip, disk}) {
     zip,
   });
   await Promise.all([
-    store.start(),
+    store.library.open(),
     ...[...document.fonts].map(font => font.load()),
   ]);
   if (
     install === 'sample' &&
-    store.status === 'ready' &&
+    store.library.status === 'ready' &&
     store.settings.change_count === 0
   ) {
     await loadSampleLibrary(store, disk);

@@ -113,7 +113,5 @@ export function loadLargeLibrary(
       report((0.7 * made) / notes);
     }
   }
-  return loadRecords(store, supply, indexed =>
-    report(0.7 + (0.2 * indexed) / notes),
-  );
+  return loadRecords(store, supply, fraction => report(0.7 + 0.2 * fraction));
 }

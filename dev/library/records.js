@@ -2,7 +2,8 @@
 import {replaceAllRecords} from '../../src/db/library_records';
 import {newChecklist, newLine} from '../../src/rules/checklists/lines';
 import {readValue} from '../../src/rules/field_types';
-import {CONTENT_PARTS, newNote} from '../../src/rules/notes';
+import {newNote} from '../../src/rules/notes';
+import {CONTENT_PARTS} from '../../src/rules/schemas/note';
 import {
   BUILT_IN_TEMPLATES,
   newFolder,
@@ -118,5 +119,8 @@ export const versionFrom = (note, at, changes, reason = 'edit') => ({
 });
 
 /** Replaces the library with the records that `supply` hands to its callback. */
-export const loadRecords = (store, supply, onIndexed) =>
-  store.write((sql, now) => replaceAllRecords(sql, supply, now, onIndexed));
+export const loadRecords = (store, supply, report) =>
+  store.library.change(
+    (sql, now) => replaceAllRecords(sql, supply, now, report),
+    {irreversible: true},
+  );

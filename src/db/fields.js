@@ -1,3 +1,4 @@
+import {checkRecords} from '../rules/schemas/records';
 import {groupBy} from '../utils/lists';
 import {oneOf, upsertRows} from './statements';
 
@@ -16,10 +17,14 @@ export async function readFieldsByFolder(sql, folderIds) {
 export const readFields = async (sql, folderId) =>
   (await readFieldsByFolder(sql, [folderId])).get(folderId) ?? [];
 
+export function upsertFields(sql, fields) {
+  checkRecords('field', fields);
+  return upsertRows(sql, 'fields', fields);
+}
+
 export const writeFields = (sql, folderId, fields) =>
-  upsertRows(
+  upsertFields(
     sql,
-    'fields',
     fields.map(
       ({id, name, type, options, currency, archived = false}, index) => ({
         id,

@@ -143,3 +143,10 @@ export async function readTotals(sql, folder, conditions) {
   }
   return totals;
 }
+
+/** Those of the ids whose notes are still in the folder. */
+export const stillInFolder = async (sql, folderId, ids) =>
+  idsOf(
+    await sql`SELECT n.id FROM json_each(${ids}) CROSS JOIN notes n ON n.id = value
+      WHERE ${inFolder({id: folderId}, [])}`,
+  );

@@ -1,5 +1,6 @@
 import {nameProblem} from '../rules/names';
 import {Refusal} from '../rules/refusal';
+import {checkChanges} from '../rules/schemas/records';
 import {INBOX, newFolder} from '../rules/templates';
 import {nameKey, tidy} from '../rules/text';
 import {idsOf, without} from '../utils/lists';
@@ -26,14 +27,16 @@ export async function isLiveFolder(sql, id) {
   return rows.length > 0;
 }
 
-const withNameKey = row =>
-  'name' in row ? {...row, name_key: nameKey(row.name)} : row;
+function folderRow(row) {
+  checkChanges('folder', row);
+  return 'name' in row ? {...row, name_key: nameKey(row.name)} : row;
+}
 
 export const insertFolders = (sql, rows) =>
-  insertRows(sql, 'folders', rows.map(withNameKey));
+  insertRows(sql, 'folders', rows.map(folderRow));
 
 export const updateFolder = (sql, id, changes) =>
-  sql`UPDATE folders SET ${assignments(withNameKey(changes))} WHERE id = ${id}`;
+  sql`UPDATE folders SET ${assignments(folderRow(changes))} WHERE id = ${id}`;
 
 /** The columns that the folder editor sets, once the name is known to be free. */
 export async function checkedDetails(sql, folder, now) {

@@ -1,15 +1,15 @@
 // The whole library as a stream of `[kind, record]`, out to a backup and back.
-import {cleanDocument} from '../rules/clean_document';
+import {propertiesOf} from '../rules/schemas/records';
 import {byId, chunkByBytes, groupBy, idsOf} from '../utils/lists';
 import {BATCH_SIZE, inPages} from './batches';
+import {upsertFields} from './fields';
 import {insertFolders} from './folders';
-import {insertNotes, readNotes} from './notes';
-import {indexAllNotes} from './search_index';
+import {addNotes, readNotes} from './notes';
 import {readSettings, updateSettings} from './settings';
-import {insertRows, oneOf, raw} from './statements';
-import {readTemplates, writeTemplates} from './templates';
+import {oneOf, raw} from './statements';
+import {writeTemplates} from './templates';
 import {withTrigramsRebuilt} from './trigrams';
-import {insertVersions, readVersions} from './versions';
+import {addVersions, readVersions} from './versions';
 
 const BYTES_AT_ONCE = 256 * 1024;
 const BYTES_BESIDES_BODY = 1024;
@@ -17,15 +17,16 @@ const BYTES_BESIDES_BODY = 1024;
 const tagged = (kind, records) => records.map(record => [kind, record]);
 
 async function readStructure(sql) {
-  const folders = await sql`SELECT * FROM folders ORDER BY id`;
+  const readAll = async kind =>
+    tagged(
+      kind,
+      await sql`SELECT ${raw(propertiesOf(kind).join())} FROM ${raw(`${kind}s`)} ORDER BY id`,
+    );
   const {default_folder_id} = await readSettings(sql);
   return [
-    ...tagged(
-      'folder',
-      folders.map(({name_key, note_count, ...folder}) => folder),
-    ),
-    ...tagged('field', await sql`SELECT * FROM fields ORDER BY id`),
-    ...tagged('template', await readTemplates(sql)),
+    ...(await readAll('folder')),
+    ...(await readAll('field')),
+    ...(await readAll('template')),
     ['settings', {default_folder_id}],
   ];
 }
@@ -79,23 +80,17 @@ export async function readAllRecords(db, take) {
   );
 }
 
-const withCleanBody = it => ({...it, body: cleanDocument(it.body)});
-
 // In the order in which rows may refer to each other.
 const WRITERS = {
   folder: insertFolders,
-  field: (sql, fields) => insertRows(sql, 'fields', fields),
+  field: upsertFields,
   template: writeTemplates,
   settings: (sql, [settings]) => updateSettings(sql, settings),
-  note: (sql, notes, now) => insertNotes(sql, notes.map(withCleanBody), now),
-  version: (sql, versions) =>
-    insertVersions(
-      sql,
-      versions.map(it => ({...it, content: withCleanBody(it.content)})),
-    ),
+  note: (sql, notes, addSome) => addSome(notes),
+  version: addVersions,
 };
 
-async function writeRecords(sql, records, now) {
+async function writeRecords(sql, records, now, addSome) {
   const byKind = groupBy(
     records,
     ([kind]) => kind,
@@ -107,7 +102,7 @@ async function writeRecords(sql, records, now) {
   );
   for (const [kind, write] of Object.entries(WRITERS)) {
     if (byKind.has(kind)) {
-      await write(sql, byKind.get(kind), now);
+      await write(sql, byKind.get(kind), addSome);
     }
   }
 }
@@ -126,7 +121,7 @@ async function withIndexesRebuilt(sql, work) {
 }
 
 /** Replaces the library with the records that `supply` hands to its callback. */
-export const replaceAllRecords = (sql, supply, now, onIndexed) =>
+export const replaceAllRecords = (sql, supply, now, report) =>
   withTrigramsRebuilt(sql, async () => {
     for (const table of [
       'move_batches',
@@ -137,10 +132,11 @@ export const replaceAllRecords = (sql, supply, now, onIndexed) =>
     ]) {
       await sql`DELETE FROM ${raw(table)}`;
     }
-    await withIndexesRebuilt(sql, () =>
-      supply(records => writeRecords(sql, records, now)),
-    );
-    await indexAllNotes(sql, onIndexed);
+    const supplyNotes = addSome =>
+      withIndexesRebuilt(sql, () =>
+        supply(records => writeRecords(sql, records, now, addSome)),
+      );
+    await addNotes(sql, supplyNotes, now, {report, from_backup: true});
   });
 
 export async function countNotesChangedSince(sql, moment) {

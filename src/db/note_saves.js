@@ -1,6 +1,5 @@
-import {checkFitsInBackup} from '../rules/backup_format';
 import {cutLinks, linkedNoteIds} from '../rules/checklists/sources';
-import {CONTENT_PARTS} from '../rules/notes';
+import {CONTENT_PARTS} from '../rules/schemas/note';
 import {longerOf, versionsDue} from '../rules/versions';
 import {isSame} from '../utils/compare';
 import {pick} from '../utils/lists';
@@ -31,7 +30,6 @@ async function withCurrentFolder(sql, note, now) {
  * that it has been since its last version, to be handed back at the next save.
  */
 export async function saveNote(sql, note, {parts, is_edit, longest}, now) {
-  checkFitsInBackup(note);
   const stored = await readNote(sql, note.id);
   if (!stored) {
     const live = {...note, deleted_at: null, trashed_with_folder: false};

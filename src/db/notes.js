@@ -1,11 +1,20 @@
 // Reads and writes whole notes, across the tables that hold their parts.
+import {checkFitsInBackup} from '../rules/backup_format';
 import {progressOf} from '../rules/checklists/rows';
 import {linkedNoteIds} from '../rules/checklists/sources';
+import {withCleanBody} from '../rules/clean_document';
 import {plainText} from '../rules/document';
 import {fold} from '../rules/folding';
-import {describeNote} from '../rules/notes';
+import {checkLimit} from '../rules/limits';
+import {describeNote, linesOf} from '../rules/notes';
 import {reminderStatus} from '../rules/repeats';
-import {groupBy, idsOf} from '../utils/lists';
+import {
+  checkChanges,
+  checkRecords,
+  propertiesOf,
+} from '../rules/schemas/records';
+import {groupBy, idsOf, pick} from '../utils/lists';
+import {indexNewNotes} from './search_index';
 import {insertRows, oneOf, raw, upsertRows} from './statements';
 import {valueRow, withValues} from './values';
 
@@ -36,20 +45,16 @@ const PART_TABLES = {
   },
 };
 
+// Every property with no table of its own. Tags are in both, for quick lists.
+const COLUMNS = propertiesOf('note').filter(
+  key => key === 'tags' || !PART_TABLES[key],
+);
+
 function noteRow(note) {
   const {label, excerpt} = describeNote(note);
   const {total, ticked} = progressOf(note.checklists);
   return {
-    id: note.id,
-    folder_id: note.folder_id,
-    title: note.title,
-    tags: note.tags,
-    pinned: note.pinned,
-    created_at: note.created_at,
-    updated_at: note.updated_at,
-    versioned_at: note.versioned_at,
-    deleted_at: note.deleted_at,
-    trashed_with_folder: note.trashed_with_folder,
+    ...pick(note, COLUMNS),
     label,
     label_key: fold(label),
     excerpt,
@@ -68,6 +73,8 @@ const tablesOf = parts =>
   );
 
 export async function insertNotes(sql, notes, now) {
+  checkRecords('note', notes);
+  notes.forEach(checkFitsInBackup);
   await insertRows(sql, 'notes', notes.map(noteRow));
   for (const {table, rowsFor} of tablesOf(Object.keys(PART_TABLES))) {
     await insertRows(
@@ -78,8 +85,27 @@ export async function insertNotes(sql, notes, now) {
   }
 }
 
+/**
+ * Adds the finished notes that `supply` hands to its callback, a few at a time.
+ * They keep their dates, and search ranks them by those.
+ */
+export async function addNotes(sql, supply, now, {report, from_backup} = {}) {
+  await supply(notes => {
+    // An Undo can take a note past this limit, and its backup must still restore.
+    if (!from_backup) {
+      notes.forEach(note =>
+        checkLimit('checklist_lines', linesOf(note).length),
+      );
+    }
+    return insertNotes(sql, notes.map(withCleanBody), now);
+  });
+  await indexNewNotes(sql, report);
+}
+
 /** Writes a stored note again, with the parts of it that are named. */
 export async function updateNote(sql, note, parts, now) {
+  checkChanges('note', pick(note, [...COLUMNS, ...parts]));
+  checkFitsInBackup(note);
   await upsertRows(sql, 'notes', [noteRow(note)]);
   for (const {table, rowsFor} of tablesOf(parts)) {
     await sql`DELETE FROM ${raw(table)} WHERE note_id = ${note.id}`;
@@ -103,9 +129,11 @@ async function readPart(sql, table, ids) {
 
 /** Whole notes, in order of id. */
 export async function readNotes(sql, ids) {
+  if (ids.length === 0) {
+    return [];
+  }
   const rows = await sql`
-    SELECT id, folder_id, title, body, tags, pinned, created_at, updated_at,
-      versioned_at, deleted_at, trashed_with_folder,
+    SELECT ${raw(COLUMNS.join())}, body,
       EXISTS (SELECT 1 FROM checklists WHERE note_id = notes.id) OR
       EXISTS (SELECT 1 FROM attachments WHERE note_id = notes.id) OR
       EXISTS (SELECT 1 FROM reminders WHERE note_id = notes.id) AS has_parts
@@ -114,12 +142,12 @@ export async function readNotes(sql, ids) {
   // Most notes have none of these, and each query is a trip to another thread.
   const found = idsOf(rows.filter(row => row.has_parts));
   const blocksOf = await readPart(sql, 'checklists', found);
-  const linesOf = await readPart(sql, 'checklist_lines', found);
+  const lineRowsOf = await readPart(sql, 'checklist_lines', found);
   const attachmentsOf = await readPart(sql, 'attachments', found);
   const remindersOf = await readPart(sql, 'reminders', found);
   return (await withValues(sql, rows)).map(({has_parts, ...note}) => {
     const lines = groupBy(
-      linesOf(note),
+      lineRowsOf(note),
       line => line.checklist_id,
       ({checklist_id, ...line}) => line,
     );

@@ -1,4 +1,4 @@
-import {ignore, createTaskQueue} from '../utils/tasks';
+import {createTaskQueue} from '../utils/tasks';
 import {clause, decodeRows} from './statements';
 
 export const isDamage = error =>
@@ -10,9 +10,9 @@ export const isDamage = error =>
  * The one way in to a connection. Jobs run in turn, so a read never sees half
  * of a write. Each job is given `sql`, a template tag that runs one statement.
  */
-export function createQueue(connection) {
+export function createQueue(connection, log) {
   const enqueue = createTaskQueue();
-  const writersInTurn = createTaskQueue();
+
   let mayBeInTransaction = false;
 
   async function sql(strings, ...values) {
@@ -40,7 +40,8 @@ export function createQueue(connection) {
       return job(sql);
     });
 
-  const transaction = job =>
+  /** Runs a job as one transaction. */
+  const write = job =>
     read(async () => {
       try {
         mayBeInTransaction = true;
@@ -50,23 +51,10 @@ export function createQueue(connection) {
         mayBeInTransaction = false;
         return result;
       } catch (error) {
-        await rollBack().catch(ignore);
+        await rollBack().catch(log.recorder('Rolling back'));
         throw error;
       }
     });
 
-  const queue = {
-    /** How many writes have been asked for, so that long work can give way. */
-    writes_asked: 0,
-    read,
-    /** Runs a job as one transaction. */
-    write: job => queue.holdWrites(write => write(job)),
-    /** Keeps other writes waiting, and gives `work` a `write` of its own. */
-    holdWrites(work) {
-      queue.writes_asked += 1;
-      return writersInTurn(() => work(transaction));
-    },
-    close: () => enqueue(() => connection.close()),
-  };
-  return queue;
+  return {read, write, close: () => enqueue(() => connection.close())};
 }

@@ -1,12 +1,12 @@
 // Keeps the folded text that search reads in step with the stored notes.
 import {indexEntry} from '../rules/search';
+import {SEQUENCE_GAP, planSequenceNumbers} from '../rules/sequence_numbers';
 import {idsOf} from '../utils/lists';
 import {BATCH_SIZE, inPages} from './batches';
 import {insertRows, oneOf, raw} from './statements';
+import {withTrigramsRebuilt} from './trigrams';
 
-const ENROL = raw(`
-  INSERT INTO search_notes (note_id, folder_id)
-  SELECT id, iif(deleted_at IS NULL, folder_id, NULL) FROM notes`);
+const LIVE_FOLDER = raw('iif(n.deleted_at IS NULL, n.folder_id, NULL)');
 
 /** What search needs of each note. */
 export const readSearchable = (sql, ids) => sql`
@@ -46,20 +46,45 @@ export async function indexNotes(sql, ids) {
 export async function indexEditedNote(sql, id, {is_newest = true} = {}) {
   if (is_newest) {
     await sql`DELETE FROM search_notes WHERE note_id = ${id}`;
-    await sql`${ENROL} WHERE id = ${id}`;
+    await sql`INSERT INTO search_notes (seq, note_id, folder_id)
+      SELECT (SELECT coalesce(max(seq), 0) FROM search_notes) + ${raw(SEQUENCE_GAP)},
+        id, ${LIVE_FOLDER} FROM notes n WHERE id = ${id}`;
   }
   await indexNotes(sql, [id]);
 }
 
-/** Indexes a library in which no note is indexed yet. */
-export async function indexAllNotes(sql, onIndexed) {
-  await sql`${ENROL} ORDER BY updated_at, id`;
+/** Indexes the notes that are not yet, each in its place by `updated_at`. */
+export async function indexNewNotes(sql, report) {
+  await sql`CREATE TEMP TABLE by_date AS
+    SELECT n.id, s.seq, ${LIVE_FOLDER} AS folder_id
+    FROM notes n LEFT JOIN search_notes s ON s.note_id = n.id
+    ORDER BY n.updated_at, s.seq, n.id`;
+  const [{total, places}] = await sql`SELECT count(*) AS total,
+    json_group_array(json_array(rowid, seq)) FILTER (WHERE seq IS NOT NULL) AS places
+    FROM by_date`;
+  await sql`CREATE TEMP TABLE numbered AS
+    SELECT d.id, folder_id,
+      (value ->> 'start') + (d.rowid - (value ->> 'first')) * (value ->> 'step') AS seq
+    FROM json_each(${planSequenceNumbers(places, total)})
+    CROSS JOIN by_date d ON d.rowid BETWEEN value ->> 'first' AND value ->> 'last'`;
+  await sql`DELETE FROM search_notes WHERE note_id IN (SELECT id FROM numbered)`;
+  await sql`INSERT INTO search_notes (seq, note_id, folder_id)
+    SELECT seq, id, folder_id FROM numbered`;
+  const [{count}] = await sql`SELECT count(*) AS count FROM numbered`;
   await inPages(
-    last => sql`SELECT seq, note_id AS id FROM search_notes
-      WHERE seq > ${last?.seq ?? 0} ORDER BY seq LIMIT ${BATCH_SIZE}`,
+    last => sql`SELECT rowid AS position, id FROM numbered
+      WHERE rowid > ${last?.position ?? 0} ORDER BY rowid LIMIT ${BATCH_SIZE}`,
     async page => {
       await indexNotes(sql, idsOf(page));
-      onIndexed?.(page.at(-1).seq);
+      report?.(page.at(-1).position / count);
     },
   );
+  await sql`DROP TABLE by_date`;
+  await sql`DROP TABLE numbered`;
 }
+
+export const reindexAllNotes = (sql, report) =>
+  withTrigramsRebuilt(sql, async () => {
+    await sql`DELETE FROM search_notes`;
+    await indexNewNotes(sql, report);
+  });

@@ -101,9 +101,9 @@ export async function insertRows(sql, table, rows, onConflict = '') {
   }
 }
 
-/** Inserts rows, or updates those whose first column is already there. */
-export function upsertRows(sql, table, rows) {
-  const [key, ...others] = Object.keys(rows[0] ?? {});
+/** Inserts rows, or updates those whose `key` is already there. */
+export function upsertRows(sql, table, rows, key = 'id') {
+  const others = Object.keys(rows[0] ?? {}).filter(column => column !== key);
   const updates = others.map(column => `${column} = excluded.${column}`);
   return insertRows(
     sql,

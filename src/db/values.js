@@ -1,5 +1,6 @@
 import {typeOf} from '../rules/field_types';
 import {placeValues} from '../rules/placing';
+import {checkChanges} from '../rules/schemas/records';
 import {newId} from '../utils/ids';
 import {byId, groupBy, idsOf} from '../utils/lists';
 import {readFields, writeFields} from './fields';
@@ -43,6 +44,7 @@ export const valueRow = value => ({
 });
 
 export async function writeValues(sql, notes) {
+  notes.forEach(({values}) => checkChanges('note', {values}));
   await sql`DELETE FROM field_values WHERE note_id IN ${oneOf(idsOf(notes))}`;
   await insertRows(
     sql,

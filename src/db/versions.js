@@ -1,11 +1,15 @@
-import {CONTENT_PARTS, hasContent} from '../rules/notes';
+import {withCleanBody} from '../rules/clean_document';
+import {hasContent} from '../rules/notes';
+import {CONTENT_PARTS} from '../rules/schemas/note';
+import {checkRecords} from '../rules/schemas/records';
+import {UPGRADES, upgradeRecord} from '../rules/upgrades';
 import {VERSIONS_KEPT} from '../rules/versions';
 import {newId} from '../utils/ids';
 import {idsOf, pick} from '../utils/lists';
-import {insertRows, oneOf} from './statements';
+import {BATCH_SIZE, inPages} from './batches';
+import {insertRows, oneOf, upsertRows} from './statements';
 
-/** Adds versions, oldest first. */
-export async function insertVersions(sql, versions) {
+async function insertVersions(sql, versions) {
   const [{last}] =
     await sql`SELECT coalesce(max(seq), 0) AS last FROM versions`;
   const rows = versions.map((version, index) => ({
@@ -19,6 +23,15 @@ export async function insertVersions(sql, versions) {
     rows.flatMap(({seq, content}) =>
       content.attachments.map(({file_name}) => ({version_seq: seq, file_name})),
     ),
+  );
+}
+
+/** Adds versions from outside the database, oldest first. */
+export function addVersions(sql, versions) {
+  checkRecords('version', versions);
+  return insertVersions(
+    sql,
+    versions.map(it => ({...it, content: withCleanBody(it.content)})),
   );
 }
 
@@ -50,3 +63,21 @@ export const listVersions = (sql, noteId) => sql`
 
 export const readVersions = (sql, seqs) =>
   sql`SELECT * FROM versions WHERE seq IN ${oneOf(seqs)}`;
+
+/** Versions hold their content as JSON, which no change to a table reaches. */
+export async function upgradeVersions(sql, format) {
+  if (!UPGRADES.slice(format - 1).some(upgrade => upgrade.content)) {
+    return;
+  }
+  await inPages(
+    last =>
+      sql`SELECT * FROM versions WHERE seq > ${last?.seq ?? 0} ORDER BY seq LIMIT ${BATCH_SIZE}`,
+    versions =>
+      upsertRows(
+        sql,
+        'versions',
+        versions.map(it => upgradeRecord('version', it, format)),
+        'seq',
+      ),
+  );
+}

@@ -17,7 +17,10 @@ export default function DateDialog({mode, ...props}) {
       value: latest.current.value,
       onValueChange: (event, date) => isOpen && latest.current.onPick(date),
       onDismiss: cancel,
-      onError: cancel,
+      onError: error => {
+        cancel();
+        throw error;
+      },
     });
     return () => {
       isOpen = false;

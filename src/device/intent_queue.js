@@ -1,7 +1,9 @@
 // Swift adds one whole file per link and never touches it again; this side only
 // reads and removes. So the two need no lock.
-export default function createIntentQueue(files, dir) {
-  let lastDrain = Promise.resolve();
+import {createTaskQueue} from '../utils/tasks';
+
+export default function createIntentQueue({files, log}, dir) {
+  const enqueue = createTaskQueue();
 
   async function waitingPaths() {
     const entries = (await files.exists(dir)) ? await files.list(dir) : [];
@@ -16,17 +18,12 @@ export default function createIntentQueue(files, dir) {
       try {
         await run(await files.readText(path));
         await files.remove(path);
-      } catch {
+      } catch (error) {
         // It stays for the next drain, without holding up the links after it.
+        log.record('Running a voice action', error);
       }
     }
   }
 
-  return {
-    drain(run) {
-      const start = () => runWaiting(run);
-      lastDrain = lastDrain.then(start, start);
-      return lastDrain;
-    },
-  };
+  return {drain: run => enqueue(() => runWaiting(run))};
 }

@@ -9,11 +9,15 @@ const QUEUE_FOLDER = 'intent_queue';
 const WAKE_UP_LINK = 'sheaf://intents-waiting';
 const VOICE_SETTING = 'voice_enabled';
 
-const intentQueue = createIntentQueue(files, `${PRIVATE_DIR}/${QUEUE_FOLDER}`);
 const delivered = new Set();
 
-export default {
+export default log => ({
   subscribe(listener) {
+    const intentQueue = createIntentQueue(
+      {files, log},
+      `${PRIVATE_DIR}/${QUEUE_FOLDER}`,
+    );
+
     function drainIntents() {
       if (Platform.OS === 'ios') {
         intentQueue.drain(url => listener({url, trusted: true}));
@@ -58,4 +62,4 @@ export default {
       Settings.set({[VOICE_SETTING]: enabled});
     }
   },
-};
+});

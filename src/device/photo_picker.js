@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
+import {Refusal} from '../rules/refusal';
 import files from './files';
 import {fromFileUri} from './paths';
 
@@ -27,7 +28,7 @@ async function formatOf(path) {
   const start = await files.readAscii(path, 0, 4);
   const format = FORMATS.find(({signature}) => start.startsWith(signature));
   if (!format) {
-    throw failure('format', 'This picture can only be attached as a file');
+    throw new Refusal('This picture can only be attached as a file');
   }
   return format;
 }

@@ -16,8 +16,10 @@ function closeCurrent() {
 function closeOrphan() {
   try {
     NitroSQLite.native.close(NAME);
-  } catch {
-    // There was none.
+  } catch (error) {
+    if (!/not open/i.test(error.message)) {
+      throw error;
+    }
   }
 }
 

@@ -1,13 +1,8 @@
 import {getUncompressedSize, unzip, zip} from 'react-native-zip-archive';
-
-let lastJob = Promise.resolve();
+import {createTaskQueue} from '../utils/tasks';
 
 // The library keeps one progress and cancel state for all of its jobs.
-function enqueue(job) {
-  const result = lastJob.then(job);
-  lastJob = result.catch(() => {});
-  return result;
-}
+const enqueue = createTaskQueue();
 
 export default {
   pack: (dir, archivePath) => enqueue(() => zip(dir, archivePath)),

@@ -19,7 +19,7 @@ async function unpack({files, zip}, archive, dir) {
     }
     await zip.unpack(archive, dir);
   } catch (error) {
-    throw causeOf(error) ? error : damaged('it cannot be unpacked');
+    throw causeOf(error) ? error : damaged('it cannot be unpacked', error);
   }
 }
 
@@ -56,7 +56,8 @@ export async function openArchive({files, zip}, archive, dir, onProgress) {
   const root = await findRoot(files, dir);
   const manifest = readManifest(await files.readText(`${root}/manifest.json`));
   const pathOf = fileName => `${root}/attachments/${fileName}`;
-  const readRecords = take => readDataFile(files, `${root}/data.json`, take);
+  const readRecords = take =>
+    readDataFile(files, `${root}/data.json`, manifest.format_version, take);
 
   await checkFile(files, `${root}/data.json`, manifest.data_sha256, 'its data');
   for (const {file_name, sha256} of manifest.attachments) {

@@ -21,9 +21,7 @@ export async function listBackups(files) {
 }
 
 export const checkArchive = (services, archive, onProgress) =>
-  withScratch(services.files, dir =>
-    openArchive(services, archive, dir, onProgress),
-  );
+  withScratch(services, dir => openArchive(services, archive, dir, onProgress));
 
 async function checkNew(services, archive, onProgress) {
   try {
@@ -49,7 +47,7 @@ export async function makeBackup(services, db, kind, {onRead, onCheck}) {
   const partial = `${backupsDir(files)}/${newId()}.partial`;
   try {
     await files.makeDir(backupsDir(files));
-    const manifest = await withScratch(files, async dir => {
+    const manifest = await withScratch(services, async dir => {
       const staged = await stageLibrary(files, db, dir, created_at, onRead);
       await onRead(1);
       await zip.pack(dir, partial);
@@ -63,7 +61,7 @@ export async function makeBackup(services, db, kind, {onRead, onCheck}) {
       missing: manifest.missing_attachments.length,
     };
   } finally {
-    await discard(files, partial);
+    await discard(services, partial);
   }
 }
 

@@ -17,8 +17,8 @@ export async function writeDataFile(files, path, supply) {
   await files.appendText(path, '\n]\n');
 }
 
-/** Gives `take` each page of valid records, with the fraction read so far. */
-export async function readDataFile(files, path, take) {
+/** Gives `take` each page of records, with the fraction read so far. */
+export async function readDataFile(files, path, format, take) {
   const size = await files.size(path);
   let unfinished = '';
   for (let position = 0; position < size; position += PAGE_BYTES) {
@@ -29,7 +29,9 @@ export async function readDataFile(files, path, take) {
     unfinished = lines.pop();
     const records = lines
       .filter(line => line !== '[' && line !== ']')
-      .map(line => readRecord(line.endsWith(',') ? line.slice(0, -1) : line));
+      .map(line =>
+        readRecord(line.endsWith(',') ? line.slice(0, -1) : line, format),
+      );
     await take(records, (position + length) / size);
   }
   if (unfinished !== '' && unfinished !== ']') {

@@ -1,9 +1,11 @@
+import {version} from '../../package.json';
 import {BATCH_SIZE, inBatches} from '../db/batches';
 import {readFolderPage, readMatchingIds} from '../db/folder_pages';
 import {readLinkTargets} from '../db/note_links';
 import {readNotes} from '../db/notes';
 import {linkedNoteIds, withLinkLabels} from '../rules/checklists/sources';
 import {csvHeader, csvRows} from '../rules/csv';
+import {errorReport} from '../rules/error_reports';
 import {safeFileName, splitExtension} from '../rules/file_names';
 import {noteToMarkdown} from '../rules/markdown';
 import {labelOf} from '../rules/notes';
@@ -133,4 +135,13 @@ export async function exportCsv({files}, db, folder, onProgress) {
     onProgress((done += rows.length) / folder.note_count);
   });
   return {path, mime_type: 'text/csv'};
+}
+
+export async function exportErrorLog({files, log}) {
+  const path = await outputPath(files, 'Sheaf error log', '.txt');
+  await files.writeText(
+    path,
+    `Sheaf ${version}\n\n${errorReport(await log.read())}\n`,
+  );
+  return path;
 }

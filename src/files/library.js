@@ -4,15 +4,15 @@ import {Refusal} from '../rules/refusal';
 import {hadLibrary, undoUnfinishedSetAside} from './set_aside';
 
 /** Opens the database, but never an empty one in place of notes that were here. */
-export async function openLibrary(services) {
-  const db = await openDatabase(services.sqlite);
+export async function openLibrary(services, whileUpgrading) {
+  const db = await openDatabase(services, whileUpgrading);
   const isNew = (await db.read(readSettings)).change_count === 0;
   if (!isNew || !(await hadLibrary(services.files))) {
     return db;
   }
   await db.close();
   if (await undoUnfinishedSetAside(services)) {
-    return openLibrary(services);
+    return openLibrary(services, whileUpgrading);
   }
   throw new Refusal('Their database is missing. Restore a backup.');
 }

@@ -1,6 +1,5 @@
 // Paths are worked out on each use: the documents folder moves between updates.
 import {newId} from '../utils/ids';
-import {ignore} from '../utils/tasks';
 
 export const attachmentsDir = files => `${files.documents_dir}/attachments`;
 export const attachmentPath = (files, name) =>
@@ -20,18 +19,18 @@ export async function removeIfPresent(files, path) {
 }
 
 /** For leftovers: if this fails, the next sweep takes them. */
-export const discard = (files, path) =>
-  removeIfPresent(files, path).catch(ignore);
+export const discard = ({files, log}, path) =>
+  removeIfPresent(files, path).catch(log.recorder('Deleting a leftover file'));
 
 export const newScratchPath = files => `${scratchDir(files)}/${newId()}`;
 
 /** Gives `work` an empty folder, which is gone again afterwards. */
-export async function withScratch(files, work) {
-  const dir = newScratchPath(files);
+export async function withScratch(services, work) {
+  const dir = newScratchPath(services.files);
   try {
-    await files.makeDir(dir);
+    await services.files.makeDir(dir);
     return await work(dir);
   } finally {
-    await discard(files, dir);
+    await discard(services, dir);
   }
 }

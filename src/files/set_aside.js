@@ -24,7 +24,8 @@ async function putBack({files, sqlite}, dir) {
  * Moves a closed, damaged database and its attachments out of the way of
  * `replace`, and back again if that fails.
  */
-export async function withLibrarySetAside({files, sqlite}, replace) {
+export async function withLibrarySetAside(services, replace) {
+  const {files, sqlite} = services;
   const dir = `${setAsideDir(files)}/${newId()}`;
   await files.makeDir(dir);
   await sqlite.setAside(dir);
@@ -38,7 +39,7 @@ export async function withLibrarySetAside({files, sqlite}, replace) {
     await putBack({files, sqlite}, dir);
     throw error;
   }
-  await discard(files, `${dir}/${UNFINISHED}`);
+  await discard(services, `${dir}/${UNFINISHED}`);
 }
 
 /** If the app died in the middle of that, puts the library back and says so. */

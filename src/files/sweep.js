@@ -1,7 +1,5 @@
 import {unreferencedFiles} from '../db/attachments';
-import {inBatches} from '../db/batches';
 import {
-  attachmentPath,
   attachmentsDir,
   backupsDir,
   listIfPresent,
@@ -9,27 +7,15 @@ import {
   scratchDir,
 } from './paths';
 
-/**
- * Deletes attachment files that nothing stored refers to and `isInUse` does not
- * claim. Writes wait meanwhile, so none can gain a reference as it goes.
- */
-export async function sweepAttachments(files, db, isInUse) {
-  const names = (await listIfPresent(files, attachmentsDir(files))).map(
-    it => it.name,
+/** The attachment files that nothing stored refers to. */
+export async function findUnusedFiles(files, db) {
+  const entries = await listIfPresent(files, attachmentsDir(files));
+  return db.read(sql =>
+    unreferencedFiles(
+      sql,
+      entries.map(it => it.name),
+    ),
   );
-  const unreferenced = some => db.read(sql => unreferencedFiles(sql, some));
-  await inBatches(names, async some => {
-    if ((await unreferenced(some)).length === 0) {
-      return;
-    }
-    await db.holdWrites(async () => {
-      for (const name of await unreferenced(some)) {
-        if (!isInUse(name)) {
-          await removeIfPresent(files, attachmentPath(files, name));
-        }
-      }
-    });
-  });
 }
 
 /** Deletes what interrupted work left behind. Run it while none is under way. */

@@ -1,5 +1,4 @@
-import {hasRepeats} from '../utils/lists';
-import {damaged} from './backup_format';
+import {checkBackupRecord, damaged} from './backup_format';
 import {nameKey} from './text';
 
 function ensure(condition, why) {
@@ -90,11 +89,6 @@ export function createAudit(manifest) {
         const field = fields.get(value.field_id);
         ensure(field?.type === value.type, 'a value’s field is missing');
       }
-      const live = note.values.filter(value => !value.retained);
-      ensure(
-        !hasRepeats(live.map(value => value.field_id)),
-        'a note has two values for one field',
-      );
     },
     version(version) {
       ensure(version.note_id === noteId, 'a version’s note is missing');
@@ -103,6 +97,7 @@ export function createAudit(manifest) {
 
   return {
     add([kind, record]) {
+      checkBackupRecord([kind, record]);
       checks[kind]?.(record);
       tally.add([kind, record]);
     },

@@ -79,3 +79,5 @@ export function cleanDocument(doc) {
     content: content.length > 0 ? content : [{type: 'paragraph'}],
   };
 }
+
+export const withCleanBody = it => ({...it, body: cleanDocument(it.body)});

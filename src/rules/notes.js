@@ -6,24 +6,6 @@ import {cleanDocument} from './clean_document';
 import {EMPTY_DOCUMENT, imagesIn, plainText} from './document';
 import {cut, isBlank, tidy} from './text';
 
-/** The parts of a note that a version holds. */
-export const CONTENT_PARTS = [
-  'title',
-  'body',
-  'tags',
-  'values',
-  'checklists',
-  'attachments',
-];
-
-/** The parts that can change while a note is open. */
-export const EDITABLE_PARTS = [
-  ...CONTENT_PARTS,
-  'folder_id',
-  'pinned',
-  'reminders',
-];
-
 const LABEL_LENGTH = 120;
 const EXCERPT_LENGTH = 160;
 

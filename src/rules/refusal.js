@@ -12,3 +12,5 @@ export function causeOf(error) {
   }
   return FULL_DISK.test(error?.message) ? NO_SPACE : null;
 }
+
+export const UNSAVED_NOTE = 'A note that you were editing is not saved yet.';

@@ -4,13 +4,8 @@ const WEB_SCHEME = /^https?:\/\//i;
 const OTHER_SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(\/|$))/i;
 const BARE_ADDRESS = /^[^/@.:]+(\.[^/@.:]+)*\.\p{L}[^/@.:]+([/:?#]|$)/u;
 
-export function isWebLink(text) {
-  try {
-    return WEB_SCHEME.test(text) && !/\s/.test(text) && !!new URL(text).host;
-  } catch {
-    return false;
-  }
-}
+export const isWebLink = text =>
+  WEB_SCHEME.test(text) && !/\s/.test(text) && URL.canParse(text);
 
 /** Links that the writing may hold and the app may open. */
 export const isSafeLink = href =>

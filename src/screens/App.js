@@ -1,6 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {StatusBar} from 'react-native';
 import {SheetProvider} from 'react-native-actions-sheet';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -10,8 +10,8 @@ import {
 } from 'react-native-safe-area-context';
 import {AppContext, useStore} from '../components/app_context';
 import {Loading} from '../components/parts/empty_state';
-import {abandonSheets} from '../components/sheets/open';
 import '../components/sheets/sheets';
+import {navigationRef, recoverSheets} from '../components/sheets/queue';
 import Incoming from '../components/shell/incoming';
 import Progress from '../components/shell/progress';
 import layout from '../theme/layout';
@@ -32,18 +32,22 @@ const navigationTheme = ({is_dark, colors}) => ({
 });
 
 const Shell = observer(() => {
-  const {status} = useStore();
-  useEffect(() => abandonSheets, []);
+  const {status} = useStore().library;
   const theme = useTheme();
   const [canNavigate, setCanNavigate] = useState(false);
+
   return (
     <GestureHandlerRootView
       style={[layout.fill, {backgroundColor: theme.colors.background}]}>
       <StatusBar barStyle={theme.is_dark ? 'light-content' : 'dark-content'} />
       <NavigationContainer
+        ref={navigationRef}
         theme={useMemo(() => navigationTheme(theme), [theme])}
         documentTitle={{enabled: false}}
-        onReady={() => setCanNavigate(true)}>
+        onReady={() => {
+          recoverSheets();
+          setCanNavigate(true);
+        }}>
         <SheetProvider>
           <Progress>
             {status === 'opening' ? (

@@ -8,8 +8,8 @@ import {
 } from '../files/backups';
 import {DAY, toCalendarDate} from '../rules/dates';
 import {counted} from '../rules/words';
-import {ignore} from '../utils/tasks';
 import Store from './Store';
+import {flow} from './flow';
 
 const FAILED = 'Backup failed; your earlier backups are unchanged';
 
@@ -21,27 +21,27 @@ export default Store.named('Backups')
     all: null,
   }))
   .actions(self => {
-    const {files, pickers} = self.services;
+    const {files, log, pickers} = self.services;
 
-    async function make(kind, progress) {
-      const {db} = self.root;
-      const {change_count} = await db.read(readSettings);
+    const make = flow(function* (kind, progress) {
+      const {library} = self.root;
+      const {change_count} = yield library.read(readSettings);
       return {
         change_count,
-        ...(await makeBackup(self.services, db, kind, progress)),
+        ...(yield makeBackup(self.services, library, kind, progress)),
       };
-    }
+    });
 
     // The backup is whole by now. Failing here costs only an early next one.
-    async function register(backup) {
+    const register = flow(function* (backup) {
       const {diagnostics, settings, toasts} = self.root;
-      await settings
+      yield settings
         .update({
           last_backup_at: backup.created_at,
           backed_up_change_count: backup.change_count,
         })
-        .catch(ignore);
-      await self.rotate(backup);
+        .catch(log.recorder('Recording a backup'));
+      yield self.rotate(backup);
       diagnostics.record({name: 'backup_made', count: backup.notes});
       if (backup.missing > 0) {
         toasts.show({
@@ -51,114 +51,126 @@ export default Store.named('Backups')
         });
       }
       return backup;
-    }
+    });
 
-    const makeManual = async report =>
-      register(
-        await self.root.db.holdWrites(() =>
+    const makeManual = flow(function* (report) {
+      return yield register(
+        yield self.root.library.pauseChanges(() =>
           make('manual', {
-            onRead: share => report(share * 0.6),
-            onCheck: share => report(0.7 + share * 0.3),
+            onRead: fraction => report(fraction * 0.6),
+            onCheck: fraction => report(0.7 + fraction * 0.3),
           }),
         ),
       );
+    });
 
     const run = (failure, work) =>
-      self.root.toasts.attempt(failure, async () => {
-        // A note that cannot be saved is no reason to go without a backup.
-        await self.root.notes.saveAll();
-        await self.root.jobs.run('Backing up', work);
-      });
+      self.root.toasts.attempt(failure, () =>
+        self.root.jobs.run('Backing up', work),
+      );
 
-    async function isDue() {
+    const isDue = flow(function* () {
       const isRecent = ({kind, created_at}) =>
         kind === 'automatic' && Math.abs(self.now() - created_at) < DAY;
       return (
         self.root.settings.changed_since_backup &&
-        !(await listBackups(files)).some(isRecent)
+        !(yield listBackups(files)).some(isRecent)
       );
-    }
+    });
 
-    async function makeAutomatic() {
-      const {db, jobs, upkeep} = self.root;
-      const earlierWrites = db.holdWrites(ignore);
-      const asked = db.writes_asked;
+    const makeAutomatic = flow(function* () {
+      const {activity, jobs, library} = self.root;
+      const {change_count} = yield library.read(readSettings);
       const giveWayIf = condition => {
         if (condition || jobs.running > 0) {
           throw new GaveWay();
         }
       };
-      await earlierWrites;
-      return make('automatic', {
-        onRead: () => giveWayIf(db.writes_asked !== asked || !upkeep.is_quiet),
-        onCheck: () => upkeep.whenQuiet().then(() => giveWayIf(false)),
-      });
-    }
+      yield register(
+        yield make('automatic', {
+          onRead: () =>
+            library
+              .read(readSettings)
+              .then(now =>
+                giveWayIf(
+                  now.change_count !== change_count || !activity.is_idle,
+                ),
+              ),
+          onCheck: () => activity.whenIdle().then(() => giveWayIf(false)),
+        }),
+      );
+    });
 
     return {
-      list: async () => self.set({all: await listBackups(files)}),
+      list: flow(function* () {
+        self.all = yield listBackups(files);
+      }),
 
       rotate: latest =>
         rotateBackups(files, latest, self.now())
           .finally(self.list)
-          .catch(ignore),
+          .catch(log.recorder('Deleting old backups')),
 
       backUpNow: () =>
-        run(FAILED, async report => {
-          const {notes, missing} = await makeManual(report);
-          if (missing === 0) {
-            self.root.toasts.show({
-              message: `Backed up ${counted(notes, 'note')}`,
-            });
-          }
-        }),
+        run(
+          FAILED,
+          flow(function* (report) {
+            const {notes, missing} = yield makeManual(report);
+            if (missing === 0) {
+              self.root.toasts.show({
+                message: `Backed up ${counted(notes, 'note')}`,
+              });
+            }
+          }),
+        ),
 
       /** Saves the given backup, or one of the library as it is, outside the app. */
       saveCopy: chosen =>
-        run('The copy was not saved', async report => {
-          if (chosen) {
-            await checkArchive(
-              self.services,
-              backupPath(files, chosen),
-              report,
-            );
-          }
-          const backup = chosen ?? (await makeManual(report));
-          const name = `Sheaf backup ${toCalendarDate(backup.created_at)}.zip`;
-          self.root.jobs.retitle('Saving a copy');
-          if (
-            await pickers.saveCopy(
-              backupPath(files, backup),
-              name,
-              'application/zip',
-            )
-          ) {
-            await self.root.settings
-              .update({last_copy_at: self.now()})
-              .catch(ignore);
-            if (!backup.missing) {
-              self.root.toasts.show({message: 'Copy saved'});
+        run(
+          'The copy was not saved',
+          flow(function* (report) {
+            if (chosen) {
+              yield checkArchive(
+                self.services,
+                backupPath(files, chosen),
+                report,
+              );
             }
-          }
-        }),
+            const backup = chosen ?? (yield makeManual(report));
+            const name = `Sheaf backup ${toCalendarDate(backup.created_at)}.zip`;
+            self.root.jobs.startStep('Saving a copy');
+            if (
+              yield pickers.saveCopy(
+                backupPath(files, backup),
+                name,
+                'application/zip',
+              )
+            ) {
+              yield self.root.settings
+                .update({last_copy_at: self.now()})
+                .catch(log.recorder('Recording a copy'));
+              if (!backup.missing) {
+                self.root.toasts.show({message: 'Copy saved'});
+              }
+            }
+          }),
+        ),
 
       isDue,
 
       /** The daily backup. Says false if it gave way, and should be tried again. */
-      async backUpIfDue() {
+      backUpIfDue: flow(function* () {
         try {
-          if (await isDue()) {
-            await self.root.jobs.runUnseen(async () =>
-              register(await makeAutomatic()),
-            );
+          if (yield isDue()) {
+            yield self.root.jobs.run(null, makeAutomatic);
           }
         } catch (error) {
           if (error instanceof GaveWay) {
             return false;
           }
-          self.root.toasts.fail(FAILED, error);
+          self.root.toasts.showFailure(FAILED, error);
         }
         return true;
-      },
+      }),
     };
   });

@@ -1,21 +1,30 @@
-import {exportCsv, exportFolders, exportNote} from '../files/exports';
+import {
+  exportCsv,
+  exportErrorLog,
+  exportFolders,
+  exportNote,
+} from '../files/exports';
 import {Refusal} from '../rules/refusal';
 import Store from './Store';
+import {attempt} from './flow';
 
 /** Writes an export and hands it to the share sheet. */
 export default Store.named('Exports').actions(self => {
-  const share = (hasNotes, write) =>
-    self.root.toasts.attempt('Export failed', async () => {
-      const {db, jobs, notes} = self.root;
-      await notes.saveAll();
+  const share = attempt(self, 'Export failed', function* (hasNotes, write) {
+    const {jobs, library, upkeep} = self.root;
+    const writeIfAny = report => {
       if (!hasNotes()) {
         throw new Refusal('There is nothing to export yet.');
       }
-      const {path, mime_type} = await jobs
-        .run('Exporting', report => db.holdWrites(() => write(db, report)))
-        .finally(self.root.upkeep.sweepSoon);
-      await self.services.sharing.share(path, mime_type);
-    });
+      return write(library, report);
+    };
+    const {path, mime_type} = yield jobs
+      .run('Exporting', report =>
+        library.pauseChanges(() => writeIfAny(report)),
+      )
+      .finally(upkeep.sweepSoon);
+    yield self.services.sharing.share(path, mime_type);
+  });
 
   const shareFolders = (name, folders) =>
     share(
@@ -36,6 +45,13 @@ export default Store.named('Exports').actions(self => {
     folder: folder => shareFolders(folder.name, [folder]),
 
     everything: () => shareFolders('Sheaf notes', self.root.folders.all),
+
+    errorLog: attempt(self, 'The log was not shared', function* () {
+      yield self.services.sharing.share(
+        yield exportErrorLog(self.services),
+        'text/plain',
+      );
+    }),
 
     fields: folder =>
       share(

@@ -1,4 +1,3 @@
-import {flow} from 'mobx-state-tree';
 import {orderFolders, updateFolder} from '../db/folders';
 import {fold} from '../rules/folding';
 import {INBOX} from '../rules/templates';
@@ -6,6 +5,7 @@ import {nameKey, tidy} from '../rules/text';
 import {isSame} from '../utils/compare';
 import {idsOf, moved, sum} from '../utils/lists';
 import Store from './Store';
+import {flow} from './flow';
 
 export default Store.named('Folders')
   .volatile(() => ({all: []}))
@@ -29,11 +29,11 @@ export default Store.named('Folders')
       return sum(self.all.map(folder => folder.note_count));
     },
 
-    called: name => self.all.filter(it => fold(it.name) === fold(tidy(name))),
+    named: name => self.all.filter(it => fold(it.name) === fold(tidy(name))),
   }))
   .actions(self => ({
     /** What has not changed keeps its identity, so that it is not drawn again. */
-    adopt(folders) {
+    applyStored(folders) {
       if (!isSame(folders, self.all)) {
         self.all = folders.map(it =>
           isSame(it, self.get(it.id)) ? self.get(it.id) : it,
@@ -47,7 +47,7 @@ export default Store.named('Folders')
       self.all = after;
       const saved = yield self.root.toasts.attempt(
         'The new order was not saved',
-        () => self.root.write(sql => orderFolders(sql, idsOf(after))),
+        () => self.root.library.change(sql => orderFolders(sql, idsOf(after))),
       );
       if (!saved) {
         self.all = before;
@@ -57,6 +57,6 @@ export default Store.named('Folders')
     /** Remembers a folder's `sort_by`, `sort_descending` or `view`. */
     arrange: (id, changes) =>
       self.root.toasts.attempt('The view was not changed', () =>
-        self.root.write(sql => updateFolder(sql, id, changes)),
+        self.root.library.change(sql => updateFolder(sql, id, changes)),
       ),
   }));

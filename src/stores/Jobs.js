@@ -1,31 +1,42 @@
-import {flow} from 'mobx-state-tree';
-import {createTaskQueue} from '../utils/tasks';
+import {types} from 'mobx-state-tree';
+import {noop} from '../utils/tasks';
 import Store from './Store';
+import {flow} from './flow';
 
-/** Long work: its progress on screen, and its turn with the app's files. */
+/** Long work, and its progress on screen. */
 export default Store.named('Jobs')
-  .volatile(() => ({title: null, share: 0, running: 0}))
-  .actions(self => {
-    const withFiles = createTaskQueue();
+  .props({title: types.maybeNull(types.string), fraction: 0, running: 0})
+  .actions(self => ({
+    /**
+     * Runs `work(report)` as the only user of the app's files. It shows progress
+     * if it has a title.
+     */
+    run: (title, work) =>
+      self.showProgress(title, report =>
+        self.root.locks.take('files', () => work(report)),
+      ),
 
-    return {
-      /** Shows progress during `work`, which is given `report(share)`. */
-      show: flow(function* (title, work) {
-        self.set({title, share: 0, running: self.running + 1});
-        try {
-          return yield work(share => self.set({share}));
-        } finally {
-          self.running -= 1;
-          self.title = self.running > 0 ? self.title : null;
-        }
-      }),
+    showProgress: flow(function* (title, work) {
+      if (!title) {
+        return yield work(noop);
+      }
+      self.running += 1;
+      self.startStep(title);
+      try {
+        return yield work(self.report);
+      } finally {
+        self.running -= 1;
+        self.title = self.running > 0 ? self.title : null;
+      }
+    }),
 
-      /** Names the next step. With null, progress hides while the user answers. */
-      retitle: title => self.set({title, share: 0}),
+    /** With null, progress hides while the user answers a question. */
+    startStep(title) {
+      self.title = title;
+      self.fraction = 0;
+    },
 
-      run: (title, work) =>
-        self.show(title, report => withFiles(() => work(report))),
-
-      runUnseen: withFiles,
-    };
-  });
+    report(fraction) {
+      self.fraction = fraction;
+    },
+  }));

@@ -3,25 +3,27 @@ import {newFolder} from '../rules/templates';
 import {tidy} from '../rules/text';
 import {counted} from '../rules/words';
 import Store from './Store';
+import {attempt} from './flow';
+
+const NOT_MOVED = 'The move failed; nothing has changed';
 
 export default Store.named('Moves').actions(self => ({
   /** A destination that the move itself will create. */
   newDestination: name => newFolder({name: tidy(name), is_new: true}),
 
-  move(noteIds, folder) {
-    const {diagnostics, jobs, notes, toasts} = self.root;
-    return toasts.attempt('The move failed; nothing has changed', async () => {
-      const batchId = await jobs.show('Moving notes', report =>
-        notes.write((sql, now) => moveNotes(sql, noteIds, folder, now, report)),
-      );
-      diagnostics.record({name: 'notes_moved', count: noteIds.length});
-      toasts.offerUndo(
-        `Moved ${counted(noteIds.length, 'note')} to ${folder.name}`,
-        () =>
-          jobs.show('Moving notes back', () =>
-            notes.write(sql => undoMove(sql, batchId)),
-          ),
-      );
-    });
-  },
+  move: attempt(self, NOT_MOVED, function* (noteIds, folder) {
+    const {diagnostics, library, undo} = self.root;
+    const batchId = yield library.change(
+      (sql, now, report) => moveNotes(sql, noteIds, folder, now, report),
+      {title: 'Moving notes'},
+    );
+    diagnostics.record({name: 'notes_moved', count: noteIds.length});
+    undo.offer(
+      `Moved ${counted(noteIds.length, 'note')} to ${folder.name}`,
+      () =>
+        library.change(sql => undoMove(sql, batchId), {
+          title: 'Moving notes back',
+        }),
+    );
+  }),
 }));

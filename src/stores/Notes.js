@@ -1,162 +1,135 @@
 import {observable, when} from 'mobx';
-import {flow} from 'mobx-state-tree';
 import {discardNote} from '../db/note_saves';
-import {readNote, readNotes} from '../db/notes';
+import {readNote} from '../db/notes';
 import {attachmentPath} from '../files/paths';
 import {documentFromText} from '../rules/document';
 import {newNote} from '../rules/notes';
-import {Refusal} from '../rules/refusal';
-import {byId, idsOf} from '../utils/lists';
-import {ignore} from '../utils/tasks';
+import {Refusal, UNSAVED_NOTE} from '../rules/refusal';
+import {flow} from './flow';
 import Note from './models/Note';
 import Store from './Store';
 
-/** The notes being edited. Each has one state, however many places use it. */
+/**
+ * The notes being edited. Each has one state, however many places use it.
+ * `create` and `open` give a note that is held until a matching `close`.
+ */
 export default Store.named('Notes')
   .volatile(() => ({opened: observable.map({}, {deep: false})}))
   .views(self => ({
     get: id => self.opened.get(id),
 
+    get all() {
+      return [...self.opened.values()];
+    },
+
+    get stored() {
+      return self.all.filter(note => note.is_stored);
+    },
+
     get failing() {
-      return [...self.opened.values()].filter(note => note.status === 'failed');
+      return self.all.filter(note => note.status === 'failed');
     },
 
     uriOf: fileName =>
       self.services.files.uriOf(attachmentPath(self.services.files, fileName)),
 
     usesFile: fileName =>
-      [...self.opened.values()].some(note =>
-        [...note.attachments, ...(note.fullest?.attachments ?? [])].some(
+      self.all.some(note =>
+        [...note.attachments, ...(note.longest?.attachments ?? [])].some(
           it => it.file_name === fileName,
         ),
       ),
   }))
   .actions(self => {
-    const holders = new Map();
-
-    function add(record, state) {
-      const note = self.root.spawn(Note, {id: record.id});
-      note.begin(record, state);
-      self.opened.set(note.id, note);
+    function add(record, props) {
+      const note = self.root.spawn(Note, {id: record.id, ...props});
+      note.load(record);
       return note;
     }
 
     return {
       /** A new note is stored once it has something in it, and is edited or closed. */
       create: (folder = self.root.folders.default, text = '') =>
-        add(
-          {...newNote(folder, self.now()), body: documentFromText(text)},
-          {is_new: true},
+        self.hold(
+          add(
+            {...newNote(folder, self.now()), body: documentFromText(text)},
+            {is_new: true},
+          ),
         ),
-
-      /** Opens a note for as long as `change(note)` takes. */
-      async edit(id, change) {
-        const note =
-          self.get(id)?.deleted_at === null
-            ? self.get(id)
-            : await self.open(id);
-        const release = self.hold(note);
-        try {
-          await change(note);
-        } finally {
-          await release();
-        }
-      },
 
       open: flow(function* (id) {
         const record =
-          self.get(id) ?? (yield self.root.db.read(sql => readNote(sql, id)));
+          self.get(id) ??
+          (yield self.root.library.read(sql => readNote(sql, id)));
         if (!record || record.deleted_at !== null) {
           throw new Refusal(
             record ? 'It is in Trash.' : 'It has been deleted.',
           );
         }
-        return self.get(id) ?? add(record, {is_stored: true});
+        return self.hold(self.get(id) ?? add(record, {is_stored: true}));
       }),
 
-      /** Keeps a note open until the returned function is called. */
       hold(note) {
-        self.opened.set(note.id, self.get(note.id) ?? note);
-        holders.set(note, (holders.get(note) ?? 0) + 1);
-        return () => {
-          holders.set(note, holders.get(note) - 1);
-          return self.close(note);
-        };
+        self.opened.set(note.id, note);
+        note.addHolders(1);
+        return note;
+      },
+
+      /** Ends the caller's hold once another, such as a screen, has its own. */
+      handOver(note) {
+        when(() => note.holders > 1).then(() => self.close(note));
+      },
+
+      /** Opens a note for as long as `change(note)` takes. */
+      edit: flow(function* (id, change) {
+        const note = yield self.open(id);
+        try {
+          return yield change(note);
+        } finally {
+          yield self.close(note);
+        }
+      }),
+
+      close(note) {
+        note.addHolders(-1);
+        return note.holders > 0 ? note.save() : self.evict(note);
       },
 
       /** Lets go of a note that nothing holds, but only once it is saved. */
-      close: flow(function* (note) {
-        const isHeld = () => holders.get(note) > 0;
-        if (!(yield note.keep())) {
-          if (!isHeld()) {
-            note.whenSaved().then(() => self.close(note));
-          }
+      evict: flow(function* (note) {
+        const {library, undo} = self.root;
+        yield note.saveWithInitialText();
+        const isBlank = () => note.is_new && !note.is_worth_keeping;
+        const mustStay = () =>
+          note.needs_saving || (isBlank() && undo.needs(note.id));
+        if (note.holders > 0 || self.get(note.id) !== note) {
           return;
         }
-        const isUnwanted = () => note.is_new && !note.is_worth_keeping;
-        if (
-          isUnwanted() &&
-          note.has_offered_undo &&
-          self.root.toasts.has_offers
-        ) {
-          when(() => !self.root.toasts.has_offers).then(() => self.close(note));
+        if (mustStay()) {
+          when(() => !mustStay()).then(() => self.evict(note));
           return;
         }
-        if (isHeld() || self.get(note.id) !== note) {
-          return;
-        }
-        holders.delete(note);
         self.opened.delete(note.id);
         note.reportInvalidInput();
-        if (isUnwanted() && note.is_stored) {
-          yield self.root
-            .write((sql, now) => discardNote(sql, note.id, now))
-            .catch(ignore);
+        if (isBlank() && note.is_stored) {
+          yield library
+            .change((sql, now) => discardNote(sql, note.id, now))
+            .catch(self.services.log.recorder('Discarding a blank note'));
         }
       }),
 
-      /** Says whether every open note is now saved. */
-      async saveAll() {
-        const saved = await Promise.all(
-          [...self.opened.values()].map(it => it.save()),
-        );
-        return !saved.includes(false);
-      },
+      saveAll: () => Promise.all(self.all.map(note => note.save())),
 
-      async requireSaved() {
-        if (!(await self.saveAll())) {
-          throw new Refusal('A note that you were editing is not saved yet.');
+      requireSaved: flow(function* () {
+        if ((yield self.saveAll()).includes(false)) {
+          throw new Refusal(UNSAVED_NOTE);
         }
-      },
+      }),
 
-      /** A write that may touch open notes: they save first, and then follow it. */
-      async write(job) {
-        await self.requireSaved();
-        return self.writeAndFollow(job);
-      },
-
-      async writeAndFollow(job, write) {
-        const {result, stored, records} = await self.root.write(
-          async (sql, now) => {
-            const done = {
-              result: await job(sql, now),
-              stored: [...self.opened.values()].filter(it => it.is_stored),
-            };
-            return {
-              ...done,
-              records: byId(await readNotes(sql, idsOf(done.stored))),
-            };
-          },
-          write,
+      applyStored(notes, records) {
+        notes.forEach(note =>
+          note.applyStored(records.find(it => it.id === note.id)),
         );
-        for (const note of stored) {
-          if (records.has(note.id)) {
-            note.follow(records.get(note.id));
-          } else if (!note.needs_saving) {
-            note.set({deleted_at: self.now()});
-          }
-        }
-        return result;
       },
     };
   });

@@ -1,15 +1,14 @@
 import {countNotesChangedSince, replaceAllRecords} from '../db/library_records';
-import {openDatabase} from '../db/open';
 import {isDamage} from '../db/queue';
 import {updateSettings} from '../db/settings';
 import {openArchive} from '../files/archive_reader';
 import {storeFile} from '../files/attachments';
 import {backupPath, makeBackup} from '../files/backups';
-import {discard, withScratch} from '../files/paths';
-import {withLibrarySetAside} from '../files/set_aside';
+import {discard, newScratchPath} from '../files/paths';
 import {counted} from '../rules/words';
 import {pick} from '../utils/lists';
 import Store from './Store';
+import {attempt, flow} from './flow';
 
 const FAILED = 'Restore failed; your data is unchanged';
 
@@ -20,132 +19,126 @@ const FAILED = 'Restore failed; your data is unchanged';
 export default Store.named('Restores').actions(self => {
   const {files, pickers} = self.services;
 
-  /** Null if damage stops `work`: that must not stand in the way of its own cure. */
-  async function unlessUnreadable(work) {
+  /** Null if damage stops `work`, since a restore is the cure for that. */
+  const unlessDamaged = flow(function* (work) {
     try {
-      return self.root.status === 'ready' ? await work() : null;
+      return self.root.library.status === 'ready' ? yield work() : null;
     } catch (error) {
-      if (isDamage(error)) {
-        return null;
+      if (!isDamage(error)) {
+        throw error;
       }
-      throw error;
+      self.services.log.record('Reading the library', error);
+      return null;
     }
-  }
+  });
 
-  async function replaceWith({manifest, pathOf, readRecords}, write, report) {
-    const total = manifest.counts.notes + manifest.counts.trashed_notes;
-    const supply = take =>
-      readRecords((records, share) => {
-        report(share * 0.7);
-        return take(records);
-      });
-    self.root.jobs.retitle('Restoring');
+  const storeFiles = flow(function* ({manifest, pathOf}) {
+    self.root.jobs.startStep('Restoring');
     for (const {file_name} of manifest.attachments) {
-      await storeFile(files, pathOf(file_name), file_name);
+      yield storeFile(files, pathOf(file_name), file_name);
     }
-    await self.root.notes.writeAndFollow(
-      (sql, now) =>
-        replaceAllRecords(sql, supply, now, done =>
-          report(0.7 + (0.2 * done) / total),
-        ),
-      write,
-    );
-  }
-
-  async function replaceUnreadable(archive, report) {
-    const {root} = self;
-    const ownChoices = pick(root.settings, [
-      'voice_enabled',
-      'diagnostics_enabled',
-    ]);
-    root.set({status: 'unreadable'});
-    await root.disconnect();
-    await withLibrarySetAside(self.services, async () => {
-      const db = await openDatabase(self.services.sqlite);
-      await db.write(sql => updateSettings(sql, ownChoices));
-      await replaceWith(archive, db.write, report);
-      root.becomeReady(db);
-    }).finally(root.start);
-  }
+  });
 
   /** Gives the safety backup, if one could be taken. */
-  async function replace(archive, report) {
-    const {db, jobs, notes} = self.root;
-    let safety = null;
-    // Nothing is written between taking the safety backup and the switch.
-    async function backUpAndSwitch(write) {
-      jobs.retitle('Backing up what you have now');
-      safety = await makeBackup(self.services, db, 'safety', {
-        onRead: share => report(share / 2),
-        onCheck: share => report(0.5 + share / 2),
+  const replace = flow(function* (archive, report) {
+    const {jobs, library, settings} = self.root;
+    const supply = take =>
+      archive.readRecords((records, fraction) => {
+        report(fraction * 0.7);
+        return take(records);
       });
-      await replaceWith(archive, write, report);
-    }
-    await notes.saveAll();
+    const job = (sql, now) =>
+      replaceAllRecords(sql, supply, now, it => report(0.7 + 0.2 * it));
+    let safety = null;
+    const prepare = flow(function* () {
+      jobs.startStep('Backing up what you have now');
+      safety = yield makeBackup(self.services, library, 'safety', {
+        onRead: fraction => report(fraction / 2),
+        onCheck: fraction => report(0.5 + fraction / 2),
+      });
+      yield storeFiles(archive);
+    });
     try {
       if (
-        (await unlessUnreadable(() => db.holdWrites(backUpAndSwitch))) !== null
+        (yield unlessDamaged(() =>
+          library.change(job, {prepare, irreversible: true}),
+        )) !== null
       ) {
         return safety;
       }
     } catch (error) {
-      // Kept, it would push out the safety backup of a restore that did happen.
-      await (safety && discard(files, backupPath(files, safety)));
+      if (safety) {
+        yield discard(self.services, backupPath(files, safety));
+      }
       throw error;
     }
-    await replaceUnreadable(archive, report);
-    return safety;
-  }
-
-  async function summarise({created_at, counts, missing_attachments}) {
-    const newer = await unlessUnreadable(() =>
-      self.root.db.read(sql => countNotesChangedSince(sql, created_at)),
-    );
-    return {created_at, counts, missing: missing_attachments.length, newer};
-  }
-
-  const restore = (path, confirm) =>
-    self.root.jobs.run('Checking the backup', report =>
-      withScratch(files, async dir => {
-        const {backups, diagnostics, jobs, reminders, toasts} = self.root;
-        const archive = await openArchive(self.services, path, dir, report);
-        const summary = await summarise(archive.manifest);
-        jobs.retitle(null);
-        if (!(await confirm(summary))) {
-          return;
-        }
-        const safety = await replace(archive, report);
-        if (safety) {
-          await backups.rotate(safety);
-        }
-        await reminders.sync();
-        diagnostics.record({
-          name: 'backup_restored',
-          count: summary.counts.notes,
-        });
-        toasts.withdrawOffers();
-        await self.root.upkeep.sweepAttachments();
-        toasts.show({
-          message: `Restored ${counted(summary.counts.notes, 'note')}`,
-          action: safety && {
-            label: 'Undo restore',
-            run: () => self.fromBackup(safety, () => true),
-          },
-        });
+    yield library.replaceDamaged(
+      flow(function* (sql, now) {
+        yield updateSettings(
+          sql,
+          pick(settings, ['voice_enabled', 'diagnostics_enabled']),
+        );
+        yield storeFiles(archive);
+        yield job(sql, now);
       }),
     );
+    return safety;
+  });
+
+  const restoreIn = flow(function* (dir, path, confirm, report) {
+    const {backups, diagnostics, jobs, library, toasts, undo} = self.root;
+    yield files.makeDir(dir);
+    const archive = yield openArchive(self.services, path, dir, report);
+    const {created_at, counts, missing_attachments} = archive.manifest;
+    const newer = yield unlessDamaged(() =>
+      library.read(sql => countNotesChangedSince(sql, created_at)),
+    );
+    jobs.startStep(null);
+    if (
+      confirm &&
+      !(yield confirm({
+        created_at,
+        counts,
+        missing: missing_attachments.length,
+        newer,
+      }))
+    ) {
+      return;
+    }
+    const safety = yield replace(archive, report);
+    const message = `Restored ${counted(counts.notes, 'note')}`;
+    diagnostics.record({name: 'backup_restored', count: counts.notes});
+    if (safety) {
+      yield backups.rotate(safety);
+      undo.offer(message, () => restore(backupPath(files, safety)), {
+        label: 'Undo restore',
+        failure: FAILED,
+      });
+    } else {
+      toasts.show({message});
+    }
+  });
+
+  function restore(path, confirm) {
+    const dir = newScratchPath(files);
+    return self.root.jobs.run('Checking the backup', report =>
+      restoreIn(dir, path, confirm, report).finally(() =>
+        discard(self.services, dir),
+      ),
+    );
+  }
 
   return {
-    fromBackup: (backup, confirm) =>
-      self.root.toasts.attempt(FAILED, () =>
-        restore(backupPath(files, backup), confirm),
-      ),
+    fromBackup: attempt(self, FAILED, function* (backup, confirm) {
+      yield restore(backupPath(files, backup), confirm);
+    }),
 
-    fromFile: confirm =>
-      self.root.toasts.attempt(FAILED, async () => {
-        for (const {path} of await pickers.pickFiles({multiple: false})) {
-          await restore(path, confirm).finally(() => discard(files, path));
-        }
-      }),
+    fromFile: attempt(self, FAILED, function* (confirm) {
+      for (const {path} of yield pickers.pickFiles({multiple: false})) {
+        yield restore(path, confirm).finally(() =>
+          discard(self.services, path),
+        );
+      }
+    }),
   };
 });

@@ -3,6 +3,7 @@ import {wasHandled} from '../db/handled_links';
 import {actionOf, isVoiceAction, readAppLink} from '../rules/app_links';
 import {Refusal} from '../rules/refusal';
 import {createTaskQueue} from '../utils/tasks';
+import {flow} from './flow';
 import ShortcutActions from './models/ShortcutActions';
 import Store from './Store';
 
@@ -11,33 +12,34 @@ export default Store.named('Shortcuts').actions(self => {
   const enqueue = createTaskQueue();
   const underWay = new Map();
 
-  async function route({url, trusted}, ui) {
-    const {db, diagnostics, jobs, settings} = self.root;
+  const route = flow(function* ({url, trusted}, ui) {
+    const {library, diagnostics, jobs, settings} = self.root;
     if (isVoiceAction(actionOf(url)) && !settings.voice_enabled) {
       throw new Refusal("This app's voice access is turned off");
     }
     const link = readAppLink(url);
-    await when(() => jobs.running === 0);
-    if (link.id && (await db.read(sql => wasHandled(sql, link.id)))) {
+    yield when(() => jobs.running === 0);
+    if (link.id && (yield library.read(sql => wasHandled(sql, link.id)))) {
       return undefined;
     }
     diagnostics.record({name: 'shortcut_run'});
-    const actions = self.root.spawn(ShortcutActions);
-    actions.set({link, ui, trusted});
-    return actions.run();
-  }
+    return yield self.root.spawn(ShortcutActions, {link, trusted}).run(ui);
+  });
 
-  async function deliver(delivery, ui) {
+  const deliver = flow(function* (delivery, ui) {
     try {
       // Waiting for a slow save is left outside the turn, so later links still run.
-      const {saved} = (await enqueue(() => route(delivery, ui))) ?? {};
-      await saved;
+      const {saved} = (yield enqueue(() => self.route(delivery, ui))) ?? {};
+      yield saved;
     } catch (error) {
       if (error instanceof Refusal) {
         self.root.toasts.show({message: error.message, is_error: true});
         return;
       }
-      self.root.toasts.fail('The shortcut failed; nothing has changed', error);
+      self.root.toasts.showFailure(
+        'The shortcut failed; nothing has changed',
+        error,
+      );
       // The app's own intents stay in their queue, and come again.
       if (delivery.trusted) {
         throw error;
@@ -45,9 +47,11 @@ export default Store.named('Shortcuts').actions(self => {
     } finally {
       underWay.delete(delivery.url);
     }
-  }
+  });
 
   return {
+    route,
+
     /**
      * Resolves once the link is dealt with for good. `ui` has `confirm`,
      * `choose`, `pickNote`, `showFolder`, `showNote` and `showQuickNote`.

@@ -16,37 +16,37 @@ import {
 import {purgeCutoff} from '../rules/trash';
 import {counted, shortened} from '../rules/words';
 import Store from './Store';
+import {attempt, flow} from './flow';
 
 const NOT_DELETED = 'Nothing was deleted';
 
 export default Store.named('Trash').actions(self => {
-  async function change(title, job) {
-    await self.root.jobs.show(title, () => self.root.notes.write(job));
-    self.root.reminders.sync();
-  }
+  const restore = job => self.root.library.change(job, {title: 'Restoring'});
 
-  const deleteWithUndo = (message, job, undo) =>
-    self.root.toasts.attempt(NOT_DELETED, async () => {
-      await change('Moving to Trash', job);
-      self.root.toasts.offerUndo(message, () => change('Restoring', undo));
-    });
-
-  const deleteForGood = job =>
-    self.root.toasts.attempt(NOT_DELETED, async () => {
-      // This frees space, so a note that a full disk cannot save must not stop it.
-      await self.root.jobs.show('Deleting', () =>
-        self.root.notes.writeAndFollow(job),
+  const deleteWithUndo = attempt(
+    self,
+    NOT_DELETED,
+    function* (name, job, undoJob) {
+      yield self.root.library.change(job, {title: 'Moving to Trash'});
+      self.root.undo.offer(`Moved ${shortened(name)} to Trash`, () =>
+        restore(undoJob),
       );
-      self.root.toasts.withdrawOffers();
-      await self.root.upkeep.sweep();
+    },
+  );
+
+  const deleteForGood = attempt(self, NOT_DELETED, function* (job) {
+    yield self.root.library.change(job, {
+      title: 'Deleting',
+      irreversible: true,
     });
+  });
 
   return {
-    count: () => self.root.db.read(countTrash),
+    count: () => self.root.library.read(countTrash),
 
     deleteNotes: (ids, name = counted(ids.length, 'note')) =>
       deleteWithUndo(
-        `Moved ${shortened(name)} to Trash`,
+        name,
         (sql, now) => trashNotes(sql, ids, now),
         (sql, now) => restoreNotes(sql, ids, now),
       ),
@@ -54,26 +54,29 @@ export default Store.named('Trash').actions(self => {
     deleteFolder({id, name}) {
       const wasDefault = self.root.settings.default_folder_id === id;
       return deleteWithUndo(
-        `Moved ${shortened(name)} to Trash`,
+        name,
         (sql, now) => trashFolder(sql, id, now),
-        async sql => {
-          await restoreFolder(sql, id);
+        flow(function* (sql) {
+          yield restoreFolder(sql, id);
           if (wasDefault) {
-            await updateSettings(sql, {default_folder_id: id});
+            yield updateSettings(sql, {default_folder_id: id});
           }
-        },
+        }),
       );
     },
 
-    restore: ({kind, id, name}) =>
-      self.root.toasts.attempt('Nothing was restored', async () => {
-        await change('Restoring', (sql, now) =>
+    restore: attempt(
+      self,
+      'Nothing was restored',
+      function* ({kind, id, name}) {
+        yield restore((sql, now) =>
           kind === 'folder'
             ? restoreFolder(sql, id)
             : restoreNotes(sql, [id], now),
         );
         self.root.toasts.show({message: `Restored ${name}`});
-      }),
+      },
+    ),
 
     purge: ({kind, id}) =>
       deleteForGood(sql =>
@@ -84,15 +87,16 @@ export default Store.named('Trash').actions(self => {
       deleteForGood(sql => purgeTrashFrom(sql, Number.MAX_SAFE_INTEGER)),
 
     /** A few notes to a transaction, so that a save never waits long. */
-    async purgeExpired() {
+    purgeExpired: flow(function* () {
+      const {activity, library} = self.root;
       const cutoff = purgeCutoff(self.now());
-      let remains = await self.root.db.read(sql => hasTrashFrom(sql, cutoff));
+      let remains = yield library.read(sql => hasTrashFrom(sql, cutoff));
       while (remains) {
-        await self.root.upkeep.whenQuiet();
-        remains = await self.root.write(sql =>
+        yield activity.whenIdle();
+        remains = yield library.change(sql =>
           purgeTrashFrom(sql, cutoff, BATCH_SIZE),
         );
       }
-    },
+    }),
   };
 });

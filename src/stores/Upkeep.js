@@ -1,117 +1,115 @@
-import {when} from 'mobx';
 import {dropUnusedFields} from '../db/fields';
 import {forgetHandledLinks} from '../db/handled_links';
 import {forgetMoves} from '../db/moves';
-import {discard, exportsDir} from '../files/paths';
-import {sweepAttachments, sweepLeftovers} from '../files/sweep';
+import {attachmentPath, discard, exportsDir} from '../files/paths';
+import {findUnusedFiles, sweepLeftovers} from '../files/sweep';
 import {DAY, MINUTE} from '../rules/dates';
-import {coalesced, ignore} from '../utils/tasks';
+import {coalesced} from '../utils/tasks';
+import {IDLE_AFTER_MS} from './Activity';
 import Store from './Store';
+import {flow} from './flow';
 
-const QUIET_MS = 3000;
 const EVERY_MS = 60 * MINUTE;
 const BACKUP_RETRY_MS = MINUTE;
 
-/** Work that nobody waits for. It runs after launch, and only between edits. */
-export default Store.named('Upkeep')
-  .volatile(() => ({is_quiet: true}))
-  .actions(self => {
-    const {files, links, system} = self.services;
-    let quietTimer = null;
-    let runTimer = null;
-    let lastRunAt = 0;
-    let stopListening = null;
+const forgetOldRecords = flow(function* (sql, now) {
+  yield forgetMoves(sql, now - DAY);
+  yield forgetHandledLinks(sql, now - 30 * DAY);
+  yield dropUnusedFields(sql);
+});
 
-    function runAfter(ms) {
-      clearTimeout(runTimer);
-      runTimer = setTimeout(self.run, ms);
-    }
+/** Background work. It runs after launch and each hour, in pauses between edits. */
+export default Store.named('Upkeep').actions(self => {
+  const {files, links, log, system} = self.services;
+  let runTimer = null;
+  let lastRunAt = 0;
+  let stopListening = null;
 
-    const forgetOldRecords = () =>
-      self.root.writeLocal(async (sql, now) => {
-        await forgetMoves(sql, now - DAY);
-        await forgetHandledLinks(sql, now - 30 * DAY);
-        await dropUnusedFields(sql);
-      });
+  function runAfter(ms) {
+    clearTimeout(runTimer);
+    runTimer = setTimeout(self.run, ms);
+  }
 
-    const clearLeftovers = () =>
-      self.root.jobs.runUnseen(() => sweepLeftovers(files));
+  const clearLeftovers = () =>
+    self.root.jobs.run(null, () => sweepLeftovers(files));
 
-    async function backUp() {
-      if (!(await self.root.backups.backUpIfDue())) {
-        runAfter(BACKUP_RETRY_MS);
-      }
-    }
-
-    async function purgeOnceBackedUp() {
-      if (!(await self.root.backups.isDue())) {
-        await self.root.trash.purgeExpired();
-      }
-    }
-
-    function onActiveChange(isActive) {
-      if (isActive) {
-        self.root.reminders.sync();
-        if (Math.abs(self.now() - lastRunAt) >= EVERY_MS) {
-          runAfter(QUIET_MS);
-        }
-      } else {
-        self.root.notes.saveAll();
-      }
-    }
-
-    return {
-      start() {
-        stopListening?.();
-        stopListening = system.onActiveChange(onActiveChange);
-        links.setVoiceEnabled(self.root.settings.voice_enabled);
-        self.root.jobs.runUnseen(() => discard(files, exportsDir(files)));
-        runAfter(QUIET_MS);
-      },
-
-      postpone() {
-        self.is_quiet = false;
-        clearTimeout(quietTimer);
-        quietTimer = setTimeout(() => self.set({is_quiet: true}), QUIET_MS);
-      },
-
-      sweepSoon: () => setTimeout(self.sweep, QUIET_MS),
-
-      whenQuiet: () => when(() => self.is_quiet),
-
-      sweepAttachments() {
-        const {db, notes, toasts} = self.root;
-        // An Undo still on offer may bring back a removed attachment.
-        const isInUse = name => notes.usesFile(name) || toasts.has_offers;
-        return sweepAttachments(files, db, isInUse).catch(ignore);
-      },
-
-      sweep: () =>
-        clearLeftovers()
-          .catch(ignore)
-          .then(() => self.root.jobs.runUnseen(self.sweepAttachments)),
-
-      /**
-       * A step that fails is tried again next time. The backup goes before the
-       * purge, in case it is a wrong clock that says the time is up.
-       */
-      run: coalesced(async () => {
-        const {reminders} = self.root;
-        lastRunAt = self.now();
-        runAfter(EVERY_MS);
-        for (const step of [
-          reminders.sync,
-          clearLeftovers,
-          backUp,
-          purgeOnceBackedUp,
-          forgetOldRecords,
-          self.sweep,
-        ]) {
-          await self.whenQuiet();
-          if (self.root.status === 'ready') {
-            await step().catch(ignore);
-          }
-        }
-      }),
-    };
+  const unusedFiles = flow(function* () {
+    const {library, notes, undo} = self.root;
+    return (yield findUnusedFiles(files, library)).filter(
+      name => !notes.usesFile(name) && !undo.needs(name),
+    );
   });
+
+  const deleteUnusedFiles = flow(function* () {
+    for (const name of yield unusedFiles()) {
+      yield files.remove(attachmentPath(files, name));
+    }
+  });
+
+  const sweepAttachments = flow(function* () {
+    // With changes paused, no file can gain a reference as it goes.
+    if ((yield unusedFiles()).length > 0) {
+      yield self.root.library.pauseChanges(deleteUnusedFiles);
+    }
+  });
+
+  const backUpThenPurge = flow(function* () {
+    const {backups, trash} = self.root;
+    if (!(yield backups.backUpIfDue())) {
+      runAfter(BACKUP_RETRY_MS);
+    } else if (!(yield backups.isDue())) {
+      yield trash.purgeExpired();
+    }
+  });
+
+  function onActiveChange(isActive) {
+    if (isActive) {
+      self.root.reminders.sync();
+      if (Math.abs(self.now() - lastRunAt) >= EVERY_MS) {
+        runAfter(IDLE_AFTER_MS);
+      }
+    } else {
+      self.root.notes.saveAll();
+    }
+  }
+
+  return {
+    start() {
+      stopListening?.();
+      stopListening = system.onActiveChange(onActiveChange);
+      links.setVoiceEnabled(self.root.settings.voice_enabled);
+      discard(self.services, exportsDir(files));
+      runAfter(IDLE_AFTER_MS);
+    },
+
+    sweepSoon: () => setTimeout(self.sweep, IDLE_AFTER_MS),
+
+    sweep: flow(function* () {
+      yield clearLeftovers().catch(log.recorder('Sweeping leftovers'));
+      yield self.root.jobs
+        .run(null, sweepAttachments)
+        .catch(log.recorder('Sweeping attachments'));
+    }),
+
+    run: coalesced(() => self.runSteps()),
+
+    /** A step that fails is tried again next time. */
+    runSteps: flow(function* () {
+      const {activity, library, reminders} = self.root;
+      lastRunAt = self.now();
+      runAfter(EVERY_MS);
+      for (const step of [
+        reminders.sync,
+        clearLeftovers,
+        backUpThenPurge,
+        () => library.change(forgetOldRecords, {scope: 'phone'}),
+        self.sweep,
+      ]) {
+        yield activity.whenIdle();
+        if (library.status === 'ready') {
+          yield step().catch(log.recorder('Upkeep'));
+        }
+      }
+    }),
+  };
+});

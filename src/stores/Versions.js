@@ -4,55 +4,51 @@ import {placeHeldValues} from '../db/values';
 import {listVersions, readVersions} from '../db/versions';
 import {compareNotes, summariseChanges} from '../rules/differences';
 import Store from './Store';
+import {attempt, flow} from './flow';
 
-async function compare(sql, note, version) {
-  const [{content}] = await readVersions(sql, [version.seq]);
-  const {values} = await placeHeldValues(sql, content.values, note.folder_id);
+const NOT_RESTORED = 'The version was not restored; the note is unchanged';
+
+const compare = flow(function* (sql, note, version) {
+  const [{content}] = yield readVersions(sql, [version.seq]);
+  const {values} = yield placeHeldValues(sql, content.values, note.folder_id);
   const restored = {...content, values};
   return {content: restored, changes: compareNotes(note, restored)};
-}
+});
 
 /** The history of notes. */
 export default Store.named('Versions').actions(self => {
-  const read = job => self.root.db.read(job);
+  const read = job => self.root.library.read(job);
 
-  async function put(noteId, content) {
-    const replaced = await self.root.notes.write((sql, now) =>
+  const replaceContent = (noteId, content) =>
+    self.root.library.change((sql, now) =>
       restoreVersion(sql, noteId, content, now),
     );
-    self.root.reminders.sync();
-    return replaced;
-  }
 
   return {
     /** Newest first, each with a `summary` of how it differs from the note now. */
-    async list(noteId) {
-      await self.root.notes.get(noteId)?.save();
-      const note = await read(sql => readNote(sql, noteId));
-      const versions = await read(sql => listVersions(sql, noteId));
+    list: flow(function* (noteId) {
+      yield self.root.notes.saveAll();
+      const note = yield read(sql => readNote(sql, noteId));
+      const versions = yield read(sql => listVersions(sql, noteId));
       for (const version of versions) {
-        const {changes} = await read(sql => compare(sql, note, version));
+        const {changes} = yield read(sql => compare(sql, note, version));
         version.summary = summariseChanges(changes);
       }
       return versions;
-    },
+    }),
 
     /** The version's `content`, and the `changes` that restoring it would make. */
-    preview: (noteId, version) =>
-      read(async sql => compare(sql, await readNote(sql, noteId), version)),
+    preview: flow(function* (noteId, version) {
+      const note = yield read(sql => readNote(sql, noteId));
+      return yield read(sql => compare(sql, note, version));
+    }),
 
-    restore: (noteId, version) =>
-      self.root.toasts.attempt(
-        'The version was not restored; the note is unchanged',
-        async () => {
-          const [{content}] = await read(sql =>
-            readVersions(sql, [version.seq]),
-          );
-          const replaced = await put(noteId, content);
-          self.root.toasts.offerUndo('Version restored', () =>
-            put(noteId, replaced),
-          );
-        },
-      ),
+    restore: attempt(self, NOT_RESTORED, function* (noteId, version) {
+      const [{content}] = yield read(sql => readVersions(sql, [version.seq]));
+      const replaced = yield replaceContent(noteId, content);
+      self.root.undo.offer('Version restored', () =>
+        replaceContent(noteId, replaced),
+      );
+    }),
   };
 });

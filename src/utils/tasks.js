@@ -1,4 +1,4 @@
-export const ignore = () => {};
+export const noop = () => {};
 
 export const wait = ms => new Promise(resolve => setTimeout(resolve, ms));
 
@@ -7,7 +7,7 @@ export function createTaskQueue() {
   let last = Promise.resolve();
   return task => {
     const result = last.then(() => task());
-    last = result.then(ignore, ignore);
+    last = result.then(noop, noop);
     return result;
   };
 }

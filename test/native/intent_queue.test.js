@@ -9,7 +9,8 @@ function queueOf(contents) {
     readText: async path => disk.get(nameOf(path)),
     remove: async path => disk.delete(nameOf(path)),
   };
-  return {disk, queue: createIntentQueue(files, '/queue')};
+  const log = {record: jest.fn()};
+  return {disk, log, queue: createIntentQueue({files, log}, '/queue')};
 }
 
 test('links run oldest first and once each, however many drains overlap', async () => {
@@ -24,7 +25,7 @@ test('links run oldest first and once each, however many drains overlap', async 
 });
 
 test('a link that fails waits for the next drain, and blocks no other', async () => {
-  const {disk, queue} = queueOf({'1.link': 'fails', '2.link': 'works'});
+  const {disk, log, queue} = queueOf({'1.link': 'fails', '2.link': 'works'});
 
   await queue.drain(async url => {
     if (url === 'fails') {
@@ -32,6 +33,7 @@ test('a link that fails waits for the next drain, and blocks no other', async ()
     }
   });
   expect([...disk.values()]).toEqual(['fails']);
+  expect(log.record).toHaveBeenCalledTimes(1);
 
   await queue.drain(async () => {});
   expect(disk.size).toBe(0);

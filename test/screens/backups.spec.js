@@ -78,6 +78,7 @@ test('a damaged database opens on the recovery screen, which restores a backup',
   await app.sees('Your notes could not be opened');
   await app.tap('Try again');
   await app.sees('Your notes still cannot be opened');
+  app.expectErrors(/Opening the library.*malformed/);
   await chooseOwnBackup(app);
   await app.sees(/set aside on this phone, not deleted/);
   await app.answer('Restore');

@@ -121,6 +121,7 @@ for (const [place, {enter, shows, exit}] of Object.entries(PLACES)) {
     );
     await app.sees('Not saved');
     await shows(app, 'Hard won');
+    app.expectErrors(/disk is full/);
     await app.control('failWrites', 0);
     await app.sees('Saved');
     await app.reload();
@@ -160,6 +161,7 @@ test('leaving a note that cannot be saved asks first, and saving goes on', async
   await app.button('Back').click();
   await app.answer('Leave anyway');
   await app.sees('“Stuck” is not saved yet');
+  app.expectErrors(/disk is full/);
   await app.control('failWrites', 0);
   await expect(app.button(/^Stuck/)).toBeVisible();
   await expect(app.text('“Stuck” is not saved yet')).toBeHidden();

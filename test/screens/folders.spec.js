@@ -51,6 +51,7 @@ test('a move that fails says so and changes nothing', async ({app}) => {
   await app.sees('The move failed; nothing has changed');
   await app.reload();
   await expect(app.button(folderOf('Books', 11))).toBeVisible();
+  app.expectErrors(/disk is full/);
 });
 
 test('a sort keeps pinned notes first, reverses and is remembered', async ({

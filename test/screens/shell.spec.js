@@ -17,11 +17,43 @@ test('a crash in one screen shows a way back', async ({app, page, faults}) => {
   });
   await app.tap(/^Purchases/);
   await app.sees('Something went wrong');
+  await app.sees('Error: Broken on purpose');
+  const {buffer} = await app.download(() => app.tap('Share error log'));
+  expect(String(buffer)).toContain('Showing a screen');
   await app.tap('Go back', /^Books/);
   await app.sees('Middlemarch');
   expect(faults.splice(0)).toEqual([
     expect.stringContaining('Broken on purpose'),
+    expect.stringContaining('Showing a screen: Error: Broken on purpose'),
   ]);
+  await app.reload();
+  await app.tap('Settings', 'Error log');
+  await app.sees('Showing a screen', 'Error: Broken on purpose');
+  await app.tap('Clear');
+  await app.sees('No errors');
+});
+
+test('Try again revives a note’s screen, and it still saves', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.tap(/^Inbox/, /^Boiler service/);
+  await expect(app.editor).toBeVisible();
+  await page.evaluate(() =>
+    window.preview.store.notes.all[0].change({
+      reminders: [{local_at: 'x', repeat: 'none'}],
+    }),
+  );
+  await app.sees('Something went wrong');
+  await page.evaluate(() =>
+    window.preview.store.notes.all[0].change({reminders: []}),
+  );
+  app.expectErrors(/Invalid (time|reminders)/);
+  await app.tap('Try again');
+  await app.type('Title', 'Revived');
+  await app.tap('Back');
+  await app.sees('Revived');
 });
 
 test('a second tab says that Sheaf is open elsewhere', async ({

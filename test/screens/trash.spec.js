@@ -75,3 +75,17 @@ test('Trash empties itself after 30 days', async ({app}) => {
   await app.control('moveClock', 31 * DAY);
   await app.sees('Trash is empty');
 });
+
+test('a double tap on Restore restores one item', async ({app, page}) => {
+  await app.tap('Settings', /^Trash/);
+  await expect(app.button('Restore')).toHaveCount(2);
+  await app.button('Restore').first().hover();
+  await page.mouse.down();
+  await page.mouse.up();
+  await app.idle();
+  await page.waitForTimeout(80);
+  await page.mouse.down();
+  await page.mouse.up();
+  await app.tap('Back');
+  await expect(app.button(/^Trash/)).toHaveText('Trash1');
+});

@@ -7,6 +7,7 @@ import {
   editNote,
   failCalls,
   lastToast,
+  makeFolder,
   restoreFile,
   savedCopy,
   storedFiles,
@@ -53,7 +54,7 @@ test('the archive is valid JSON, a record to a line, with a manifest', async () 
     Buffer.from(entries['data.json']).toString().trim().split('\n'),
   ).toHaveLength(records.length + 2);
   expect(manifest).toMatchObject({
-    format_version: 1,
+    format_version: 2,
     counts: {notes: 1, folders: 1, attachments: 1},
   });
   expect(phone.sent[0].name).toBe('Sheaf backup 2027-01-08.zip');
@@ -121,10 +122,10 @@ test('the daily backup gives way to an edit, and tries again', async () => {
   const edit = editDuringBackup();
   upkeep(phone);
   await edit;
-  await phone.store.jobs.runUnseen(() => {});
+  await phone.store.jobs.run(null, () => {});
   expect([await listed(), lastToast(phone)]).toEqual([[], undefined]);
   await jest.advanceTimersByTimeAsync(60000);
-  await phone.store.jobs.runUnseen(() => {});
+  await phone.store.jobs.run(null, () => {});
   expect(await listed()).toEqual(['automatic 1']);
 });
 
@@ -159,4 +160,45 @@ test('Save a copy holds the latest edit, and a cancelled one does not count', as
     'Latest',
   );
   expect(phone.store.settings.last_copy_at).toBe(phone.store.now());
+});
+
+test('a backup or an attachment that has rotted since is never passed on as whole', async () => {
+  await editNote(phone, id, note => attach(phone, note, 'a.pdf', 'paper'));
+  fs.truncateSync(`${phone.home}/documents/attachments/${storedFiles(phone)}`);
+  await phone.store.backups.backUpNow();
+  expect(lastToast(phone).message).toBe('Backed up without 1 attachment');
+  fs.truncateSync(
+    `${phone.home}/documents/backups/${phone.store.backups.all[0].name}`,
+    50,
+  );
+  await phone.store.backups.saveCopy(phone.store.backups.all[0]);
+  expect([lastToast(phone).detail, phone.sent]).toEqual([
+    expect.stringMatching(/damaged/),
+    [],
+  ]);
+  phone.expectErrors(/invalid zip data/);
+});
+
+test('a NUL, wherever it is typed, never stops a backup', async () => {
+  expect(await makeFolder(phone, '\0')).toBeUndefined();
+  await writeNote(phone, await makeFolder(phone, 'a\0', {F: 'text'}), {
+    title: '\0a',
+    tags: '\0',
+    items: ['\0'],
+    values: {F: '\0'},
+  });
+  expect(await phone.store.backups.backUpNow()).toBe(true);
+});
+
+test('an app left open still makes its daily backup', async () => {
+  await jest.advanceTimersByTimeAsync(3000);
+  await phone.store.upkeep.run();
+  await editNote(phone, id, {text: 'two'});
+  phone.passTime(DAY);
+  await jest.advanceTimersByTimeAsync(DAY / 24);
+  await phone.store.jobs.run(null, phone.store.backups.list);
+  expect(phone.store.backups.all.map(it => it.kind)).toEqual([
+    'automatic',
+    'automatic',
+  ]);
 });

@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 function startNote(text) {
   const note = phone.store.notes.create();
-  const close = phone.store.notes.hold(note);
+  const close = () => phone.store.notes.close(note);
   fill(note, {text});
   return [note, close];
 }
@@ -95,7 +95,7 @@ describe('a quick note', () => {
 
   test('that came with text is saved on closing, and not before', async () => {
     const note = phone.store.notes.create(undefined, 'Shared');
-    const close = phone.store.notes.hold(note);
+    const close = () => phone.store.notes.close(note);
     await jest.advanceTimersByTimeAsync(2500);
     expect(noteCount()).toBe(0);
     await close();
@@ -150,7 +150,7 @@ describe('saving', () => {
     await close();
     expect(note.failure.cause).toMatch(/not enough space/);
     expect(phone.store.notes.failing).toEqual([note]);
-    expect(await phone.store.notes.open(note.id)).toBe(note);
+    expect(await phone.store.notes.edit(note.id, open => open)).toBe(note);
     fix();
     await jest.advanceTimersByTimeAsync(2000);
     expect(await storedText(phone, note.id)).toBe('Precious');

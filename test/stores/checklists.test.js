@@ -9,10 +9,12 @@ import {
   addItems,
   editNote,
   everything,
+  fill,
   folderCalled,
   lastToast,
   openFolder,
   rowsOf,
+  storedNote,
   undo,
   writeNote,
 } from '../support/use';
@@ -24,7 +26,6 @@ beforeEach(async () => {
 
 function list(...items) {
   note = phone.store.notes.create();
-  phone.store.notes.hold(note);
   addItems(note, items);
 }
 const block = () => note.checklists[0];
@@ -273,7 +274,7 @@ describe('links to notes', () => {
       remove: ({open}) =>
         open.checklists[0].lines.length > 0 &&
         open.removeRow(open.checklists[0].lines.at(-1).id),
-      undo: () => phone.store.toasts.has_offers && undo(phone),
+      undo: () => undo(phone),
       trash: ({other}) => phone.store.trash.deleteNotes([other]),
       async restore({open, n}) {
         const versions = await phone.store.versions.list(open.id);
@@ -334,4 +335,47 @@ describe('links to notes', () => {
       {numRuns: 15},
     );
   });
+});
+
+test('a new note emptied by a deletion waits for its Undo', async () => {
+  const emptied = () =>
+    writeNote(phone, undefined, async draft => {
+      fill(draft, {items: ['milk']});
+      await note.save();
+      draft.removeChecklist(draft.checklists[0].id);
+    });
+  const kept = await emptied();
+  await undo(phone);
+  const dropped = await emptied();
+  await jest.advanceTimersByTimeAsync(10000);
+  expect((await storedNote(phone, kept)).checklists.map(rowsOf)).toEqual([
+    ['milk'],
+  ]);
+  expect(await storedNote(phone, dropped)).toBeUndefined();
+});
+
+test('Update leaves a deleted line out until it changes, and Undo then does not double it', async () => {
+  const id = await writeNote(phone, undefined, {text: 'one'});
+  const recipeId = await writeNote(phone, undefined, {
+    title: 'X',
+    items: ['flour 200 g'],
+  });
+  note = await phone.store.notes.open(id);
+  fill(note, {items: ['tea']});
+  const update = () => note.linkRecipes(note.checklists[0].id, [recipeId]);
+  await update();
+  note.removeRow(note.checklists[0].lines[1].id);
+  await editNote(phone, recipeId, {items: ['salt']});
+  await update();
+  expect(rowsOf(note.checklists[0])).toEqual(['tea', 'salt [X]']);
+  await editNote(phone, recipeId, other =>
+    other.typeLine(other.checklists[0].lines[0].id, 'flour 300 g'),
+  );
+  await update();
+  await undo(phone);
+  expect(rowsOf(note.checklists[0])).toEqual([
+    'tea',
+    'salt [X]',
+    'flour 300 g [X]',
+  ]);
 });

@@ -39,7 +39,7 @@ describe('a folder', () => {
   ])('cannot be called %j beside Été', async (name, problem) => {
     await makeFolder(phone, 'Été');
     const draft = phone.store.spawn(FolderDraft);
-    draft.set({name});
+    draft.setName(name);
     expect(await draft.save(yes)).toBe(false);
     expect(draft.name_problem).toMatch(problem);
   });
@@ -223,7 +223,7 @@ describe('changing a field', () => {
       const folder = await makeFolder(phone, 'A', {F: from});
       const values = await notesWith(folder, 'F', typed);
       const before = await values();
-      const decline = jest.fn(() => false);
+      const decline = jest.fn(async () => false);
       await changeField(phone, folder, 'F', {type}, decline);
       expect(decline).toHaveBeenCalledWith({converted: 1, retained: 1});
       expect(await values()).toEqual(before);
@@ -263,4 +263,14 @@ describe('changing a field', () => {
     await changeField(phone, folder, 'F', {options: ['b', 'a', 'c']});
     expect(await values()).toEqual(['F: b', 'F: a', 'F: c']);
   });
+});
+
+test('retyping a field leaves its retained values in other folders as they are', async () => {
+  const folder = await makeFolder(phone, 'A', {Price: 'currency'});
+  const moved = await writeNote(phone, folder, {values: {Price: '12.50'}});
+  await phone.store.moves.move([moved], await makeFolder(phone, 'B'));
+  await changeField(phone, folder, 'Price', {type: 'number'});
+  expect(await storedValues(phone, moved)).toEqual([
+    'Price: 12.50 GBP (retained)',
+  ]);
 });

@@ -256,10 +256,21 @@ describe('attachments', () => {
       expect(lastToast(phone).action.label).toBe('Choose a file');
       phone.picked = [];
       phone.offer('cat.png', 'pixels', 'image/png');
-      await phone.store.toasts.act(lastToast(phone));
+      await phone.store.toasts.runAction();
     });
     expect(imagesIn((await storedNote(phone, id)).body)).toEqual(
       storedFiles(phone),
     );
   });
+});
+
+test('“Choose a file”, tapped after reopening the note, keeps newer writing', async () => {
+  const id = await writeNote(phone, undefined, {text: 'one'});
+  phone.picked = Object.assign(new Error('Denied'), {code: 'permission'});
+  await editNote(phone, id, note => note.attachPhotos({inWriting: true}));
+  fill(await phone.store.notes.open(id), {text: 'one two'});
+  phone.picked = [];
+  phone.offer('cat.png', 'pixels', 'image/png');
+  await phone.store.toasts.runAction();
+  expect((await storedText(phone, id)).trim()).toBe('one two');
 });

@@ -140,7 +140,7 @@ describe('Undo', () => {
     await phone.store.trash.deleteNotes([
       await writeNote(phone, folderCalled(phone, 'B'), {text: 'Other'}),
     ]);
-    await phone.store.toasts.act(offer);
+    await phone.store.undo.accept(offer);
     expect(folderCalled(phone, 'B').note_count).toBe(0);
   });
 
@@ -152,7 +152,7 @@ describe('Undo', () => {
     jest.advanceTimersByTime(9999);
     expect(lastToast(phone)).toMatchObject({
       message: 'Moved 1 note to B',
-      action: {label: 'Undo'},
+      label: 'Undo',
     });
     jest.advanceTimersByTime(1);
     expect(lastToast(phone)).toBeUndefined();

@@ -1,10 +1,11 @@
+import {openDatabase} from '../../src/db/open';
 import {launchedPhone} from '../support/phone';
 import {failCalls} from '../support/use';
 
 let phone, db;
 beforeEach(async () => {
   phone = await launchedPhone();
-  db = phone.store.db;
+  db = await openDatabase(phone.store.services);
 });
 
 const add = (sql, id) => sql`INSERT INTO handled_links VALUES (${id}, 0)`;

@@ -145,6 +145,7 @@ test.each([ANDROID, IOS])(
     scheduler.schedule = () => Promise.reject(new Error('Busy'));
     await store.trash.restore({id: ids[1]});
     expect(await pending()).not.toEqual(from(1));
+    phone.expectErrors(/Busy/);
     scheduler.schedule = schedule;
     await jest.advanceTimersByTimeAsync(30000);
     expect(await pending()).toEqual(from(1));

@@ -30,7 +30,7 @@ describe.each([
   beforeEach(async () => {
     phone = createPhone();
     Object.assign(phone.sqlite, {has_fts5});
-    expect((await phone.launch()).db.has_trigrams).toBe(has_fts5);
+    expect((await phone.launch()).library.has_trigrams).toBe(has_fts5);
   });
 
   const titles = async request => labelsOf(await search(phone, request));
@@ -177,13 +177,9 @@ describe.each([
     const slowly = call => new Promise(setImmediate).then(call);
     phone.intercept = (name, [, params], call) =>
       params?.includes('*apple*') ? slowly(call) : call();
-    const first = model.ask({query: 'apple'});
+    const first = model.setQuery('apple');
     await new Promise(setImmediate);
-    await Promise.all([
-      first,
-      model.ask({query: 'pe'}),
-      model.ask({query: 'pear'}),
-    ]);
+    await Promise.all([first, model.setQuery('pe'), model.setQuery('pear')]);
     expect([labelsOf(model), model.words]).toEqual([['Pear'], ['pear']]);
   });
 });

@@ -29,9 +29,9 @@ beforeEach(async () => {
   books = await makeFolder(phone, 'Books');
   dune = await writeNote(phone, books, {title: 'Dune', text: 'Sand'});
   ui = {
-    confirm: jest.fn(() => true),
-    choose: jest.fn(({options}) => options.at(-1).value),
-    pickNote: jest.fn(() => ({id: dune, label: 'Dune'})),
+    confirm: jest.fn(async () => true),
+    choose: jest.fn(async ({options}) => options.at(-1).value),
+    pickNote: jest.fn(async () => ({id: dune, label: 'Dune'})),
     showFolder: jest.fn(),
     showNote: jest.fn(),
     showQuickNote: jest.fn(),
@@ -92,7 +92,7 @@ test('several matches ask which', async () => {
 });
 
 test.each(FIVE)('%s changes nothing when declined', link => {
-  ui.confirm = () => false;
+  ui.confirm = async () => false;
   return expectNoChange(() => send(link));
 });
 

@@ -4,6 +4,7 @@ import {daysLeft} from '../../src/rules/trash';
 import {launchedPhone} from '../support/phone';
 import {
   failCalls,
+  fill,
   folderCalled,
   labelsIn,
   makeFolder,
@@ -97,7 +98,7 @@ test('items are purged after 30 days, and a failed purge is retried at the next 
   fix();
   await phone.launch();
   await jest.advanceTimersByTimeAsync(3000);
-  await when(() => phone.store.revision > 0);
+  await when(() => phone.store.library.revision > 0);
   expect(await names()).toEqual(['Books']);
   phone.passTime(DAY);
   await upkeep(phone);
@@ -125,4 +126,15 @@ test('Delete now never touches a note that has come back', async () => {
   await trash.purge({id: early});
   await trash.empty();
   expect(folderCalled(phone, 'Books').note_count).toBe(2);
+});
+
+test('Trash can be emptied while a full disk keeps a note from saving', async () => {
+  const id = await writeNote(phone, undefined, {text: 'one'});
+  await phone.store.trash.deleteNotes([
+    await writeNote(phone, undefined, {text: 'Junk'}),
+  ]);
+  failCalls(phone, /INSERT INTO note_bodies/, 'database or disk is full');
+  fill(await phone.store.notes.open(id), {text: 'two'});
+  await phone.store.trash.empty();
+  expect(await trashItems(phone)).toEqual([]);
 });

@@ -113,8 +113,7 @@ export default async function sweepFaults(template, operation) {
       const phone = await copyOf(template);
       await runWithFault(phone, operation, point, dies);
       const {toasts, notes} = phone.store;
-      const saidFailed =
-        toasts.shown.some(toast => toast.is_error) || notes.failing.length > 0;
+      const saidFailed = toasts.current?.is_error || notes.failing.length > 0;
       await (await phone.launch()).upkeep.sweep();
       const library = await libraryOf(phone);
       // What the app said must be true. If it died, it said nothing.

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import {tmpdir} from 'node:os';
 import createDiagnostics from '../../dev/stand_ins/diagnostics';
 import createFiles from '../../dev/stand_ins/files';
+import createWatchedLog from '../../dev/stand_ins/log';
 import createZip from '../../dev/stand_ins/zip';
 import createStore from '../../src/stores/Root';
 import createScheduler from '../stand_ins/memory_scheduler';
@@ -21,6 +22,26 @@ const watched = (prefix, service, around) =>
         : member,
     ]),
   );
+
+const injected = new WeakSet();
+
+async function intercepted(phone, name, args, call) {
+  let real = null;
+  try {
+    return await phone.intercept(name, args, async () => {
+      try {
+        return await call();
+      } catch (error) {
+        throw (real = error);
+      }
+    });
+  } catch (error) {
+    if (error !== real) {
+      injected.add(error);
+    }
+    throw error;
+  }
+}
 
 /** The real stores in Node, on real SQLite and real files that outlive a launch. */
 export function createPhone({
@@ -46,6 +67,16 @@ export function createPhone({
     /** Sees every database, file and zip call, and may fail it. */
     intercept: (name, args, call) => call(),
 
+    /** What the app has logged, less the failures that `intercept` caused. */
+    errors: [],
+
+    /** Takes these out of `errors`. Any that is left fails the test. */
+    expectErrors(pattern) {
+      const others = phone.errors.filter(text => !pattern.test(text));
+      expect(others.length).toBeLessThan(phone.errors.length);
+      phone.errors = others;
+    },
+
     passTime: ms => (ahead += ms),
 
     offer(name, content, mime_type = 'application/octet-stream') {
@@ -62,7 +93,9 @@ export function createPhone({
     async launch() {
       const launch = ++launches;
       const around = (...call) =>
-        launch === launches ? phone.intercept(...call) : new Promise(() => {});
+        launch === launches
+          ? intercepted(phone, ...call)
+          : new Promise(() => {});
       const send = (path, name = path.split('/').at(-1)) =>
         phone.sent.push({name, bytes: fs.readFileSync(path)});
       const pick = async () =>
@@ -80,6 +113,11 @@ export function createPhone({
         links: {
           setVoiceEnabled: async enabled => (phone.voice_mirror = enabled),
         },
+        log: createWatchedLog(files, clock, (error, context) => {
+          if (!injected.has(error)) {
+            phone.errors.push(`${context}: ${error.stack}`);
+          }
+        }),
         pickers: {
           pickPhotos: pick,
           pickFiles: pick,
@@ -111,7 +149,7 @@ export function createPhone({
         },
         zip: watched('zip', createZip(disk), around),
       });
-      await phone.store.start();
+      await phone.store.library.open();
       return phone.store;
     },
 
@@ -120,6 +158,9 @@ export function createPhone({
       phone.sqlite.load(new Uint8Array(0));
       fs.rmSync(phone.home, {recursive: true, force: true});
       phones.delete(phone);
+      if (phone.errors.length > 0) {
+        throw new Error(`Unexpected in the log:\n${phone.errors[0]}`);
+      }
     },
   };
   phones.add(phone);

@@ -96,7 +96,7 @@ const STEPS = {
       note.setReminder({local_at: '2030-01-31T09:00', repeat: 'monthly'}),
     ),
   rename: ({phone, folder, word}) =>
-    folder && editFolder(phone, folder, draft => draft.set({name: word})),
+    folder && editFolder(phone, folder, draft => draft.setName(word)),
   addField: ({phone, folder, a, b}) =>
     folder &&
     !fieldCalled(folder, at(NAMES, a + b)) &&
@@ -113,7 +113,7 @@ const STEPS = {
     }),
   move: ({phone, id, b}) =>
     id && phone.store.moves.move([id], at(phone.store.folders.all, b)),
-  undo: ({phone}) => phone.store.toasts.has_offers && undo(phone),
+  undo: ({phone}) => undo(phone),
   delete: ({phone, id}) => id && phone.store.trash.deleteNotes([id]),
   deleteFolder: ({phone, folder}) =>
     folder && phone.store.trash.deleteFolder(folder),
@@ -150,12 +150,11 @@ export async function take(phone, [name, a, b]) {
     id: at(liveNoteIds(phone), a),
     word: at(WORDS, b),
   });
-  const unexplained = phone.store.toasts.shown.find(
-    toast => toast.detail === null,
-  );
-  if (unexplained || phone.store.notes.failing.length > 0) {
-    throw new Error(`${name} failed: ${unexplained?.message}`);
-  }
+  expect([name, phone.errors, phone.store.notes.failing]).toEqual([
+    name,
+    [],
+    [],
+  ]);
 }
 
 /** A phone with three folders whose fields share names, and a filled note in each. */

@@ -1,4 +1,5 @@
 // What a person does on the screens, as the same calls to the stores.
+import {applyPatch} from 'mobx-state-tree';
 import fs from 'node:fs';
 import {readAllRecords} from '../../src/db/library_records';
 import {readNote} from '../../src/db/notes';
@@ -10,7 +11,7 @@ import NoteList from '../../src/stores/models/NoteList';
 import Search from '../../src/stores/models/Search';
 import TrashList from '../../src/stores/models/TrashList';
 
-export const yes = () => true;
+export const yes = async () => true;
 
 export const folderCalled = ({store}, name) =>
   store.folders.all.find(folder => folder.name === name);
@@ -32,7 +33,7 @@ export function addFields(draft, fields) {
 
 export async function makeFolder(phone, name, fields = {}, template_id) {
   const draft = phone.store.spawn(FolderDraft, {template_id});
-  draft.set({name});
+  draft.setName(name);
   addFields(draft, fields);
   await draft.save(yes);
   return phone.store.folders.get(draft.id);
@@ -93,9 +94,9 @@ const apply = (note, change) =>
 export async function writeNote(phone, folder, change) {
   const {notes, folders} = phone.store;
   const note = notes.create(folder && folders.get(folder.id));
-  const release = notes.hold(note);
+
   await apply(note, change);
-  await release();
+  await notes.close(note);
   phone.passTime(1000);
   return note.id;
 }
@@ -106,7 +107,7 @@ export async function editNote(phone, id, change) {
 }
 
 export const storedNote = ({store}, id) =>
-  store.db.read(sql => readNote(sql, id));
+  store.library.read(sql => readNote(sql, id));
 
 export const storedText = async (phone, id) =>
   plainText((await storedNote(phone, id)).body);
@@ -128,7 +129,7 @@ export const rowsOf = block =>
   });
 
 export async function readToEnd(pages, page_size = 3) {
-  pages.set({page_size});
+  applyPatch(pages, {op: 'replace', path: '/page_size', value: page_size});
   await pages.restart();
   while (pages.cursor && pages.status === 'ready') {
     await pages.loadMore();
@@ -153,15 +154,16 @@ export const search = ({store}, request) =>
 export const trashItems = async ({store}) =>
   (await readToEnd(store.spawn(TrashList))).rows;
 
-export const lastToast = ({store}) => store.toasts.shown.at(-1);
+/** The lowest toast on screen: a message, or an offer of Undo. */
+export const lastToast = ({store}) =>
+  store.toasts.current ?? store.undo.offers.at(-1);
 
-export const undo = ({store}) =>
-  store.toasts.act(store.toasts.shown.findLast(toast => toast.action));
+export const undo = ({store}) => store.undo.accept(store.undo.offers.at(-1));
 
 /** Everything that a backup would hold. */
 export async function everything({store}) {
   const all = [];
-  await readAllRecords(store.db, records => all.push(...records));
+  await readAllRecords(store.library, records => all.push(...records));
   return all;
 }
 
@@ -176,7 +178,7 @@ export function failCalls(phone, pattern, message = 'I/O error') {
 
 /** Runs the purge, the sweeps and the daily backup, as after a quiet launch. */
 export function upkeep({store}) {
-  store.upkeep.set({is_quiet: true});
+  store.activity.markIdle();
   return store.upkeep.run();
 }
 

@@ -7,7 +7,7 @@ import FieldButton from '../fields/field_button';
 import {TextButton} from '../parts/button';
 import {Row} from '../parts/group';
 import Txt from '../parts/txt';
-import {confirm} from '../sheets/open';
+import {confirm} from '../sheets/questions';
 
 const LAST_DAYS = 3;
 
@@ -53,7 +53,11 @@ export default function TrashItem({item}) {
         }
         style={layout.fill}
       />
-      <TextButton title="Restore" onPress={() => store.trash.restore(item)} />
+      <TextButton
+        title="Restore"
+        removesItself
+        onPress={() => store.trash.restore(item)}
+      />
       <FieldButton label="Delete now" icon="trash" onPress={purge} />
     </View>
   );

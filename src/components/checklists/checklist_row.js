@@ -10,7 +10,7 @@ import Icon from '../parts/icon';
 import TickBox from '../parts/tick_box';
 import Touchable from '../parts/touchable';
 import Txt from '../parts/txt';
-import {openSheet} from '../sheets/open';
+import {openSheet} from '../sheets/queue';
 import LineInput from './line_input';
 import {LINK_STATES} from './sources';
 

@@ -1,5 +1,5 @@
 import {idsOf} from '../../utils/lists';
-import {openSheet} from '../sheets/open';
+import {openSheet} from '../sheets/queue';
 
 export async function addLinkedIngredients(note, blockId) {
   const linked = note.checklist(blockId).sources.map(source => source.note_id);

@@ -50,6 +50,7 @@ export default function OptionList({options, onChange}) {
           <FieldButton
             label={`Remove option ${index + 1}`}
             icon="close"
+            removesItself
             onPress={() => onChange(without(options, option.id))}
           />
         </Controls>

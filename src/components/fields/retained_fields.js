@@ -17,6 +17,7 @@ export default observer(function RetainedFields({note}) {
               <FieldButton
                 label={`Remove ${value.name}`}
                 icon="close"
+                removesItself
                 onPress={() => note.removeRetained(value)}
               />
             </ValueLine>

@@ -48,6 +48,7 @@ function Suggestions({note, field, text}) {
         <Chip
           key={suggestion}
           title={suggestion}
+          removesItself
           ground="background"
           onPress={() => note.setValue(field, suggestion)}
         />

@@ -13,7 +13,7 @@ import {BoxedInput} from '../parts/input';
 import ReorderableList from '../parts/reorderable_list';
 import Tile from '../parts/tile';
 import Txt from '../parts/txt';
-import {openSheet} from '../sheets/open';
+import {openSheet} from '../sheets/queue';
 import LookPicker from './look_picker';
 import TemplatePicker from './template_picker';
 
@@ -52,7 +52,7 @@ const Details = observer(({draft}) => (
         label="Folder name"
         face="name"
         value={draft.name}
-        onChangeText={name => draft.set({name})}
+        onChangeText={draft.setName}
         autoFocus={draft.original.name === '' && !draft.template}
         problem={(draft.was_refused || draft.name !== '') && draft.name_problem}
         frameStyle={layout.fill}
@@ -127,7 +127,7 @@ export default observer(function FolderForm({draft}) {
   const count = draft.fields.length;
   return (
     <ReorderableList
-      items={draft.fields}
+      items={[...draft.fields]}
       onMove={draft.moveField}
       contentContainerStyle={layout.content}
       ListHeaderComponent={<Details draft={draft} />}

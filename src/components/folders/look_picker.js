@@ -6,7 +6,7 @@ import {FOLDER_COLORS, FOLDER_ICONS, MARGIN, TOUCH} from '../../theme/tokens';
 import {SectionLabel} from '../parts/group';
 import Tile from '../parts/tile';
 import Touchable from '../parts/touchable';
-import {openSheet} from '../sheets/open';
+import {openSheet} from '../sheets/queue';
 
 function Swatch({name, selected, onPress}) {
   const {ink} = useTone(name);
@@ -49,7 +49,7 @@ export default observer(function LookPicker({draft}) {
   const icons = first.includes(icon) ? first : [icon, ...first.slice(0, -1)];
 
   async function chooseIcon() {
-    draft.set({icon: (await openSheet('icons', {color, icon})) ?? icon});
+    draft.setIcon((await openSheet('icons', {color, icon})) ?? icon);
   }
 
   return (
@@ -61,7 +61,7 @@ export default observer(function LookPicker({draft}) {
             key={name}
             name={name}
             selected={name === color}
-            onPress={() => draft.set({color: name})}
+            onPress={() => draft.setColor(name)}
           />
         ))}
       </View>

@@ -6,7 +6,7 @@ import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import {MARGIN} from '../../theme/tokens';
 import Chip from '../parts/chip';
-import {openSheet} from '../sheets/open';
+import {openSheet} from '../sheets/queue';
 
 /** The sort, filter and view of a folder. */
 export default observer(function ViewBar({list, folder}) {

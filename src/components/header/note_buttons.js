@@ -12,7 +12,8 @@ export default observer(function NoteButtons({note}) {
   const {move, share, remove} = noteActions(store, note);
 
   const onceStored = (action, otherwise) => async () =>
-    (await note.keep()) && (note.is_stored ? action() : otherwise());
+    (await note.saveWithInitialText()) &&
+    (note.is_stored ? action() : otherwise());
   const sayEmpty = () => store.toasts.show({message: 'Write something first'});
 
   return (

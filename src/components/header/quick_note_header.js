@@ -9,7 +9,7 @@ export default function QuickNoteHeader({note}) {
   // Closes once the note is saved. After a failure, it asks before leaving.
   async function finish() {
     if (
-      (note.status === 'failed' || (await note.keep())) &&
+      (note.status === 'failed' || (await note.saveWithInitialText())) &&
       navigation.isFocused()
     ) {
       navigation.goBack();

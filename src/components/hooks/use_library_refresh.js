@@ -10,7 +10,7 @@ export default function useLibraryRefresh(refresh) {
     useCallback(
       () =>
         reaction(
-          () => store.revision,
+          () => store.library.revision,
           () => refresh(),
           {fireImmediately: true},
         ),

@@ -9,24 +9,23 @@ const POP = {pop: true};
 export default function useScreens() {
   const navigation = useNavigation();
   const {notes, toasts} = useStore();
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    function showHeld(note, screen, params, options) {
+      navigation.navigate(screen, {id: note.id, ...params}, options);
+      notes.handOver(note);
+    }
+    return {
       showFolder: id => navigation.navigate('Folder', {id}, POP),
 
       showNote: id =>
-        toasts.attempt('The note could not be opened', async () => {
-          await notes.open(id);
-          navigation.navigate('Note', {id}, POP);
-        }),
+        toasts.attempt('The note could not be opened', async () =>
+          showHeld(await notes.open(id), 'Note', {}, POP),
+        ),
 
       showNewNote: folder =>
-        navigation.navigate('Note', {
-          id: notes.create(folder).id,
-          start: 'title',
-        }),
+        showHeld(notes.create(folder), 'Note', {start: 'title'}),
 
-      showQuickNote: note => navigation.navigate('QuickNote', {id: note.id}),
-    }),
-    [navigation, notes, toasts],
-  );
+      showQuickNote: note => showHeld(note, 'QuickNote'),
+    };
+  }, [navigation, notes, toasts]);
 }

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {Keyboard} from 'react-native';
 import {ROW_MOVES} from '../checklists/row_moves';
-import {openSheet} from '../sheets/open';
+import {openSheet} from '../sheets/queue';
 import Toolbar, {Tool} from './toolbar';
 
 const WritingToolbar = observer(({note, editor}) => {

@@ -38,6 +38,7 @@ export default observer(function Attachments({note}) {
               <FieldButton
                 label={`Remove ${attachment.name}`}
                 icon="close"
+                removesItself
                 onPress={() => note.removeAttachment(attachment)}
               />
             </View>

@@ -6,7 +6,7 @@ import {useStore} from '../app_context';
 import Chip from '../parts/chip';
 import Icon from '../parts/icon';
 import Txt from '../parts/txt';
-import {chooseFolder} from '../sheets/open';
+import {chooseFolder} from '../sheets/questions';
 import {SaveMark} from './save_state';
 
 /** Where a note is, and whether it is saved. */

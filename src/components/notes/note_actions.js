@@ -1,4 +1,4 @@
-import {openSheet} from '../sheets/open';
+import {openSheet} from '../sheets/queue';
 
 /** Asks where to, with a preview, then moves. Says whether the notes moved. */
 export async function moveNotes(store, noteIds, fromId) {

@@ -6,7 +6,7 @@ import {MARGIN} from '../../theme/tokens';
 import Banner from '../parts/banner';
 import Icon from '../parts/icon';
 import Txt from '../parts/txt';
-import {confirm} from '../sheets/open';
+import {confirm} from '../sheets/questions';
 
 const WORDS = {saving: 'Saving…', saved: 'Saved', failed: 'Not saved'};
 

@@ -56,6 +56,7 @@ const TagInput = observer(({note, onDone}) => {
               title={tag}
               icon="plus"
               color="accent"
+              removesItself
               onPress={() => add(tag)}
             />
           ))}

@@ -46,6 +46,7 @@ export default function Chip({
       {onRemove && (
         <Touchable
           label={removeLabel}
+          removesItself
           onPress={onRemove}
           hitSlop={6}
           style={styles.remove}>

@@ -1,4 +1,4 @@
-import {openSheet} from '../sheets/open';
+import {openSheet} from '../sheets/queue';
 
 /** Asks when, then adds a reminder or changes the one given. */
 export async function editReminder(note, reminder) {

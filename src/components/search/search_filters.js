@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useStore} from '../app_context';
 import Chip, {ChipScroller} from '../parts/chip';
-import {choose, chooseFolder} from '../sheets/open';
+import {choose, chooseFolder} from '../sheets/questions';
 
 export default observer(function SearchFilters({search}) {
   const {folders, toasts} = useStore();
@@ -9,7 +9,7 @@ export default observer(function SearchFilters({search}) {
 
   async function pickFolder() {
     const picked = await chooseFolder('Search in', folders.all, folder);
-    search.ask({folder_id: picked?.id ?? search.folder_id});
+    search.setFilter('folder_id', picked?.id ?? search.folder_id);
   }
 
   const pickTag = () =>
@@ -24,7 +24,7 @@ export default observer(function SearchFilters({search}) {
         options,
         none: 'No note has a tag yet',
       });
-      search.ask({tag: tag ?? search.tag});
+      search.setFilter('tag', tag ?? search.tag);
     });
 
   const picker = (filter, name, shown, onPress) => (
@@ -34,7 +34,7 @@ export default observer(function SearchFilters({search}) {
       selected={!!shown}
       onPress={onPress}
       removeLabel={`Any ${name.toLowerCase()}`}
-      onRemove={shown ? () => search.ask({[filter]: null}) : undefined}
+      onRemove={shown ? () => search.setFilter(filter, null) : undefined}
     />
   );
   const toggle = (filter, title) => (
@@ -42,7 +42,7 @@ export default observer(function SearchFilters({search}) {
       role="checkbox"
       title={title}
       selected={search[filter]}
-      onPress={() => search.ask({[filter]: !search[filter]})}
+      onPress={() => search.setFilter(filter, !search[filter])}
     />
   );
   return (

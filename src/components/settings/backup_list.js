@@ -3,7 +3,8 @@ import {showMoment} from '../../rules/dates';
 import {counted, dotted, fileSize} from '../../rules/words';
 import {useStore} from '../app_context';
 import {Group, Row} from '../parts/group';
-import {choose, openSheet} from '../sheets/open';
+import {choose} from '../sheets/questions';
+import {openSheet} from '../sheets/queue';
 import {contentsOf} from './backup_card';
 
 const KINDS = {

@@ -1,4 +1,4 @@
-import {choose, chooseFolder} from '../sheets/open';
+import {choose, chooseFolder} from '../sheets/questions';
 
 export default async function chooseExport({exports, folders}) {
   const ofFolder = exportIt => async () => {

@@ -10,7 +10,7 @@ import Button from '../parts/button';
 import Chip from '../parts/chip';
 import {Group, Row, SectionLabel} from '../parts/group';
 import {BoxedInput, Problem} from '../parts/input';
-import {confirmDiscard} from './open';
+import {confirmDiscard} from './questions';
 import Sheet, {focusInSheet, useCloseSheet} from './sheet';
 
 const BLANK = {name: '', type: 'text', options: []};
@@ -87,7 +87,7 @@ export default function FieldSheet({field, saved, others, defaultCurrency}) {
     <Sheet
       title={field ? 'Edit field' : 'New field'}
       footer={footer}
-      mayClose={() => form === first || confirmDiscard('field')}
+      mayClose={() => form === first || confirmDiscard('field', {nested: true})}
       closeOnTouchBackdrop={form === first}
       closeOnPressBack={form === first}
       gestureEnabled={form === first}>

@@ -88,7 +88,7 @@ export default observer(function NotePickerSheet({
       }}>
       <SearchInput
         value={search.query}
-        onChangeText={query => search.ask({query})}
+        onChangeText={query => search.setQuery(query)}
       />
     </Sheet>
   );

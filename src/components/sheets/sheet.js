@@ -10,6 +10,7 @@ import {MARGIN, SHEET_CORNER} from '../../theme/tokens';
 import {IconButton} from '../parts/button';
 import ScrollArea from '../parts/scroll_area';
 import Txt from '../parts/txt';
+import {closeOrphanedSheets} from './queue';
 
 const FALL = {duration: 130};
 const RISE = {damping: 60, mass: 1, stiffness: 900, overshootClamping: true};
@@ -65,6 +66,7 @@ export default function Sheet({
       backdropProps={{accessible: false, tabIndex: -1}}
       containerStyle={[styles.sheet, isTall && styles.tall]}
       indicatorStyle={styles.handle}
+      onOpen={closeOrphanedSheets}
       {...props}>
       <View style={styles.top}>
         {onBack && (

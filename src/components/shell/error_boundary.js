@@ -2,17 +2,22 @@ import {Component} from 'react';
 import {AppContext} from '../app_context';
 import Button from '../parts/button';
 import EmptyState from '../parts/empty_state';
+import ErrorList, {ShareLogButton} from '../settings/error_list';
+import Screen from './screen';
 
-/** Keeps a fault in one screen from blanking the app. React needs a class here. */
+/** Keeps an error in one screen from blanking the app. React needs a class here. */
 export default class ErrorBoundary extends Component {
   static contextType = AppContext;
 
   static getDerivedStateFromError = () => ({hasCrashed: true});
 
-  state = {hasCrashed: false};
+  state = {hasCrashed: false, entries: []};
 
-  componentDidCatch() {
-    this.context.store.diagnostics.record({name: 'screen_crashed'});
+  async componentDidCatch(error) {
+    const {diagnostics, services} = this.context.store;
+    diagnostics.record({name: 'screen_crashed'});
+    await services.log.record('Showing a screen', error);
+    this.setState({entries: (await services.log.read()).slice(0, 1)});
   }
 
   render() {
@@ -21,20 +26,24 @@ export default class ErrorBoundary extends Component {
       return children;
     }
     return (
-      <EmptyState
-        icon="warning"
-        color="rust"
-        title="Something went wrong"
-        message="This screen could not be shown. Your notes are not affected.">
-        {navigation.canGoBack() && (
-          <Button title="Go back" onPress={() => navigation.goBack()} />
-        )}
-        <Button
-          title="Try again"
-          kind="plain"
-          onPress={() => this.setState({hasCrashed: false})}
-        />
-      </EmptyState>
+      <Screen>
+        <EmptyState
+          icon="warning"
+          color="rust"
+          title="Something went wrong"
+          message="This screen could not be shown. Your notes are not affected.">
+          {navigation.canGoBack() && (
+            <Button title="Go back" onPress={() => navigation.goBack()} />
+          )}
+          <Button
+            title="Try again"
+            kind="plain"
+            onPress={() => this.setState({hasCrashed: false})}
+          />
+          <ShareLogButton kind="plain" />
+          <ErrorList entries={this.state.entries} />
+        </EmptyState>
+      </Screen>
     );
   }
 }

@@ -1,7 +1,10 @@
 import {useEffect} from 'react';
 import {useStore} from '../app_context';
 import useScreens from '../hooks/use_screens';
-import {choose, confirm, openSheet} from '../sheets/open';
+import {choose, confirm} from '../sheets/questions';
+import {openSheet} from '../sheets/queue';
+
+const APP_WIDE = {appWide: true};
 
 /** Listens for links and for taps on notifications. Draws nothing. */
 export default function Incoming() {
@@ -10,8 +13,15 @@ export default function Incoming() {
   useEffect(() => {
     const {links, scheduler} = store.services;
     const pickNote = async () =>
-      (await openSheet('note-picker', {title: 'Add to which note?'}))?.[0];
-    const ui = {...screens, choose, confirm, pickNote};
+      (
+        await openSheet('note-picker', {title: 'Add to which note?'}, APP_WIDE)
+      )?.[0];
+    const ui = {
+      ...screens,
+      choose: question => choose(question, APP_WIDE),
+      confirm: question => confirm(question, APP_WIDE),
+      pickNote,
+    };
     const stops = [
       links.subscribe(delivery => store.shortcuts.receive(delivery, ui)),
       scheduler.onTapped(screens.showNote),

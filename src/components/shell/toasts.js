@@ -34,7 +34,12 @@ function Toast({message, detail, is_error, action, onAct, onDismiss, style}) {
         )}
       </View>
       {action && (
-        <TextButton title={action.label} color="toast_action" onPress={onAct} />
+        <TextButton
+          title={action.label}
+          color="toast_action"
+          removesItself
+          onPress={onAct}
+        />
       )}
       {onDismiss && (
         <IconButton
@@ -42,6 +47,7 @@ function Toast({message, detail, is_error, action, onAct, onDismiss, style}) {
           icon="close"
           size={18}
           color="on_toast"
+          removesItself
           onPress={onDismiss}
         />
       )}
@@ -50,7 +56,7 @@ function Toast({message, detail, is_error, action, onAct, onDismiss, style}) {
 }
 
 export default observer(function Toasts({style}) {
-  const {notes, toasts} = useStore();
+  const {notes, toasts, undo} = useStore();
   const {params} = useRoute();
   const screens = useScreens();
   if (!useIsFocused()) {
@@ -69,15 +75,24 @@ export default observer(function Toasts({style}) {
           onAct={() => screens.showNote(unsaved.id)}
         />
       )}
-      {toasts.shown.map(toast => (
+      {undo.offers.map(offer => (
         <Toast
-          key={toast.id}
-          {...toast}
+          key={offer.id}
+          message={offer.message}
+          action={offer}
           style={style}
-          onAct={() => toasts.act(toast)}
-          onDismiss={() => toasts.dismiss(toast.id)}
+          onAct={() => undo.accept(offer)}
+          onDismiss={() => undo.withdraw(offer.id)}
         />
       ))}
+      {toasts.current && (
+        <Toast
+          {...toasts.current}
+          style={style}
+          onAct={toasts.runAction}
+          onDismiss={toasts.dismiss}
+        />
+      )}
     </>
   );
 });

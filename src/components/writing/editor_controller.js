@@ -2,7 +2,7 @@ import {observable, runInAction} from 'mobx';
 import {Keyboard, Platform} from 'react-native';
 import {imageBlocks, replaceBlocks} from '../../rules/document';
 import {isSame} from '../../utils/compare';
-import {ignore} from '../../utils/tasks';
+import {noop} from '../../utils/tasks';
 import offerPicture from './offer_picture';
 
 const ABOUT_THE_WRITING = ['loaded', 'changed', 'caretMoved'];
@@ -18,7 +18,7 @@ export default function createEditorController(note, startsFocused) {
     );
   let waiting = [];
   let hasStarted = false;
-  let onFlushed = ignore;
+  let onFlushed = noop;
 
   function takeFocus() {
     call('focus');
@@ -51,7 +51,10 @@ export default function createEditorController(note, startsFocused) {
     needsPicture: ({file_name}) =>
       note
         .readPicture(file_name)
-        .then(uri => call('showPicture', file_name, uri), ignore),
+        .then(
+          uri => call('showPicture', file_name, uri),
+          note.services.log.recorder('Reading a picture'),
+        ),
   };
 
   const editor = observable(

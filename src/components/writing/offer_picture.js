@@ -1,4 +1,4 @@
-import {choose} from '../sheets/open';
+import {choose} from '../sheets/questions';
 
 /** What a tap on a picture in the writing offers. */
 export default async function offerPicture(note, fileName) {

@@ -5,7 +5,7 @@ import FolderForm from '../../components/folders/folder_form';
 import Header from '../../components/header/header';
 import useModel from '../../components/hooks/use_model';
 import {TextButton} from '../../components/parts/button';
-import {confirm, confirmDiscard} from '../../components/sheets/open';
+import {confirm, confirmDiscard} from '../../components/sheets/questions';
 import Screen from '../../components/shell/screen';
 import {counted} from '../../rules/words';
 import FolderDraft from '../../stores/models/FolderDraft';

@@ -4,7 +4,7 @@ import {useStore} from '../../components/app_context';
 import {useLibraryQuery} from '../../components/hooks/use_async';
 import EmptyState, {Loaded} from '../../components/parts/empty_state';
 import {Group, Row, SectionLabel} from '../../components/parts/group';
-import {openSheet} from '../../components/sheets/open';
+import {openSheet} from '../../components/sheets/queue';
 import Screen from '../../components/shell/screen';
 import {showLongDay, showTime} from '../../rules/dates';
 import {dotted} from '../../rules/words';

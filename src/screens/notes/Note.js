@@ -3,13 +3,13 @@ import {useLayoutEffect} from 'react';
 import Header from '../../components/header/header';
 import NoteButtons from '../../components/header/note_buttons';
 import useLibraryRefresh from '../../components/hooks/use_library_refresh';
-import useHeldNote from '../../components/hooks/use_held_note';
+
 import useLeaveWhen from '../../components/hooks/use_leave_when';
 import NoteEditor from '../../components/notes/note_editor';
+import withNote from '../../components/notes/with_note';
 import Deferred from '../../components/parts/deferred';
 
-export default observer(function NoteScreen({route}) {
-  const note = useHeldNote(route.params.id);
+function NoteScreen({note, route}) {
   useLibraryRefresh(note.refreshLinks);
   useLayoutEffect(() => note.dropBlankLines, [note]);
   useLeaveWhen(note.deleted_at !== null);
@@ -21,4 +21,6 @@ export default observer(function NoteScreen({route}) {
       <NoteEditor note={note} start={route.params.start} />
     </>
   );
-});
+}
+
+export default withNote(observer(NoteScreen));

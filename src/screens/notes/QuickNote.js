@@ -1,18 +1,18 @@
 import {useRef} from 'react';
 import QuickNoteHeader from '../../components/header/quick_note_header';
-import useHeldNote from '../../components/hooks/use_held_note';
+
 import QuickToolbar from '../../components/keyboard/quick_toolbar';
 import {FolderChipLine} from '../../components/notes/folder_line';
 import NoteHeading from '../../components/notes/note_heading';
 import PlainWriting from '../../components/notes/plain_writing';
 import {SaveFailure} from '../../components/notes/save_state';
+import withNote from '../../components/notes/with_note';
 import Deferred from '../../components/parts/deferred';
 import ScrollArea from '../../components/parts/scroll_area';
 import Screen from '../../components/shell/screen';
 import {TOUCH} from '../../theme/tokens';
 
-export default function QuickNoteScreen({route}) {
-  const note = useHeldNote(route.params.id);
+function QuickNoteScreen({note}) {
   const writing = useRef(null);
   const focusWriting = () => writing.current?.focus();
   return (
@@ -36,3 +36,5 @@ export default function QuickNoteScreen({route}) {
     </Screen>
   );
 }
+
+export default withNote(QuickNoteScreen);

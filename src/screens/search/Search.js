@@ -17,7 +17,7 @@ const Query = observer(({search}) => (
   <SearchInput
     autoFocus={!search.tag}
     value={search.query}
-    onChangeText={query => search.ask({query})}
+    onChangeText={query => search.setQuery(query)}
     style={layout.fill}
   />
 ));

@@ -8,13 +8,13 @@ import BackupList, {
 } from '../../components/settings/backup_list';
 import Screen from '../../components/shell/screen';
 
-export default observer(function RecoveryScreen() {
+export default observer(function RecoveryScreen({navigation}) {
   const store = useStore();
   useAsync(store.backups.list);
 
   async function tryAgain() {
-    await store.start();
-    if (store.status !== 'ready') {
+    await store.library.open();
+    if (store.library.status !== 'ready') {
       store.toasts.show({
         message: 'Your notes still cannot be opened',
         is_error: true,
@@ -28,12 +28,17 @@ export default observer(function RecoveryScreen() {
         icon="shield_alert"
         color="amber"
         title="Your notes could not be opened"
-        message={`${store.cause ?? 'Try again, or restore a backup.'} Nothing has been deleted.`}>
+        message={`${store.library.cause ?? 'Try again, or restore a backup.'} Nothing has been deleted.`}>
         <Button title="Try again" onPress={tryAgain} />
         <Button
           title="Restore from file"
           kind="plain"
           onPress={() => store.restores.fromFile(confirmRestore)}
+        />
+        <Button
+          title="Error log"
+          kind="plain"
+          onPress={() => navigation.navigate('ErrorLog')}
         />
         <BackupList />
       </EmptyState>

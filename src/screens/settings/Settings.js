@@ -13,7 +13,7 @@ import Txt from '../../components/parts/txt';
 import BackupCard from '../../components/settings/backup_card';
 import {confirmRestore} from '../../components/settings/backup_list';
 import chooseExport from '../../components/settings/choose_export';
-import {chooseFolder} from '../../components/sheets/open';
+import {chooseFolder} from '../../components/sheets/questions';
 import Screen from '../../components/shell/screen';
 import {INBOX} from '../../rules/templates';
 import layout from '../../theme/layout';
@@ -88,6 +88,11 @@ export default observer(function SettingsScreen({navigation}) {
             detail="Never includes what you write"
             isOn={settings.diagnostics_enabled}
             onChange={settings.setDiagnosticsEnabled}
+          />
+          <Row
+            icon="warning"
+            title="Error log"
+            onPress={() => navigation.navigate('ErrorLog')}
           />
         </Group>
         <Txt face="small" color="soft" style={[layout.centred, styles.version]}>

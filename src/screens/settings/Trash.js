@@ -9,7 +9,7 @@ import {TextButton} from '../../components/parts/button';
 import EmptyState, {Loaded} from '../../components/parts/empty_state';
 import {GroupItem, Introduction} from '../../components/parts/group';
 import PagedList from '../../components/parts/paged_list';
-import {confirm} from '../../components/sheets/open';
+import {confirm} from '../../components/sheets/questions';
 import Screen from '../../components/shell/screen';
 import {TRASH_DAYS} from '../../rules/trash';
 import {counted} from '../../rules/words';

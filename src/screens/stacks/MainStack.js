@@ -12,6 +12,7 @@ import NoteScreen from '../notes/Note';
 import QuickNoteScreen from '../notes/QuickNote';
 import SearchScreen from '../search/Search';
 import BackupsScreen from '../settings/Backups';
+import ErrorLogScreen from '../settings/ErrorLog';
 import RecoveryScreen from '../settings/Recovery';
 import SettingsScreen from '../settings/Settings';
 import TrashScreen from '../settings/Trash';
@@ -92,6 +93,7 @@ export default function MainStack({isReadable}) {
           options={{title: 'Sheaf', headerLeft: undefined}}
         />
       )}
+      <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
     </Stack.Navigator>
   );
 }

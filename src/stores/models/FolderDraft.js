@@ -15,6 +15,7 @@ import {isSame} from '../../utils/compare';
 import {newId} from '../../utils/ids';
 import {moved, pick, withItem, without} from '../../utils/lists';
 import Store from '../Store';
+import {attempt, flow} from '../flow';
 
 const LOOK = ['icon', 'color', 'starts_with_ingredients'];
 const DETAILS = ['id', 'name', 'fields', ...LOOK];
@@ -24,23 +25,19 @@ export default Store.named('FolderDraft')
   .props({
     folder_id: types.maybe(types.string),
     template_id: types.maybe(types.string),
+    id: '',
+    name: '',
+    icon: '',
+    color: '',
+    starts_with_ingredients: false,
+    fields: types.array(types.frozen()),
+    /** Whether Save has been tapped with a name that will not do. */
+    was_refused: false,
   })
-  .volatile(self => {
-    const original = pick(
-      self.root.folders.get(self.folder_id) ?? newFolder(),
-      DETAILS,
-    );
-    return {
-      ...original,
-      original,
-      template: null,
-      own_templates: [],
-      was_refused: false,
-    };
-  })
+  .volatile(() => ({original: null, template: null, own_templates: []}))
   .views(self => ({
     get folder() {
-      return pick(self, DETAILS);
+      return {...pick(self, DETAILS), fields: [...self.fields]};
     },
     get is_changed() {
       return !isSame(self.folder, self.original);
@@ -65,7 +62,7 @@ export default Store.named('FolderDraft')
     let templateFields = [];
 
     const changeTemplates = job =>
-      self.root.write(job).then(self.loadTemplates);
+      self.root.library.change(job).then(self.loadTemplates);
 
     const setFields = fields =>
       self.root.toasts.unlessRefused(() => {
@@ -75,6 +72,11 @@ export default Store.named('FolderDraft')
 
     return {
       afterCreate() {
+        self.original = pick(
+          self.root.folders.get(self.folder_id) ?? newFolder(),
+          DETAILS,
+        );
+        Object.assign(self, self.original);
         if (self.template_id) {
           self.applyTemplate(
             self.templates.find(({id}) => id === self.template_id),
@@ -83,8 +85,21 @@ export default Store.named('FolderDraft')
         }
       },
 
-      loadTemplates: async () =>
-        self.set({own_templates: await self.root.db.read(readTemplates)}),
+      setName(name) {
+        self.name = name;
+      },
+
+      setIcon(icon) {
+        self.icon = icon;
+      },
+
+      setColor(color) {
+        self.color = color;
+      },
+
+      loadTemplates: flow(function* () {
+        self.own_templates = yield self.root.library.read(readTemplates);
+      }),
 
       /** Replaces what an earlier template filled in, and keeps the user's own. */
       applyTemplate(template) {
@@ -106,7 +121,7 @@ export default Store.named('FolderDraft')
             self.original.starts_with_ingredients ||
             template.starts_with_ingredients;
         } else {
-          self.set(pick(template, untouched));
+          Object.assign(self, pick(template, untouched));
           self.name =
             self.name === nameFrom(self.template)
               ? nameFrom(template)
@@ -133,8 +148,10 @@ export default Store.named('FolderDraft')
 
       moveField: (from, to) => setFields(moved(self.fields, from, to)),
 
-      saveAsTemplate: name =>
-        self.root.toasts.attempt('The template was not saved', async () => {
+      saveAsTemplate: attempt(
+        self,
+        'The template was not saved',
+        function* (name) {
           const fields = self.fields.map(it =>
             pick(it, ['name', 'type', 'options', 'currency']),
           );
@@ -144,57 +161,62 @@ export default Store.named('FolderDraft')
             ...pick(self, LOOK),
             fields,
           };
-          await changeTemplates(sql => writeTemplates(sql, [template]));
+          yield changeTemplates(sql => writeTemplates(sql, [template]));
           self.root.toasts.show({
             message: `Saved the template ${template.name}`,
           });
-        }),
+        },
+      ),
 
-      removeTemplate: template =>
-        self.root.toasts.attempt('The template was not deleted', async () => {
-          await changeTemplates(sql => deleteTemplate(sql, template.id));
-          self.root.toasts.offerUndo(
-            `Deleted the template ${template.name}`,
-            () => changeTemplates(sql => writeTemplates(sql, [template])),
+      removeTemplate: attempt(
+        self,
+        'The template was not deleted',
+        function* (template) {
+          yield changeTemplates(sql => deleteTemplate(sql, template.id));
+          self.root.undo.offer(`Deleted the template ${template.name}`, () =>
+            changeTemplates(sql => writeTemplates(sql, [template])),
           );
-        }),
+        },
+      ),
 
       /**
        * Says whether the folder was saved. If that would convert or retain any
        * values, `confirm({converted, retained})` is asked first.
        */
-      async save(confirm) {
-        const {db, jobs, notes, toasts} = self.root;
+      save: flow(function* (confirm) {
+        const {jobs, library, toasts} = self.root;
         const {folder} = self;
-        self.set({was_refused: !!self.name_problem});
+        self.was_refused = !!self.name_problem;
         if (self.name_problem) {
           return false;
         }
         try {
           if (self.folder_id) {
-            const impact = await jobs.show('Checking values', () =>
-              db.read(sql => measureFolderEdit(sql, folder)),
+            const impact = yield jobs.run('Checking values', () =>
+              library.read(sql => measureFolderEdit(sql, folder)),
             );
             if (
               impact.converted + impact.retained > 0 &&
-              !(await confirm(impact))
+              !(yield confirm(impact))
             ) {
               return false;
             }
-            await jobs.show('Saving the folder', report =>
-              notes.write((sql, now) =>
-                saveFolderEdit(sql, folder, now, report),
-              ),
+            yield library.change(
+              (sql, now, report) => saveFolderEdit(sql, folder, now, report),
+              {title: 'Saving the folder'},
             );
           } else {
-            await self.root.write((sql, now) => createFolder(sql, folder, now));
+            yield library.change((sql, now) => createFolder(sql, folder, now));
           }
         } catch (error) {
-          toasts.fail('The folder was not saved; nothing has changed', error);
+          toasts.showFailure(
+            'The folder was not saved; nothing has changed',
+            error,
+          );
           return false;
         }
-        self.set({original: folder});
+        self.original = folder;
         return true;
-      },
+      }),
     };
   });

@@ -14,6 +14,7 @@ import {characterCount, oneLine} from '../../rules/text';
 import {isSafeLink} from '../../rules/web_links';
 import {newId} from '../../utils/ids';
 import {without} from '../../utils/lists';
+import {flow} from '../flow';
 import NoteAttachments from './NoteAttachments';
 import NoteChecklists from './NoteChecklists';
 import NoteLinks from './NoteLinks';
@@ -91,14 +92,14 @@ export default types
           self.services.system.openUrl(href),
         ),
 
-      async tagSuggestions(typed, taken) {
-        const found = await self.root.db.read(sql =>
+      tagSuggestions: flow(function* (typed, taken) {
+        const found = yield self.root.library.read(sql =>
           suggestTags(sql, typed, TAG_SUGGESTIONS + taken.length),
         );
         return found
           .filter(tag => withTags(taken, tag) !== taken)
           .slice(0, TAG_SUGGESTIONS);
-      },
+      }),
 
       setPinned(pinned) {
         self.change({pinned}, {is_edit: false});
@@ -122,7 +123,7 @@ export default types
       },
 
       /** Adds a reminder, in place of the one whose id is given. */
-      async setReminder({local_at, repeat}, replacedId) {
+      setReminder: flow(function* ({local_at, repeat}, replacedId) {
         const problem = timeProblem(local_at, self.now());
         if (problem) {
           throw new Refusal(problem);
@@ -130,9 +131,9 @@ export default types
         const reminder = {id: newId(), local_at, repeat};
         const reminders = [...without(self.reminders, replacedId), reminder];
         self.change({reminders}, {is_edit: false});
-        await self.save();
-        await self.root.reminders.askPermission();
-      },
+        yield self.save();
+        yield self.root.reminders.askPermission();
+      }),
 
       removeReminder(reminder) {
         self.changeWithUndo(
@@ -145,27 +146,29 @@ export default types
 
       /** `reverse(note)` gives the parts that undo the change, even after leaving. */
       changeWithUndo(message, parts, reverse) {
-        const {notes, toasts} = self.root;
+        const {notes, undo} = self.root;
+        const needs = [self.id, ...self.attachments.map(it => it.file_name)];
         self.change(parts);
-        self.has_offered_undo = true;
-        toasts.offerUndo(message, () =>
-          notes.edit(self.id, note => note.takeBack(reverse)),
+        undo.offer(
+          message,
+          () => notes.edit(self.id, note => note.revert(reverse)),
+          {needs},
         );
       },
 
       // A link that comes back must not close a circle made in the meantime.
-      async takeBack(reverse) {
+      revert: flow(function* (reverse) {
         const ids = linkedNoteIds(reverse(self).checklists ?? []);
         if (ids.length === 0) {
           const parts = reverse(self);
           self.writing_revision += Number('body' in parts);
           return self.change(parts);
         }
-        await self.root.notes.requireSaved();
-        const circular = await self.root.db.read(sql =>
+        yield self.root.notes.requireSaved();
+        const circular = yield self.root.library.read(sql =>
           targetsLeadingTo(sql, self.id, ids),
         );
         self.change({checklists: cutLinks(reverse(self).checklists, circular)});
-      },
+      }),
     };
   });

@@ -7,8 +7,10 @@ import {isPicture} from '../../rules/file_names';
 import {Refusal} from '../../rules/refusal';
 import {counted, listed} from '../../rules/words';
 import {withItem, without} from '../../utils/lists';
+import {attempt, flow} from '../flow';
 
 const NOT_ATTACHED = 'Not attached';
+const NOT_OPENED = 'The file could not be opened';
 
 /** The files of an open note, and the images in its writing. */
 export default types
@@ -21,18 +23,18 @@ export default types
   .actions(self => {
     const {files, pickers, sharing} = self.services;
 
-    async function keep(picked, inline) {
+    const copyIn = flow(function* (picked, inline) {
       try {
-        const attachment = await describeAttachment(files, picked, inline);
-        await storeFile(files, picked.path, attachment.file_name);
+        const attachment = yield describeAttachment(files, picked, inline);
+        yield storeFile(files, picked.path, attachment.file_name);
         return [attachment];
       } catch (error) {
-        self.root.toasts.fail(NOT_ATTACHED, error);
+        self.root.toasts.showFailure(NOT_ATTACHED, error);
         return [];
       } finally {
-        await discard(files, picked.path);
+        yield discard(self.services, picked.path);
       }
-    }
+    });
 
     function add(attachments, placeImages) {
       const isNew = ({inline, file_name}) =>
@@ -49,30 +51,35 @@ export default types
       }
     }
 
-    async function attach(pick, {inWriting, placeImages} = {}) {
-      const release = self.root.notes.hold(self);
+    const attach = flow(function* (pick, {inWriting, placeImages} = {}) {
+      self.root.notes.hold(self);
       try {
-        const picked = await pick();
-        await self.root.jobs.run('Attaching', async report => {
-          const kept = [];
-          for (const [index, file] of picked.entries()) {
-            kept.push(...(await keep(file, !!inWriting && isPicture(file))));
-            report((index + 1) / picked.length);
-          }
-          if (kept.length > 0) {
-            add(kept, placeImages);
-          }
-          // The list of files may be out of sight. A refusal matters more, and stays.
-          if (kept.length === picked.length && kept.some(it => !it.inline)) {
-            self.root.toasts.show({
-              message: `Attached ${listed(kept.map(it => it.name))}`,
-            });
-          }
-        });
+        const picked = yield pick();
+        yield self.root.jobs.run(
+          'Attaching',
+          flow(function* (report) {
+            const kept = [];
+            for (const [index, file] of picked.entries()) {
+              kept.push(
+                ...(yield copyIn(file, !!inWriting && isPicture(file))),
+              );
+              report((index + 1) / picked.length);
+            }
+            if (kept.length > 0) {
+              add(kept, placeImages);
+            }
+            // The list of files may be out of sight. A refusal matters more, and stays.
+            if (kept.length === picked.length && kept.some(it => !it.inline)) {
+              self.root.toasts.show({
+                message: `Attached ${listed(kept.map(it => it.name))}`,
+              });
+            }
+          }),
+        );
       } finally {
-        await release();
+        yield self.root.notes.close(self);
       }
-    }
+    });
 
     return {
       /**
@@ -84,9 +91,9 @@ export default types
           attach(() => pickers.pickFiles({multiple: true}), options),
         ),
 
-      async attachPhotos(options) {
+      attachPhotos: flow(function* (options) {
         try {
-          await attach(pickers.pickPhotos, options);
+          yield attach(pickers.pickPhotos, options);
         } catch (error) {
           if (error.code === 'permission') {
             self.root.toasts.show({
@@ -104,14 +111,10 @@ export default types
               },
             });
           } else {
-            const isExplained = error.code === 'format';
-            self.root.toasts.fail(
-              NOT_ATTACHED,
-              isExplained ? new Refusal(error.message) : error,
-            );
+            self.root.toasts.showFailure(NOT_ATTACHED, error);
           }
         }
-      },
+      }),
 
       removeImage: fileName =>
         self.replaceWriting(cleanDocument(withoutImage(self.body, fileName))),
@@ -137,24 +140,27 @@ export default types
           note => ({attachments: withItem(note.attachments, attachment)}),
         ),
 
-      openAttachment: ({file_name, mime_type, name}) =>
-        self.root.toasts.attempt('The file could not be opened', async () => {
+      openAttachment: attempt(
+        self,
+        NOT_OPENED,
+        function* ({file_name, mime_type, name}) {
           const path = attachmentPath(files, file_name);
-          if (!(await files.exists(path))) {
+          if (!(yield files.exists(path))) {
             throw new Refusal(
               'It is missing from this phone. A backup may have it.',
             );
           }
-          await sharing.open(path, mime_type, name);
-        }),
+          yield sharing.open(path, mime_type, name);
+        },
+      ),
 
-      /** The editor's page cannot read files, so pictures travel as data. */
-      async readPicture(fileName) {
+      /** The editor's web view cannot read files, so pictures travel as data. */
+      readPicture: flow(function* (fileName) {
         const {mime_type} = self.attachments.find(
           it => it.file_name === fileName,
         );
-        const data = await files.readBase64(attachmentPath(files, fileName));
+        const data = yield files.readBase64(attachmentPath(files, fileName));
         return `data:${mime_type};base64,${data}`;
-      },
+      }),
     };
   });

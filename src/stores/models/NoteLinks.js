@@ -1,4 +1,4 @@
-import {flow, types} from 'mobx-state-tree';
+import {types} from 'mobx-state-tree';
 import {readLinkTargets, targetsLeadingTo} from '../../db/note_links';
 import {readNotes} from '../../db/notes';
 import {appendLines} from '../../rules/checklists/editing';
@@ -15,7 +15,7 @@ import {labelOf} from '../../rules/notes';
 import {Refusal} from '../../rules/refusal';
 import {isSame} from '../../utils/compare';
 import {byId, withItem} from '../../utils/lists';
-import {ignore} from '../../utils/tasks';
+import {attempt, flow} from '../flow';
 
 const asSource = note => ({
   note_id: note.id,
@@ -51,33 +51,37 @@ export default types
   }))
   .actions(self => {
     /** The notes to link to, in the order given, if none would close a circle. */
-    async function linkable(ids) {
+    const linkable = flow(function* (ids) {
       if (ids.includes(self.id)) {
         throw new Refusal('A note cannot link to itself.');
       }
-      await self.root.notes.requireSaved();
-      return self.root.db.read(async sql => {
-        const notes = byId(await readNotes(sql, ids));
-        const [circular] = await targetsLeadingTo(sql, self.id, ids);
-        if (circular) {
-          throw new Refusal(
-            `“${labelOf(notes.get(circular))}” already leads back to this note.`,
-          );
-        }
-        return ids.map(id => notes.get(id)).filter(Boolean);
-      });
-    }
+      yield self.root.notes.requireSaved();
+      return yield self.root.library.read(
+        flow(function* (sql) {
+          const notes = byId(yield readNotes(sql, ids));
+          const [circular] = yield targetsLeadingTo(sql, self.id, ids);
+          if (circular) {
+            throw new Refusal(
+              `“${labelOf(notes.get(circular))}” already leads back to this note.`,
+            );
+          }
+          return ids.map(id => notes.get(id)).filter(Boolean);
+        }),
+      );
+    });
 
-    const link = (blockId, ids, addTo) =>
-      self.root.toasts.attempt('Not linked', async () => {
-        const notes = await linkable(ids);
-        self.putChecklist(notes.reduce(addTo, self.checklist(blockId)));
-        await self.refreshLinks();
-      });
+    const link = attempt(self, 'Not linked', function* (blockId, ids, addTo) {
+      const notes = yield linkable(ids);
+      self.putChecklist(notes.reduce(addTo, self.checklist(blockId)));
+      yield self.refreshLinks();
+    });
 
     return {
       /** If the notes cannot be read, links keep the names that they had. */
-      refreshLinks: () => self.readLinks().catch(ignore),
+      refreshLinks: () =>
+        self
+          .readLinks()
+          .catch(self.services.log.recorder('Reading linked notes')),
 
       readLinks: flow(function* () {
         const ids = linkedNoteIds(self.checklists);
@@ -87,10 +91,14 @@ export default types
         const sourceIds = self.checklists
           .flatMap(it => it.sources)
           .map(it => it.note_id);
-        const [found, recipes] = yield self.root.db.read(async sql => [
-          await readLinkTargets(sql, ids),
-          await readNotes(sql, sourceIds),
-        ]);
+        const {read} = self.root.library;
+        const found = yield read(sql => readLinkTargets(sql, ids));
+        const recipes = yield read(sql =>
+          readNotes(
+            sql,
+            sourceIds.filter(id => found.has(id)),
+          ),
+        );
         recipes.forEach(
           recipe => (found.get(recipe.id).texts = ingredientsOf(recipe)),
         );

@@ -5,20 +5,24 @@ import {
   readFolderPage,
   readMatchingIds,
   readTotals,
+  stillInFolder,
 } from '../../db/folder_pages';
 import {conditionsFrom} from '../../rules/filters';
 import {coalesced} from '../../utils/tasks';
+import {attempt, flow} from '../flow';
 import Pages from './Pages';
 
 /** The notes of one folder, with its filter, totals and selection. */
 export default Pages.named('NoteList')
-  .props({folder_id: types.string})
-  .volatile(() => ({
+  .props({
+    folder_id: types.string,
     /** By field id, what the filter sheet holds. */
-    filters: {},
-    match_count: null,
-    totals: [],
+    filters: types.frozen({}),
+    match_count: types.maybeNull(types.integer),
     is_selecting: false,
+  })
+  .volatile(() => ({
+    totals: [],
     selection: observable.set([], {deep: false}),
   }))
   .views(self => ({
@@ -37,73 +41,77 @@ export default Pages.named('NoteList')
         ? readFolderPage(sql, self.folder, self.conditions, cursor, limit)
         : {rows: [], cursor: null},
   }))
-  .actions(self => {
-    async function readSummary(sql) {
+  .actions(self => ({
+    summarise: coalesced(() =>
+      self.root.library.read(self.readSummary).catch(self.fail),
+    ),
+
+    readSummary: flow(function* (sql) {
       const {folder, conditions} = self;
-      return {
-        match_count:
-          conditions.length > 0
-            ? await countMatches(sql, folder, conditions)
-            : null,
-        totals:
-          folder?.view === 'table'
-            ? await readTotals(sql, folder, conditions)
-            : [],
-      };
-    }
+      const selected = [...self.selection];
+      if (selected.length > 0) {
+        const remaining = new Set(
+          yield stillInFolder(sql, self.folder_id, selected),
+        );
+        selected
+          .filter(id => !remaining.has(id))
+          .forEach(id => self.selection.delete(id));
+      }
+      self.match_count =
+        conditions.length > 0
+          ? yield countMatches(sql, folder, conditions)
+          : null;
+      self.totals =
+        folder?.view === 'table'
+          ? yield readTotals(sql, folder, conditions)
+          : [];
+    }),
 
-    return {
-      summarise: coalesced(() =>
-        self.root.db
-          .read(readSummary)
-          .then(self.set, () => self.set({status: 'failed'})),
-      ),
+    /** Totals read the whole folder, so they follow the first page. */
+    update: () => self.refresh().then(self.summarise),
 
-      /** Totals read the whole folder, so they follow the first page. */
-      update: () => self.refresh().then(self.summarise),
+    setFilters(filters) {
+      self.filters = filters;
+      self.match_count = null;
+      self.totals = [];
+      self.selection.clear();
+      return self.restart().then(self.summarise);
+    },
 
-      setFilters(filters) {
-        self.set({filters, match_count: null, totals: []});
-        self.selection.clear();
-        return self.restart().then(self.summarise);
-      },
+    sortBy: flow(function* (sort_by, sort_descending) {
+      yield self.root.folders.arrange(self.folder_id, {
+        sort_by,
+        sort_descending,
+      });
+      yield self.restart();
+    }),
 
-      async sortBy(sort_by, sort_descending) {
-        await self.root.folders.arrange(self.folder_id, {
-          sort_by,
-          sort_descending,
-        });
-        await self.restart();
-      },
+    showAs: flow(function* (view) {
+      yield self.root.folders.arrange(self.folder_id, {view});
+      yield self.summarise();
+    }),
 
-      async showAs(view) {
-        await self.root.folders.arrange(self.folder_id, {view});
-        await self.summarise();
-      },
+    select(ids) {
+      self.is_selecting = true;
+      self.selection.replace(ids);
+    },
 
-      select(ids) {
-        self.is_selecting = true;
-        self.selection.replace(ids);
-      },
-
-      selectAll: () =>
-        self.root.toasts.attempt('The notes could not be selected', async () =>
-          self.select(
-            await self.root.db.read(sql =>
-              readMatchingIds(sql, self.folder, self.conditions),
-            ),
-          ),
+    selectAll: attempt(self, 'The notes could not be selected', function* () {
+      self.select(
+        yield self.root.library.read(sql =>
+          readMatchingIds(sql, self.folder, self.conditions),
         ),
+      );
+    }),
 
-      toggleSelected(id) {
-        if (!self.selection.delete(id)) {
-          self.selection.add(id);
-        }
-      },
+    toggleSelected(id) {
+      if (!self.selection.delete(id)) {
+        self.selection.add(id);
+      }
+    },
 
-      stopSelecting() {
-        self.is_selecting = false;
-        self.selection.clear();
-      },
-    };
-  });
+    stopSelecting() {
+      self.is_selecting = false;
+      self.selection.clear();
+    },
+  }));

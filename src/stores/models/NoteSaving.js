@@ -1,19 +1,16 @@
 import {when} from 'mobx';
-import {flow, types} from 'mobx-state-tree';
+import {types} from 'mobx-state-tree';
 import {markHandled} from '../../db/handled_links';
 import {saveNote} from '../../db/note_saves';
 import {EMPTY_DOCUMENT} from '../../rules/document';
-import {
-  EDITABLE_PARTS,
-  hasContent,
-  labelOf,
-  storedForm,
-} from '../../rules/notes';
+import {hasContent, storedForm} from '../../rules/notes';
 import {causeOf} from '../../rules/refusal';
+import {EDITABLE_PARTS} from '../../rules/schemas/note';
 import {isSame} from '../../utils/compare';
 import {pick} from '../../utils/lists';
 import {coalesced} from '../../utils/tasks';
 import Store from '../Store';
+import {flow} from '../flow';
 
 const PAUSE_MS = 800;
 const LONGEST_UNSAVED_MS = 2000;
@@ -21,20 +18,26 @@ const RETRY_MS = 2000;
 
 /** An open note's parts, and the one path by which they are saved. */
 export default Store.named('NoteSaving')
-  .props({id: types.string})
+  .props({
+    id: types.string,
+    is_new: false,
+    is_stored: false,
+    deleted_at: types.maybeNull(types.integer),
+    /** How many screens and actions keep it open. */
+    holders: 0,
+    failure: types.maybeNull(
+      types.model({cause: types.maybeNull(types.string)}),
+    ),
+    /** Rises when the writing changes other than by typing, so the editor reloads. */
+    writing_revision: 0,
+  })
   .volatile(() => ({
     ...pick({}, EDITABLE_PARTS),
     /** The parts as last stored. Parts are replaced, never changed in place. */
     saved: {},
-    deleted_at: null,
-    is_new: false,
-    is_stored: false,
-    failure: null,
-    has_offered_undo: false,
+
     /** An earlier stored state, which may yet become a version. */
-    fullest: undefined,
-    /** Rises when the writing changes other than by typing, so the editor reloads. */
-    writing_revision: 0,
+    longest: undefined,
   }))
   .views(self => ({
     get changed_parts() {
@@ -62,6 +65,7 @@ export default Store.named('NoteSaving')
     let deadlineTimer = null;
 
     let unsaved = {is_edit: false, link_ids: []};
+    const saveInTurn = coalesced(() => self.saveOnce());
 
     function saveAfter(ms) {
       clearTimeout(pauseTimer);
@@ -70,14 +74,14 @@ export default Store.named('NoteSaving')
     }
 
     /** Takes on stored parts that differ, except where newer edits wait. */
-    function adopt(record, candidates, known = self.saved) {
+    function applyParts(record, candidates, known = self.saved) {
       const parts = candidates.filter(
         part =>
           !self.changed_parts.includes(part) &&
           !isSame(known[part], record[part]),
       );
       self.saved = {...self.saved, ...pick(record, parts)};
-      self.set(pick(record, parts));
+      Object.assign(self, pick(record, parts));
       return parts;
     }
 
@@ -89,14 +93,26 @@ export default Store.named('NoteSaving')
     };
 
     return {
-      begin(record, state) {
+      load(record) {
         self.saved = pick(record, EDITABLE_PARTS);
-        self.set({...self.saved, ...state});
+        Object.assign(self, self.saved);
       },
 
-      /** Follows a change made in the database, such as a move. */
-      follow(record) {
-        const parts = adopt(record, EDITABLE_PARTS, storedForm(self.saved));
+      addHolders(count) {
+        self.holders += count;
+      },
+
+      /** Takes on a change made in the database, such as a move or a deletion. */
+      applyStored(record) {
+        if (!record) {
+          self.deleted_at = self.needs_saving ? null : self.now();
+          return;
+        }
+        const parts = applyParts(
+          record,
+          EDITABLE_PARTS,
+          storedForm(self.saved),
+        );
         self.deleted_at = record.deleted_at;
         self.writing_revision += Number(parts.includes('body'));
         if (parts.includes('values')) {
@@ -106,17 +122,20 @@ export default Store.named('NoteSaving')
 
       /** With `is_edit: false` the change is saved, but the note keeps its date. */
       change(parts, {is_edit = true, link_ids = []} = {}) {
-        self.set(parts);
+        Object.assign(self, parts);
         remember({is_edit, link_ids});
         saveAfter(PAUSE_MS);
-        self.root.upkeep.postpone();
+        self.root.activity.markBusy();
       },
 
       /** Saves now, and says whether everything changed so far is stored. */
-      save: coalesced(() => self.store()),
+      save() {
+        self.root.locks.checkOrder('writes');
+        return saveInTurn();
+      },
 
       /** As `save`, and also stores a new note that came with text of its own. */
-      keep() {
+      saveWithInitialText() {
         if (!self.is_stored) {
           self.saved = {...self.saved, body: EMPTY_DOCUMENT};
         }
@@ -125,7 +144,7 @@ export default Store.named('NoteSaving')
 
       whenSaved: () => when(() => !self.needs_saving),
 
-      store: flow(function* () {
+      saveOnce: flow(function* () {
         clearTimeout(pauseTimer);
         clearTimeout(deadlineTimer);
         deadlineTimer = null;
@@ -134,31 +153,31 @@ export default Store.named('NoteSaving')
         }
         const saving = {
           ...unsaved,
-          fullest: self.fullest,
+          longest: self.longest,
           parts: self.changed_parts,
         };
         const parts = pick(self, EDITABLE_PARTS);
-        const altersReminders =
-          parts.reminders !== self.saved.reminders ||
-          (parts.reminders.length > 0 &&
-            labelOf(parts) !== labelOf(self.saved));
+
         unsaved = {is_edit: false, link_ids: []};
         try {
-          const result = yield self.root.write(async (sql, now) => {
-            await markHandled(sql, saving.link_ids, now);
-            return saveNote(
+          const job = flow(function* (sql, now) {
+            yield markHandled(sql, saving.link_ids, now);
+            return yield saveNote(
               sql,
               {id: self.id, ...storedForm(parts)},
               saving,
               now,
             );
           });
-          self.fullest = result.fullest;
-          const saved = {...self.saved, ...pick(parts, saving.parts)};
-          self.set({saved, is_stored: true, failure: null});
+          const result = yield self.root.library.change(job, {scope: 'note'});
+          self.longest = result.longest;
+          self.saved = {...self.saved, ...pick(parts, saving.parts)};
+          self.is_stored = true;
+          self.failure = null;
           // Saving finds the note a folder, and its values their fields.
-          adopt(result.note, ['folder_id', 'values']);
+          applyParts(result.note, ['folder_id', 'values']);
         } catch (error) {
+          self.services.log.record('Saving a note', error);
           self.failure = {cause: causeOf(error)};
           self.root.diagnostics.record({name: 'save_failed'});
           remember(saving);
@@ -166,9 +185,7 @@ export default Store.named('NoteSaving')
           return false;
         }
         self.root.diagnostics.record({name: 'note_saved'});
-        if (altersReminders) {
-          self.root.reminders.sync();
-        }
+
         return true;
       }),
     };

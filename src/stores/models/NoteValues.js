@@ -6,6 +6,7 @@ import {liveValue, placeValues} from '../../rules/placing';
 import {listed} from '../../rules/words';
 import {newId} from '../../utils/ids';
 import {withItem, without} from '../../utils/lists';
+import {flow} from '../flow';
 
 const SUGGESTIONS = 5;
 
@@ -124,12 +125,12 @@ export default types
           }),
         ),
 
-      async suggestionsFor(field, typed) {
-        const found = await self.root.db.read(sql =>
+      suggestionsFor: flow(function* (field, typed) {
+        const found = yield self.root.library.read(sql =>
           suggestValues(sql, field.id, typed, SUGGESTIONS + 1),
         );
         const own = [typed.trim(), liveValue(self.saved.values, field)?.data];
         return found.filter(text => !own.includes(text)).slice(0, SUGGESTIONS);
-      },
+      }),
     };
   });

@@ -1,36 +1,28 @@
+import {types} from 'mobx-state-tree';
 import {isSame} from '../../utils/compare';
 import {byId} from '../../utils/lists';
 import {coalesced, createTaskQueue} from '../../utils/tasks';
 import Store from '../Store';
+import {flow} from '../flow';
 
 /**
  * The base of a list that is read a page at a time. A model built on it gives
  * `readPage(sql, cursor, limit)`, which returns `{rows, cursor}`.
  */
 export default Store.named('Pages')
-  .volatile(() => ({
-    rows: [],
-    cursor: null,
+  .props({
+    status: types.optional(
+      types.enumeration(['loading', 'ready', 'failed']),
+      'loading',
+    ),
     page_size: 40,
     restarts: 0,
-    /** loading, ready or failed */
-    status: 'loading',
-  }))
+  })
+  .volatile(() => ({rows: [], cursor: null}))
   .actions(self => {
-    // Reads run in turn, so an older answer can never replace a newer one.
+    // Reads run in turn, so an older result can never replace a newer one.
     const enqueue = createTaskQueue();
     let startsAgain = false;
-
-    async function load(cursor, limit, merge) {
-      try {
-        const page = await self.root.db.read(sql =>
-          self.readPage(sql, cursor, limit),
-        );
-        self.set({...page, rows: merge(page.rows), status: 'ready'});
-      } catch {
-        self.set({status: 'failed'});
-      }
-    }
 
     // Rows that have not changed keep their identity, and are not drawn again.
     function reusing(rows) {
@@ -41,6 +33,25 @@ export default Store.named('Pages')
     }
 
     return {
+      load: flow(function* (cursor, limit, merge) {
+        try {
+          const page = yield self.root.library.read(sql =>
+            self.readPage(sql, cursor, limit),
+          );
+          self.rows = merge(page.rows);
+          self.cursor = page.cursor;
+          self.status = 'ready';
+          self.afterLoad?.(page);
+        } catch (error) {
+          self.fail(error);
+        }
+      }),
+
+      fail(error) {
+        self.services.log.record('Reading a list', error);
+        self.status = 'failed';
+      },
+
       /** Reads again as much as has been read so far. */
       refresh: coalesced(() =>
         enqueue(() => {
@@ -49,7 +60,7 @@ export default Store.named('Pages')
             startsAgain ? 0 : self.rows.length + 1,
           );
           startsAgain = false;
-          return load(null, limit, reusing);
+          return self.load(null, limit, reusing);
         }),
       ),
 
@@ -65,7 +76,7 @@ export default Store.named('Pages')
           () =>
             self.cursor &&
             !startsAgain &&
-            load(self.cursor, self.page_size, rows => [
+            self.load(self.cursor, self.page_size, rows => [
               ...byId([...self.rows, ...rows]).values(),
             ]),
         ),

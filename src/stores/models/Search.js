@@ -6,6 +6,7 @@ import {checkLimit} from '../../rules/limits';
 import {queryWords, wordsBeyond} from '../../rules/search';
 import {characterCount} from '../../rules/text';
 import {chunk, groupBy, pick, runsOf} from '../../utils/lists';
+import {flow} from '../flow';
 import Pages from './Pages';
 
 const MOST_REMEMBERED = 200;
@@ -27,31 +28,31 @@ export default Pages.named('Search')
     has_items: false,
     /** For pickers: with nothing asked, list the latest notes. */
     lists_all: false,
+    is_answered: false,
+    // A keystroke costs in step with the results it finds, and this fills two screens.
+    page_size: 20,
   })
   .volatile(() => ({
     /** The words that `rows` answer, which may lag behind the query. */
     words: [],
-    is_answered: false,
-    // A key costs in step with the results it finds, and this fills two screens.
-    page_size: 20,
   }))
-  .views(self => {
+  .actions(self => {
     let known = {revision: null, notes: new Map()};
     return {
-      /** The next key mostly finds the same notes, so they are not read twice. */
-      async notesWith(sql, ids) {
-        const {revision} = self.root;
+      /** The next keystroke mostly finds the same notes, so they are not read twice. */
+      notesWith: flow(function* (sql, ids) {
+        const {revision} = self.root.library;
         if (known.revision !== revision || known.notes.size > MOST_REMEMBERED) {
           known = {revision, notes: new Map()};
         }
         const unread = ids.filter(id => !known.notes.has(id));
         for (const note of unread.length > 0
-          ? await readSearchable(sql, unread)
+          ? yield readSearchable(sql, unread)
           : []) {
           known.notes.set(note.id, note);
         }
         return ids.map(id => known.notes.get(id));
-      },
+      }),
     };
   })
   .views(self => ({
@@ -82,8 +83,9 @@ export default Pages.named('Search')
         }))
         .filter(group => group.folder);
     },
-
-    async readPage(sql, cursor, limit) {
+  }))
+  .actions(self => ({
+    readPage: flow(function* (sql, cursor, limit) {
       const words = queryWords(self.query);
       if (words.length === 0 && !self.has_filters && !self.lists_all) {
         return {rows: [], cursor: null, words, is_answered: false};
@@ -92,26 +94,35 @@ export default Pages.named('Search')
         ...pick(self, FILTERS),
         words,
         all_folders: self.root.folders.all,
-        has_trigrams: self.root.db.has_trigrams,
+        has_trigrams: self.root.library.has_trigrams,
       };
-      const {ids, ...page} = await readSearchPage(sql, request, cursor, limit);
+      const {ids, ...page} = yield readSearchPage(sql, request, cursor, limit);
       return {
         ...page,
-        rows: await self.notesWith(sql, ids),
+        rows: yield self.notesWith(sql, ids),
         words,
         is_answered: true,
       };
+    }),
+
+    allTags: () => self.root.library.read(readAllTags),
+
+    afterLoad({words, is_answered}) {
+      self.words = words;
+      self.is_answered = is_answered;
     },
 
-    allTags: () => self.root.db.read(readAllTags),
-  }))
-  .actions(self => ({
-    /** Changes the `query` or any of the filters. */
-    ask(changes) {
+    setQuery(query) {
       self.root.toasts.unlessRefused(() => {
-        checkLimit('query', characterCount(changes.query ?? ''));
-        self.set(changes);
+        checkLimit('query', characterCount(query));
+        self.query = query;
       });
+      return self.restart();
+    },
+
+    /** `name` is one of FILTERS. */
+    setFilter(name, value) {
+      self[name] = value;
       return self.restart();
     },
   }));

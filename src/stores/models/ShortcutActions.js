@@ -1,3 +1,4 @@
+import {types} from 'mobx-state-tree';
 import {createFolder} from '../../db/folders';
 import {markHandled} from '../../db/handled_links';
 import {findNotesCalled} from '../../db/note_rows';
@@ -7,26 +8,31 @@ import {Refusal} from '../../rules/refusal';
 import {INBOX, newFolder} from '../../rules/templates';
 import {cut, isBlank, nameKey, tidy} from '../../rules/text';
 import {dotted} from '../../rules/words';
-import {ignore} from '../../utils/tasks';
 import Store from '../Store';
+import {flow} from '../flow';
 
 /** What each link does. An action that edits a note returns `{saved}`, a promise. */
 export default Store.named('ShortcutActions')
-  .volatile(() => ({link: null, ui: null, trusted: false}))
+  .props({link: types.frozen(), trusted: false})
   .actions(self => {
-    const {folders, notes} = self.root;
+    const {folders, library, notes} = self.root;
+    let ui = null;
 
     /** For links that change nothing: at worst, one is shown a second time. */
-    const finish = async () =>
-      self.link.id &&
-      self.root
-        .writeLocal((sql, now) => markHandled(sql, [self.link.id], now))
-        .catch(ignore);
+    const finish = flow(function* () {
+      if (self.link.id) {
+        yield library
+          .change((sql, now) => markHandled(sql, [self.link.id], now), {
+            scope: 'phone',
+          })
+          .catch(self.services.log.recorder('Recording a link'));
+      }
+    });
 
     // Any app or web page can send a link, so only Sheaf's own go unasked.
-    const approve = request => self.trusted || self.ui.confirm(request);
+    const approve = request => self.trusted || ui.confirm(request);
 
-    async function oneOf(kind, name, matches, describe) {
+    const oneOf = flow(function* (kind, name, matches, describe) {
       if (matches.length === 0) {
         throw new Refusal(
           `There is no ${kind} called “${cut(tidy(name), 0, 80)}”.`,
@@ -34,24 +40,22 @@ export default Store.named('ShortcutActions')
       }
       return matches.length === 1
         ? matches[0]
-        : self.ui.choose({
+        : yield ui.choose({
             title: `Which ${kind}?`,
             options: matches.map(value => ({value, ...describe(value)})),
           });
-    }
+    });
 
     const findFolder = name =>
-      oneOf('folder', name, folders.called(name), folder => ({
+      oneOf('folder', name, folders.named(name), folder => ({
         title: folder.name,
         folder,
       }));
 
-    async function findNote(name) {
-      await notes.saveAll();
-      const matches = await self.root.db.read(sql =>
-        findNotesCalled(sql, name),
-      );
-      return oneOf('note', name, matches, note => {
+    const findNote = flow(function* (name) {
+      yield notes.saveAll();
+      const matches = yield library.read(sql => findNotesCalled(sql, name));
+      return yield oneOf('note', name, matches, note => {
         const folder = folders.get(note.folder_id);
         const day = showDay(note.updated_at, self.now());
         return {
@@ -60,121 +64,123 @@ export default Store.named('ShortcutActions')
           folder,
         };
       });
-    }
+    });
 
     function edit(note, change) {
-      const release = notes.hold(note);
       try {
         change();
       } finally {
-        release();
+        notes.close(note);
       }
-      return {saved: note.whenSaved().then(() => self.ui.showNote(note.id))};
+      return {saved: note.whenSaved().then(() => ui.showNote(note.id))};
     }
 
     function startQuickNote(folder, text = self.link.text) {
-      self.ui.showQuickNote(notes.create(folder, text));
-      return finish().then(ignore);
+      ui.showQuickNote(notes.create(folder, text));
+      return finish();
     }
 
-    async function folderForNewNote(name) {
+    const folderForNewNote = flow(function* (name) {
       const meansInbox =
         !folders.default && nameKey(name) === nameKey(INBOX.name);
       return isBlank(name) || meansInbox
         ? (folders.default ?? INBOX)
         : findFolder(name);
-    }
+    });
 
-    async function show(found, how) {
+    const show = flow(function* (found, how) {
       if (found) {
-        await how(found.id);
+        yield how(found.id);
       }
-      await finish();
-    }
+      yield finish();
+    });
 
     const ACTIONS = {
       'quick-note': () => startQuickNote(),
 
-      async 'create-note'() {
+      'create-note': flow(function* () {
         const {title, text, id} = self.link;
-        const folder = await folderForNewNote(self.link.folder);
+        const folder = yield folderForNewNote(self.link.folder);
         if (folder && isBlank(title + text)) {
-          return startQuickNote(folder);
+          return yield startQuickNote(folder);
         }
         const request = {
           title: `Create a note in ${folder?.name}?`,
           quote: [title, text].filter(Boolean).join('\n'),
           action: 'Create note',
         };
-        if (!folder || !(await approve(request))) {
-          return show(null);
+        if (!folder || !(yield approve(request))) {
+          return yield finish();
         }
         const note = notes.create(folder);
         return edit(note, () => {
           note.setTitle(title);
           note.append(text, id);
         });
-      },
+      }),
 
-      async append() {
+      append: flow(function* () {
         const {note: name, text, id} = self.link;
-        const found = await (isBlank(name)
-          ? self.ui.pickNote()
-          : findNote(name));
+        const found = yield isBlank(name) ? ui.pickNote() : findNote(name);
         const request = {
           title: `Add this to ${found?.label}?`,
           quote: text,
           action: 'Add to note',
         };
-        if (!found || !(await approve(request))) {
-          return show(null);
+        if (!found || !(yield approve(request))) {
+          return yield finish();
         }
-        const note = await notes.open(found.id);
+        const note = yield notes.open(found.id);
         return edit(note, () => note.append(text, id));
-      },
+      }),
 
-      'open-folder': async () =>
-        show(await findFolder(self.link.name), self.ui.showFolder),
+      'open-folder': flow(function* () {
+        yield show(yield findFolder(self.link.name), ui.showFolder);
+      }),
 
-      'open-note': async () =>
-        show(await findNote(self.link.note), self.ui.showNote),
+      'open-note': flow(function* () {
+        yield show(yield findNote(self.link.note), ui.showNote);
+      }),
 
-      async 'create-folder'() {
+      'create-folder': flow(function* () {
         const folder = newFolder({name: tidy(self.link.name)});
         const problem = nameProblem(folder.name, folders.all, 'folder');
         if (problem) {
           throw new Refusal(problem);
         }
         if (
-          !(await approve({
+          !(yield approve({
             title: `Create the folder ${folder.name}?`,
             action: 'Create folder',
           }))
         ) {
-          return show(null);
+          return yield finish();
         }
-        await self.root.write(async (sql, now) => {
-          await markHandled(sql, [self.link.id], now);
-          await createFolder(sql, folder, now);
-        });
-        self.ui.showFolder(folder.id);
-      },
+        yield library.change(
+          flow(function* (sql, now) {
+            yield markHandled(sql, [self.link.id], now);
+            yield createFolder(sql, folder, now);
+          }),
+        );
+        ui.showFolder(folder.id);
+      }),
     };
 
     return {
-      async run() {
+      run: flow(function* (screens) {
+        ui = screens;
         try {
-          return await ACTIONS[self.link.action]();
+          return yield ACTIONS[self.link.action]();
         } catch (error) {
           // Dictated words exist nowhere else, so a misheard name must not lose them.
           const dictated = [self.link.title, self.link.text]
             .filter(Boolean)
             .join('\n');
           if (error instanceof Refusal && self.trusted && dictated) {
-            await startQuickNote(undefined, dictated);
+            yield startQuickNote(undefined, dictated);
           }
           throw error;
         }
-      },
+      }),
     };
   });

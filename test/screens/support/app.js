@@ -9,7 +9,8 @@ async function clickAway(button) {
 
 /** The preview as a user meets it. A string names a control exactly. */
 export default class App {
-  constructor(page) {
+  constructor(page, faults) {
+    this.faults = faults;
     this.page = page;
     this.keyboard = page.keyboard;
     this.brand = this.find('heading', 'Sheaf', {includeHidden: true});
@@ -36,6 +37,12 @@ export default class App {
     return this.brand.waitFor({state: 'attached', timeout: 30000});
   }
 
+  /** Excuses logged errors that the test has caused on purpose. */
+  expectErrors(pattern) {
+    expect(this.faults).toContainEqual(expect.stringMatching(pattern));
+    this.faults.expected.push(pattern);
+  }
+
   /** Calls one of the preview's controls. */
   control(name, ...args) {
     return this.page.evaluate(
@@ -55,11 +62,7 @@ export default class App {
 
   /** Waits for the reads and writes that the app has begun. It saves nothing itself. */
   idle() {
-    return this.page.evaluate(() =>
-      window.preview.store.db?.holdWrites(() =>
-        window.preview.store.db.read(() => {}),
-      ),
-    );
+    return this.page.evaluate(() => window.preview.idle());
   }
 
   find(role, name, options) {

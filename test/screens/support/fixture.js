@@ -45,15 +45,17 @@ export const test = base.extend({
   /** Errors, warnings and stray requests. Any that is left fails the test. */
   faults: [
     async ({context, baseURL}, provide) => {
-      const faults = [];
+      const faults = Object.assign([], {expected: []});
       watch(context, baseURL, faults);
       await provide(faults);
-      expect(faults).toEqual([]);
+      expect(
+        faults.filter(text => !faults.expected.some(it => it.test(text))),
+      ).toEqual([]);
     },
     {auto: true},
   ],
 
-  app: ({page}, provide) => provide(new App(page)),
+  app: ({page, faults}, provide) => provide(new App(page, faults)),
 });
 
 export {expect};

@@ -121,6 +121,10 @@ export default {
     await app.tap('Try again');
     await app.sees('Your notes still cannot be opened');
     await look('Recovery');
+    app.expectErrors(/Opening the library.*malformed/);
+    await app.tap('Error log');
+    await app.sees('Opening the library');
+    await look('Error log');
     await app.open('/?empty');
     await look('Empty install');
   },

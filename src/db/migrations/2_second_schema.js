@@ -1,0 +1,26 @@
+import {reindexAllNotes} from '../search_index';
+
+const COUNT_REMINDER_CHANGE =
+  'BEGIN UPDATE settings SET reminder_change_count = reminder_change_count + 1; END';
+
+export default [
+  // Rises with any change that the phone's notifications must follow.
+  'ALTER TABLE settings ADD reminder_change_count INTEGER NOT NULL DEFAULT 0',
+  `CREATE TRIGGER reminder_added AFTER INSERT ON reminders ${COUNT_REMINDER_CHANGE}`,
+  `CREATE TRIGGER reminder_removed AFTER DELETE ON reminders ${COUNT_REMINDER_CHANGE}`,
+  `CREATE TRIGGER reminded_note_changed AFTER UPDATE OF label, deleted_at ON notes
+  WHEN (old.label != new.label OR old.deleted_at IS NOT new.deleted_at)
+    AND EXISTS (SELECT 1 FROM reminders WHERE note_id = new.id)
+  ${COUNT_REMINDER_CHANGE}`,
+
+  // A backup would refuse either of these states.
+  `CREATE TRIGGER check_trashed_folder AFTER UPDATE ON folders
+  WHEN new.deleted_at IS NOT NULL
+    AND (new.note_count > 0 OR new.id IN (SELECT default_folder_id FROM settings))
+  BEGIN SELECT RAISE(ABORT, 'A folder in Trash is in use'); END`,
+  `CREATE TRIGGER check_default_folder AFTER UPDATE OF default_folder_id ON settings
+  WHEN new.default_folder_id IN (SELECT id FROM folders WHERE deleted_at IS NOT NULL)
+  BEGIN SELECT RAISE(ABORT, 'A folder in Trash is in use'); END`,
+
+  reindexAllNotes,
+];

@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import {hasRepeats, idsOf} from '../../utils/lists';
+import {FIELD_TYPES} from '../field_types';
+import {isStoredFileName} from '../file_names';
+import {checkLimit} from '../limits';
+import {characterCount} from '../text';
+
+export const UNSAFE_NAME = 'a file name in it is not allowed';
+
+export const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
+export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+export const moment = v.pipe(count, v.maxValue(Date.UTC(9999, 0)));
+// A NUL is dropped on the way into SQLite.
+export const name = v.pipe(v.string(), v.regex(/[^\0]/));
+export const sha256 = v.pipe(v.string(), v.regex(/^[a-f\d]{64}$/));
+export const fileName = v.custom(isStoredFileName, UNSAFE_NAME);
+export const fieldType = v.picklist(Object.keys(FIELD_TYPES));
+export const currency = v.nullable(v.pipe(v.string(), v.regex(/^[A-Z]{3}$/)));
+
+export const distinct = item =>
+  v.pipe(
+    v.array(item),
+    v.check(items => !hasRepeats(idsOf(items))),
+  );
+
+/** Throws the limit's own `Refusal` when `measure` is past it. */
+export const limited = (schema, limit, measure = characterCount) =>
+  v.pipe(
+    schema,
+    v.check(value => !checkLimit(limit, measure(value))),
+  );
+
+/** Names the property at fault but not its value, so that it can be logged. */
+export class SchemaError extends Error {}
+
+export function checkSchema(schema, input) {
+  const {issues} = v.safeParse(schema, input, {abortEarly: true});
+  if (issues) {
+    throw new SchemaError(
+      issues[0].message === UNSAFE_NAME
+        ? UNSAFE_NAME
+        : `Invalid ${v.getDotPath(issues[0])} (${issues[0].type})`,
+    );
+  }
+}

@@ -1,0 +1,63 @@
+// What a library is made of. The database and backups both check against these.
+import * as v from 'valibot';
+import {
+  checkSchema,
+  count,
+  currency,
+  fieldType,
+  id,
+  moment,
+  name,
+} from './checks';
+import {CONTENT, NOTE} from './note';
+
+const FIELD = {name, type: fieldType, options: v.array(name), currency};
+const LOOK = {
+  id,
+  name,
+  icon: v.string(),
+  color: v.string(),
+  starts_with_ingredients: v.boolean(),
+};
+
+const RECORDS = {
+  folder: v.strictObject({
+    ...LOOK,
+    sort_index: count,
+    sort_by: v.string(),
+    sort_descending: v.boolean(),
+    view: v.picklist(['cards', 'table']),
+    created_at: moment,
+    updated_at: moment,
+    deleted_at: v.nullable(moment),
+  }),
+  field: v.strictObject({
+    ...FIELD,
+    id,
+    folder_id: v.nullable(id),
+    sort_index: count,
+    archived: v.boolean(),
+  }),
+  template: v.strictObject({...LOOK, fields: v.array(v.strictObject(FIELD))}),
+  settings: v.strictObject({default_folder_id: v.nullable(id)}),
+  note: v.strictObject(NOTE),
+  version: v.strictObject({
+    id,
+    note_id: id,
+    reason: v.picklist(['edit', 'removal', 'move', 'restore']),
+    written_at: moment,
+    created_at: moment,
+    content: v.strictObject(CONTENT),
+  }),
+};
+
+export const RECORD_KINDS = Object.keys(RECORDS);
+
+export const propertiesOf = kind => Object.keys(RECORDS[kind].entries);
+
+export const checkRecords = (kind, records) =>
+  records.forEach(record => checkSchema(RECORDS[kind], record));
+
+/** Checks only the properties that are given. */
+export const checkChanges = (kind, changes) =>
+  checkSchema(v.partial(RECORDS[kind]), changes);

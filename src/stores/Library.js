@@ -1,0 +1,182 @@
+import {types} from 'mobx-state-tree';
+import {readFolders} from '../db/folders';
+import {readNotes} from '../db/notes';
+import {openDatabase} from '../db/open';
+import {countChange, readSettings} from '../db/settings';
+import {openLibrary} from '../files/library';
+import {withLibrarySetAside} from '../files/set_aside';
+import {Refusal, UNSAVED_NOTE, causeOf} from '../rules/refusal';
+import {isSame} from '../utils/compare';
+import {idsOf} from '../utils/lists';
+import Store from './Store';
+import {flow} from './flow';
+
+/** The database, and the only way for a store to read or change it. */
+export default Store.named('Library')
+  .props({
+    status: types.optional(
+      types.enumeration(['opening', 'ready', 'unreadable']),
+      'opening',
+    ),
+    /** Why it is unreadable, in words for the user. */
+    cause: types.maybeNull(types.string),
+    has_trigrams: false,
+    /** Rises with each change, so that lists know to read again. */
+    revision: 0,
+  })
+  .actions(self => {
+    const {log} = self.services;
+    let db = null;
+
+    const readState = flow(function* (sql, openNotes = []) {
+      return {
+        folders: yield readFolders(sql),
+        settings: yield readSettings(sql),
+        openNotes,
+        records: yield readNotes(sql, idsOf(openNotes)),
+      };
+    });
+
+    function applyState({folders, settings, openNotes, records}) {
+      self.root.folders.applyStored(folders);
+      self.root.settings.applyStored(settings);
+      self.root.notes.applyStored(openNotes, records);
+    }
+
+    function commit(job, {scope, irreversible}) {
+      const {locks, notes} = self.root;
+      const transaction = flow(function* (sql) {
+        const unsaved = scope || irreversible ? [] : idsOf(notes.failing);
+        const before = yield readNotes(sql, unsaved);
+        if (scope !== 'phone') {
+          yield countChange(sql);
+        }
+        const result = yield job(sql, self.now());
+        if (!isSame(before, yield readNotes(sql, unsaved))) {
+          throw new Refusal(UNSAVED_NOTE);
+        }
+        return {result, state: yield readState(sql, scope ? [] : notes.stored)};
+      });
+      return locks.take('connection', transaction, db.write);
+    }
+
+    function refresh(state, {irreversible}) {
+      const {reminders, settings, undo, upkeep} = self.root;
+      if (
+        state.settings.reminder_change_count !== settings.reminder_change_count
+      ) {
+        reminders.sync();
+      }
+      applyState(state);
+      self.revision += 1;
+      if (irreversible) {
+        undo.withdrawAll();
+        upkeep.sweepSoon();
+      }
+    }
+
+    function requireReady() {
+      if (self.status !== 'ready') {
+        throw new Refusal('Your notes are not open.');
+      }
+    }
+
+    const close = () =>
+      Promise.resolve(db?.close()).catch(log.recorder('Closing the database'));
+
+    const connect = flow(function* () {
+      if (self.status === 'ready') {
+        return;
+      }
+      const began = self.now();
+      try {
+        yield close();
+        db = yield openLibrary(self.services, work =>
+          self.root.jobs.showProgress('Updating your notes', work),
+        );
+        applyState(
+          yield self.root.locks.take('connection', readState, db.read),
+        );
+        self.has_trigrams = db.has_trigrams;
+        self.status = 'ready';
+        self.root.upkeep.start();
+        self.root.diagnostics.record({
+          name: 'launched',
+          ms: self.now() - began,
+        });
+      } catch (error) {
+        log.record('Opening the library', error);
+        self.status = 'unreadable';
+        self.cause = causeOf(error);
+      }
+    });
+
+    return {
+      /** Safe to call again, as Try again does. */
+      open: () => self.root.locks.take('writes', self.connect),
+
+      connect,
+
+      /** Runs `job(sql)`, which must not write. */
+      read: flow(function* (job) {
+        requireReady();
+        return yield self.root.locks.take('connection', job, db.read);
+      }),
+
+      /**
+       * Saves open notes, runs `job(sql, now, report)` as one transaction, then
+       * refreshes folders, settings, open notes, lists and reminders.
+       *
+       * - `title` shows progress meanwhile.
+       * - `prepare(report)` runs first, and no other change comes in between.
+       * - `irreversible` withdraws every Undo and sweeps unused files.
+       * - `scope` leaves open notes alone: 'note' for a note's own save, and
+       *   'phone' for records that are in no backup.
+       */
+      change: flow(function* (job, options = {}) {
+        const {jobs, locks, notes} = self.root;
+        locks.checkOrder('writes');
+        requireReady();
+        if (!options.scope) {
+          yield notes.saveAll();
+        }
+        const write = flow(function* (report) {
+          requireReady();
+          yield options.prepare?.(report);
+          return yield commit((sql, now) => job(sql, now, report), options);
+        });
+        const {result, state} = yield jobs.showProgress(options.title, report =>
+          locks.take('writes', () => write(report)),
+        );
+        refresh(state, options);
+        return result;
+      }),
+
+      /** Saves open notes, then keeps every change waiting during `work`. */
+      pauseChanges: flow(function* (work) {
+        self.root.locks.checkOrder('writes');
+        yield self.root.notes.saveAll();
+        return yield self.root.locks.take('writes', work);
+      }),
+
+      /** Sets a damaged library aside, and fills a new one with `job(sql, now)`. */
+      replaceDamaged: flow(function* (job) {
+        let state = null;
+        const fill = flow(function* () {
+          db = yield openDatabase(self.services);
+          ({state} = yield commit(job, {irreversible: true}));
+        });
+        self.status = 'unreadable';
+        yield close();
+        try {
+          yield withLibrarySetAside(self.services, () =>
+            self.root.locks.take('writes', fill),
+          );
+        } finally {
+          yield self.open();
+        }
+        refresh(state, {irreversible: true});
+        self.root.reminders.sync();
+      }),
+    };
+  });
