@@ -10,7 +10,14 @@ export default function createControls(store, disk) {
     events: diagnostics.events,
     openLink: links.open,
     failWrites: sqlite.failWrites,
-    damageDatabase: sqlite.damage,
+
+    /** The running app gets no further answer from it, as if it had been closed. */
+    damageDatabase: () =>
+      new Promise(damaged =>
+        store.library.read(() =>
+          sqlite.damage().then(() => new Promise(() => damaged())),
+        ),
+      ),
 
     /** Waits for the reads and writes that the app has begun. */
     async idle() {

@@ -11,7 +11,11 @@ import {
 import {AppContext, useStore} from '../components/app_context';
 import {Loading} from '../components/parts/empty_state';
 import '../components/sheets/sheets';
-import {navigationRef, recoverSheets} from '../components/sheets/queue';
+import {
+  closeOrphanedSheets,
+  navigationRef,
+  recoverSheets,
+} from '../components/sheets/queue';
 import Incoming from '../components/shell/incoming';
 import Progress from '../components/shell/progress';
 import layout from '../theme/layout';
@@ -44,6 +48,7 @@ const Shell = observer(() => {
         ref={navigationRef}
         theme={useMemo(() => navigationTheme(theme), [theme])}
         documentTitle={{enabled: false}}
+        onStateChange={closeOrphanedSheets}
         onReady={() => {
           recoverSheets();
           setCanNavigate(true);

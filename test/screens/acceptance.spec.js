@@ -169,6 +169,7 @@ const CHECKS = {
       fileOf(name, buffer.subarray(0, -500)),
     );
     await app.sees('Restore failed; your data is unchanged');
+    app.expectErrors(/invalid zip data/);
     await app.reload();
     await expect(folders).toHaveText(before);
   },
