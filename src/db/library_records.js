@@ -86,11 +86,11 @@ const WRITERS = {
   field: upsertFields,
   template: writeTemplates,
   settings: (sql, [settings]) => updateSettings(sql, settings),
-  note: (sql, notes, addSome) => addSome(notes),
+  note: (sql, notes, addBatch) => addBatch(notes),
   version: addVersions,
 };
 
-async function writeRecords(sql, records, now, addSome) {
+async function writeRecords(sql, records, now, addBatch) {
   const byKind = groupBy(
     records,
     ([kind]) => kind,
@@ -102,7 +102,7 @@ async function writeRecords(sql, records, now, addSome) {
   );
   for (const [kind, write] of Object.entries(WRITERS)) {
     if (byKind.has(kind)) {
-      await write(sql, byKind.get(kind), addSome);
+      await write(sql, byKind.get(kind), addBatch);
     }
   }
 }
@@ -132,9 +132,9 @@ export const replaceAllRecords = (sql, supply, now, report) =>
     ]) {
       await sql`DELETE FROM ${raw(table)}`;
     }
-    const supplyNotes = addSome =>
+    const supplyNotes = addBatch =>
       withIndexesRebuilt(sql, () =>
-        supply(records => writeRecords(sql, records, now, addSome)),
+        supply(records => writeRecords(sql, records, now, addBatch)),
       );
     await addNotes(sql, supplyNotes, now, {report, from_backup: true});
   });

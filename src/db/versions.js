@@ -66,7 +66,7 @@ export const readVersions = (sql, seqs) =>
 
 /** Versions hold their content as JSON, which no change to a table reaches. */
 export async function upgradeVersions(sql, format) {
-  if (!UPGRADES.slice(format - 1).some(upgrade => upgrade.content)) {
+  if (!UPGRADES.slice(format - 1).some(it => it.content || it.version)) {
     return;
   }
   await inPages(

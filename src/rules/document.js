@@ -28,7 +28,7 @@ export function plainText(node) {
     .join(TEXT_BLOCKS.includes(node.type) ? '' : '\n');
 }
 
-// A key replaces one block, so the others are counted only once.
+// A keystroke replaces one block, so the others are counted only once.
 const blockLengths = new WeakMap();
 
 function blockLength(block) {

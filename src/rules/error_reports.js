@@ -6,10 +6,14 @@ const LONGEST_MESSAGE = 300;
 // Engines and libraries put the data that they choked on in quotes or brackets,
 // or give its path or address. An engine's name for a property is kept.
 const PROPERTY = /(property|reading|setting) '([\w$]{1,40})'/i;
-const QUOTED = /["`“«„[{][^]*|(?<!\w)['‘][^]*/;
+const QUOTED = /["`“”«»‹›„「『[{][^]*|(?<!\w)['‘][^]*/;
 const PATH_OR_ADDRESS = /(?<![\w\\])\/[^]*|\b[a-z]+:[^\s:][^]*/i;
 
-const withoutData = message =>
+// Where a bare file name starts cannot be told, so its whole message goes.
+const BARE_FILE_NAME = /^.*\S\.[a-z\d]{1,10}\b.*/i;
+const ENGINE_ERROR = /^(Type|Reference|Range|Schema)Error$/;
+
+const beforeData = message =>
   message
     .replace(/^\[([\w-]+)\]/, '$1')
     .replace(PROPERTY, '$1 $2')
@@ -28,12 +32,12 @@ export function describeError(error) {
   const kind = [name ?? typeof error, code, causeOf(error) && '(disk full)']
     .filter(Boolean)
     .join(' ');
+  const text = beforeData(String(message));
+  const safe = ENGINE_ERROR.test(name)
+    ? text
+    : text.replace(BARE_FILE_NAME, '…');
   return {
-    message: cut(
-      `${kind}: ${withoutData(String(message))}`,
-      0,
-      LONGEST_MESSAGE,
-    ),
+    message: cut(`${kind}: ${safe}`, 0, LONGEST_MESSAGE),
     frames: (
       String(stack)
         .replace(message, '')

@@ -55,7 +55,7 @@ export default Store.named('Folders')
     }),
 
     /** Remembers a folder's `sort_by`, `sort_descending` or `view`. */
-    arrange: (id, changes) =>
+    saveViewOptions: (id, changes) =>
       self.root.toasts.attempt('The view was not changed', () =>
         self.root.library.change(sql => updateFolder(sql, id, changes)),
       ),

@@ -6,7 +6,7 @@ import {flow} from './flow';
 /** Work that holds one of these may take only those after it. */
 const ORDER = ['files', 'writes', 'connection'];
 
-// A flow knows which action started it, so a holder is recognised at any depth.
+// A flow knows which action started it, so a holder is recognised after a yield.
 export default Store.named('Locks').actions(self => {
   const queues = {files: createTaskQueue(), writes: createTaskQueue()};
   const holders = new Map();

@@ -76,7 +76,7 @@ export default Store.named('Notes')
       },
 
       /** Ends the caller's hold once another, such as a screen, has its own. */
-      handOver(note) {
+      closeOnceShared(note) {
         when(() => note.holders > 1).then(() => self.close(note));
       },
 
@@ -113,7 +113,9 @@ export default Store.named('Notes')
         note.reportInvalidInput();
         if (isBlank() && note.is_stored) {
           yield library
-            .change((sql, now) => discardNote(sql, note.id, now))
+            .change(
+              (sql, now) => self.get(note.id) ?? discardNote(sql, note.id, now),
+            )
             .catch(self.services.log.recorder('Discarding a blank note'));
         }
       }),

@@ -30,6 +30,8 @@ export default Store.named('Reminders')
       }
     });
 
+    const syncInTurn = coalesced(() => self.syncOnce().catch(retryLater));
+
     function retryLater(error) {
       log.record('Scheduling reminders', error);
       clearTimeout(retryTimer);
@@ -38,7 +40,10 @@ export default Store.named('Reminders')
 
     return {
       /** Makes the scheduler match the database. After a failure it tries again. */
-      sync: coalesced(() => self.syncOnce().catch(retryLater)),
+      sync() {
+        self.root.locks.checkOrder('writes');
+        return syncInTurn();
+      },
 
       syncOnce: flow(function* () {
         clearTimeout(retryTimer);

@@ -10,7 +10,7 @@ import Store from './Store';
 /** Routes `sheaf://` links, from the voice assistant, shortcuts or other apps. */
 export default Store.named('Shortcuts').actions(self => {
   const enqueue = createTaskQueue();
-  const underWay = new Map();
+  const pendingByUrl = new Map();
 
   const route = flow(function* ({url, trusted}, ui) {
     const {library, diagnostics, jobs, settings} = self.root;
@@ -45,7 +45,7 @@ export default Store.named('Shortcuts').actions(self => {
         throw error;
       }
     } finally {
-      underWay.delete(delivery.url);
+      pendingByUrl.delete(delivery.url);
     }
   });
 
@@ -57,10 +57,10 @@ export default Store.named('Shortcuts').actions(self => {
      * `choose`, `pickNote`, `showFolder`, `showNote` and `showQuickNote`.
      */
     receive(delivery, ui) {
-      if (!underWay.has(delivery.url)) {
-        underWay.set(delivery.url, deliver(delivery, ui));
+      if (!pendingByUrl.has(delivery.url)) {
+        pendingByUrl.set(delivery.url, deliver(delivery, ui));
       }
-      return underWay.get(delivery.url);
+      return pendingByUrl.get(delivery.url);
     },
   };
 });

@@ -43,11 +43,12 @@ export default Store.named('Undo')
         }
         self.running = [...self.running, offer];
         self.withdraw(offer.id);
+        self.root.toasts.dismiss();
         const wasUndone = yield self.root.toasts.attempt(
           offer.failure,
           offer.run,
         );
-        if (!wasUndone) {
+        if (!wasUndone && self.running.includes(offer)) {
           add(offer);
         }
         self.running = without(self.running, offer.id);
@@ -59,6 +60,7 @@ export default Store.named('Undo')
       },
 
       withdrawAll() {
+        self.running = [];
         self.offers = [];
       },
     };

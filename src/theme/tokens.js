@@ -29,6 +29,7 @@ export const MARGIN = 16;
 export const CORNER = 12;
 export const SHEET_CORNER = 20;
 export const TOUCH = 44;
+export const DOUBLE_TAP_MS = 500;
 /** Room at the end of a list, so its last row can clear the floating button. */
 export const FLOATING_CLEARANCE = 96;
 

@@ -213,3 +213,12 @@ window.sheaf = {
     );
   },
 };
+
+const reportError = error =>
+  post('failed', {
+    error: {name: error?.name, stack: error?.stack?.replace(error.message, '')},
+  });
+window.addEventListener('error', event => reportError(event.error));
+window.addEventListener('unhandledrejection', event =>
+  reportError(event.reason),
+);

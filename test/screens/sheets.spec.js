@@ -38,15 +38,18 @@ test('a sheet closes with its note when a link opens another', async ({
   await expect(app.button(/^Reminder: /)).toBeHidden();
 });
 
-test('a sheet over a sheet closes with it, and sheets still open', async ({
+test('a sheet over a sheet closes with it, and what was typed is kept', async ({
   app,
 }) => {
   await app.tap('New folder', 'Add field');
+  await app.type('Field name', 'Cost');
   await app.find('radio', 'Currency').click();
   await app.tap(/^Default currency/);
   await app.sees('Euro');
   await app.openLink('sheaf://open-note?note=Walden');
   await expect(app.page.getByRole('dialog')).toHaveCount(0);
   await app.tap('Add reminder');
-  await app.sees('Save reminder');
+  await app.answer('Close');
+  await app.tap('Back');
+  await app.sees('Cost');
 });

@@ -116,7 +116,7 @@ describe('Undo', () => {
     expect(await undo(phone)).toBe(false);
     fix();
     jest.advanceTimersByTime(9000);
-    expect(await undo(phone)).toBe(true);
+    expect([await undo(phone), lastToast(phone)]).toEqual([true, undefined]);
     expect([await trashItems(phone), phone.store.undo.offers]).toEqual([
       [],
       [],

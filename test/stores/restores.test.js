@@ -217,7 +217,7 @@ test('with any one byte changed, or cut short anywhere, it is refused or exact',
       }
     }
   }
-  phone.expectErrors(/^Restore failed.*(\n.*fflate|SyntaxError|Invalid )/);
+  phone.expectErrors(/^Restore failed.*(\n.*fflate|SyntaxError|SchemaError)/);
 });
 
 test('backup then restore reproduces a random library', () =>

@@ -10,7 +10,7 @@ import {FIELD_INPUTS} from './field_inputs';
 import {NamedLine} from './named_line';
 
 const FieldLine = observer(({note, field, chain}) => {
-  // Compared by content, so that a key in one field redraws no other.
+  // Compared by content, so that a keystroke in one field redraws no other.
   const state = useMemo(
     () => computed(() => note.inputFor(field), {equals: isSame}),
     [note, field],

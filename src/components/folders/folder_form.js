@@ -23,6 +23,7 @@ async function editField(draft, field) {
     saved: draft.savedField(field?.id),
     others: without(draft.fields, field?.id),
     defaultCurrency: draft.default_currency,
+    onLeft: draft.putField,
   });
   if (answer === 'remove') {
     draft.removeField(field.id);

@@ -26,7 +26,7 @@ export default observer(function SelectionBar({list}) {
       <Button
         title="Delete"
         icon="trash"
-        kind="destructive"
+        kind="danger_text"
         {...actOn(store.trash.deleteNotes)}
       />
     </View>

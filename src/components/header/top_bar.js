@@ -6,7 +6,7 @@ import Txt from '../parts/txt';
 
 /**
  * The header of a screen with no Back. It is lighter than the stack's, which a
- * quick note's first key would wait for, and iOS does not centre its title.
+ * quick note's first keystroke would wait for, and iOS does not centre its title.
  */
 export default function TopBar({title, face, children}) {
   const {top} = useSafeAreaInsets();

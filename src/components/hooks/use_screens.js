@@ -12,7 +12,7 @@ export default function useScreens() {
   return useMemo(() => {
     function showHeld(note, screen, params, options) {
       navigation.navigate(screen, {id: note.id, ...params}, options);
-      notes.handOver(note);
+      notes.closeOnceShared(note);
     }
     return {
       showFolder: id => navigation.navigate('Folder', {id}, POP),

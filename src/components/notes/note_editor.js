@@ -35,11 +35,11 @@ export default function NoteEditor({note, start}) {
           startsInTitle={start === 'title'}
           focusWriting={editor.focus}
         />
-        <Deferred height={TOUCH} unless={start === 'tags'}>
+        <Deferred height={TOUCH} immediate={start === 'tags'}>
           <Tags note={note} startsEditing={start === 'tags'} />
         </Deferred>
         <Writing note={note} editor={editor} />
-        <Deferred unless={start === 'checklist'}>
+        <Deferred immediate={start === 'checklist'}>
           <Checklists note={note} />
           <Attachments note={note} />
         </Deferred>

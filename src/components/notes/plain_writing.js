@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {documentFromText, plainText} from '../../rules/document';
 import Input from '../parts/input';
 
-/** Quick note's writing. A native input takes keys at once, as a web page cannot. */
+/** Quick note's writing. A native input takes keystrokes at once, as a web page cannot. */
 export default observer(function PlainWriting({note, inputRef}) {
   return (
     <Input

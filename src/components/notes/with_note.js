@@ -26,7 +26,7 @@ export default function withNote(Screen) {
     useLeaveWhen(note === null);
     return note ? (
       <ErrorBoundary navigation={navigation}>
-        <Screen note={note} route={route} />
+        <Screen key={note.instance_id} note={note} route={route} />
       </ErrorBoundary>
     ) : (
       <Loading />

@@ -12,7 +12,7 @@ const KINDS = {
   plain: ['well', 'text'],
   inset: ['background', 'text'],
   danger: ['danger', 'on_danger'],
-  destructive: ['well', 'danger'],
+  danger_text: ['well', 'danger'],
 };
 
 export default function Button({title, icon, kind = 'main', style, ...props}) {

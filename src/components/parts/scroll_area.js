@@ -20,7 +20,7 @@ export default function ScrollArea({
   const scroller = useRef(null);
   const [area] = useState(() => ({
     offset: observable.box(0),
-    room: null,
+    viewportHeight: null,
     revealed: null,
 
     /**
@@ -39,11 +39,12 @@ export default function ScrollArea({
     reveal(view, part) {
       area.revealed = [view, part];
       area.locate(view, (top, height) => {
-        const most = top + (part?.top ?? 0);
-        const least = top + (part?.bottom ?? height) + CARET_MARGIN - area.room;
-        const y = Math.min(most, Math.max(least, area.offset.get()));
+        const maxOffset = top + (part?.top ?? 0);
+        const minOffset =
+          top + (part?.bottom ?? height) + CARET_MARGIN - area.viewportHeight;
+        const y = Math.min(maxOffset, Math.max(minOffset, area.offset.get()));
         // What is taller than the frame follows its own cursor.
-        if (least < most && y !== area.offset.get()) {
+        if (minOffset < maxOffset && y !== area.offset.get()) {
           scroller.current?.scrollTo({y, animated: false});
         }
       });
@@ -51,7 +52,7 @@ export default function ScrollArea({
   }));
 
   function onLayout({nativeEvent}) {
-    area.room = nativeEvent.layout.height;
+    area.viewportHeight = nativeEvent.layout.height;
     if (area.revealed) {
       area.reveal(...area.revealed);
     }

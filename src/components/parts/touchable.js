@@ -1,6 +1,6 @@
 import {Pressable, StyleSheet} from 'react-native';
+import {DOUBLE_TAP_MS} from '../../theme/tokens';
 
-const DOUBLE_TAP_MS = 400;
 const DOUBLE_TAP_DISTANCE = 24;
 
 let lastRemoval = null;

@@ -9,7 +9,7 @@ export default observer(function SearchFilters({search}) {
 
   async function pickFolder() {
     const picked = await chooseFolder('Search in', folders.all, folder);
-    search.setFilter('folder_id', picked?.id ?? search.folder_id);
+    search.filterByFolder(picked?.id ?? search.folder_id);
   }
 
   const pickTag = () =>
@@ -24,17 +24,17 @@ export default observer(function SearchFilters({search}) {
         options,
         none: 'No note has a tag yet',
       });
-      search.setFilter('tag', tag ?? search.tag);
+      search.filterByTag(tag ?? search.tag);
     });
 
-  const picker = (filter, name, shown, onPress) => (
+  const picker = (filterBy, name, shown, onPress) => (
     <Chip
       title={shown || name}
       opens={!shown}
       selected={!!shown}
       onPress={onPress}
       removeLabel={`Any ${name.toLowerCase()}`}
-      onRemove={shown ? () => search.setFilter(filter, null) : undefined}
+      onRemove={shown ? () => filterBy(null) : undefined}
     />
   );
   const toggle = (filter, title) => (
@@ -42,13 +42,18 @@ export default observer(function SearchFilters({search}) {
       role="checkbox"
       title={title}
       selected={search[filter]}
-      onPress={() => search.setFilter(filter, !search[filter])}
+      onPress={() => search.toggleFilter(filter)}
     />
   );
   return (
     <ChipScroller>
-      {picker('folder_id', 'Folder', folder?.name, pickFolder)}
-      {picker('tag', 'Tag', search.tag && `#${search.tag}`, pickTag)}
+      {picker(search.filterByFolder, 'Folder', folder?.name, pickFolder)}
+      {picker(
+        search.filterByTag,
+        'Tag',
+        search.tag && `#${search.tag}`,
+        pickTag,
+      )}
       {toggle('has_reminder', 'Reminder')}
       {toggle('has_unchecked', 'Unchecked items')}
     </ChipScroller>

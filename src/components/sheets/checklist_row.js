@@ -53,7 +53,7 @@ export default function ChecklistRowSheet({note, lineId}) {
     <View style={layout.row}>
       <Button
         title="Delete item"
-        kind="destructive"
+        kind="danger_text"
         style={layout.fill}
         onPress={() => close(() => note.removeRow(lineId))}
       />

@@ -44,8 +44,17 @@ function fromForm(form) {
   };
 }
 
-/** Answers with the edited field, or 'remove'. `saved` is the field as stored. */
-export default function FieldSheet({field, saved, others, defaultCurrency}) {
+/**
+ * Answers with the edited field, or 'remove'. `saved` is the field as stored.
+ * If a link takes the user elsewhere, `onLeft` gets what they had typed.
+ */
+export default function FieldSheet({
+  field,
+  saved,
+  others,
+  defaultCurrency,
+  onLeft,
+}) {
   const close = useCloseSheet();
   const [first] = useState(() =>
     toForm(field ?? BLANK, saved, defaultCurrency),
@@ -74,7 +83,7 @@ export default function FieldSheet({field, saved, others, defaultCurrency}) {
         {field && (
           <Button
             title="Remove field"
-            kind="destructive"
+            kind="danger_text"
             style={layout.fill}
             onPress={() => close('remove')}
           />
@@ -90,6 +99,9 @@ export default function FieldSheet({field, saved, others, defaultCurrency}) {
       mayClose={() => form === first || confirmDiscard('field', {nested: true})}
       closeOnTouchBackdrop={form === first}
       closeOnPressBack={form === first}
+      onBeforeClose={result =>
+        result?.has_lost_screen && !problems && onLeft(fromForm(form))
+      }
       gestureEnabled={form === first}>
       <BoxedInput
         label="Field name"

@@ -31,7 +31,7 @@ export default function LinkSheet({href = '', onOpen}) {
           />
           <Button
             title="Remove link"
-            kind="destructive"
+            kind="danger_text"
             style={layout.fill}
             onPress={() => close({})}
           />

@@ -1,6 +1,7 @@
 import {createNavigationContainerRef} from '@react-navigation/native';
 import {Keyboard, Platform} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
+import {DOUBLE_TAP_MS} from '../../theme/tokens';
 import {createTaskQueue, wait} from '../../utils/tasks';
 
 // A sheet answers before its modal has gone, and until then iOS shows no other.
@@ -19,7 +20,7 @@ const hasLostScreen = ({screen}) => !!screen && screen !== frontScreen();
 export function closeOrphanedSheets() {
   const top = [...requests].findLast(it => it.finish && hasLostScreen(it));
   if (top) {
-    SheetManager.hide(top.name);
+    SheetManager.hide(top.name, {payload: {has_lost_screen: true}});
   }
 }
 
@@ -34,6 +35,10 @@ export function recoverSheets() {
 }
 
 async function show(request) {
+  if (request.has_waited) {
+    // A double tap on the last sheet must not answer this one.
+    await wait(DOUBLE_TAP_MS);
+  }
   if (hasLostScreen(request)) {
     return undefined;
   }
@@ -64,6 +69,7 @@ export async function openSheet(name, payload, {nested, appWide} = {}) {
   if (isDoubleTap) {
     return undefined;
   }
+  request.has_waited = !nested && requests.size > 0;
   requests.add(request);
   try {
     return await (nested ? show(request) : enqueue(() => show(request)));

@@ -52,7 +52,7 @@ export default function ReminderSheet({reminder}) {
       {reminder && (
         <Button
           title="Remove"
-          kind="destructive"
+          kind="danger_text"
           style={layout.fill}
           onPress={() => close('remove')}
         />

@@ -5,6 +5,8 @@ import EmptyState from '../parts/empty_state';
 import ErrorList, {ShareLogButton} from '../settings/error_list';
 import Screen from './screen';
 
+const CONTEXT = 'Showing a screen';
+
 /** Keeps an error in one screen from blanking the app. React needs a class here. */
 export default class ErrorBoundary extends Component {
   static contextType = AppContext;
@@ -16,8 +18,11 @@ export default class ErrorBoundary extends Component {
   async componentDidCatch(error) {
     const {diagnostics, services} = this.context.store;
     diagnostics.record({name: 'screen_crashed'});
-    await services.log.record('Showing a screen', error);
-    this.setState({entries: (await services.log.read()).slice(0, 1)});
+    await services.log.record(CONTEXT, error);
+    const entries = await services.log.read();
+    this.setState({
+      entries: entries.filter(it => it.context === CONTEXT).slice(0, 1),
+    });
   }
 
   render() {

@@ -5,7 +5,7 @@ import {isSame} from '../../utils/compare';
 import {noop} from '../../utils/tasks';
 import offerPicture from './offer_picture';
 
-const ABOUT_THE_WRITING = ['loaded', 'changed', 'caretMoved'];
+const DOCUMENT_MESSAGES = ['loaded', 'changed', 'caretMoved'];
 const KEYBOARD_RISE_MS = 300;
 const FLUSH_TIMEOUT_MS = 1000;
 
@@ -13,7 +13,7 @@ const FLUSH_TIMEOUT_MS = 1000;
 export default function createEditorController(note, startsFocused) {
   const set = changes => runInAction(() => Object.assign(editor, changes));
   const call = (name, ...args) =>
-    editor.link.bridge.injectJS(
+    editor.webView.bridge.injectJS(
       `sheaf.${name}(...${JSON.stringify(args)}); true;`,
     );
   let waiting = [];
@@ -23,15 +23,16 @@ export default function createEditorController(note, startsFocused) {
   function takeFocus() {
     call('focus');
     // This also gives the web view itself the focus, which Android needs.
-    editor.link.bridge.focus(null);
+    editor.webView.bridge.focus(null);
   }
 
-  const handOver = () => editor.wants_focus && editor.is_ready && takeFocus();
+  const focusIfWanted = () =>
+    editor.wants_focus && editor.is_ready && takeFocus();
 
   const listeners = {
     loaded({height}) {
       set({is_ready: true, height});
-      handOver();
+      focusIfWanted();
       waiting.forEach(run => run());
       waiting = [];
     },
@@ -44,6 +45,7 @@ export default function createEditorController(note, startsFocused) {
         ...(!isSame(formats, editor.formats) && {formats}),
       });
     },
+    failed: ({error}) => note.services.log.record('The editor', error),
     flushed: () => onFlushed(),
     blurred: () => set({caret: null}),
     pictureTapped: ({file_name}) => offerPicture(note, file_name),
@@ -60,7 +62,7 @@ export default function createEditorController(note, startsFocused) {
   const editor = observable(
     {
       /** Set by the component that draws the web view: `{bridge, variables}`. */
-      link: {},
+      webView: {},
       /** Rises when the web view has died, so that a new one is made. */
       generation: 0,
       is_ready: false,
@@ -69,7 +71,8 @@ export default function createEditorController(note, startsFocused) {
       caret: null,
       formats: {},
 
-      applyTheme: () => hasStarted && call('applyTheme', editor.link.variables),
+      applyTheme: () =>
+        hasStarted && call('applyTheme', editor.webView.variables),
 
       load: () => hasStarted && call('load', note.body, note.writing_revision),
 
@@ -90,10 +93,10 @@ export default function createEditorController(note, startsFocused) {
       /** A message about writing that has since been replaced is out of date. */
       onMessage: message =>
         (message.revision === note.writing_revision ||
-          !ABOUT_THE_WRITING.includes(message.name)) &&
+          !DOCUMENT_MESSAGES.includes(message.name)) &&
         listeners[message.name](message),
 
-      /** A web view cannot raise Android's keyboard, so the key catcher goes first. */
+      /** A web view cannot raise Android's keyboard, so the keystroke catcher goes first. */
       focus() {
         if (
           editor.is_ready &&
@@ -102,7 +105,7 @@ export default function createEditorController(note, startsFocused) {
           takeFocus();
         } else {
           set({wants_focus: true});
-          setTimeout(handOver, KEYBOARD_RISE_MS);
+          setTimeout(focusIfWanted, KEYBOARD_RISE_MS);
         }
       },
 
@@ -125,14 +128,14 @@ export default function createEditorController(note, startsFocused) {
             call('startLine');
             takeFocus();
           }
-          editor.link.bridge[name](...args);
+          editor.webView.bridge[name](...args);
         });
       },
 
       setLink: href =>
         editor.whenReady(() => {
           call('setLink', href);
-          editor.link.bridge.focus(null);
+          editor.webView.bridge.focus(null);
         }),
 
       placeImages(fileNames) {

@@ -2,7 +2,7 @@ import {useRef} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import {continueWriting} from '../../rules/document';
 
-/** Holds the keyboard up, and adds keys to the note, until the editor can. */
+/** Holds the keyboard up, and adds keystrokes to the note, until the editor can. */
 export default function KeystrokeCatcher({note, onBlur}) {
   const last = useRef({typed: ''});
 

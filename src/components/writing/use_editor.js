@@ -13,7 +13,7 @@ export default function useEditor(note, startsFocused) {
     };
   }, [note, editor]);
 
-  // Back waits for keys still on their way from the web view. A swipe back is slow
+  // Back waits for keystrokes still on their way from the web view. A swipe back is slow
   // enough as it is, and a failing save holds the screen with its question.
   const navigation = useNavigation();
   useEffect(

@@ -53,7 +53,7 @@ const Editor = memo(({editor}) => {
     theme: TRANSPARENT,
   });
   useLayoutEffect(() => {
-    Object.assign(editor.link, {
+    Object.assign(editor.webView, {
       bridge,
       variables: themeVariables(colors, fontScale),
     });

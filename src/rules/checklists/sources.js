@@ -103,14 +103,14 @@ export const linkedNoteIds = checklists =>
 
 /** Turns links to the given notes into plain lines, keeping their text. */
 export function cutLinks(checklists, noteIds) {
-  const keep = id => (noteIds.includes(id) ? null : id);
+  const idUnlessCut = id => (noteIds.includes(id) ? null : id);
   return checklists.map(block => ({
     ...block,
-    sources: block.sources.filter(source => keep(source.note_id)),
+    sources: block.sources.filter(source => idUnlessCut(source.note_id)),
     lines: block.lines.map(line => ({
       ...line,
-      linked_note_id: keep(line.linked_note_id),
-      source_note_id: keep(line.source_note_id),
+      linked_note_id: idUnlessCut(line.linked_note_id),
+      source_note_id: idUnlessCut(line.source_note_id),
     })),
   }));
 }

@@ -31,7 +31,9 @@ export const limited = (schema, limit, measure = characterCount) =>
   );
 
 /** Names the property at fault but not its value, so that it can be logged. */
-export class SchemaError extends Error {}
+export class SchemaError extends Error {
+  name = 'SchemaError';
+}
 
 export function checkSchema(schema, input) {
   const {issues} = v.safeParse(schema, input, {abortEarly: true});

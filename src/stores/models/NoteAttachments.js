@@ -68,7 +68,7 @@ export default types
             if (kept.length > 0) {
               add(kept, placeImages);
             }
-            // The list of files may be out of sight. A refusal matters more, and stays.
+            // The list of files may be out of sight. An error toast is not replaced.
             if (kept.length === picked.length && kept.some(it => !it.inline)) {
               self.root.toasts.show({
                 message: `Attached ${listed(kept.map(it => it.name))}`,

@@ -79,7 +79,7 @@ export default Pages.named('NoteList')
     },
 
     sortBy: flow(function* (sort_by, sort_descending) {
-      yield self.root.folders.arrange(self.folder_id, {
+      yield self.root.folders.saveViewOptions(self.folder_id, {
         sort_by,
         sort_descending,
       });
@@ -87,7 +87,7 @@ export default Pages.named('NoteList')
     }),
 
     showAs: flow(function* (view) {
-      yield self.root.folders.arrange(self.folder_id, {view});
+      yield self.root.folders.saveViewOptions(self.folder_id, {view});
       yield self.summarise();
     }),
 

@@ -7,6 +7,7 @@ import {hasContent, storedForm} from '../../rules/notes';
 import {causeOf} from '../../rules/refusal';
 import {EDITABLE_PARTS} from '../../rules/schemas/note';
 import {isSame} from '../../utils/compare';
+import {newId} from '../../utils/ids';
 import {pick} from '../../utils/lists';
 import {coalesced} from '../../utils/tasks';
 import Store from '../Store';
@@ -20,6 +21,8 @@ const RETRY_MS = 2000;
 export default Store.named('NoteSaving')
   .props({
     id: types.string,
+    /** Differs each time the note is read in again. */
+    instance_id: types.optional(types.string, () => newId()),
     is_new: false,
     is_stored: false,
     deleted_at: types.maybeNull(types.integer),
@@ -85,7 +88,7 @@ export default Store.named('NoteSaving')
       return parts;
     }
 
-    const remember = ({is_edit, link_ids}) => {
+    const addPending = ({is_edit, link_ids}) => {
       unsaved = {
         is_edit: unsaved.is_edit || is_edit,
         link_ids: [...unsaved.link_ids, ...link_ids],
@@ -123,7 +126,7 @@ export default Store.named('NoteSaving')
       /** With `is_edit: false` the change is saved, but the note keeps its date. */
       change(parts, {is_edit = true, link_ids = []} = {}) {
         Object.assign(self, parts);
-        remember({is_edit, link_ids});
+        addPending({is_edit, link_ids});
         saveAfter(PAUSE_MS);
         self.root.activity.markBusy();
       },
@@ -174,13 +177,13 @@ export default Store.named('NoteSaving')
           self.saved = {...self.saved, ...pick(parts, saving.parts)};
           self.is_stored = true;
           self.failure = null;
-          // Saving finds the note a folder, and its values their fields.
+          // A save may assign the default folder, and remap values to its fields.
           applyParts(result.note, ['folder_id', 'values']);
         } catch (error) {
           self.services.log.record('Saving a note', error);
           self.failure = {cause: causeOf(error)};
           self.root.diagnostics.record({name: 'save_failed'});
-          remember(saving);
+          addPending(saving);
           saveAfter(RETRY_MS);
           return false;
         }

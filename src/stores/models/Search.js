@@ -120,9 +120,18 @@ export default Pages.named('Search')
       return self.restart();
     },
 
-    /** `name` is one of FILTERS. */
-    setFilter(name, value) {
-      self[name] = value;
+    filterByFolder(id) {
+      self.folder_id = id;
+      return self.restart();
+    },
+
+    filterByTag(tag) {
+      self.tag = tag;
+      return self.restart();
+    },
+
+    toggleFilter(name) {
+      self[name] = !self[name];
       return self.restart();
     },
   }));

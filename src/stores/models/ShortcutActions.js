@@ -19,7 +19,7 @@ export default Store.named('ShortcutActions')
     let ui = null;
 
     /** For links that change nothing: at worst, one is shown a second time. */
-    const finish = flow(function* () {
+    const markLinkHandled = flow(function* () {
       if (self.link.id) {
         yield library
           .change((sql, now) => markHandled(sql, [self.link.id], now), {
@@ -32,7 +32,7 @@ export default Store.named('ShortcutActions')
     // Any app or web page can send a link, so only Sheaf's own go unasked.
     const approve = request => self.trusted || ui.confirm(request);
 
-    const oneOf = flow(function* (kind, name, matches, describe) {
+    const chooseMatch = flow(function* (kind, name, matches, describe) {
       if (matches.length === 0) {
         throw new Refusal(
           `There is no ${kind} called “${cut(tidy(name), 0, 80)}”.`,
@@ -47,7 +47,7 @@ export default Store.named('ShortcutActions')
     });
 
     const findFolder = name =>
-      oneOf('folder', name, folders.named(name), folder => ({
+      chooseMatch('folder', name, folders.named(name), folder => ({
         title: folder.name,
         folder,
       }));
@@ -55,7 +55,7 @@ export default Store.named('ShortcutActions')
     const findNote = flow(function* (name) {
       yield notes.saveAll();
       const matches = yield library.read(sql => findNotesCalled(sql, name));
-      return yield oneOf('note', name, matches, note => {
+      return yield chooseMatch('note', name, matches, note => {
         const folder = folders.get(note.folder_id);
         const day = showDay(note.updated_at, self.now());
         return {
@@ -77,7 +77,7 @@ export default Store.named('ShortcutActions')
 
     function startQuickNote(folder, text = self.link.text) {
       ui.showQuickNote(notes.create(folder, text));
-      return finish();
+      return markLinkHandled();
     }
 
     const folderForNewNote = flow(function* (name) {
@@ -92,7 +92,7 @@ export default Store.named('ShortcutActions')
       if (found) {
         yield how(found.id);
       }
-      yield finish();
+      yield markLinkHandled();
     });
 
     const ACTIONS = {
@@ -110,7 +110,7 @@ export default Store.named('ShortcutActions')
           action: 'Create note',
         };
         if (!folder || !(yield approve(request))) {
-          return yield finish();
+          return yield markLinkHandled();
         }
         const note = notes.create(folder);
         return edit(note, () => {
@@ -128,7 +128,7 @@ export default Store.named('ShortcutActions')
           action: 'Add to note',
         };
         if (!found || !(yield approve(request))) {
-          return yield finish();
+          return yield markLinkHandled();
         }
         const note = yield notes.open(found.id);
         return edit(note, () => note.append(text, id));
@@ -154,7 +154,7 @@ export default Store.named('ShortcutActions')
             action: 'Create folder',
           }))
         ) {
-          return yield finish();
+          return yield markLinkHandled();
         }
         yield library.change(
           flow(function* (sql, now) {
