@@ -2,6 +2,7 @@ import 'react-native-url-polyfill/auto';
 import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
 import {name} from './app.json';
+import backupFolder from './src/device/backup_folder';
 import DatePicker from './src/device/date_picker';
 import EditorFrame from './src/device/editor_frame';
 import files from './src/device/files';
@@ -22,6 +23,7 @@ const log = createErrorLog(files, Date);
 logUncaughtErrors(log);
 
 const store = createStore({
+  backup_folder: backupFolder,
   clock: Date,
   // Sheaf has no server, so on a phone there is nowhere for events to go.
   diagnostics: {record() {}},

@@ -37,6 +37,9 @@ export default function createControls(store, disk) {
         loadLargeLibrary(store, options, report),
       ),
 
+    deleteBackupFolder: () =>
+      disk.remove('/outside').then(store.backup_folder.sync),
+
     permitNotifications(isPermitted) {
       scheduler.setPermission(isPermitted);
       returnToApp();

@@ -4,6 +4,7 @@ import App from '../src/screens/App';
 import createStore from '../src/stores/Root';
 import createControls from './controls';
 import {loadSampleLibrary} from './library/sample';
+import createBackupFolder from './stand_ins/backup_folder';
 import createClock from './stand_ins/clock';
 import DatePicker from './stand_ins/date_picker';
 import createDiagnostics from './stand_ins/diagnostics';
@@ -24,6 +25,7 @@ const install = options.has('empty') ? 'empty' : 'sample';
 async function launch({sqlite, files, zip, disk}) {
   const clock = createClock(install);
   const store = createStore({
+    backup_folder: createBackupFolder(files, '/outside/Documents'),
     clock,
     diagnostics: createDiagnostics(),
     files,

@@ -39,6 +39,11 @@ function Panel({preview}) {
       ))}
       <h2>Trouble</h2>
       <button onClick={() => preview.failWrites(1)}>Fail the next write</button>
+      <button
+        disabled={!preview.store.settings.backup_folder}
+        onClick={preview.deleteBackupFolder}>
+        Delete the backup folder
+      </button>
       <label>
         <input
           type="checkbox"

@@ -97,8 +97,8 @@ export function loadLargeLibrary(
   const prose = createProse(seed);
   const shares = folderShares();
   const makeNote = noteMaker(prose, store.now(), versions);
-  async function supply(take) {
-    await take(folderRecords(unique(shares), store.now()));
+  async function readBatches(take) {
+    await take(folderRecords(unique(shares), store.now()), 0);
     for (let made = 0; made < notes; made += NOTES_AT_ONCE) {
       const count = Math.min(NOTES_AT_ONCE, notes - made);
       const batch = prose.times(count, (_, index) =>
@@ -109,9 +109,8 @@ export function loadLargeLibrary(
           .slice(0, shares.length)
           .forEach(([[, note]], index) => (note.pinned = index % 2 === 0));
       }
-      await take(batch.flat());
-      report((0.7 * made) / notes);
+      await take(batch.flat(), made / notes);
     }
   }
-  return loadRecords(store, supply, fraction => report(0.7 + 0.2 * fraction));
+  return loadRecords(store, readBatches, report);
 }

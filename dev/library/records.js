@@ -46,7 +46,7 @@ export const folderRecords = (folders, now) => [
       {...field, folder_id: folder.id, sort_index, archived: false},
     ]),
   ]),
-  ['settings', {default_folder_id: folders[0].id}],
+  ['settings', {default_folder_id: folders[0].id, trashed_default_id: null}],
 ];
 
 /** Values from text as it would be typed, in the order of the folder's fields. */
@@ -118,9 +118,9 @@ export const versionFrom = (note, at, changes, reason = 'edit') => ({
   content: {...pick(note, CONTENT_PARTS), ...changes},
 });
 
-/** Replaces the library with the records that `supply` hands to its callback. */
-export const loadRecords = (store, supply, report) =>
+/** Replaces the library with the records that `readBatches` hands to its callback. */
+export const loadRecords = (store, readBatches, report) =>
   store.library.change(
-    (sql, now) => replaceAllRecords(sql, supply, now, report),
+    (sql, now) => replaceAllRecords(sql, readBatches, now, report),
     {irreversible: true},
   );

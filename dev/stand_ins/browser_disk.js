@@ -75,6 +75,13 @@ const disk = {
     }
   },
 
+  async sha256(path) {
+    const digest = await crypto.subtle.digest('SHA-256', await disk.read(path));
+    return Array.from(new Uint8Array(digest), byte =>
+      byte.toString(16).padStart(2, '0'),
+    ).join('');
+  },
+
   async freeSpace() {
     const {quota, usage} = await navigator.storage.estimate();
     return quota - usage;

@@ -11,11 +11,6 @@ function toBase64(bytes) {
   return btoa(binary);
 }
 
-const toHex = buffer =>
-  Array.from(new Uint8Array(buffer), byte =>
-    byte.toString(16).padStart(2, '0'),
-  ).join('');
-
 /**
  * The files service over a `disk`, which is the browser's or Node's. It refuses
  * what the strictest phone refuses, such as copying onto an existing file.
@@ -57,8 +52,7 @@ export default function createFiles(disk, home) {
     readAscii: readText,
     readBase64: async path => toBase64(await disk.read(path)),
     uriOf: async path => URL.createObjectURL(new Blob([await disk.read(path)])),
-    sha256: async path =>
-      toHex(await crypto.subtle.digest('SHA-256', await disk.read(path))),
+    sha256: disk.sha256,
     freeSpace: disk.freeSpace,
   };
 }

@@ -29,15 +29,21 @@ function startWorker() {
 
 function sqliteService(remote) {
   let failures = 0;
-  const execute = async (sql, params) => {
+  const executorFor = id => async (sql, params) => {
     if (sql === 'COMMIT' && failures > 0) {
       failures -= 1;
       throw new Error('database or disk is full');
     }
-    return remote.execute(sql, params);
+    return remote.execute(id, sql, params);
   };
+  const connection = id => ({
+    execute: executorFor(id),
+    close: () => remote.disconnect(id),
+  });
   return {
-    open: () => remote.open().then(() => ({execute, close: remote.close})),
+    open: () => remote.open().then(connection),
+    openTemporary: () => remote.openTemporary().then(connection),
+    copyTo: remote.copyTo,
     setAside: remote.setAside,
     putBack: remote.putBack,
     erase: remote.erase,

@@ -1,8 +1,8 @@
 // SQLite, files and zips, off the main thread as they are on a phone.
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import disk from './browser_disk';
+import createConnection from './connection';
 import createFiles from './files';
-import executeStrictly from './strict_sql';
 import createZip from './zip';
 
 const FILE = '/sheaf.sqlite';
@@ -12,7 +12,13 @@ const HANDOVER_MS = 4000;
 // SQLite warns that it cannot set up a kind of storage that is not used here.
 self.sqlite3ApiConfig = {warn() {}};
 
+let sqlite3 = null;
 let pool = null;
+const connections = [];
+
+const connect = opened =>
+  connections.push(createConnection(sqlite3, opened, disk)) - 1;
+
 let database = null;
 
 const holdLock = name =>
@@ -25,7 +31,7 @@ const holdLock = name =>
 
 const sqlite = {
   async claim(home) {
-    const [sqlite3] = await Promise.all([loadSqlite(), holdLock(home)]);
+    [sqlite3] = await Promise.all([loadSqlite(), holdLock(home)]);
     pool = await sqlite3.installOpfsSAHPoolVfs({directory: `${home}/database`});
   },
   open() {
@@ -33,8 +39,12 @@ const sqlite = {
     database = new pool.OpfsSAHPoolDb(FILE);
     // Without shared memory, WAL needs this.
     database.exec('PRAGMA locking_mode = EXCLUSIVE');
+    return connect(database);
   },
-  execute: (sql, params) => executeStrictly(database, sql, params),
+  openTemporary: () => connect(new sqlite3.oo1.DB(':memory:')),
+  execute: (id, sql, params) => connections[id].execute(sql, params),
+  disconnect: id => connections[id].close(),
+  copyTo: dir => disk.write(dir + FILE, pool.exportFile(FILE)),
   close: () => database?.close(),
   erase() {
     sqlite.close();

@@ -94,7 +94,8 @@ export const adoptInbox = (sql, folderId) => sql`
 
 /** If a folder that is going is the default, the first remaining one takes over. */
 export const reassignDefault = (sql, goingId) => sql`
-  UPDATE settings SET default_folder_id = (
+  UPDATE settings SET trashed_default_id = coalesce(trashed_default_id, ${goingId}),
+  default_folder_id = (
     SELECT id FROM folders WHERE deleted_at IS NULL AND id != ${goingId}
     ORDER BY sort_index, id LIMIT 1
   ) WHERE default_folder_id = ${goingId}`;

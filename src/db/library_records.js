@@ -1,6 +1,9 @@
 // The whole library as a stream of `[kind, record]`, out to a backup and back.
-import {propertiesOf} from '../rules/schemas/records';
-import {byId, chunkByBytes, groupBy, idsOf} from '../utils/lists';
+import {labelOf} from '../rules/notes';
+import {salvageNote} from '../rules/salvage';
+import {isValid, propertiesOf} from '../rules/schemas/records';
+import {byId, chunkByBytes, groupBy, idsOf, pick} from '../utils/lists';
+import {noop} from '../utils/tasks';
 import {BATCH_SIZE, inPages} from './batches';
 import {upsertFields} from './fields';
 import {insertFolders} from './folders';
@@ -22,12 +25,12 @@ async function readStructure(sql) {
       kind,
       await sql`SELECT ${raw(propertiesOf(kind).join())} FROM ${raw(`${kind}s`)} ORDER BY id`,
     );
-  const {default_folder_id} = await readSettings(sql);
+
   return [
     ...(await readAll('folder')),
     ...(await readAll('field')),
     ...(await readAll('template')),
-    ['settings', {default_folder_id}],
+    ['settings', pick(await readSettings(sql), propertiesOf('settings'))],
   ];
 }
 
@@ -53,15 +56,15 @@ async function readEntries(sql, entries) {
 }
 
 /**
- * Gives `take` every record, a few at a time, with the fraction done so far. Other
+ * Gives `onBatch` every record, a few at a time, with the fraction done so far. Other
  * reads go on meanwhile; the caller sees to it that nothing is written.
  */
-export async function readAllRecords(db, take) {
+export async function readAllRecords(db, onBatch) {
   const [{total}] = await db.read(
     sql => sql`SELECT count(*) AS total FROM notes`,
   );
   let done = 0;
-  await take(await db.read(readStructure), 0);
+  await onBatch(await db.read(readStructure), 0);
   await inPages(
     last =>
       db.read(
@@ -73,10 +76,35 @@ export async function readAllRecords(db, take) {
     async notes => {
       const entries = await db.read(sql => withVersionSizes(sql, notes));
       for (const some of chunkByBytes(entries, BYTES_AT_ONCE)) {
-        await take(await db.read(sql => readEntries(sql, some)), done / total);
+        await onBatch(
+          await db.read(sql => readEntries(sql, some)),
+          done / total,
+        );
       }
       done += notes.length;
     },
+  );
+}
+
+/** As `readAllRecords`, less what is damaged. `onDamage` gets each such note's label. */
+export function readSoundRecords(db, onBatch, onDamage) {
+  let note = null;
+  function sound([kind, record]) {
+    const isSound = isValid(kind, record);
+    if (kind === 'note') {
+      note = isSound ? record : salvageNote(record);
+    } else if (kind !== 'version') {
+      return [[kind, record]];
+    }
+    if (!isSound) {
+      onDamage(labelOf(note));
+    }
+    return kind === 'note'
+      ? [[kind, note]]
+      : [[kind, record]].filter(() => isSound);
+  }
+  return readAllRecords(db, (records, fraction) =>
+    onBatch(records.flatMap(sound), fraction),
   );
 }
 
@@ -120,8 +148,8 @@ async function withIndexesRebuilt(sql, work) {
   }
 }
 
-/** Replaces the library with the records that `supply` hands to its callback. */
-export const replaceAllRecords = (sql, supply, now, report) =>
+/** Replaces the library with the records that `readBatches` hands to its callback. */
+export const replaceAllRecords = (sql, readBatches, now, report = noop) =>
   withTrigramsRebuilt(sql, async () => {
     for (const table of [
       'move_batches',
@@ -134,9 +162,15 @@ export const replaceAllRecords = (sql, supply, now, report) =>
     }
     const supplyNotes = addBatch =>
       withIndexesRebuilt(sql, () =>
-        supply(records => writeRecords(sql, records, now, addBatch)),
+        readBatches((records, fraction) => {
+          report(0.7 * fraction);
+          return writeRecords(sql, records, now, addBatch);
+        }),
       );
-    await addNotes(sql, supplyNotes, now, {report, from_backup: true});
+    await addNotes(sql, supplyNotes, now, {
+      report: fraction => report(0.7 + 0.2 * fraction),
+      from_backup: true,
+    });
   });
 
 export async function countNotesChangedSince(sql, moment) {

@@ -77,23 +77,30 @@ export async function discardNote(sql, id, now) {
   }
 }
 
+/** An earlier note, with its values in today's fields and no link that makes a circle. */
+export async function fittedToLibrary(sql, note) {
+  const circular = await targetsLeadingTo(
+    sql,
+    note.id,
+    linkedNoteIds(note.checklists),
+  );
+  return {
+    ...note,
+    values: await placeAndStoreFields(sql, note.values, note.folder_id),
+    checklists: cutLinks(note.checklists, circular),
+  };
+}
+
 /** Gives the content that it replaced. */
 export async function restoreVersion(sql, noteId, content, now) {
   const stored = await readNote(sql, noteId);
   await takeVersions(sql, [stored], 'restore', now);
-  const circular = await targetsLeadingTo(
-    sql,
-    noteId,
-    linkedNoteIds(content.checklists),
-  );
-  const restored = {
+  const restored = await fittedToLibrary(sql, {
     ...stored,
     ...content,
-    values: await placeAndStoreFields(sql, content.values, stored.folder_id),
-    checklists: cutLinks(content.checklists, circular),
     updated_at: now,
     versioned_at: now,
-  };
+  });
   await updateNote(sql, restored, CONTENT_PARTS, now);
   await indexEditedNote(sql, noteId);
   return pick(stored, CONTENT_PARTS);

@@ -86,11 +86,16 @@ export async function insertNotes(sql, notes, now) {
 }
 
 /**
- * Adds the finished notes that `supply` hands to its callback, a few at a time.
+ * Adds the finished notes that `readBatches` hands to its callback, a few at a time.
  * They keep their dates, and search ranks them by those.
  */
-export async function addNotes(sql, supply, now, {report, from_backup} = {}) {
-  await supply(notes => {
+export async function addNotes(
+  sql,
+  readBatches,
+  now,
+  {report, from_backup} = {},
+) {
+  await readBatches(notes => {
     // An Undo can take a note past this limit, and its backup must still restore.
     if (!from_backup) {
       notes.forEach(note =>

@@ -6,6 +6,8 @@ import {prepareTrigrams} from './trigrams';
 const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
+  'checkpoint_fullfsync = ON',
+  'secure_delete = ON',
   'foreign_keys = ON',
   'temp_store = MEMORY',
   'cache_size = -32000',

@@ -28,3 +28,6 @@ export async function purgeTrashFrom(sql, moment, limit = -1) {
     SELECT 1 FROM notes WHERE folder_id = folders.id AND trashed_with_folder)`;
   return hasTrashFrom(sql, moment);
 }
+
+/** Deleted text is overwritten in the file only once the write-ahead log is emptied. */
+export const emptyLog = sql => sql`PRAGMA wal_checkpoint(TRUNCATE)`;

@@ -1,11 +1,6 @@
 import {createTaskQueue} from '../utils/tasks';
 import {clause, decodeRows} from './statements';
 
-export const isDamage = error =>
-  /disk image is malformed|not a database|malformed database|fts5: corrupt/i.test(
-    error.message,
-  );
-
 /**
  * The one way in to a connection. Jobs run in turn, so a read never sees half
  * of a write. Each job is given `sql`, a template tag that runs one statement.

@@ -1,10 +1,24 @@
 // Statements are written as tagged templates. Whatever is interpolated becomes
 // a bound parameter, unless it is itself a clause.
+import {salvageTexts, salvageWriting} from '../rules/salvage';
 import {chunk} from '../utils/lists';
 
 const MAX_PARAMETERS = 4000;
-const JSON_COLUMNS =
-  'body content fields options places sources tags values'.split(' ');
+const none = () => [];
+/** Each with what stands in for JSON that is damaged. The daily backup reports those. */
+const JSON_COLUMNS = {
+  backup_folder: () => null,
+  body: salvageWriting,
+  damage: none,
+  content: () => null,
+  fields: none,
+  lost_files: none,
+  options: salvageTexts,
+  places: none,
+  sources: none,
+  tags: salvageTexts,
+  values: none,
+};
 const BOOLEAN_COLUMNS = [
   'archived',
   'checked',
@@ -42,11 +56,22 @@ function encode(value) {
   }
 }
 
+function parse(column, json) {
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    if (error.name !== 'SyntaxError') {
+      throw error;
+    }
+    return JSON_COLUMNS[column](json);
+  }
+}
+
 /** Turns JSON and boolean columns, known by their names, back into values. */
 export function decodeRows(rows) {
   for (const column of Object.keys(rows[0] ?? {})) {
-    if (JSON_COLUMNS.includes(column)) {
-      rows.forEach(row => (row[column] = JSON.parse(row[column])));
+    if (JSON_COLUMNS[column]) {
+      rows.forEach(row => (row[column] = parse(column, row[column])));
     } else if (BOOLEAN_COLUMNS.includes(column)) {
       rows.forEach(row => (row[column] = !!row[column]));
     }

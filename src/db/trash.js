@@ -1,11 +1,13 @@
 import {restoredName} from '../rules/names';
+import {LONGEST_TRUSTED_GAP} from '../rules/trash';
 import {
   ensureDefaultFolder,
   reassignDefault,
   readLiveFolders,
   updateFolder,
 } from './folders';
-import {clause, oneOf} from './statements';
+import {readSettings, updateSettings} from './settings';
+import {clause, oneOf, raw} from './statements';
 
 export const trashNotes = (sql, ids, now) => sql`
   UPDATE notes SET deleted_at = ${now}
@@ -18,15 +20,18 @@ export async function trashFolder(sql, id, now) {
   await updateFolder(sql, id, {deleted_at: now});
 }
 
-/** Brings back a folder, and the notes that went to Trash with it. */
-export async function restoreFolder(sql, id) {
+/** Brings back a folder, and unless `alone`, the notes that went to Trash with it. */
+export async function restoreFolder(sql, id, {alone = false} = {}) {
   const [folder] = await sql`
     SELECT name FROM folders WHERE id = ${id} AND deleted_at IS NOT NULL`;
   if (folder) {
     const name = restoredName(folder.name, await readLiveFolders(sql));
     await updateFolder(sql, id, {name, deleted_at: null});
-    await sql`UPDATE notes SET deleted_at = NULL, trashed_with_folder = 0
+    await sql`UPDATE notes
+      SET deleted_at = iif(${alone}, deleted_at, NULL), trashed_with_folder = 0
       WHERE folder_id = ${id} AND trashed_with_folder`;
+    await sql`UPDATE settings SET default_folder_id = ${id}, trashed_default_id = NULL
+      WHERE trashed_default_id = ${id}`;
   }
 }
 
@@ -35,7 +40,7 @@ export async function restoreNotes(sql, ids, now) {
   const homes =
     await sql`SELECT DISTINCT folder_id FROM notes WHERE ${trashed}`;
   for (const {folder_id} of homes.filter(home => home.folder_id)) {
-    await restoreFolder(sql, folder_id);
+    await restoreFolder(sql, folder_id, {alone: true});
   }
   if (homes.some(home => !home.folder_id)) {
     const homeless = clause`${trashed} AND folder_id IS NULL`;
@@ -71,4 +76,23 @@ export async function countTrash(sql) {
     (SELECT count(*) FROM notes WHERE trashed_with_folder = 0 AND deleted_at IS NOT NULL) +
     (SELECT count(*) FROM folders WHERE deleted_at IS NOT NULL) AS count`;
   return count;
+}
+
+export const readNotesTrashedWith = (sql, folderId) => sql`
+  SELECT id, label FROM notes WHERE folder_id = ${folderId} AND trashed_with_folder
+  ORDER BY updated_at DESC`;
+
+/** Records the time. If the clock has jumped, Trash moves with it and ages not at all. */
+export async function recordVisit(sql, now) {
+  const last = (await readSettings(sql)).last_seen_at ?? now;
+  const gap = now - last;
+  if (Math.abs(gap) > LONGEST_TRUSTED_GAP) {
+    for (const table of ['notes', 'folders']) {
+      // What is nearer to now was deleted after the jump.
+      await sql`UPDATE ${raw(table)} SET deleted_at = max(0, deleted_at + ${gap})
+        WHERE abs(deleted_at - ${last}) < abs(deleted_at - ${now})`;
+    }
+    await updateSettings(sql, {clock_jumped_at: now});
+  }
+  await updateSettings(sql, {last_seen_at: now});
 }

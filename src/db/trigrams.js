@@ -21,6 +21,9 @@ const merging = (table, settings) =>
       `INSERT INTO ${table}_grams (${table}_grams, rank) VALUES ('${name}', ${value})`,
   );
 
+const optimising = table =>
+  `INSERT INTO ${table}_grams (${table}_grams) VALUES ('optimize')`;
+
 const creation = table => [
   ...removal(table),
   `DROP TABLE IF EXISTS ${table}_terms`,
@@ -31,7 +34,7 @@ const creation = table => [
   // One merge at the end is far less work than merging all along the way.
   ...merging(table, {automerge: 0, crisismerge: 500}),
   `INSERT INTO ${table}_grams (rowid, x) SELECT seq, folded_text FROM ${table}`,
-  `INSERT INTO ${table}_grams (${table}_grams) VALUES ('optimize')`,
+  optimising(table),
   ...merging(table, {automerge: 4, crisismerge: 16}),
   `CREATE TRIGGER ${table}_added AFTER INSERT ON ${table} BEGIN
     INSERT INTO ${table}_grams (rowid, x) VALUES (new.seq, new.folded_text);
@@ -121,4 +124,11 @@ export async function trigramQuery(sql, table, words) {
     }
   }
   return unique(terms).join(' AND ');
+}
+
+/** The index keeps a deleted note's trigrams until it is merged. */
+export async function mergeTrigrams(sql) {
+  if ((await readState(sql)).in_use) {
+    await run(sql, table => [optimising(table)]);
+  }
 }

@@ -9,7 +9,7 @@ import files from './files';
 import namedCopy from './named_copy';
 import {fromFileUri, toFileUri} from './paths';
 
-function noneIfCancelled(error) {
+export function noneIfCancelled(error) {
   if (error.code === errorCodes.OPERATION_CANCELED) {
     return [];
   }

@@ -1,6 +1,13 @@
 import {createAudit} from '../rules/backup_audit';
-import {damaged, notABackup, readManifest} from '../rules/backup_format';
+import {
+  anExport,
+  damaged,
+  notABackup,
+  readManifest,
+} from '../rules/backup_format';
 import {NO_SPACE, Refusal, causeOf} from '../rules/refusal';
+import {newId} from '../utils/ids';
+import {matchesName} from './attachments';
 import {readDataFile} from './data_file';
 
 const ZIP_SIGNATURE = 'PK';
@@ -23,51 +30,75 @@ async function unpack({files, zip}, archive, dir) {
   }
 }
 
-/** The folder with the manifest. Zipping a backup again can wrap it in others. */
-async function findRoot(files, dir) {
-  const entries = (await files.list(dir)).filter(
+const MOST_NESTED_ZIPS = 2;
+
+/** The folder with the manifest. Zipping a backup again wraps it in a folder or a zip. */
+async function findRoot(services, dir, zipsLeft = MOST_NESTED_ZIPS) {
+  const entries = (await services.files.list(dir)).filter(
     ({name}) => name !== '__MACOSX' && !name.startsWith('.'),
   );
-  if (entries.some(({name}) => name === 'manifest.json')) {
+  const named = pattern => entries.filter(({name}) => pattern.test(name));
+  if (named(/^manifest\.json$/).length > 0) {
     return dir;
   }
-  const folders = entries.filter(entry => entry.is_dir);
-  if (folders.length !== 1) {
+  if (named(/\.md$/).length > 0) {
+    throw anExport();
+  }
+  const [zips, folders] = [named(/\.zip$/i), entries.filter(it => it.is_dir)];
+  if (zips.length === 1 && !zips[0].is_dir && zipsLeft > 0) {
+    const inner = `${dir}/${newId()}`;
+    await services.files.makeDir(inner);
+    await unpack(services, `${dir}/${zips[0].name}`, inner);
+    return findRoot(services, inner, zipsLeft - 1);
+  }
+  if (folders.length === 0) {
     throw notABackup();
   }
-  return findRoot(files, `${dir}/${folders[0].name}`);
+  const root = await findRoot(services, `${dir}/${folders[0].name}`, zipsLeft);
+  if (folders.length > 1) {
+    throw new Refusal(
+      'This zip holds several folders. Zip the backup by itself.',
+    );
+  }
+  return root;
 }
 
-async function checkFile(files, path, sha256, what) {
-  if (!(await files.exists(path))) {
-    throw damaged(`${what} is missing`);
+/** Unpacks an archive into an empty folder and checks its records. See `openBackup`. */
+export async function openArchive(services, archive, dir, report) {
+  const {files} = services;
+  await unpack(services, archive, dir);
+  const root = await findRoot(services, dir);
+  const manifest = readManifest(
+    await files.readText(`${root}/manifest.json`),
+    'archive',
+  );
+  const data = `${root}/data.json`;
+  if (!(await matchesName(files, data, manifest.data_sha256))) {
+    throw damaged('its data is missing or has been altered');
   }
-  if ((await files.sha256(path)) !== sha256) {
-    throw damaged(`${what} has been altered`);
-  }
-}
-
-/**
- * Unpacks an archive into an empty folder and checks all of it. Gives its
- * `manifest`, `pathOf` an attachment, and `readRecords`.
- */
-export async function openArchive({files, zip}, archive, dir, onProgress) {
-  await unpack({files, zip}, archive, dir);
-  const root = await findRoot(files, dir);
-  const manifest = readManifest(await files.readText(`${root}/manifest.json`));
-  const pathOf = fileName => `${root}/attachments/${fileName}`;
-  const readRecords = take =>
-    readDataFile(files, `${root}/data.json`, manifest.format_version, take);
-
-  await checkFile(files, `${root}/data.json`, manifest.data_sha256, 'its data');
-  for (const {file_name, sha256} of manifest.attachments) {
-    await checkFile(files, pathOf(file_name), sha256, 'an attachment');
-  }
+  const readRecords = onBatch =>
+    readDataFile(files, data, manifest.format_version, onBatch);
   const audit = createAudit(manifest);
   await readRecords((records, fraction) => {
     records.forEach(audit.add);
-    return onProgress(fraction);
+    report(fraction);
   });
-  audit.finish();
-  return {manifest, pathOf, readRecords};
+  return {
+    ...manifest,
+    attachments: audit.finish(),
+    damaged_notes: [],
+    readRecords,
+    fetchFile: fileName => `${root}/attachments/${fileName}`,
+  };
+}
+
+/** What to call each attachment that an open archive lacks, or holds altered. */
+export async function alteredFiles(files, {attachments, fetchFile}) {
+  const altered = [];
+  for (const [name, title] of Object.entries(attachments)) {
+    if (!(await matchesName(files, fetchFile(name), name))) {
+      altered.push(title);
+    }
+  }
+  return altered;
 }

@@ -1,75 +1,100 @@
 // The backups kept on the phone.
-import {
-  backupFileName,
-  outdatedBackups,
-  readBackupFileName,
-} from '../rules/backup_names';
-import {NO_SPACE, Refusal, causeOf} from '../rules/refusal';
+import {DamagedBackup} from '../rules/backup_format';
+import {backupName, newestFirst, readBackupName} from '../rules/backup_names';
+import {outdatedBackups} from '../rules/backup_rotation';
 import {newId} from '../utils/ids';
-import {openArchive} from './archive_reader';
-import {stageLibrary} from './archive_writer';
-import {backupsDir, discard, listIfPresent, withScratch} from './paths';
+import {sum} from '../utils/lists';
+import {backupsDir, discard, listIfPresent} from './paths';
+import {
+  isSnapshotIntact,
+  readSnapshotManifest,
+  takeSnapshot,
+} from './snapshots';
 
 export const backupPath = (files, {name}) => `${backupsDir(files)}/${name}`;
 
-/** Newest first. */
+/** Newest first. An archive has its size in `bytes`. */
 export async function listBackups(files) {
   return (await listIfPresent(files, backupsDir(files)))
-    .map(({name, bytes}) => ({bytes, ...readBackupFileName(name)}))
+    .map(({name, bytes}) => ({bytes, ...readBackupName(name)}))
     .filter(backup => backup.name)
-    .sort((a, b) => b.created_at - a.created_at);
+    .sort(newestFirst);
 }
 
-export const checkArchive = (services, archive, onProgress) =>
-  withScratch(services, dir => openArchive(services, archive, dir, onProgress));
-
-async function checkNew(services, archive, onProgress) {
-  try {
-    await checkArchive(services, archive, onProgress);
-  } catch (error) {
-    throw error instanceof Refusal && causeOf(error) !== NO_SPACE
-      ? new Refusal('The new backup did not pass its check.')
-      : error;
-  }
+export async function withSize(files, backup) {
+  const parts = backup.is_archive
+    ? [backup]
+    : await listIfPresent(files, backupPath(files, backup));
+  return {...backup, bytes: sum(parts.map(part => part.bytes))};
 }
 
 /**
- * Writes a backup, which gets its name only after passing a restore's checks.
- * The library must not change while `onRead` is being called.
+ * Adds the backup that `write(path)` makes. That gives `{kind, manifest}`, and
+ * only then does the backup get its name.
  */
-export async function makeBackup(services, db, kind, {onRead, onCheck}) {
-  const {files, zip, clock} = services;
-  const taken = (await listBackups(files)).map(backup => backup.created_at);
-  let created_at = clock.now();
-  while (taken.includes(created_at)) {
-    created_at += 1;
-  }
+async function addBackup(services, extension, write) {
+  const {files} = services;
   const partial = `${backupsDir(files)}/${newId()}.partial`;
   try {
     await files.makeDir(backupsDir(files));
-    const manifest = await withScratch(services, async dir => {
-      const staged = await stageLibrary(files, db, dir, created_at, onRead);
-      await onRead(1);
-      await zip.pack(dir, partial);
-      return staged;
-    });
-    await checkNew(services, partial, onCheck);
-    const name = backupFileName({kind, created_at, ...manifest.counts});
+    const {kind, manifest, ...details} = await write(partial);
+    const serial = ((await listBackups(files))[0]?.serial ?? 0) + 1;
+    const name =
+      backupName({...manifest, ...manifest.counts, kind, serial}) + extension;
     await files.move(partial, backupPath(files, {name}));
-    return {
-      ...readBackupFileName(name),
-      missing: manifest.missing_attachments.length,
-    };
-  } finally {
+    return {...readBackupName(name), ...details};
+  } catch (error) {
     await discard(services, partial);
+    throw error;
   }
 }
 
-/** Deletes backups that newer ones replace, but never `latest`, whatever the clock says. */
-export async function rotateBackups(files, latest, now) {
-  for (const backup of outdatedBackups(await listBackups(files), now)) {
-    if (backup.name !== latest.name) {
-      await files.remove(backupPath(files, backup));
+/** A daily snapshot of a damaged library is of a kind that displaces no other. */
+export const addSnapshot = (services, db, kind) =>
+  addBackup(services, '', async dir => {
+    await services.files.makeDir(dir);
+    const taken = await takeSnapshot(
+      services.files,
+      db,
+      dir,
+      services.clock.now(),
+    );
+    const isDamaged = !taken.is_sound || taken.damaged_notes.length > 0;
+    return {...taken, kind: isDamaged && kind !== 'safety' ? 'damaged' : kind};
+  });
+
+export const addArchive = (services, path, manifest) =>
+  addBackup(services, '.zip', async partial => {
+    await services.files.move(path, partial);
+    return {kind: 'manual', manifest};
+  });
+
+/** The backups that can go. One that has rotted does not count as a replacement. */
+export async function findOutdated(files, now, clockJumpedAt) {
+  const backups = await listBackups(files);
+  if (outdatedBackups(backups, now, clockJumpedAt).length > 0) {
+    for (const backup of backups.filter(it => !it.is_archive)) {
+      if (!(await isSnapshotIntact(files, backupPath(files, backup)))) {
+        backup.kind = 'damaged';
+      }
     }
   }
+  return outdatedBackups(backups, now, clockJumpedAt);
+}
+
+/** The attachments that snapshots share. One with no sound manifest cannot be opened. */
+export async function filesInSnapshots(files) {
+  const names = new Set();
+  for (const backup of (await listBackups(files)).filter(
+    it => !it.is_archive,
+  )) {
+    const {attachments = {}} = await readSnapshotManifest(
+      files,
+      backupPath(files, backup),
+    ).catch(error =>
+      error instanceof DamagedBackup ? {} : Promise.reject(error),
+    );
+    Object.keys(attachments).forEach(name => names.add(name));
+  }
+  return names;
 }

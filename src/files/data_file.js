@@ -4,11 +4,14 @@ import {checkLimit} from '../rules/limits';
 
 const PAGE_BYTES = 256 * 1024;
 
-/** Writes the records that `supply` hands to its callback. */
-export async function writeDataFile(files, path, supply) {
+/** Writes the records that `readBatches` hands to its callback. */
+export async function writeDataFile(files, path, readBatches) {
   let separator = '\n';
   await files.writeText(path, '[');
-  await supply(async records => {
+  await readBatches(async records => {
+    if (records.length === 0) {
+      return;
+    }
     const lines = records.map(writeRecord);
     lines.forEach(line => checkLimit('backup_record', line.length + 1));
     await files.appendText(path, separator + lines.join(',\n'));
@@ -17,8 +20,8 @@ export async function writeDataFile(files, path, supply) {
   await files.appendText(path, '\n]\n');
 }
 
-/** Gives `take` each page of records, with the fraction read so far. */
-export async function readDataFile(files, path, format, take) {
+/** Gives `onBatch` each page of records, with the fraction read so far. */
+export async function readDataFile(files, path, format, onBatch) {
   const size = await files.size(path);
   let unfinished = '';
   for (let position = 0; position < size; position += PAGE_BYTES) {
@@ -32,7 +35,7 @@ export async function readDataFile(files, path, format, take) {
       .map(line =>
         readRecord(line.endsWith(',') ? line.slice(0, -1) : line, format),
       );
-    await take(records, (position + length) / size);
+    await onBatch(records, (position + length) / size);
   }
   if (unfinished !== '' && unfinished !== ']') {
     throw damaged('it is cut short');

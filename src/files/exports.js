@@ -13,7 +13,9 @@ import {numberRepeats} from '../rules/text';
 import {sum} from '../utils/lists';
 import {
   attachmentPath,
+  attachmentsDir,
   exportsDir,
+  listIfPresent,
   newScratchPath,
   removeIfPresent,
 } from './paths';
@@ -145,3 +147,17 @@ export async function exportErrorLog({files, log}) {
   );
   return path;
 }
+
+/** A zip of a database that will not open, and its attachments, as they are. */
+export const exportDamagedLibrary = services =>
+  zipped(services, 'Sheaf damaged library', async dir => {
+    const {files, sqlite} = services;
+    await sqlite.copyTo(dir);
+    await files.makeDir(`${dir}/attachments`);
+    for (const {name} of await listIfPresent(files, attachmentsDir(files))) {
+      await files.copy(
+        attachmentPath(files, name),
+        `${dir}/attachments/${name}`,
+      );
+    }
+  });

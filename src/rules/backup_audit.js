@@ -1,4 +1,5 @@
 import {checkBackupRecord, damaged} from './backup_format';
+import {labelOf} from './notes';
 import {nameKey} from './text';
 
 function ensure(condition, why) {
@@ -16,10 +17,11 @@ export function createTally() {
     trashed_notes: 0,
     versions: 0,
   };
-  const fileNames = new Set();
+  /** By file name, what to call each attachment in a message. */
+  const attachments = {};
   return {
     counts,
-    file_names: fileNames,
+    attachments,
     add([kind, record]) {
       const isLive = record.deleted_at === null;
       counts.records += 1;
@@ -27,9 +29,10 @@ export function createTally() {
       counts.notes += Number(kind === 'note' && isLive);
       counts.trashed_notes += Number(kind === 'note' && !isLive);
       counts.versions += Number(kind === 'version');
-      (record.content ?? record).attachments?.forEach(attachment =>
-        fileNames.add(attachment.file_name),
-      );
+      const content = record.content ?? record;
+      for (const {file_name, name} of content.attachments ?? []) {
+        attachments[file_name] ??= `${name} in ${labelOf(content)}`;
+      }
     },
   };
 }
@@ -101,6 +104,7 @@ export function createAudit(manifest) {
       checks[kind]?.(record);
       tally.add([kind, record]);
     },
+    /** Gives what to call each attachment, by file name. */
     finish() {
       for (const [kind, count] of Object.entries(tally.counts)) {
         ensure(
@@ -112,9 +116,10 @@ export function createAudit(manifest) {
         ...manifest.attachments.map(file => file.file_name),
         ...manifest.missing_attachments,
       ]);
-      for (const name of tally.file_names) {
+      for (const name of Object.keys(tally.attachments)) {
         ensure(listed.has(name), 'an attachment is missing');
       }
+      return tally.attachments;
     },
   };
 }

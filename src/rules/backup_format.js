@@ -14,25 +14,42 @@ import {FORMAT_VERSION, upgradeRecord} from './upgrades';
 
 export const FORMAT = {app: 'sheaf', format_version: FORMAT_VERSION};
 
-export const notABackup = () => new Refusal('This file is not a Sheaf backup.');
-export const damaged = (why, cause) =>
-  new Refusal(`This backup is damaged: ${why}.`, {cause});
+export class DamagedBackup extends Refusal {}
 
-const MANIFEST = v.object({
-  format_version: v.pipe(count, v.minValue(1)),
-  created_at: moment,
-  counts: v.object({
-    records: count,
-    folders: count,
-    notes: count,
-    trashed_notes: count,
-    versions: count,
-    attachments: count,
-  }),
-  data_sha256: sha256,
-  attachments: v.array(v.object({file_name: fileName, sha256})),
-  missing_attachments: v.array(fileName),
-});
+export const notABackup = () => new Refusal('This file is not a Sheaf backup.');
+export const anExport = () =>
+  new Refusal(
+    'This is an export, not a backup. A backup is made with Save a copy.',
+  );
+export const damaged = (why, cause) =>
+  new DamagedBackup(`This backup is damaged: ${why}.`, {cause});
+
+const manifestWith = (counts, entries) =>
+  v.object({
+    format_version: v.pipe(count, v.minValue(1)),
+    created_at: moment,
+    counts: v.object({
+      folders: count,
+      notes: count,
+      trashed_notes: count,
+      versions: count,
+      attachments: count,
+      ...counts,
+    }),
+    ...entries,
+  });
+
+const MANIFESTS = {
+  archive: manifestWith(
+    {records: count},
+    {
+      data_sha256: sha256,
+      attachments: v.array(v.object({file_name: fileName, sha256})),
+      missing_attachments: v.array(fileName),
+    },
+  ),
+  snapshot: manifestWith({}, {attachments: v.record(fileName, v.string())}),
+};
 
 function orDamaged(what, read) {
   try {
@@ -44,7 +61,7 @@ function orDamaged(what, read) {
   }
 }
 
-export const readManifest = json =>
+export const readManifest = (json, type) =>
   orDamaged('its manifest', () => {
     const manifest = JSON.parse(json);
     if (manifest?.app !== FORMAT.app) {
@@ -55,7 +72,7 @@ export const readManifest = json =>
         'This backup was made by a newer version of Sheaf. Update the app to restore it.',
       );
     }
-    checkSchema(MANIFEST, manifest);
+    checkSchema(MANIFESTS[type], manifest);
     return manifest;
   });
 

@@ -7,3 +7,6 @@ export const purgeCutoff = now => now - TRASH_DAYS * DAY;
 
 export const daysLeft = (deletedAt, now) =>
   Math.max(0, Math.ceil((deletedAt - purgeCutoff(now)) / DAY));
+
+/** A longer gap between two visits may be a wrong clock. */
+export const LONGEST_TRUSTED_GAP = 90 * DAY;

@@ -3,7 +3,11 @@
  * An upgrade has a function for each kind of record that changed. The one named
  * `content` applies to notes and to their versions.
  */
-export const UPGRADES = [{}];
+export const UPGRADES = [
+  {
+    settings: settings => ({...settings, trashed_default_id: null}),
+  },
+];
 
 export const FORMAT_VERSION = UPGRADES.length + 1;
 

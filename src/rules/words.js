@@ -29,3 +29,12 @@ export function fileSize(bytes) {
     ? `${Math.ceil(kilobytes)} KB`
     : `${(kilobytes / 1024).toFixed(1)} MB`;
 }
+
+/** "“Soup”, “Stew” and 3 more" */
+export function quotedList(names, most = 3) {
+  const rest = names.length - most;
+  return listed([
+    ...names.slice(0, most).map(name => `“${name}”`),
+    ...(rest > 0 ? [`${thousands(rest)} more`] : []),
+  ]);
+}

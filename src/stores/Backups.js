@@ -1,176 +1,124 @@
-import {readSettings} from '../db/settings';
+import {types} from 'mobx-state-tree';
+import {countNotesChangedSince} from '../db/library_records';
 import {
+  addSnapshot,
   backupPath,
-  checkArchive,
+  findOutdated,
   listBackups,
-  makeBackup,
-  rotateBackups,
+  withSize,
 } from '../files/backups';
-import {DAY, toCalendarDate} from '../rules/dates';
-import {counted} from '../rules/words';
+import {compressSnapshot} from '../files/snapshots';
+import {backupStatus} from '../rules/backup_status';
+import {toCalendarDate} from '../rules/dates';
+import {causeOf} from '../rules/refusal';
+import {pick} from '../utils/lists';
 import Store from './Store';
-import {flow} from './flow';
+import {attempt, flow} from './flow';
 
-const FAILED = 'Backup failed; your earlier backups are unchanged';
-
-class GaveWay extends Error {}
-
+/** The backups on this phone, the daily one, and how safe the library is. */
 export default Store.named('Backups')
+  .props({
+    /** Why the daily backup is failing, in words for the user. */
+    failure: types.maybeNull(types.string),
+  })
   .volatile(() => ({
-    /** The backups on this phone, newest first, once listed. */
+    /** Newest first, once listed. */
     all: null,
   }))
-  .actions(self => {
-    const {files, log, pickers} = self.services;
-
-    const make = flow(function* (kind, progress) {
-      const {library} = self.root;
-      const {change_count} = yield library.read(readSettings);
-      return {
-        change_count,
-        ...(yield makeBackup(self.services, library, kind, progress)),
-      };
-    });
-
-    // The backup is whole by now. Failing here costs only an early next one.
-    const register = flow(function* (backup) {
-      const {diagnostics, settings, toasts} = self.root;
-      yield settings
-        .update({
-          last_backup_at: backup.created_at,
-          backed_up_change_count: backup.change_count,
-        })
-        .catch(log.recorder('Recording a backup'));
-      yield self.rotate(backup);
-      diagnostics.record({name: 'backup_made', count: backup.notes});
-      if (backup.missing > 0) {
-        toasts.show({
-          message: `Backed up without ${counted(backup.missing, 'attachment')}`,
-          detail: 'They were already missing or damaged on this phone.',
-          is_error: true,
-        });
-      }
-      return backup;
-    });
-
-    const makeManual = flow(function* (report) {
-      return yield register(
-        yield self.root.library.pauseChanges(() =>
-          make('manual', {
-            onRead: fraction => report(fraction * 0.6),
-            onCheck: fraction => report(0.7 + fraction * 0.3),
-          }),
-        ),
+  .views(self => ({
+    status() {
+      const {backup_folder, settings} = self.root;
+      const failure = self.failure ?? backup_folder.failure;
+      return backupStatus(
+        {...pick(settings, ['last_copy_at', 'changed_since_copy']), failure},
+        self.now(),
       );
-    });
+    },
 
-    const run = (failure, work) =>
-      self.root.toasts.attempt(failure, () =>
-        self.root.jobs.run('Backing up', work),
-      );
-
-    const isDue = flow(function* () {
-      const isRecent = ({kind, created_at}) =>
-        kind === 'automatic' && Math.abs(self.now() - created_at) < DAY;
+    isDue() {
+      const {changed_since_backup, last_daily_on} = self.root.settings;
       return (
-        self.root.settings.changed_since_backup &&
-        !(yield listBackups(files)).some(isRecent)
+        changed_since_backup && last_daily_on !== toCalendarDate(self.now())
       );
+    },
+  }))
+  .actions(self => {
+    const {files, log} = self.services;
+
+    const takeDaily = flow(function* () {
+      const {diagnostics, library, repairs, settings} = self.root;
+      let backup = yield addSnapshot(self.services, library, 'automatic');
+      if (yield repairs.repairNotes(backup)) {
+        backup = yield addSnapshot(self.services, library, 'automatic');
+      }
+      diagnostics.record({name: 'backup_made', count: backup.notes});
+      yield settings.update({
+        last_backup_at: backup.created_at,
+        last_daily_on: toCalendarDate(backup.created_at),
+        backed_up_change_count: backup.change_count,
+      });
     });
 
-    const makeAutomatic = flow(function* () {
-      const {activity, jobs, library} = self.root;
-      const {change_count} = yield library.read(readSettings);
-      const giveWayIf = condition => {
-        if (condition || jobs.running > 0) {
-          throw new GaveWay();
-        }
-      };
-      yield register(
-        yield make('automatic', {
-          onRead: () =>
-            library
-              .read(readSettings)
-              .then(now =>
-                giveWayIf(
-                  now.change_count !== change_count || !activity.is_idle,
-                ),
-              ),
-          onCheck: () => activity.whenIdle().then(() => giveWayIf(false)),
-        }),
+    const compressAndRotate = flow(function* () {
+      const {repairs, settings} = self.root;
+      const outdated = yield findOutdated(
+        files,
+        self.now(),
+        settings.clock_jumped_at,
       );
+      // An archive may hold the last good copy of an attachment.
+      if (outdated.some(backup => backup.is_archive)) {
+        yield repairs.repairFiles();
+      }
+      for (const backup of outdated) {
+        yield files.remove(backupPath(files, backup));
+      }
+      for (const backup of (yield listBackups(files)).filter(
+        it => !it.is_archive,
+      )) {
+        yield compressSnapshot(self.services, backupPath(files, backup)).catch(
+          log.recorder('Compressing a backup'),
+        );
+      }
     });
 
     return {
+      countChangedSince: moment =>
+        self.root.library.read(sql => countNotesChangedSince(sql, moment)),
+
       list: flow(function* () {
-        self.all = yield listBackups(files);
+        self.all = yield Promise.all(
+          (yield listBackups(files)).map(it => withSize(files, it)),
+        );
       }),
 
-      rotate: latest =>
-        rotateBackups(files, latest, self.now())
-          .finally(self.list)
-          .catch(log.recorder('Deleting old backups')),
-
-      backUpNow: () =>
-        run(
-          FAILED,
-          flow(function* (report) {
-            const {notes, missing} = yield makeManual(report);
-            if (missing === 0) {
-              self.root.toasts.show({
-                message: `Backed up ${counted(notes, 'note')}`,
-              });
-            }
-          }),
-        ),
-
-      /** Saves the given backup, or one of the library as it is, outside the app. */
-      saveCopy: chosen =>
-        run(
-          'The copy was not saved',
-          flow(function* (report) {
-            if (chosen) {
-              yield checkArchive(
-                self.services,
-                backupPath(files, chosen),
-                report,
-              );
-            }
-            const backup = chosen ?? (yield makeManual(report));
-            const name = `Sheaf backup ${toCalendarDate(backup.created_at)}.zip`;
-            self.root.jobs.startStep('Saving a copy');
-            if (
-              yield pickers.saveCopy(
-                backupPath(files, backup),
-                name,
-                'application/zip',
-              )
-            ) {
-              yield self.root.settings
-                .update({last_copy_at: self.now()})
-                .catch(log.recorder('Recording a copy'));
-              if (!backup.missing) {
-                self.root.toasts.show({message: 'Copy saved'});
-              }
-            }
-          }),
-        ),
-
-      isDue,
-
-      /** The daily backup. Says false if it gave way, and should be tried again. */
-      backUpIfDue: flow(function* () {
+      /** Takes a daily snapshot, if `isNeeded()` when its turn comes. */
+      backUp: flow(function* (isNeeded = self.isDue) {
         try {
-          if (yield isDue()) {
-            yield self.root.jobs.run(null, makeAutomatic);
-          }
+          yield self.root.jobs.run(null, () => isNeeded() && takeDaily());
+          self.failure = null;
         } catch (error) {
-          if (error instanceof GaveWay) {
-            return false;
-          }
-          self.root.toasts.showFailure(FAILED, error);
+          log.record('The daily backup', error);
+          self.failure =
+            causeOf(error) ?? 'The daily backup could not be made.';
         }
-        return true;
+      }),
+
+      rotate: flow(function* () {
+        try {
+          yield self.root.upkeep.checkClock();
+          yield self.root.jobs.run(null, compressAndRotate).finally(self.list);
+        } catch (error) {
+          log.record('Deleting old backups', error);
+        }
+      }),
+
+      delete: attempt(self, 'The backup was not deleted', function* (backup) {
+        yield self.root.jobs.run('Deleting the backup', () =>
+          files.remove(backupPath(files, backup)),
+        );
+        self.root.upkeep.sweepSoon();
+        yield self.list();
       }),
     };
   });

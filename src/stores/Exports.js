@@ -4,18 +4,24 @@ import {
   exportFolders,
   exportNote,
 } from '../files/exports';
-import {Refusal} from '../rules/refusal';
+import {Refusal, UNSAVED_NOTE} from '../rules/refusal';
 import Store from './Store';
 import {attempt} from './flow';
 
 /** Writes an export and hands it to the share sheet. */
 export default Store.named('Exports').actions(self => {
   const share = attempt(self, 'Export failed', function* (hasNotes, write) {
-    const {jobs, library, upkeep} = self.root;
+    const {jobs, library, notes, toasts, upkeep} = self.root;
+    let warning = null;
     const writeIfAny = report => {
       if (!hasNotes()) {
-        throw new Refusal('There is nothing to export yet.');
+        throw new Refusal(
+          notes.failing.length > 0
+            ? UNSAVED_NOTE
+            : 'There is nothing to export yet.',
+        );
       }
+      warning = notes.unsaved_warning;
       return write(library, report);
     };
     const {path, mime_type} = yield jobs
@@ -24,6 +30,13 @@ export default Store.named('Exports').actions(self => {
       )
       .finally(upkeep.sweepSoon);
     yield self.services.sharing.share(path, mime_type);
+    if (warning) {
+      toasts.show({
+        message: 'The export is not complete',
+        detail: warning,
+        is_error: true,
+      });
+    }
   });
 
   const shareFolders = (name, folders) =>

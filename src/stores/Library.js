@@ -88,6 +88,9 @@ export default Store.named('Library')
       if (self.status === 'ready') {
         return;
       }
+      if (self.status === 'opening') {
+        self.root.upkeep.clearSharedFiles();
+      }
       const began = self.now();
       try {
         yield close();

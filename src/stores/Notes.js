@@ -5,6 +5,7 @@ import {attachmentPath} from '../files/paths';
 import {documentFromText} from '../rules/document';
 import {newNote} from '../rules/notes';
 import {Refusal, UNSAVED_NOTE} from '../rules/refusal';
+import {quotedList} from '../rules/words';
 import {flow} from './flow';
 import Note from './models/Note';
 import Store from './Store';
@@ -28,6 +29,14 @@ export default Store.named('Notes')
 
     get failing() {
       return self.all.filter(note => note.status === 'failed');
+    },
+
+    /** For a backup or an export that is made while a save is failing. */
+    get unsaved_warning() {
+      const labels = self.failing.map(note => note.label);
+      return labels.length > 0
+        ? `It lacks your latest changes to ${quotedList(labels)}, which are not saved yet.`
+        : null;
     },
 
     uriOf: fileName =>

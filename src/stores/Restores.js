@@ -1,144 +1,157 @@
 import {countNotesChangedSince, replaceAllRecords} from '../db/library_records';
-import {isDamage} from '../db/queue';
 import {updateSettings} from '../db/settings';
-import {openArchive} from '../files/archive_reader';
-import {storeFile} from '../files/attachments';
-import {backupPath, makeBackup} from '../files/backups';
-import {discard, newScratchPath} from '../files/paths';
+import {gatherFiles} from '../files/attachments';
+import {addSnapshot, backupPath} from '../files/backups';
+import {openBackup} from '../files/open_backup';
+import {discard} from '../files/paths';
+import {anExport} from '../rules/backup_format';
+import {DAMAGED_DATABASE, Refusal, causeOf} from '../rules/refusal';
 import {counted} from '../rules/words';
 import {pick} from '../utils/lists';
+import {noop} from '../utils/tasks';
 import Store from './Store';
 import {attempt, flow} from './flow';
 
 const FAILED = 'Restore failed; your data is unchanged';
+const OWN_CHOICES = ['voice_enabled', 'diagnostics_enabled', 'backup_folder'];
+// Whatever was backed up or copied so far was another library.
+const NOT_BACKED_UP = {last_daily_on: null, last_copy_at: null, lost_files: []};
 
 /**
- * Restoring a backup. Once it has passed every check, `confirm` is asked with
- * `{created_at, counts, missing, newer}`.
+ * Replacing everything with a backup. Once it has passed its checks, `confirm` is
+ * asked with `{created_at, counts, missing, newer}`.
  */
 export default Store.named('Restores').actions(self => {
-  const {files, pickers} = self.services;
+  const {files, log, pickers} = self.services;
 
   /** Null if damage stops `work`, since a restore is the cure for that. */
   const unlessDamaged = flow(function* (work) {
     try {
       return self.root.library.status === 'ready' ? yield work() : null;
     } catch (error) {
-      if (!isDamage(error)) {
+      if (causeOf(error) !== DAMAGED_DATABASE) {
         throw error;
       }
-      self.services.log.record('Reading the library', error);
+      log.record('Reading the library', error);
       return null;
     }
   });
 
-  const storeFiles = flow(function* ({manifest, pathOf}) {
-    self.root.jobs.startStep('Restoring');
-    for (const {file_name} of manifest.attachments) {
-      yield storeFile(files, pathOf(file_name), file_name);
-    }
-  });
-
   /** Gives the safety backup, if one could be taken. */
-  const replace = flow(function* (archive, report) {
-    const {jobs, library, settings} = self.root;
-    const supply = take =>
-      archive.readRecords((records, fraction) => {
-        report(fraction * 0.7);
-        return take(records);
+  const replace = flow(function* (opened, storeFiles, report) {
+    const {library, settings} = self.root;
+    const job = flow(function* (sql, now) {
+      yield storeFiles();
+      yield replaceAllRecords(sql, opened.readRecords, now, report);
+      yield updateSettings(sql, {
+        ...pick(settings, OWN_CHOICES),
+        ...NOT_BACKED_UP,
       });
-    const job = (sql, now) =>
-      replaceAllRecords(sql, supply, now, it => report(0.7 + 0.2 * it));
+    });
     let safety = null;
     const prepare = flow(function* () {
-      jobs.startStep('Backing up what you have now');
-      safety = yield makeBackup(self.services, library, 'safety', {
-        onRead: fraction => report(fraction / 2),
-        onCheck: fraction => report(0.5 + fraction / 2),
-      });
-      yield storeFiles(archive);
+      safety = yield addSnapshot(self.services, library, 'safety');
+      if (!safety.is_sound) {
+        throw new Refusal(DAMAGED_DATABASE);
+      }
     });
     try {
       if (
         (yield unlessDamaged(() =>
           library.change(job, {prepare, irreversible: true}),
-        )) !== null
+        )) === null
       ) {
-        return safety;
+        yield library.replaceDamaged(job);
       }
     } catch (error) {
-      if (safety) {
+      if (safety?.is_sound) {
         yield discard(self.services, backupPath(files, safety));
       }
       throw error;
     }
-    yield library.replaceDamaged(
-      flow(function* (sql, now) {
-        yield updateSettings(
-          sql,
-          pick(settings, ['voice_enabled', 'diagnostics_enabled']),
-        );
-        yield storeFiles(archive);
-        yield job(sql, now);
-      }),
-    );
     return safety;
   });
 
-  const restoreIn = flow(function* (dir, path, confirm, report) {
+  const restoreOpened = flow(function* (opened, confirm, report) {
     const {backups, diagnostics, jobs, library, toasts, undo} = self.root;
-    yield files.makeDir(dir);
-    const archive = yield openArchive(self.services, path, dir, report);
-    const {created_at, counts, missing_attachments} = archive.manifest;
+    const {created_at, counts, attachments} = opened;
+    jobs.startStep('Checking attachments');
+    const {lost, store} = yield gatherFiles(
+      files,
+      opened,
+      Object.keys(attachments),
+      report,
+    );
     const newer = yield unlessDamaged(() =>
       library.read(sql => countNotesChangedSince(sql, created_at)),
     );
     jobs.startStep(null);
     if (
-      confirm &&
       !(yield confirm({
         created_at,
         counts,
-        missing: missing_attachments.length,
+        missing: lost.map(name => attachments[name]),
         newer,
       }))
     ) {
-      return;
+      return false;
     }
-    const safety = yield replace(archive, report);
+    jobs.startStep('Restoring');
+    const safety = yield replace(opened, store, report);
     const message = `Restored ${counted(counts.notes, 'note')}`;
     diagnostics.record({name: 'backup_restored', count: counts.notes});
+    yield backups.list().catch(log.recorder('Listing backups'));
     if (safety) {
-      yield backups.rotate(safety);
-      undo.offer(message, () => restore(backupPath(files, safety)), {
+      undo.offer(message, () => restore(safety, () => true), {
         label: 'Undo restore',
         failure: FAILED,
       });
     } else {
       toasts.show({message});
     }
+    return true;
   });
 
-  function restore(path, confirm) {
-    const dir = newScratchPath(files);
-    return self.root.jobs.run('Checking the backup', report =>
-      restoreIn(dir, path, confirm, report).finally(() =>
-        discard(self.services, dir),
-      ),
+  const restore = (backup, confirm) =>
+    self.root.jobs.run(
+      'Checking the backup',
+      flow(function* (report) {
+        const opened = yield openBackup(self.services, backup, report);
+        return yield restoreOpened(opened, confirm, report).finally(
+          opened.close,
+        );
+      }),
     );
-  }
+
+  /** Says whether everything was replaced. */
+  const fromBackup = flow(function* (backup, confirm) {
+    try {
+      return yield restore(backup, confirm);
+    } catch (error) {
+      self.root.toasts.showFailure(FAILED, error);
+      return false;
+    }
+  });
 
   return {
-    fromBackup: attempt(self, FAILED, function* (backup, confirm) {
-      yield restore(backupPath(files, backup), confirm);
-    }),
+    fromBackup,
 
     fromFile: attempt(self, FAILED, function* (confirm) {
-      for (const {path} of yield pickers.pickFiles({multiple: false})) {
-        yield restore(path, confirm).finally(() =>
-          discard(self.services, path),
-        );
+      for (const {path, name} of yield pickers.pickFiles({multiple: false})) {
+        try {
+          if (/\.(md|csv)$/i.test(name)) {
+            throw anExport();
+          }
+          yield restore({path, is_archive: true}, confirm);
+        } finally {
+          yield discard(self.services, path);
+        }
       }
+    }),
+
+    /** For a library that will not open: it is set aside, and a new one begun. */
+    startAfresh: attempt(self, 'Nothing has changed', function* () {
+      yield self.root.library.replaceDamaged(noop);
     }),
   };
 });

@@ -1,5 +1,7 @@
 import {getEnv, types} from 'mobx-state-tree';
 import Activity from './Activity';
+import Archives from './Archives';
+import BackupFolder from './BackupFolder';
 import Backups from './Backups';
 import Diagnostics from './Diagnostics';
 import Exports from './Exports';
@@ -10,6 +12,7 @@ import Locks from './Locks';
 import Moves from './Moves';
 import Notes from './Notes';
 import Reminders from './Reminders';
+import Repairs from './Repairs';
 import Restores from './Restores';
 import Settings from './Settings';
 import Shortcuts from './Shortcuts';
@@ -25,6 +28,8 @@ const child = model => types.optional(model, {});
 const Root = Store.named('Root')
   .props({
     activity: child(Activity),
+    archives: child(Archives),
+    backup_folder: child(BackupFolder),
     backups: child(Backups),
     diagnostics: child(Diagnostics),
     exports: child(Exports),
@@ -35,6 +40,7 @@ const Root = Store.named('Root')
     moves: child(Moves),
     notes: child(Notes),
     reminders: child(Reminders),
+    repairs: child(Repairs),
     restores: child(Restores),
     settings: child(Settings),
     shortcuts: child(Shortcuts),

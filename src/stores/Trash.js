@@ -1,5 +1,7 @@
 import {BATCH_SIZE} from '../db/batches';
+import {readNote} from '../db/notes';
 import {
+  emptyLog,
   hasTrashFrom,
   purgeFolder,
   purgeNote,
@@ -8,19 +10,28 @@ import {
 import {updateSettings} from '../db/settings';
 import {
   countTrash,
+  readNotesTrashedWith,
   restoreFolder,
   restoreNotes,
   trashFolder,
   trashNotes,
 } from '../db/trash';
+import {mergeTrigrams} from '../db/trigrams';
 import {purgeCutoff} from '../rules/trash';
 import {counted, shortened} from '../rules/words';
+import {IDLE_AFTER_MS} from './Activity';
 import Store from './Store';
 import {attempt, flow} from './flow';
 
 const NOT_DELETED = 'Nothing was deleted';
 
 export default Store.named('Trash').actions(self => {
+  let mergeTimer = null;
+  const logFailure = self.services.log.recorder('Overwriting deleted text');
+
+  const overwriteDeleted = () =>
+    self.root.library.read(emptyLog).catch(logFailure);
+
   const restore = job => self.root.library.change(job, {title: 'Restoring'});
 
   const deleteWithUndo = attempt(
@@ -39,10 +50,24 @@ export default Store.named('Trash').actions(self => {
       title: 'Deleting',
       irreversible: true,
     });
+    yield overwriteDeleted();
+    // Merging the search index is slow in a large library, so nobody waits for it.
+    clearTimeout(mergeTimer);
+    mergeTimer = setTimeout(self.mergeSearchIndex, IDLE_AFTER_MS);
   });
 
   return {
     count: () => self.root.library.read(countTrash),
+
+    readNote: id => self.root.library.read(sql => readNote(sql, id)),
+
+    notesIn: folderId =>
+      self.root.library.read(sql => readNotesTrashedWith(sql, folderId)),
+
+    mergeSearchIndex: () =>
+      self.root.library
+        .change(mergeTrigrams, {scope: 'phone'})
+        .then(overwriteDeleted, logFailure),
 
     deleteNotes: (ids, name = counted(ids.length, 'note')) =>
       deleteWithUndo(
@@ -92,10 +117,10 @@ export default Store.named('Trash').actions(self => {
       const cutoff = purgeCutoff(self.now());
       let remains = yield library.read(sql => hasTrashFrom(sql, cutoff));
       while (remains) {
-        yield activity.whenIdle();
         remains = yield library.change(sql =>
           purgeTrashFrom(sql, cutoff, BATCH_SIZE),
         );
+        yield remains ? activity.whenIdle() : self.mergeSearchIndex();
       }
     }),
   };

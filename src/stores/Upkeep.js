@@ -1,8 +1,14 @@
+import {reaction} from 'mobx';
 import {dropUnusedFields} from '../db/fields';
 import {forgetHandledLinks} from '../db/handled_links';
 import {forgetMoves} from '../db/moves';
-import {attachmentPath, discard, exportsDir} from '../files/paths';
-import {findUnusedFiles, sweepLeftovers} from '../files/sweep';
+import {recordVisit} from '../db/trash';
+import {discard, exportsDir, openedDir} from '../files/paths';
+import {
+  deleteAttachments,
+  findUnusedFiles,
+  sweepLeftovers,
+} from '../files/sweep';
 import {DAY, MINUTE} from '../rules/dates';
 import {coalesced} from '../utils/tasks';
 import {IDLE_AFTER_MS} from './Activity';
@@ -10,7 +16,6 @@ import Store from './Store';
 import {flow} from './flow';
 
 const EVERY_MS = 60 * MINUTE;
-const BACKUP_RETRY_MS = MINUTE;
 
 const forgetOldRecords = flow(function* (sql, now) {
   yield forgetMoves(sql, now - DAY);
@@ -21,13 +26,16 @@ const forgetOldRecords = flow(function* (sql, now) {
 /** Background work. It runs after launch and each hour, in pauses between edits. */
 export default Store.named('Upkeep').actions(self => {
   const {files, links, log, system} = self.services;
-  let runTimer = null;
+  let soonTimer = null;
+  let hourlyTimer = null;
   let lastRunAt = 0;
-  let stopListening = null;
 
-  function runAfter(ms) {
-    clearTimeout(runTimer);
-    runTimer = setTimeout(self.run, ms);
+  let stops = [];
+  /** Whether earlier changes are in no backup, so that upkeep cannot wait for a pause. */
+  let isOverdue = false;
+
+  function runSoon() {
+    soonTimer ??= setTimeout(self.run, IDLE_AFTER_MS);
   }
 
   const clearLeftovers = () =>
@@ -41,9 +49,7 @@ export default Store.named('Upkeep').actions(self => {
   });
 
   const deleteUnusedFiles = flow(function* () {
-    for (const name of yield unusedFiles()) {
-      yield files.remove(attachmentPath(files, name));
-    }
+    yield deleteAttachments(files, yield unusedFiles());
   });
 
   const sweepAttachments = flow(function* () {
@@ -53,34 +59,66 @@ export default Store.named('Upkeep').actions(self => {
     }
   });
 
-  const backUpThenPurge = flow(function* () {
-    const {backups, trash} = self.root;
-    if (!(yield backups.backUpIfDue())) {
-      runAfter(BACKUP_RETRY_MS);
-    } else if (!(yield backups.isDue())) {
-      yield trash.purgeExpired();
+  // The backup goes first, in case it is a wrong clock that says the time is up.
+  const purgeOnceBackedUp = flow(function* () {
+    yield self.checkClock();
+    if (!self.root.backups.isDue()) {
+      yield self.root.trash.purgeExpired();
     }
   });
 
+  function beginVisit() {
+    isOverdue = self.root.backups.isDue() || !self.root.settings.last_daily_on;
+    runSoon();
+  }
+
   function onActiveChange(isActive) {
-    if (isActive) {
-      self.root.reminders.sync();
-      if (Math.abs(self.now() - lastRunAt) >= EVERY_MS) {
-        runAfter(IDLE_AFTER_MS);
-      }
-    } else {
-      self.root.notes.saveAll();
+    if (!isActive) {
+      self.endVisit();
+      return;
+    }
+    self.root.reminders.sync();
+    if (
+      self.root.backups.isDue() ||
+      self.root.backups.status() === 'failing' ||
+      Math.abs(self.now() - lastRunAt) >= EVERY_MS
+    ) {
+      beginVisit();
     }
   }
 
   return {
+    /** Other apps may read these late, so they stay until the next launch. */
+    clearSharedFiles: () =>
+      [exportsDir(files), openedDir(files)].forEach(dir =>
+        discard(self.services, dir),
+      ),
+
     start() {
-      stopListening?.();
-      stopListening = system.onActiveChange(onActiveChange);
-      links.setVoiceEnabled(self.root.settings.voice_enabled);
-      discard(self.services, exportsDir(files));
-      runAfter(IDLE_AFTER_MS);
+      const {backups, settings} = self.root;
+      stops.forEach(stop => stop());
+      stops = [
+        system.onActiveChange(onActiveChange),
+        // The count is read so that each change looks at the date again.
+        reaction(
+          () => settings.change_count > 0 && backups.isDue(),
+          isDue => isDue && runSoon(),
+        ),
+      ];
+      links.setVoiceEnabled(settings.voice_enabled);
+      beginVisit();
     },
+
+    endVisit: flow(function* () {
+      const {activity, backups, notes} = self.root;
+      yield notes.saveAll();
+      activity.markIdle();
+      if (backups.isDue()) {
+        yield self.run();
+      }
+    }),
+
+    checkClock: () => self.root.library.change(recordVisit, {scope: 'phone'}),
 
     sweepSoon: () => setTimeout(self.sweep, IDLE_AFTER_MS),
 
@@ -95,17 +133,28 @@ export default Store.named('Upkeep').actions(self => {
 
     /** A step that fails is tried again next time. */
     runSteps: flow(function* () {
-      const {activity, library, reminders} = self.root;
+      const {activity, backup_folder, backups, library, reminders, repairs} =
+        self.root;
       lastRunAt = self.now();
-      runAfter(EVERY_MS);
+      [soonTimer, hourlyTimer].forEach(clearTimeout);
+      soonTimer = null;
+      hourlyTimer = setTimeout(self.run, EVERY_MS);
+      const mayWait = !isOverdue;
+      isOverdue = false;
       for (const step of [
+        backups.backUp,
+        self.checkClock,
         reminders.sync,
-        clearLeftovers,
-        backUpThenPurge,
+        backup_folder.sync,
+        repairs.checkFilesDaily,
+        backups.rotate,
+        purgeOnceBackedUp,
         () => library.change(forgetOldRecords, {scope: 'phone'}),
         self.sweep,
       ]) {
-        yield activity.whenIdle();
+        if (mayWait) {
+          yield activity.whenIdle();
+        }
         if (library.status === 'ready') {
           yield step().catch(log.recorder('Upkeep'));
         }

@@ -3,6 +3,7 @@ import {readNote} from '../db/notes';
 import {placeHeldValues} from '../db/values';
 import {listVersions, readVersions} from '../db/versions';
 import {compareNotes, summariseChanges} from '../rules/differences';
+import {isValid} from '../rules/schemas/records';
 import Store from './Store';
 import {attempt, flow} from './flow';
 
@@ -10,6 +11,9 @@ const NOT_RESTORED = 'The version was not restored; the note is unchanged';
 
 const compare = flow(function* (sql, note, version) {
   const [{content}] = yield readVersions(sql, [version.seq]);
+  if (!isValid('version', {content})) {
+    return {};
+  }
   const {values} = yield placeHeldValues(sql, content.values, note.folder_id);
   const restored = {...content, values};
   return {content: restored, changes: compareNotes(note, restored)};
@@ -32,9 +36,9 @@ export default Store.named('Versions').actions(self => {
       const versions = yield read(sql => listVersions(sql, noteId));
       for (const version of versions) {
         const {changes} = yield read(sql => compare(sql, note, version));
-        version.summary = summariseChanges(changes);
+        version.summary = changes && summariseChanges(changes);
       }
-      return versions;
+      return versions.filter(version => version.summary);
     }),
 
     /** The version's `content`, and the `changes` that restoring it would make. */

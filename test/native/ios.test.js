@@ -31,9 +31,9 @@ test('the project defines, once, every object that it refers to', () => {
   expect(defined.sort()).toEqual([...mentioned].sort());
 });
 
-test('every Swift file is compiled', () => {
+test('every source file is compiled', () => {
   expect(builtIn('Sources').sort()).toEqual(
-    namesIn(SWIFT_DIR, '.swift').sort(),
+    [...namesIn(SWIFT_DIR, '.swift'), ...namesIn(SWIFT_DIR, '.m')].sort(),
   );
 });
 

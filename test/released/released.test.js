@@ -91,7 +91,7 @@ describe.each(VERSIONS)('format %s', version => {
       ),
     ).toEqual(['Anvil']);
 
-    const {versions, backups} = phone.store;
+    const {archives, backups, versions} = phone.store;
     await versions.restore(anvil.id, (await versions.list(anvil.id))[0]);
     await editNote(phone, anvil.id, note =>
       note.openAttachment(note.attachments[0]),
@@ -100,7 +100,7 @@ describe.each(VERSIONS)('format %s', version => {
       (await storedText(phone, anvil.id)).trim(),
       phone.sent[0].name,
     ]).toEqual(['First draft', 'old.png']);
-    await backups.backUpNow();
+    await archives.backUpNow();
     expect(backups.all.find(it => it.kind === 'manual')).toMatchObject({
       notes: 5,
       attachments: 3,

@@ -1,5 +1,12 @@
 import {expect, test} from './support/fixture';
-import {fileOf, folderOf, quickNote, seesPhoto} from './support/steps';
+import {
+  DAY,
+  PHOTO,
+  fileOf,
+  folderOf,
+  quickNote,
+  seesPhoto,
+} from './support/steps';
 
 test.beforeEach(({app}) => app.open());
 
@@ -21,7 +28,7 @@ test('a saved copy brings everything to a new install', async ({app}) => {
   await app.tap('Settings');
   const {name, buffer} = await app.download(() => app.tap('Save a copy'));
   expect(name).toBe('Sheaf backup 2027-01-13.zip');
-  await app.sees(/Last copy saved outside Sheaf: today/);
+  await app.sees('Copied outside Sheaf', /latest is from today/);
 
   await app.open('/?empty');
   await app.sees('No folders yet');
@@ -84,4 +91,70 @@ test('a damaged database opens on the recovery screen, which restores a backup',
   await app.answer('Restore');
   await app.tap(folderOf('Inbox', 7), /^Weekend in the hills/);
   await seesPhoto(app);
+});
+
+test('after the install is erased, the backup folder brings everything back', async ({
+  app,
+}) => {
+  await app.open('/?empty');
+  await app.tap('Settings', 'Choose folder');
+  await app.sees('Copied outside Sheaf');
+  await app.tap('Back', 'Quick note');
+  await app.keyboard.type('Holiday');
+  await app.chooseFiles('Add photo', PHOTO);
+  await seesPhoto(app);
+  await app.tap('Back', 'Settings');
+  await app.control('moveClock', DAY);
+  await app.sees(/It has your 1 note\./);
+  await Promise.all([app.page.waitForEvent('load'), app.control('reset')]);
+  await app.started();
+  await app.tap('Restore');
+  await app.answer('From a backup folder');
+  await app.tap(/Daily · 1 note/);
+  await app.answer('Restore this backup');
+  await app.answer('Restore');
+  await app.tap(folderOf('Inbox', 1), /^Holiday/);
+  await seesPhoto(app);
+  await app.tap('Back', 'Back', 'Settings');
+  await app.sees('Copied outside Sheaf');
+});
+
+test('Home mentions a missing copy until put off, and a failing one always', async ({
+  app,
+}) => {
+  await app.sees('No copy outside Sheaf');
+  await app.tap('Remind me in a month');
+  await expect(app.text('No copy outside Sheaf')).toBeHidden();
+  await app.tap('Settings', 'Choose folder');
+  await app.sees('Copied outside Sheaf');
+  await app.tap('Back');
+  await app.control('deleteBackupFolder');
+  await app.sees('Backups are failing');
+  await app.tap('Choose folder');
+  await expect(app.text('Backups are failing')).toBeHidden();
+});
+
+test('a note is read in Trash, deleted for good, then read in a backup and brought back', async ({
+  app,
+}) => {
+  await backUp(app);
+  await app.tap(/^Books/, /^Middlemarch/, 'Delete note');
+  await expect(app.find('heading', 'Books')).toBeVisible();
+  await app.tap('Back', 'Settings', /^Trash/, 'Read Middlemarch');
+  await app.sees('George Eliot');
+  await app.answer('Close');
+  await app.tap('Empty');
+  await app.sees(/Backups made earlier hold a copy until they expire/);
+  await app.answer('Empty Trash');
+  await app.tap('Back', /^Backups on/, /Made by you/);
+  await app.answer(/^Open this backup/);
+  await app.type('Search this backup', 'villain');
+  await app.sees('Not on this phone');
+  await app.tap(/^Middlemarch/);
+  await app.sees('George Eliot');
+  await app.answer('Select to bring back');
+  await app.tap('Bring back 1 note');
+  await app.sees('Brought back 1 note', 'Same as now');
+  await app.tap('Back', 'Back', 'Back');
+  await expect(app.button(folderOf('Books', 11))).toBeVisible();
 });

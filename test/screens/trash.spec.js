@@ -2,7 +2,10 @@ import {expect, test} from './support/fixture';
 import {createFolder, DAY, folderOf} from './support/steps';
 
 const actOn = (app, item, action) =>
-  app.find('group', item).getByRole('button', {name: action}).click();
+  app
+    .find('group', item)
+    .getByRole('button', {name: action, exact: true})
+    .click();
 
 test.beforeEach(({app}) => app.open());
 

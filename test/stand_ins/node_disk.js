@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 
 /** Real files, for the preview's files and zip services. */
@@ -21,5 +22,7 @@ export default {
   write: async (path, bytes, {append} = {}) =>
     fs.writeFileSync(path, bytes, {flag: append ? 'a' : 'w'}),
   rename: async (from, to) => fs.renameSync(from, to),
+  sha256: async path =>
+    createHash('sha256').update(fs.readFileSync(path)).digest('hex'),
   freeSpace: async () => 8 * 1024 ** 3,
 };

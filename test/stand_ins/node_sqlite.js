@@ -1,5 +1,7 @@
 import fs from 'node:fs';
+import createConnection from '../../dev/stand_ins/connection';
 import executeStrictly from '../../dev/stand_ins/strict_sql';
+import disk from './node_disk';
 
 let filesMade = 0;
 
@@ -8,6 +10,7 @@ export default function createSqlite(sqlite3) {
   const {capi, oo1, wasm} = sqlite3;
   const file = `/sheaf-${++filesMade}.sqlite`;
   let database = null;
+  const temporaries = [];
 
   const sqlite = {
     has_fts5: true,
@@ -20,20 +23,27 @@ export default function createSqlite(sqlite3) {
       if (!sqlite.has_fts5) {
         capi.sqlite3_drop_modules(opened, wasm.allocMainArgv(['json_each']));
       }
-      return {
-        execute: async (sql, params) => executeStrictly(opened, sql, params),
-        close: async () => opened.close(),
-      };
+      return createConnection(sqlite3, opened, disk);
     },
 
+    async openTemporary() {
+      temporaries.push(new oo1.DB(':memory:'));
+      return createConnection(sqlite3, temporaries.at(-1), disk);
+    },
+
+    copyTo: async dir =>
+      fs.writeFileSync(`${dir}/sheaf.sqlite`, sqlite.loaded ?? ''),
+
     async setAside(dir) {
-      fs.writeFileSync(`${dir}/sheaf.sqlite`, sqlite.loaded ?? '');
+      await sqlite.copyTo(dir);
       sqlite.load(new Uint8Array(0));
     },
 
     putBack: async dir => sqlite.load(fs.readFileSync(`${dir}/sheaf.sqlite`)),
 
     close: () => database?.close(),
+
+    closeTemporaries: () => temporaries.splice(0).forEach(it => it.close()),
 
     query: (sql, ...params) => executeStrictly(database, sql, params),
 

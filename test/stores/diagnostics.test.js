@@ -7,7 +7,7 @@ async function tour(phone) {
     text: 'SECRET',
   });
   await phone.store.moves.move([id], await makeFolder(phone, 'SECRET'));
-  await phone.store.backups.backUpNow();
+  await phone.store.archives.backUpNow();
   phone.store.diagnostics.record({name: 'SECRET'});
   phone.store.diagnostics.record({
     name: 'action_failed',

@@ -133,7 +133,7 @@ describe('the database refuses what a backup would', () => {
         updateNote(sql, {...note, ...parts()}, Object.keys(parts()), now),
       ),
     ).rejects.toThrow(SchemaError);
-    expect(await phone.store.backups.backUpNow()).toBe(true);
+    expect(await phone.store.archives.backUpNow()).toBe(true);
   });
 
   test('a folder in Trash that has live notes, or is the default', async () => {

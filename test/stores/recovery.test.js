@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import {MINUTE} from '../../src/rules/dates';
+import {entriesOf} from '../support/archives';
 import {launchedPhone} from '../support/phone';
 import {
   attach,
@@ -7,12 +8,15 @@ import {
   everything,
   failCalls,
   fill,
+  lastToast,
+  listedBackups,
   makeFolder,
   restoreFile,
   savedCopy,
   storedFiles,
   storedText,
   undo,
+  upkeep,
   writeNote,
   yes,
 } from '../support/use';
@@ -33,7 +37,7 @@ beforeEach(async () => {
   );
   phone.passTime(6 * MINUTE);
   await editNote(phone, id, {items: ['Reread']});
-  await savedCopy(phone);
+  await upkeep(phone);
   original = await everything(phone);
   phone.passTime(1000);
   await writeNote(phone, undefined, {text: 'Newer'});
@@ -64,7 +68,11 @@ describe('a database that will not open', () => {
   ])(
     'is set aside with its files when %s, and a backup takes over',
     async (what, bytes) => {
-      const files = storedFiles(phone);
+      const shared = storedFiles(phone);
+      await editNote(phone, id, note =>
+        attach(phone, note, 'later.pdf', 'paper'),
+      );
+      const files = storedFiles(phone).filter(name => !shared.includes(name));
       phone.sqlite.load(bytes);
       expect((await phone.launch()).library.status).toBe('unreadable');
       await restoreLatest();
@@ -72,6 +80,8 @@ describe('a database that will not open', () => {
         'ready',
         original,
       ]);
+      await phone.store.upkeep.sweep();
+      expect(storedFiles(phone)).toEqual(shared);
       expect(setAside()).toEqual(
         expect.arrayContaining(['sheaf.sqlite', ...files]),
       );
@@ -105,6 +115,26 @@ describe('a database that will not open', () => {
     await restoreLatest();
     expect(await everything(phone)).toEqual(original);
     phone.expectErrors(/malformed/);
+  });
+
+  test('lets a backup or the damaged file be saved, and a new library be started', async () => {
+    const garbage = new Uint8Array(8192).fill(7);
+    phone.sqlite.load(garbage);
+    const {archives, restores} = await phone.launch();
+    await archives.saveCopy((await listedBackups(phone))[0]);
+    expect(lastToast(phone)).toEqual({message: 'Copy saved'});
+    await archives.saveDamagedLibrary();
+    expect(Object.keys(entriesOf(phone.sent[1].bytes)).sort()).toEqual([
+      `attachments/${storedFiles(phone)}`,
+      'sheaf.sqlite',
+    ]);
+    await restores.startAfresh();
+    expect([
+      (await phone.launch()).library.status,
+      phone.store.folders.all,
+    ]).toEqual(['ready', []]);
+    expect(setAside()).toContain('sheaf.sqlite');
+    phone.expectErrors(/not a database/);
   });
 
   test('is left alone when a newer version made it', async () => {
@@ -141,12 +171,12 @@ test('a failed restore over a damaged database puts it back, and lets no save in
   await phone.launch();
   const note = await phone.store.notes.open(id);
   phone.intercept = async (name, [sql], call) => {
-    if (name === 'files.copy') {
+    if (/^INSERT INTO folders/.test(sql)) {
       fill(note, {text: 'two'});
       expect(await note.save()).toBe(false);
       throw new Error('I/O error');
     }
-    return /octet_length/.test(sql)
+    return /NOT INDEXED/.test(sql)
       ? Promise.reject(new Error(MALFORMED))
       : call();
   };
@@ -172,7 +202,7 @@ test('dying during a restore over a damaged database leaves the old library', as
         died();
         return new Promise(() => {});
       }
-      return /octet_length/.test(sql)
+      return /NOT INDEXED/.test(sql)
         ? Promise.reject(new Error(MALFORMED))
         : call();
     };

@@ -9,6 +9,7 @@ import {
   everything,
   fill,
   lastToast,
+  listedBackups,
   makeFolder,
   restoreFile,
   savedCopy,
@@ -17,6 +18,7 @@ import {
   undo,
   upkeep,
   writeNote,
+  yes,
 } from '../support/use';
 
 let phone, copy, original, id;
@@ -113,16 +115,14 @@ test.each([
     /newer version/,
   ],
   [
-    'an absent attachment',
-    changed(({entries}) => delete entries[`attachments/${storedFiles(phone)}`]),
-    /attachment is missing/,
+    'Sheaf’s own export',
+    () => zipOf({'Books/a.md': 'x', 'Inbox/b.md': 'x'}),
+    /an export/,
   ],
   [
-    'an altered attachment',
-    changed(
-      ({entries}) => (entries[`attachments/${storedFiles(phone)}`] = 'x'),
-    ),
-    /altered/,
+    'a zip of two folders',
+    () => zipOf({'a/a.jpg': 'x', 'b/b.jpg': 'x'}),
+    /not a Sheaf backup/,
   ],
   [
     'an unlisted attachment',
@@ -248,4 +248,41 @@ test('an open note that a restore removes counts as deleted', async () => {
   );
   await restoreFile(phone, copy);
   expect(note.deleted_at).not.toBeNull();
+});
+
+test('a zip that holds the backup restores', async () => {
+  await restoreFile(phone, zipOf({'Downloads/Sheaf backup.zip': copy}));
+  expect(await everything(phone)).toEqual(original);
+});
+
+test.each([
+  ['absent', (entries, name) => delete entries[name]],
+  ['altered', (entries, name) => (entries[name] = 'x')],
+])(
+  'an %s attachment is named, and the rest can be restored',
+  async (how, spoil) => {
+    const spoiled = altered(copy, ({entries}) =>
+      spoil(entries, `attachments/${storedFiles(phone)}`),
+    );
+    const [other, confirm] = [await launchedPhone(), jest.fn(yes)];
+    await restoreFile(other, spoiled, confirm);
+    expect(confirm.mock.calls[0][0].missing).toEqual(['cover.png in Emma']);
+    expect([await everything(other), storedFiles(other)]).toEqual([
+      original,
+      [],
+    ]);
+  },
+);
+
+test('after two wrong restores and an Undo, the first library can still be had', async () => {
+  const mine = await everything(phone);
+  await restoreFile(phone, copy);
+  await restoreFile(phone, copy);
+  await undo(phone);
+  await upkeep(phone);
+  await phone.store.restores.fromBackup(
+    (await listedBackups(phone)).at(-1),
+    yes,
+  );
+  expect(await everything(phone)).toEqual(mine);
 });

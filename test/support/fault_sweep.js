@@ -2,9 +2,11 @@
 // Then runs it again for each: with that call failing, and with the app dying there.
 import {createHash} from 'node:crypto';
 import fs from 'node:fs';
+import {filesInSnapshots} from '../../src/files/backups';
+import {loadForReading, openBackup} from '../../src/files/open_backup';
 import {unique} from '../../src/utils/lists';
-import {createPhone, launchedPhone} from './phone';
-import {everything, restoreFile, storedFiles} from './use';
+import {createPhone} from './phone';
+import {everything, listedBackups, storedFiles} from './use';
 
 const UUID = /[a-f\d]{8}(-[a-f\d]{4}){3}-[a-f\d]{12}/g;
 const WRITES = {
@@ -12,6 +14,7 @@ const WRITES = {
   'files.writeText': 0,
   'files.appendText': 0,
   'zip.pack': 1,
+  'folder.download': 2,
 };
 
 const sha256 = bytes => createHash('sha256').update(bytes).digest('hex');
@@ -33,9 +36,9 @@ async function copyOf(template) {
 
 /** A call that is interrupted while writing leaves half of a file. */
 async function tear(name, args, call) {
-  if (name in WRITES) {
+  if (name in WRITES || name === 'folder.upload') {
     await call();
-    const path = args[WRITES[name]];
+    const path = args[WRITES[name]] ?? `${args[0]}/${args[1]}`;
     fs.truncateSync(path, Math.floor(fs.statSync(path).size / 2));
   }
 }
@@ -44,7 +47,10 @@ async function runWithFault(phone, operation, point, dies) {
   let calls = 0;
   await new Promise((resolve, reject) => {
     phone.intercept = async (name, args, call) => {
-      if (calls++ !== point) {
+      // A temporary database's many CREATE statements all fail alike.
+      const isRepeat =
+        name === 'temporary.execute' && /^(CREATE|ALTER)/.test(args[0]);
+      if (isRepeat || calls++ !== point) {
         return call();
       }
       await tear(name, args, call);
@@ -63,23 +69,41 @@ async function runWithFault(phone, operation, point, dies) {
 
 const provenBackups = new Set();
 
-async function expectBackupsToRestore(phone) {
-  for (const {name, parentPath} of filesIn(`${phone.home}/documents/backups`)) {
-    const bytes = fs.readFileSync(`${parentPath}/${name}`);
-    if (!provenBackups.has(sha256(bytes))) {
-      const other = await launchedPhone();
-      expect([name, await restoreFile(other, bytes)]).toEqual([
-        expect.stringMatching(/\.zip$/),
-        true,
-      ]);
-      other.discard();
-      provenBackups.add(sha256(bytes));
+/** Each different backup, on the phone or in its folder, is read whole. */
+async function expectBackupsToOpen(phone) {
+  const {backup_folder, services} = phone.store;
+  const outside = `${phone.home}/Outside`;
+  const backups = await listedBackups(phone);
+  expect(backups).toHaveLength(
+    fs.readdirSync(`${phone.home}/documents/backups`).length,
+  );
+  for (const backup of [
+    ...backups,
+    ...(fs.existsSync(outside) ? await backup_folder.list(outside) : []),
+  ]) {
+    const key = `${backup.name} ${backup.bytes}`;
+    if (backup.remote || !provenBackups.has(key)) {
+      const opened = await openBackup(services, backup);
+      await loadForReading(services, opened);
+      if (backup.remote || backup.is_archive) {
+        for (const name of Object.keys(opened.attachments)) {
+          expect(name).toContain(
+            sha256(fs.readFileSync(await opened.fetchFile(name))),
+          );
+        }
+      }
+      await opened.close();
+      provenBackups.add(key);
     }
   }
 }
 
-function expectFilesToMatch(phone, library) {
-  const referred = unique(library.match(/[a-f\d]{64}\.\w+/g) ?? []).sort();
+async function expectFilesToMatch(phone, library) {
+  const shared = await filesInSnapshots(phone.store.services.files);
+  const referred = unique([
+    ...shared,
+    ...(library.match(/[a-f\d]{64}\.\w+/g) ?? []),
+  ]).sort();
   expect(storedFiles(phone)).toEqual(referred);
   for (const name of referred) {
     expect(name).toContain(
@@ -123,11 +147,11 @@ export default async function sweepFaults(template, operation) {
         dies,
         isIntact: true,
       });
-      expectFilesToMatch(phone, library);
+      await expectFilesToMatch(phone, library);
       expect(fs.readdirSync(`${phone.home}/documents/backups`)).toEqual(
         expect.arrayContaining(earlierBackups),
       );
-      await expectBackupsToRestore(phone);
+      await expectBackupsToOpen(phone);
       phone.discard();
     }
   }

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import {tmpdir} from 'node:os';
+import createBackupFolder from '../../dev/stand_ins/backup_folder';
 import createDiagnostics from '../../dev/stand_ins/diagnostics';
 import createFiles from '../../dev/stand_ins/files';
 import createWatchedLog from '../../dev/stand_ins/log';
@@ -48,6 +49,7 @@ export function createPhone({
   sqlite3 = global.sqlite3,
   locale = 'en-GB',
   platform,
+  outside,
 } = {}) {
   let ahead = 0;
   let launches = 0;
@@ -64,6 +66,9 @@ export function createPhone({
     /** What the next picker gives: files from `offer`, or an error to throw. */
     picked: [],
     cancels_saving: false,
+    /** The backup folder, if it is not this phone's own. */
+    outside,
+    may_use_folder: true,
     /** Sees every database, file and zip call, and may fail it. */
     intercept: (name, args, call) => call(),
 
@@ -107,6 +112,15 @@ export function createPhone({
       await files.makeDir(files.cache_dir);
       const open = async () => watched('db', await phone.sqlite.open(), around);
       phone.store = createStore({
+        backup_folder: watched(
+          'folder',
+          createBackupFolder(
+            files,
+            phone.outside ?? `${phone.home}/Outside`,
+            () => phone.may_use_folder,
+          ),
+          around,
+        ),
         clock,
         diagnostics: phone.diagnostics,
         files: watched('files', files, around),
@@ -133,6 +147,9 @@ export function createPhone({
           'sqlite',
           {
             open,
+            openTemporary: async () =>
+              watched('temporary', await phone.sqlite.openTemporary(), around),
+            copyTo: phone.sqlite.copyTo,
             setAside: phone.sqlite.setAside,
             putBack: phone.sqlite.putBack,
           },
@@ -155,6 +172,7 @@ export function createPhone({
 
     discard() {
       phone.kill();
+      phone.sqlite.closeTemporaries();
       phone.sqlite.load(new Uint8Array(0));
       fs.rmSync(phone.home, {recursive: true, force: true});
       phones.delete(phone);

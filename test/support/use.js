@@ -188,7 +188,7 @@ export function storedFiles({home}) {
 }
 
 export async function savedCopy(phone) {
-  await phone.store.backups.saveCopy();
+  await phone.store.archives.saveCopy();
   return phone.sent.at(-1).bytes;
 }
 
@@ -201,4 +201,15 @@ export function attach(phone, note, name, content) {
   const isPhoto = name.endsWith('.png');
   phone.offer(name, content, isPhoto ? 'image/png' : undefined);
   return isPhoto ? note.attachPhotos({inWriting: true}) : note.attachFiles();
+}
+
+export async function listedBackups({store}) {
+  await store.backups.list();
+  return store.backups.all;
+}
+
+/** Lets timers fire, and then the work that they began finish. */
+export async function elapse(ms) {
+  await jest.advanceTimersByTimeAsync(ms);
+  await new Promise(setImmediate);
 }

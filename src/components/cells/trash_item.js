@@ -7,9 +7,13 @@ import FieldButton from '../fields/field_button';
 import {TextButton} from '../parts/button';
 import {Row} from '../parts/group';
 import Txt from '../parts/txt';
-import {confirm} from '../sheets/questions';
+import {choose, confirm} from '../sheets/questions';
+import {openSheet} from '../sheets/queue';
 
 const LAST_DAYS = 3;
+
+export const GONE_FOR_GOOD =
+  'This cannot be undone. Backups made earlier hold a copy until they expire.';
 
 export default function TrashItem({item}) {
   const store = useStore();
@@ -26,12 +30,37 @@ export default function TrashItem({item}) {
       : 'The note, with its';
     const isSure = await confirm({
       title: `Delete ${item.name} for good?`,
-      message: `${what} history and attachments, will go. This cannot be undone.`,
+      message: `${what} history and attachments, will go. ${GONE_FOR_GOOD}`,
       action: 'Delete now',
       isDestructive: true,
     });
     if (isSure) {
       store.trash.purge(item);
+    }
+  }
+
+  async function chooseNote() {
+    const inFolder = await store.trash.notesIn(item.id);
+    return choose({
+      title: item.name,
+      none: 'This folder is empty',
+      options: inFolder.map(({id, label}) => ({
+        title: label,
+        value: {id, name: label},
+      })),
+    });
+  }
+
+  async function preview() {
+    const note = isFolder ? await chooseNote() : item;
+    const question = {
+      title: note?.name,
+      subtitle: 'In Trash',
+      load: () => store.trash.readNote(note.id),
+      action: 'Restore this note',
+    };
+    if (note && (await openSheet('note-preview', question))) {
+      await store.trash.restore(note);
     }
   }
 
@@ -51,6 +80,9 @@ export default function TrashItem({item}) {
               }>{`${counted(days, 'day')} left`}</Txt>
           </Text>
         }
+        label={`Read ${item.name}`}
+        trailing={false}
+        onPress={() => store.toasts.attempt('It could not be read', preview)}
         style={layout.fill}
       />
       <TextButton

@@ -3,9 +3,10 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
 import {useStore} from '../app_context';
+import useBackupActions from '../backups/use_backup_actions';
 import FolderRow from '../cells/folder_row';
 import useScreens from '../hooks/use_screens';
-import Button from '../parts/button';
+import Button, {TextButton} from '../parts/button';
 import EmptyState from '../parts/empty_state';
 import {SectionLabel} from '../parts/group';
 import ReorderableList from '../parts/reorderable_list';
@@ -14,6 +15,7 @@ export default observer(function FolderList() {
   const {folders} = useStore();
   const {navigate} = useNavigation();
   const screens = useScreens();
+  const {restore} = useBackupActions();
   const defaultId = folders.default?.id;
 
   if (folders.all.length === 0) {
@@ -31,6 +33,7 @@ export default observer(function FolderList() {
           kind="plain"
           onPress={() => navigate('FolderEditor', {template: 'book'})}
         />
+        <TextButton title="Restore" onPress={restore} />
       </EmptyState>
     );
   }

@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
+import {causeOf} from '../../rules/refusal';
 import {useStore} from '../app_context';
 import useLibraryRefresh from './use_library_refresh';
 
@@ -13,7 +14,7 @@ function useLatest(load) {
       data => settle({status: 'ready', data}),
       error => {
         log.record('Loading a screen', error);
-        settle({status: 'failed', error});
+        settle({status: 'failed', cause: causeOf(error)});
       },
     );
   }, [load, log]);

@@ -34,10 +34,14 @@ export const FloatingButton = props => (
   <Button style={styles.floating} {...props} />
 );
 
-export function TextButton({title, color = 'accent', ...props}) {
+export function TextButton({title, face, color = 'accent', ...props}) {
   return (
     <Touchable style={styles.text} {...props}>
-      <Txt weight="semibold" color={color} maxFontSizeMultiplier={1.4}>
+      <Txt
+        face={face}
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={1.4}>
         {title}
       </Txt>
     </Touchable>

@@ -42,14 +42,14 @@ export function Loading() {
 }
 
 /** Shows its children once `status` is ready, and until then, why not. */
-export function Loaded({status, onRetry, children}) {
+export function Loaded({status, cause, onRetry, children}) {
   if (status === 'failed') {
     return (
       <EmptyState
         icon="warning"
         color="rust"
         title="This could not be read"
-        message="Nothing has been changed or deleted.">
+        message={cause ?? 'Nothing has been changed or deleted.'}>
         <Button title="Try again" onPress={() => onRetry()} />
       </EmptyState>
     );

@@ -3,6 +3,7 @@ import {Switch, View} from 'react-native';
 import layout from '../../theme/layout';
 import {themed, useTheme} from '../../theme/theme';
 import {CORNER} from '../../theme/tokens';
+import {TextButton} from './button';
 import Icon from './icon';
 import Touchable from './touchable';
 import Txt from './txt';
@@ -18,6 +19,17 @@ export function SectionLabel({title, style}) {
       style={[styles.label, style]}>
       {title}
     </Txt>
+  );
+}
+
+/** A section's label, with a text button at its end. */
+export function SectionHeader({title, action, ...button}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <SectionLabel title={title} style={layout.fill} />
+      {!!action && <TextButton title={action} face="small" {...button} />}
+    </View>
   );
 }
 
@@ -117,6 +129,7 @@ export function SwitchRow({isOn, onChange, ...props}) {
 
 const useStyles = themed(colors => ({
   label: {marginTop: 20, marginBottom: 8},
+  header: {flexDirection: 'row', alignItems: 'baseline', marginEnd: -12},
   introduction: {marginVertical: 14},
   item: {paddingHorizontal: 14, backgroundColor: colors.well},
   first: {borderTopLeftRadius: CORNER, borderTopRightRadius: CORNER},

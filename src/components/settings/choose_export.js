@@ -1,15 +1,14 @@
-import {choose, chooseFolder} from '../sheets/questions';
+import {chooseAction, chooseFolder} from '../sheets/questions';
 
-export default async function chooseExport({exports, folders}) {
+export default function chooseExport({exports, folders}) {
   const ofFolder = exportIt => async () => {
     const folder = await chooseFolder('Export which folder?', folders.all);
     return folder && exportIt(folder);
   };
-  const start = await choose({
-    title: 'Export',
-    subtitle:
-      'For reading in other apps. To move to a new phone, save a copy of a backup.',
-    options: [
+  return chooseAction(
+    'Export',
+    'For reading in other apps. To move to a new phone, save a copy of a backup.',
+    [
       {
         title: 'All notes as Markdown',
         icon: 'folders',
@@ -26,6 +25,5 @@ export default async function chooseExport({exports, folders}) {
         value: ofFolder(exports.fields),
       },
     ],
-  });
-  await start?.();
+  );
 }

@@ -30,3 +30,13 @@ export const chooseFolder = (title, folders, current) =>
       folder,
     })),
   });
+
+/** Each option's `value` is a function, which runs once the sheet has closed. */
+export async function chooseAction(title, subtitle, options) {
+  const action = await choose({
+    title,
+    subtitle,
+    options: options.filter(Boolean),
+  });
+  await action?.();
+}

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {showMoment} from '../../rules/dates';
-import {counted, thousands} from '../../rules/words';
+import {counted, quotedList, thousands} from '../../rules/words';
 import layout from '../../theme/layout';
 import {useStore} from '../app_context';
 import {Group, Row} from '../parts/group';
@@ -12,7 +12,17 @@ import Sheet from './sheet';
 export default function RestoreSheet({created_at, counts, missing, newer}) {
   const store = useStore();
   return (
-    <Sheet title="Restore this backup?" footer={<YesOrNo action="Restore" />}>
+    <Sheet
+      title="Restore this backup?"
+      footer={
+        <YesOrNo
+          action={
+            missing.length > 0
+              ? `Restore without ${missing.length > 1 ? 'them' : 'it'}`
+              : 'Restore'
+          }
+        />
+      }>
       <View style={layout.stack}>
         <Group>
           <Row title="Made" value={showMoment(created_at, store.now())} />
@@ -25,13 +35,12 @@ export default function RestoreSheet({created_at, counts, missing, newer}) {
               value={thousands(counts.trashed_notes)}
             />
           )}
-          {missing > 0 && (
-            <Row
-              title="Attachments that were missing"
-              value={thousands(missing)}
-            />
-          )}
         </Group>
+        {missing.length > 0 && (
+          <Txt
+            weight="semibold"
+            color="danger">{`Missing or altered in this backup: ${quotedList(missing, 10)}.`}</Txt>
+        )}
         {newer > 0 && (
           <Txt weight="semibold" color="danger">
             {`${counted(newer, 'note')} on this phone ${newer === 1 ? 'is' : 'are'} newer than this backup.`}

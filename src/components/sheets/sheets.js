@@ -9,6 +9,7 @@ import IconsSheet from './icons';
 import LinkSheet from './link';
 import MoveSheet from './move';
 import NotePickerSheet from './note_picker';
+import NotePreviewSheet from './note_preview';
 import PromptSheet from './prompt';
 import ReminderSheet from './reminder';
 import RestoreSheet from './restore';
@@ -25,6 +26,7 @@ const SHEETS = {
   link: LinkSheet,
   move: MoveSheet,
   'note-picker': NotePickerSheet,
+  'note-preview': NotePreviewSheet,
   prompt: PromptSheet,
   reminder: ReminderSheet,
   restore: RestoreSheet,

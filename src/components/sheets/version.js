@@ -4,7 +4,7 @@ import {showMoment} from '../../rules/dates';
 import layout from '../../theme/layout';
 import {useStore} from '../app_context';
 import VersionChanges from '../history/version_changes';
-import VersionContent from '../history/version_content';
+import NoteContent from '../notes/note_content';
 import {useAsync} from '../hooks/use_async';
 import Button from '../parts/button';
 import Chip from '../parts/chip';
@@ -59,7 +59,7 @@ export default function VersionSheet({noteId, version}) {
         </View>
         <Loaded status={status} onRetry={retry}>
           {showsWhole ? (
-            <VersionContent {...data?.content} />
+            <NoteContent {...data?.content} />
           ) : (
             <VersionChanges changes={data?.changes} />
           )}

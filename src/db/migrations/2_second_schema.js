@@ -4,6 +4,23 @@ const COUNT_REMINDER_CHANGE =
   'BEGIN UPDATE settings SET reminder_change_count = reminder_change_count + 1; END';
 
 export default [
+  ...[
+    'trashed_default_id TEXT REFERENCES folders ON DELETE SET NULL',
+    'last_daily_on TEXT',
+    'last_checked_on TEXT',
+    'copied_change_count INTEGER',
+    'backup_folder TEXT',
+    "damage TEXT NOT NULL DEFAULT '[]'",
+    "lost_files TEXT NOT NULL DEFAULT '[]'",
+    'notice_snoozed_at INTEGER',
+    'last_seen_at INTEGER',
+    'clock_jumped_at INTEGER',
+  ].map(column => `ALTER TABLE settings ADD ${column}`),
+  `UPDATE settings SET last_seen_at = (SELECT max(at) FROM (
+    SELECT last_backup_at AS at
+    UNION ALL SELECT deleted_at FROM notes WHERE deleted_at IS NOT NULL
+    UNION ALL SELECT deleted_at FROM folders))`,
+
   // Rises with any change that the phone's notifications must follow.
   'ALTER TABLE settings ADD reminder_change_count INTEGER NOT NULL DEFAULT 0',
   `CREATE TRIGGER reminder_added AFTER INSERT ON reminders ${COUNT_REMINDER_CHANGE}`,

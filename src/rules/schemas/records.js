@@ -39,7 +39,11 @@ const RECORDS = {
     archived: v.boolean(),
   }),
   template: v.strictObject({...LOOK, fields: v.array(v.strictObject(FIELD))}),
-  settings: v.strictObject({default_folder_id: v.nullable(id)}),
+  settings: v.strictObject({
+    default_folder_id: v.nullable(id),
+    /** A folder in Trash that becomes the default again if it is restored. */
+    trashed_default_id: v.nullable(id),
+  }),
   note: v.strictObject(NOTE),
   version: v.strictObject({
     id,
@@ -53,6 +57,10 @@ const RECORDS = {
 
 export const RECORD_KINDS = Object.keys(RECORDS);
 
+const PARTIAL = Object.fromEntries(
+  RECORD_KINDS.map(kind => [kind, v.partial(RECORDS[kind])]),
+);
+
 export const propertiesOf = kind => Object.keys(RECORDS[kind].entries);
 
 export const checkRecords = (kind, records) =>
@@ -60,4 +68,6 @@ export const checkRecords = (kind, records) =>
 
 /** Checks only the properties that are given. */
 export const checkChanges = (kind, changes) =>
-  checkSchema(v.partial(RECORDS[kind]), changes);
+  checkSchema(PARTIAL[kind], changes);
+
+export const isValid = (kind, changes) => v.is(PARTIAL[kind], changes);

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../components/app_context';
+import {BackupNotice, DamageNotice} from '../../components/backups/notices';
 import FolderList from '../../components/folders/folder_list';
 import HomeHeader from '../../components/header/home_header';
 import useScreens from '../../components/hooks/use_screens';
@@ -33,6 +34,8 @@ export default function HomeScreen({navigation}) {
           </SearchFrame>
         </Touchable>
         <PermissionBanner />
+        <DamageNotice />
+        <BackupNotice />
       </View>
       <FolderList />
     </Screen>

@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {version} from '../../../package.json';
 import {useStore} from '../../components/app_context';
+import useBackupActions from '../../components/backups/use_backup_actions';
 import {useLibraryQuery} from '../../components/hooks/use_async';
 import {
   Group,
@@ -10,17 +11,23 @@ import {
   SwitchRow,
 } from '../../components/parts/group';
 import Txt from '../../components/parts/txt';
-import BackupCard from '../../components/settings/backup_card';
-import {confirmRestore} from '../../components/settings/backup_list';
+import BackupCard from '../../components/backups/backup_card';
 import chooseExport from '../../components/settings/choose_export';
 import {chooseFolder} from '../../components/sheets/questions';
 import Screen from '../../components/shell/screen';
+import {midSentence, showMoment} from '../../rules/dates';
 import {INBOX} from '../../rules/templates';
+import {dotted, fileSize} from '../../rules/words';
 import layout from '../../theme/layout';
+import {sum} from '../../utils/lists';
 
 export default observer(function SettingsScreen({navigation}) {
   const store = useStore();
-  const {backups, folders, restores, settings, trash} = store;
+  const {archives, backups, folders, settings, trash} = store;
+  const {restoreFromFile} = useBackupActions();
+  const latest = backups.all?.find(it =>
+    ['automatic', 'manual'].includes(it.kind),
+  );
   const {data: trashCount} = useLibraryQuery(trash.count);
   useLibraryQuery(backups.list);
 
@@ -38,6 +45,54 @@ export default observer(function SettingsScreen({navigation}) {
   return (
     <Screen ruled>
       <ScrollView contentContainerStyle={layout.content}>
+        <SectionLabel title="Your data" />
+        <BackupCard />
+        <Group>
+          <Row
+            icon="shield"
+            label="Backup now"
+            title="Backup now"
+            detail={
+              latest
+                ? `Last backup ${midSentence(showMoment(latest.created_at, store.now()))}, checked`
+                : 'No backup yet'
+            }
+            trailing={false}
+            onPress={() => archives.backUpNow()}
+          />
+          <Row
+            icon="archive"
+            title="Backups on this phone"
+            value={
+              backups.all?.length &&
+              dotted(
+                backups.all.length,
+                fileSize(sum(backups.all.map(it => it.bytes))),
+              )
+            }
+            onPress={() => navigation.navigate('Backups')}
+          />
+          <Row
+            icon="restore"
+            title="Restore from file"
+            onPress={restoreFromFile}
+          />
+          <Row
+            icon="share"
+            title="Export"
+            onPress={() => chooseExport(store)}
+          />
+          <Row
+            icon="trash"
+            title="Trash"
+            value={trashCount}
+            onPress={() => navigation.navigate('Trash')}
+          />
+        </Group>
+        <Txt face="tiny" color="soft" style={styles.smallPrint}>
+          Backups are not encrypted. A folder on the phone itself does not
+          outlive the phone.
+        </Txt>
         <SectionLabel title="Capture" />
         <Group>
           <Row
@@ -52,32 +107,6 @@ export default observer(function SettingsScreen({navigation}) {
             detail="Create, add to and open notes"
             isOn={settings.voice_enabled}
             onChange={settings.setVoiceEnabled}
-          />
-        </Group>
-        <SectionLabel title="Your data" />
-        <BackupCard />
-        <Group>
-          <Row
-            icon="archive"
-            title="Backups on this phone"
-            value={backups.all?.length}
-            onPress={() => navigation.navigate('Backups')}
-          />
-          <Row
-            icon="restore"
-            title="Restore from file"
-            onPress={() => restores.fromFile(confirmRestore)}
-          />
-          <Row
-            icon="share"
-            title="Export"
-            onPress={() => chooseExport(store)}
-          />
-          <Row
-            icon="trash"
-            title="Trash"
-            value={trashCount}
-            onPress={() => navigation.navigate('Trash')}
           />
         </Group>
         <SectionLabel title="Privacy" />
@@ -103,4 +132,7 @@ export default observer(function SettingsScreen({navigation}) {
   );
 });
 
-const styles = StyleSheet.create({version: {marginTop: 24}});
+const styles = StyleSheet.create({
+  smallPrint: {marginTop: 8},
+  version: {marginTop: 24},
+});

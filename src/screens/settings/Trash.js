@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {useStore} from '../../components/app_context';
-import TrashItem from '../../components/cells/trash_item';
+import TrashItem, {GONE_FOR_GOOD} from '../../components/cells/trash_item';
 import Header from '../../components/header/header';
 import {useLibraryQuery} from '../../components/hooks/use_async';
 import useLibraryRefresh from '../../components/hooks/use_library_refresh';
@@ -28,7 +28,7 @@ export default observer(function TrashScreen() {
   async function empty() {
     const isSure = await confirm({
       title: 'Empty Trash?',
-      message: `${counted(count, 'item')} will go, with all history and attachments. This cannot be undone.`,
+      message: `${counted(count, 'item')} will go, with all history and attachments. ${GONE_FOR_GOOD}`,
       action: 'Empty Trash',
       isDestructive: true,
     });

@@ -11,8 +11,10 @@ import HistoryScreen from '../notes/History';
 import NoteScreen from '../notes/Note';
 import QuickNoteScreen from '../notes/QuickNote';
 import SearchScreen from '../search/Search';
+import BackupScreen from '../settings/Backup';
 import BackupsScreen from '../settings/Backups';
 import ErrorLogScreen from '../settings/ErrorLog';
+import FolderBackupsScreen from '../settings/FolderBackups';
 import RecoveryScreen from '../settings/Recovery';
 import SettingsScreen from '../settings/Settings';
 import TrashScreen from '../settings/Trash';
@@ -84,6 +86,7 @@ export default function MainStack({isReadable}) {
           />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Backups" component={BackupsScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="Trash" component={TrashScreen} />
         </>
       ) : (
@@ -93,6 +96,11 @@ export default function MainStack({isReadable}) {
           options={{title: 'Sheaf', headerLeft: undefined}}
         />
       )}
+      <Stack.Screen
+        name="FolderBackups"
+        component={FolderBackupsScreen}
+        navigationKey={String(isReadable)}
+      />
       <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
     </Stack.Navigator>
   );

@@ -145,9 +145,9 @@ export default types
         NOT_OPENED,
         function* ({file_name, mime_type, name}) {
           const path = attachmentPath(files, file_name);
-          if (!(yield files.exists(path))) {
+          if (!(yield self.root.repairs.ensureIntact(file_name))) {
             throw new Refusal(
-              'It is missing from this phone. A backup may have it.',
+              'It is damaged or missing, and no backup on this phone has it.',
             );
           }
           yield sharing.open(path, mime_type, name);
@@ -159,6 +159,7 @@ export default types
         const {mime_type} = self.attachments.find(
           it => it.file_name === fileName,
         );
+        yield self.root.repairs.ensureIntact(fileName);
         const data = yield files.readBase64(attachmentPath(files, fileName));
         return `data:${mime_type};base64,${data}`;
       }),

@@ -1,7 +1,8 @@
 import {types} from 'mobx-state-tree';
+import {causeOf} from '../../rules/refusal';
 import {isSame} from '../../utils/compare';
 import {byId} from '../../utils/lists';
-import {coalesced, createTaskQueue} from '../../utils/tasks';
+import {coalesced, createTaskQueue, noop} from '../../utils/tasks';
 import Store from '../Store';
 import {flow} from '../flow';
 
@@ -15,6 +16,7 @@ export default Store.named('Pages')
       types.enumeration(['loading', 'ready', 'failed']),
       'loading',
     ),
+    cause: types.maybeNull(types.string),
     page_size: 40,
     restarts: 0,
   })
@@ -33,11 +35,14 @@ export default Store.named('Pages')
     }
 
     return {
+      fetchPage: (cursor, limit) =>
+        self.root.library.read(sql => self.readPage(sql, cursor, limit)),
+
+      whenLoaded: () => enqueue(noop),
+
       load: flow(function* (cursor, limit, merge) {
         try {
-          const page = yield self.root.library.read(sql =>
-            self.readPage(sql, cursor, limit),
-          );
+          const page = yield self.fetchPage(cursor, limit);
           self.rows = merge(page.rows);
           self.cursor = page.cursor;
           self.status = 'ready';
@@ -50,6 +55,7 @@ export default Store.named('Pages')
       fail(error) {
         self.services.log.record('Reading a list', error);
         self.status = 'failed';
+        self.cause = causeOf(error);
       },
 
       /** Reads again as much as has been read so far. */

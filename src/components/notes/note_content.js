@@ -9,8 +9,8 @@ import TickBox from '../parts/tick_box';
 import Txt from '../parts/txt';
 import DocumentView from '../writing/document_view';
 
-/** The whole of an earlier version, for reading. */
-export default function VersionContent({
+/** A whole note, for reading only. */
+export default function NoteContent({
   title,
   values,
   tags,
