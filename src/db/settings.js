@@ -9,5 +9,5 @@ export const updateSettings = (sql, changes) =>
   sql`UPDATE settings SET ${assignments(changes)}`;
 
 /** Marks the library as changed since its last backup. */
-export const countChange = sql =>
-  sql`UPDATE settings SET change_count = change_count + 1`;
+export const countChange = (sql, now) => sql`UPDATE settings
+  SET change_count = change_count + 1, last_seen_at = coalesce(last_seen_at, ${now})`;

@@ -92,7 +92,7 @@ export async function recordVisit(sql, now) {
       await sql`UPDATE ${raw(table)} SET deleted_at = max(0, deleted_at + ${gap})
         WHERE abs(deleted_at - ${last}) < abs(deleted_at - ${now})`;
     }
-    await updateSettings(sql, {clock_jumped_at: now});
+    await sql`UPDATE settings SET clock_jumped_at = ${now}, last_copy_at = min(last_copy_at, ${now})`;
   }
   await updateSettings(sql, {last_seen_at: now});
 }

@@ -8,13 +8,21 @@ const segmentsOf = path => path.split('/').filter(Boolean);
 // Children are addressed through the tree's own document, not through the tree.
 const rootOf = tree => `${tree}/document/${tree.split('/').at(-1)}`;
 
+/** By the address that a name suggests, the one that a listing gave. */
+const listed = new Map();
+
+async function listDir(dir) {
+  const entries = await FileSystem.statDir(dir);
+  entries.forEach(it => listed.set(appendPath(dir, it.filename), it.path));
+  return entries;
+}
+
 /** On the phone's storage an address follows from a name. Elsewhere it must be looked up. */
 async function findChild(dir, name) {
-  const guess = appendPath(dir, name);
-  if (await FileSystem.exists(guess)) {
-    return guess;
-  }
-  return (await FileSystem.statDir(dir)).find(it => it.filename === name)?.path;
+  const guess = listed.get(appendPath(dir, name)) ?? appendPath(dir, name);
+  return (await FileSystem.exists(guess))
+    ? guess
+    : (await listDir(dir)).find(it => it.filename === name)?.path;
 }
 
 async function locate(tree, segments, {create = false} = {}) {
@@ -44,7 +52,7 @@ export default {
 
   async list(tree, path) {
     const dir = await locate(tree, segmentsOf(path));
-    return (dir ? await FileSystem.statDir(dir) : []).map(entry => ({
+    return (dir ? await listDir(dir) : []).map(entry => ({
       name: entry.filename,
       bytes: entry.size,
       is_dir: entry.type === 'directory',

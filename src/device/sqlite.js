@@ -84,7 +84,9 @@ export default {
 
   async putBack(dir) {
     closeCurrent();
-    await removeFolder(FOLDER);
-    await files.move(`${dir}/${FOLDER}`, `${PRIVATE_DIR}/${FOLDER}`);
+    if (await files.exists(`${dir}/${FOLDER}`)) {
+      await removeFolder(FOLDER);
+      await files.move(`${dir}/${FOLDER}`, `${PRIVATE_DIR}/${FOLDER}`);
+    }
   },
 };

@@ -3,10 +3,11 @@
 import {damaged, readManifest} from '../rules/backup_format';
 import {newestFirst, readBackupName} from '../rules/backup_names';
 import {outdatedBackups} from '../rules/backup_rotation';
+import {sliceForDay} from '../rules/dates';
 import {isStoredFileName} from '../rules/file_names';
 import {Refusal} from '../rules/refusal';
 import {newId} from '../utils/ids';
-import {sum} from '../utils/lists';
+import {chunk, sum} from '../utils/lists';
 import {gatherFiles, matchesName} from './attachments';
 import {backupPath} from './backups';
 import {
@@ -23,6 +24,9 @@ import {
 } from './snapshots';
 
 const INSTALL_DIR = /^Sheaf backups [a-f\d]{8}$/;
+
+const UPLOADS_AT_ONCE = 20;
+const RECHECKED_EACH_DAY = 20;
 
 export const newInstallDir = () => `Sheaf backups ${newId().slice(-8)}`;
 
@@ -109,24 +113,64 @@ export async function openRemoteSnapshot(services, {name, parts, remote}, dir) {
   return {...(await openSnapshot(services, dir, dir)), fetchFile};
 }
 
-/** Copies the `{name, bytes}` entries that are not there yet, and reads each back. */
-async function uploadMissing(files, folder, entries, from, to) {
+const arrivedWhole = async (folder, dir, name) =>
+  name.includes(await folder.sha256(`${dir}/${name}`));
+
+/**
+ * Copies the `{name, bytes}` entries that are not there yet, and reads each back.
+ * It also reads back the day's share of the others. Gives those that are damaged here.
+ */
+async function uploadMissing({clock, files}, folder, entries, from, to) {
   await folder.makeDir(to);
   const sizes = new Map((await folder.list(to)).map(it => [it.name, it.bytes]));
-  for (const {name, bytes} of entries) {
-    // A file that is only in the cloud has no size.
-    const isThere = [bytes, null].includes(sizes.get(name));
-    if (!isThere && (await matchesName(files, `${from}/${name}`, name))) {
+  const rechecked = new Set(
+    sliceForDay(entries, RECHECKED_EACH_DAY, clock.now()),
+  );
+  const damagedHere = [];
+  for (const some of chunk(entries, UPLOADS_AT_ONCE)) {
+    const sent = [];
+    for (const entry of some) {
+      const {name, bytes} = entry;
+      // A file that is only in the cloud has no size.
+      const hasItsSize = [bytes, null].includes(sizes.get(name));
+      if (
+        hasItsSize &&
+        (!rechecked.has(entry) || (await arrivedWhole(folder, to, name)))
+      ) {
+        continue;
+      }
+      if (!(await matchesName(files, `${from}/${name}`, name))) {
+        damagedHere.push(name);
+        continue;
+      }
       if (sizes.has(name)) {
         await folder.remove(`${to}/${name}`);
       }
       await folder.upload(`${to}/${name}`, `${from}/${name}`);
-      if (!name.includes(await folder.sha256(`${to}/${name}`))) {
-        await folder.remove(`${to}/${name}`);
+      sent.push(name);
+    }
+    for (const name of sent) {
+      if (!(await arrivedWhole(folder, to, name))) {
+        for (const unproven of sent.slice(sent.indexOf(name))) {
+          await folder.remove(`${to}/${unproven}`);
+        }
         throw new Refusal('A file did not arrive whole in the backup folder.');
       }
     }
   }
+  return damagedHere;
+}
+
+/** A phone cloned from this one starts with the same `dir`, and so shows up in it. */
+export async function hasOtherWriter(services, remote, ownBackups) {
+  const copied = readBackupName(remote.copied);
+  const entries = await connect(services, remote).list('');
+  return entries.some(
+    ({name}) =>
+      name !== remote.copied &&
+      readBackupName(name)?.serial > copied?.serial &&
+      !ownBackups.some(it => it.name === name),
+  );
 }
 
 export async function isInFolder(services, remote, {name}) {
@@ -136,7 +180,10 @@ export async function isInFolder(services, remote, {name}) {
   return !!(manifest && data);
 }
 
-/** Copies a snapshot and its attachments. Run again, it carries on where it stopped. */
+/**
+ * Copies a snapshot and its attachments, and gives any that are too damaged to copy.
+ * Run again, it carries on where it stopped.
+ */
 export async function copyToFolder(services, remote, backup) {
   const {files} = services;
   const folder = connect(services, remote);
@@ -146,8 +193,8 @@ export async function copyToFolder(services, remote, backup) {
   }
   const {attachments} = await readSnapshotManifest(files, dir);
   const stored = await listIfPresent(files, attachmentsDir(files));
-  await uploadMissing(
-    files,
+  const damagedHere = await uploadMissing(
+    services,
     folder,
     stored.filter(it => attachments[it.name]),
     attachmentsDir(files),
@@ -158,7 +205,8 @@ export async function copyToFolder(services, remote, backup) {
   const parts = [data, manifest].map(name =>
     entries.find(it => it.name === name),
   );
-  await uploadMissing(files, folder, parts, dir, backup.name);
+  await uploadMissing(services, folder, parts, dir, backup.name);
+  return damagedHere;
 }
 
 /** Deletes this install's outdated snapshots, and the files that only they used. */
@@ -166,6 +214,13 @@ export async function rotateFolder(services, remote, now, clockJumpedAt) {
   const folder = connect(services, remote);
   const snapshots = await listSnapshots(folder);
   const whole = snapshots.filter(it => !it.is_unfinished);
+  if (outdatedBackups(whole, now, clockJumpedAt).length > 0) {
+    for (const snapshot of whole) {
+      if (!(await arrivedWhole(folder, snapshot.name, snapshot.parts[1]))) {
+        snapshot.kind = 'damaged';
+      }
+    }
+  }
   const outdated = [
     ...snapshots.filter(it => it.is_unfinished),
     ...outdatedBackups(whole, now, clockJumpedAt),

@@ -20,8 +20,8 @@ const setAsideDirs = async files =>
   );
 
 async function putBack({files, sqlite}, dir) {
-  await removeIfPresent(files, `${dir}/${UNFINISHED}`);
   await sqlite.putBack(dir);
+  await removeIfPresent(files, `${dir}/${UNFINISHED}`);
   await removeIfPresent(files, `${dir}/${ATTACHMENT_LIST}`);
 }
 

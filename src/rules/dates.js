@@ -41,3 +41,10 @@ export const showMoment = (moment, now) =>
 /** A day or moment as it reads in the middle of a sentence. */
 export const midSentence = shown =>
   shown.replace(/^(Yesterday|Today|Tomorrow)/, day => day.toLowerCase());
+
+/** At most `size` of the items. Over successive days, each has its turn. */
+export const sliceForDay = (items, size, now) =>
+  items.filter(
+    (item, index) =>
+      (index + Math.floor(now / DAY)) % Math.ceil(items.length / size) === 0,
+  );

@@ -35,10 +35,13 @@ export default Store.named('Backups')
       );
     },
 
+    /** Once a day, and again if that day's backup has under half of the notes. */
     isDue() {
-      const {changed_since_backup, last_daily_on} = self.root.settings;
+      const {folders, settings} = self.root;
       return (
-        changed_since_backup && last_daily_on !== toCalendarDate(self.now())
+        settings.changed_since_backup &&
+        (settings.last_daily_on !== toCalendarDate(self.now()) ||
+          folders.note_count > 2 * settings.backed_up_note_count)
       );
     },
   }))
@@ -56,6 +59,7 @@ export default Store.named('Backups')
         last_backup_at: backup.created_at,
         last_daily_on: toCalendarDate(backup.created_at),
         backed_up_change_count: backup.change_count,
+        backed_up_note_count: backup.notes,
       });
     });
 

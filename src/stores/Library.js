@@ -49,7 +49,7 @@ export default Store.named('Library')
         const unsaved = scope || irreversible ? [] : idsOf(notes.failing);
         const before = yield readNotes(sql, unsaved);
         if (scope !== 'phone') {
-          yield countChange(sql);
+          yield countChange(sql, self.now());
         }
         const result = yield job(sql, self.now());
         if (!isSame(before, yield readNotes(sql, unsaved))) {

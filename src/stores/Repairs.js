@@ -5,13 +5,13 @@ import {repairFromFolder} from '../files/backup_folder';
 import {listBackups} from '../files/backups';
 import {openBackup} from '../files/open_backup';
 import {DamagedBackup} from '../rules/backup_format';
-import {DAY, toCalendarDate} from '../rules/dates';
+import {sliceForDay, toCalendarDate} from '../rules/dates';
 import {DAMAGED_DATABASE, Refusal} from '../rules/refusal';
 import {unique} from '../utils/lists';
 import Store from './Store';
 import {attempt, flow} from './flow';
 
-const FILES_CHECKED_EACH_DAY = 500;
+const FILES_CHECKED_EACH_DAY = 200;
 
 const describeNoteDamage = ({label, is_history}) =>
   is_history
@@ -62,11 +62,11 @@ export default Store.named('Repairs').actions(self => {
     }),
 
     /** Checks attachments, by default all. Call it while holding the files lock. */
-    repairFiles: flow(function* (isWanted = () => true) {
+    repairFiles: flow(function* (choose = all => all) {
       const {library, settings} = self.root;
       const titles = yield library.read(readAttachmentNames);
       const broken = [];
-      for (const name of Object.keys(titles).filter(isWanted)) {
+      for (const name of choose(Object.keys(titles))) {
         if (!(yield isIntact(files, name))) {
           broken.push(name);
         }
@@ -111,13 +111,14 @@ export default Store.named('Repairs').actions(self => {
     checkFilesDaily: flow(function* () {
       const {jobs, settings} = self.root;
       const today = toCalendarDate(self.now());
-      const isTodays = (name, index, all) =>
-        (index + Math.floor(self.now() / DAY)) %
-          Math.ceil(all.length / FILES_CHECKED_EACH_DAY) ===
-        0;
+
       if (settings.last_checked_on !== today) {
-        yield jobs.run(null, () => self.repairFiles(isTodays));
         yield settings.update({last_checked_on: today});
+        yield jobs.run(null, () =>
+          self.repairFiles(all =>
+            sliceForDay(all, FILES_CHECKED_EACH_DAY, self.now()),
+          ),
+        );
       }
     }),
 
@@ -127,7 +128,7 @@ export default Store.named('Repairs').actions(self => {
         return true;
       }
       yield self.root.jobs.run(null, () =>
-        self.repairFiles(name => name === fileName),
+        self.repairFiles(all => all.filter(name => name === fileName)),
       );
       return yield isIntact(files, fileName);
     }),

@@ -64,7 +64,7 @@ export default Store.named('Restores').actions(self => {
         yield library.replaceDamaged(job);
       }
     } catch (error) {
-      if (safety?.is_sound) {
+      if (safety?.is_sound && safety.change_count === settings.change_count) {
         yield discard(self.services, backupPath(files, safety));
       }
       throw error;
@@ -72,7 +72,7 @@ export default Store.named('Restores').actions(self => {
     return safety;
   });
 
-  const restoreOpened = flow(function* (opened, confirm, report) {
+  const restoreOpened = flow(function* (opened, confirm, report, isUndo) {
     const {backups, diagnostics, jobs, library, toasts, undo} = self.root;
     const {created_at, counts, attachments} = opened;
     jobs.startStep('Checking attachments');
@@ -98,26 +98,34 @@ export default Store.named('Restores').actions(self => {
     }
     jobs.startStep('Restoring');
     const safety = yield replace(opened, store, report);
-    const message = `Restored ${counted(counts.notes, 'note')}`;
+    const notes = counted(counts.notes, 'note');
+    const message = isUndo
+      ? `Restore undone: you have ${notes} again`
+      : `Restored ${notes}`;
     diagnostics.record({name: 'backup_restored', count: counts.notes});
     yield backups.list().catch(log.recorder('Listing backups'));
-    if (safety) {
-      undo.offer(message, () => restore(safety, () => true), {
-        label: 'Undo restore',
-        failure: FAILED,
-      });
+    if (safety && !isUndo) {
+      undo.offer(
+        message,
+        () =>
+          restore(safety, summary => safety.is_sound || confirm(summary), true),
+        {
+          label: 'Undo restore',
+          failure: FAILED,
+        },
+      );
     } else {
       toasts.show({message});
     }
     return true;
   });
 
-  const restore = (backup, confirm) =>
+  const restore = (backup, confirm, isUndo) =>
     self.root.jobs.run(
       'Checking the backup',
       flow(function* (report) {
         const opened = yield openBackup(self.services, backup, report);
-        return yield restoreOpened(opened, confirm, report).finally(
+        return yield restoreOpened(opened, confirm, report, isUndo).finally(
           opened.close,
         );
       }),

@@ -23,7 +23,10 @@ export default Store.named('Settings')
         name: types.string,
         dir: types.string,
         /** The name of the last snapshot that was copied whole. */
-        copied: types.string,
+        copied: '',
+        copied_on: '',
+        /** Why copying is failing, in words for the user. */
+        failure: types.maybeNull(types.string),
       }),
     ),
     /** Sentences about damage that the user has yet to dismiss. */
@@ -35,6 +38,7 @@ export default Store.named('Settings')
     clock_jumped_at: types.maybeNull(types.integer),
     change_count: 0,
     backed_up_change_count: 0,
+    backed_up_note_count: 0,
     copied_change_count: types.maybeNull(types.integer),
     reminder_change_count: 0,
   })

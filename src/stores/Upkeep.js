@@ -114,7 +114,8 @@ export default Store.named('Upkeep').actions(self => {
       yield notes.saveAll();
       activity.markIdle();
       if (backups.isDue()) {
-        yield self.run();
+        yield backups.backUp();
+        yield self.root.backup_folder.sync();
       }
     }),
 
@@ -145,12 +146,12 @@ export default Store.named('Upkeep').actions(self => {
         backups.backUp,
         self.checkClock,
         reminders.sync,
-        backup_folder.sync,
-        repairs.checkFilesDaily,
-        backups.rotate,
         purgeOnceBackedUp,
+        backups.rotate,
         () => library.change(forgetOldRecords, {scope: 'phone'}),
         self.sweep,
+        backup_folder.sync,
+        repairs.checkFilesDaily,
       ]) {
         if (mayWait) {
           yield activity.whenIdle();

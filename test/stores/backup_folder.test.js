@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import {DAY} from '../../src/rules/dates';
 import {unique} from '../../src/utils/lists';
-import {launchedPhone} from '../support/phone';
+import {flipBitInFile} from '../support/damage';
+import {createPhone, launchedPhone} from '../support/phone';
 import {
   attach,
   everything,
@@ -116,3 +117,29 @@ test.each([
     expect(backups.status()).toBe('safe');
   },
 );
+
+test('a file that has rotted in the folder is sent again', async () => {
+  await phone.store.backup_folder.choose();
+  const paths = listing()
+    .filter(it => /\.(png|zip)$/.test(it))
+    .map(it => `${outside}/${it}`);
+  const contents = () => paths.map(path => fs.readFileSync(path));
+  const before = contents();
+  paths.forEach(flipBitInFile);
+  phone.passTime(DAY);
+  await upkeep(phone);
+  expect(contents()).toEqual(before);
+});
+
+test('a phone cloned from another moves to a folder of its own', async () => {
+  await phone.store.backup_folder.choose();
+  const clone = createPhone({outside});
+  clone.sqlite.load(phone.sqlite.dump());
+  fs.cpSync(`${phone.home}/documents`, `${clone.home}/documents`, {
+    recursive: true,
+  });
+  await clone.launch();
+  await nextDay();
+  await nextDay(clone);
+  expect(fs.readdirSync(outside)).toHaveLength(2);
+});

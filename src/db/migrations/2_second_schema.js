@@ -7,6 +7,7 @@ export default [
   ...[
     'trashed_default_id TEXT REFERENCES folders ON DELETE SET NULL',
     'last_daily_on TEXT',
+    'backed_up_note_count INTEGER NOT NULL DEFAULT 0',
     'last_checked_on TEXT',
     'copied_change_count INTEGER',
     'backup_folder TEXT',
