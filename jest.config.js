@@ -1,10 +1,22 @@
+const ES_MODULES = [
+  'character-entities',
+  'country-to-currency',
+  'decode-named-character-reference',
+  'dom.*',
+  'entities',
+  'htmlparser2',
+  'longest-streak',
+  '(mdast|micromark|unist)-util-.*',
+  'uuid',
+  'zwitch',
+];
+
 module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.js'],
   testEnvironment: '<rootDir>/test/support/environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
-  transformIgnorePatterns: [
-    '/node_modules/(?!(uuid|entities|country-to-currency)/)',
-  ],
+  // These are published only as ES modules.
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')})/)`],
   testTimeout: 120000,
 };

@@ -1,3 +1,5 @@
+import {readNote} from '../src/db/notes';
+import {plainText} from '../src/rules/writing/document';
 import {loadLargeLibrary} from './library/large';
 
 /** What the desk's panel, the tests and the benchmarks can do to the phone. */
@@ -23,6 +25,14 @@ export default function createControls(store, disk) {
     async idle() {
       await store.locks.take('writes', () => {});
       await (store.library.status === 'ready' && store.library.read(() => {}));
+    },
+
+    async storedWriting() {
+      await store.notes.saveAll();
+      const note = await store.library.read(sql =>
+        readNote(sql, store.notes.all.at(-1).id),
+      );
+      return plainText(note?.body ?? {});
     },
 
     async reset() {

@@ -6,8 +6,8 @@ import {
   linkSource,
 } from '../../src/rules/checklists/sources';
 import {DAY, MINUTE, toCalendarDate} from '../../src/rules/dates';
-import {appendImages} from '../../src/rules/document';
 import {INBOX as INBOX_FOLDER} from '../../src/rules/templates';
+import {appendImages} from '../../src/rules/writing/images';
 import {newId} from '../../src/utils/ids';
 import attachHills from './picture';
 import {

@@ -8,11 +8,14 @@ const chooseFiles = attributes =>
     input.click();
   });
 
-async function download(disk, path, name, type) {
-  const href = URL.createObjectURL(new Blob([await disk.read(path)], {type}));
+function downloadBlob(blob, name) {
+  const href = URL.createObjectURL(blob);
   Object.assign(document.createElement('a'), {href, download: name}).click();
   return true;
 }
+
+const download = async (disk, path, name, type) =>
+  downloadBlob(new Blob([await disk.read(path)], {type}), name);
 
 export function createPickers(disk, files) {
   async function copyIn(file) {
@@ -23,6 +26,12 @@ export function createPickers(disk, files) {
       name: file.name,
       mime_type: file.type || 'application/octet-stream',
       bytes: file.size,
+      is_damaged:
+        file.type.startsWith('image/') &&
+        (await createImageBitmap(file).then(
+          () => false,
+          () => true,
+        )),
     };
   }
   const pick = async attributes =>
@@ -36,5 +45,6 @@ export function createPickers(disk, files) {
 
 export const createSharing = disk => ({
   share: (path, type) => download(disk, path, path.split('/').at(-1), type),
+  shareText: async text => downloadBlob(new Blob([text]), 'Shared text.txt'),
   open: (path, type, name) => download(disk, path, name, type),
 });

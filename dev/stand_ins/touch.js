@@ -27,7 +27,10 @@ document.addEventListener(
 // Tapping a control leaves the cursor in the input.
 document.addEventListener(
   'mousedown',
-  event => event.target.closest(CONTROLS) && event.preventDefault(),
+  event =>
+    event.target.closest(CONTROLS) &&
+    !event.target.matches('input') &&
+    event.preventDefault(),
   {capture: true},
 );
 

@@ -1,4 +1,4 @@
-import {withCleanBody} from '../rules/clean_document';
+import {withCleanBody} from '../rules/writing/clean';
 import {salvageNote} from '../rules/salvage';
 import {CONTENT_PARTS} from '../rules/schemas/note';
 import {idsOf} from '../utils/lists';

@@ -1,6 +1,5 @@
 import {cutLinks, linkedNoteIds} from '../rules/checklists/sources';
 import {CONTENT_PARTS} from '../rules/schemas/note';
-import {longerOf, versionsDue} from '../rules/versions';
 import {isSame} from '../utils/compare';
 import {pick} from '../utils/lists';
 import {adoptInbox, ensureDefaultFolder, isLiveFolder} from './folders';
@@ -9,7 +8,7 @@ import {insertNotes, readNote, updateNote} from './notes';
 import {indexEditedNote} from './search_index';
 import {trashNotes} from './trash';
 import {placeAndStoreFields} from './values';
-import {listVersions, takeVersions} from './versions';
+import {listVersions, takeVersions, takeVersionsBefore} from './versions';
 
 /** A note may have been open while its folder or fields changed. */
 async function withCurrentFolder(sql, note, now) {
@@ -26,10 +25,10 @@ async function withCurrentFolder(sql, note, now) {
 
 /**
  * Saves the named parts of an open note. Without `is_edit`, as for a pin, neither
- * its date nor its history changes. Gives the `note` as stored, and the `longest`
- * that it has been since its last version, to be handed back at the next save.
+ * its date nor its history changes. Gives the `note` as stored, and the `sitting`
+ * to be handed back at the next save.
  */
-export async function saveNote(sql, note, {parts, is_edit, longest}, now) {
+export async function saveNote(sql, note, {parts, is_edit, sitting}, now) {
   const stored = await readNote(sql, note.id);
   if (!stored) {
     const live = {...note, deleted_at: null, trashed_with_folder: false};
@@ -38,7 +37,7 @@ export async function saveNote(sql, note, {parts, is_edit, longest}, now) {
     await insertNotes(sql, [{...fresh, ...times}], now);
     await indexEditedNote(sql, note.id);
     await adoptInbox(sql, fresh.folder_id);
-    return {note: fresh};
+    return {note: fresh, sitting};
   }
   const changed = parts.filter(part => !isSame(stored[part], note[part]));
   let next = {...stored, ...pick(note, changed)};
@@ -47,29 +46,22 @@ export async function saveNote(sql, note, {parts, is_edit, longest}, now) {
     changed.push('values');
   }
   const hasNewContent = changed.some(part => CONTENT_PARTS.includes(part));
-  let longestSoFar = longerOf(stored, longest);
   if (hasNewContent && is_edit) {
-    for (const [earlier, reason] of versionsDue(
-      stored,
-      longestSoFar,
-      next,
-      now,
-    )) {
-      await takeVersions(sql, [earlier], reason, now);
-      next.versioned_at = now;
-      longestSoFar = undefined;
-    }
+    const history = await takeVersionsBefore(sql, stored, next, sitting, now);
+    sitting = history.sitting;
+    next.versioned_at = history.took_any ? now : next.versioned_at;
     next.updated_at = now;
   }
   await updateNote(sql, next, [...new Set(changed)], now);
   if (hasNewContent) {
     await indexEditedNote(sql, note.id, {is_newest: is_edit});
   }
-  return {note: next, longest: longestSoFar};
+  return {note: next, sitting};
 }
 
 /** Drops a new note that was left blank. If it has a history, Trash keeps it. */
 export async function discardNote(sql, id, now) {
+  await sql`UPDATE settings SET blank_note_id = NULL WHERE blank_note_id = ${id}`;
   if ((await listVersions(sql, id)).length > 0) {
     await trashNotes(sql, [id], now);
   } else {

@@ -2,8 +2,8 @@
 import {checkFitsInBackup} from '../rules/backup_format';
 import {progressOf} from '../rules/checklists/rows';
 import {linkedNoteIds} from '../rules/checklists/sources';
-import {withCleanBody} from '../rules/clean_document';
-import {plainText} from '../rules/document';
+import {withCleanBody} from '../rules/writing/clean';
+import {plainText} from '../rules/writing/document';
 import {fold} from '../rules/folding';
 import {checkLimit} from '../rules/limits';
 import {describeNote, linesOf} from '../rules/notes';

@@ -1,11 +1,18 @@
-import {withCleanBody} from '../rules/clean_document';
+import {withCleanBody} from '../rules/writing/clean';
 import {hasContent} from '../rules/notes';
 import {CONTENT_PARTS} from '../rules/schemas/note';
-import {checkRecords} from '../rules/schemas/records';
+import {checkRecords, isValid} from '../rules/schemas/records';
 import {UPGRADES, upgradeRecord} from '../rules/upgrades';
-import {VERSIONS_KEPT} from '../rules/versions';
+import {
+  REMOVALS_KEPT_FROM_A_SITTING,
+  VERSIONS_KEPT,
+  findRemoval,
+  holdsRemoval,
+  isVersionDue,
+  longerOf,
+} from '../rules/versions';
 import {newId} from '../utils/ids';
-import {idsOf, pick} from '../utils/lists';
+import {idsOf, pick, unique, without} from '../utils/lists';
 import {BATCH_SIZE, inPages} from './batches';
 import {insertRows, oneOf, upsertRows} from './statements';
 
@@ -54,6 +61,53 @@ export async function takeVersions(sql, notes, reason, now) {
       SELECT seq, row_number() OVER (PARTITION BY note_id ORDER BY seq DESC) AS age
       FROM versions WHERE note_id IN ${ids}
     ) WHERE age > ${VERSIONS_KEPT})`;
+}
+
+async function isInHistory(sql, noteId, removal) {
+  for (const {seq} of (await listVersions(sql, noteId)).slice(
+    0,
+    VERSIONS_KEPT / 2,
+  )) {
+    const [{content}] = await readVersions(sql, [seq]);
+    if (isValid('version', {content}) && holdsRemoval(content, removal)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/**
+ * Takes the versions that are due before an edit, and says if it `took_any`.
+ * `sitting` carries on from one save to the next: the `longest` that the note has
+ * been since its last version, and the versions taken for `removals`.
+ */
+export async function takeVersionsBefore(sql, stored, edited, sitting, now) {
+  const longest = longerOf(stored, sitting.longest);
+  let {removals = []} = sitting;
+  let took_any = false;
+  for (const earlier of unique([longest, stored])) {
+    const removal = findRemoval(earlier, edited);
+    if (removal && !(await isInHistory(sql, stored.id, removal))) {
+      if (removals.length >= REMOVALS_KEPT_FROM_A_SITTING) {
+        // The first holds the note as it was opened.
+        const [smallest] = removals.slice(1).sort((a, b) => a.size - b.size);
+        await sql`DELETE FROM versions WHERE note_id = ${stored.id} AND id = ${smallest.id}`;
+        removals = without(removals, smallest.id);
+      }
+      await takeVersions(sql, [earlier], 'removal', now);
+      const [{id}] = await listVersions(sql, stored.id);
+      removals = [...removals, {id, size: removal.size}];
+      took_any = true;
+    }
+  }
+  if (!took_any && isVersionDue(stored, now)) {
+    await takeVersions(sql, [stored], 'edit', now);
+    took_any = true;
+  }
+  return {
+    took_any,
+    sitting: {longest: took_any ? undefined : longest, removals},
+  };
 }
 
 /** A note's versions, newest first, without their content. */

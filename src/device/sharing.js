@@ -12,6 +12,10 @@ export default {
     });
   },
 
+  async shareText(message) {
+    await Share.open({message, failOnCancel: false});
+  },
+
   async open(path, mimeType, name) {
     const uri = toFileUri(await namedCopy(path, name));
     await viewDocument({uri, mimeType, headerTitle: name});

@@ -36,6 +36,12 @@ export async function describeAttachment(files, picked, inline) {
   if (problem) {
     throw new Refusal(`“${name}” is ${fileSize(bytes)}. ${problem}`);
   }
+  if (picked.error) {
+    throw picked.error;
+  }
+  if (inline && picked.is_damaged) {
+    throw new Refusal(`“${name}” is damaged, and cannot be shown.`);
+  }
   const sha256 = await files.sha256(path);
   const file_name = storedFileName(sha256, name);
   return {id: newId(), file_name, name, mime_type, bytes, sha256, inline};

@@ -7,7 +7,7 @@ import {linkedNoteIds, withLinkLabels} from '../rules/checklists/sources';
 import {csvHeader, csvRows} from '../rules/csv';
 import {errorReport} from '../rules/error_reports';
 import {safeFileName, splitExtension} from '../rules/file_names';
-import {noteToMarkdown} from '../rules/markdown';
+import {noteToMarkdown} from '../rules/markdown/note';
 import {labelOf} from '../rules/notes';
 import {numberRepeats} from '../rules/text';
 import {sum} from '../utils/lists';
@@ -53,7 +53,7 @@ async function readForExport(sql, ids) {
 }
 
 /** Returns a function that writes notes into `dir`, each under a name of its own. */
-function markdownWriter(files, dir, folder) {
+function markdownWriter(files, dir, folder, missing) {
   const noteName = numberRepeats();
   const fileName = numberRepeats();
   const paths = new Map();
@@ -72,6 +72,9 @@ function markdownWriter(files, dir, folder) {
   return async note => {
     for (const attachment of note.attachments) {
       await copyAttachment(attachment);
+      if (!paths.has(attachment.file_name)) {
+        missing.push(`${attachment.name} in ${labelOf(note)}`);
+      }
     }
     const path = `${dir}/${noteName(safeFileName(labelOf(note)))}.md`;
     await files.writeText(path, noteToMarkdown(note, folder, paths));
@@ -82,12 +85,13 @@ function markdownWriter(files, dir, folder) {
 async function zipped({files, zip}, name, fill) {
   const dir = newScratchPath(files);
   await files.makeDir(dir);
-  await fill(dir);
+  const missing = [];
+  await fill(dir, missing);
   const path = await outputPath(files, name, '.zip');
   await zip.pack(dir, path);
   // iOS does not report a failed write, but an archive cut short will not open.
   await zip.unpackedSize(path);
-  return {path, mime_type: 'application/zip'};
+  return {path, mime_type: 'application/zip', missing};
 }
 
 /** One Markdown file, or a zip of it with its attachments. */
@@ -95,8 +99,8 @@ export async function exportNote(services, db, id, folder) {
   const {files} = services;
   const [note] = await db.read(sql => readForExport(sql, [id]));
   if (note.attachments.length > 0) {
-    return zipped(services, labelOf(note), dir =>
-      markdownWriter(files, dir, folder)(note),
+    return zipped(services, labelOf(note), (dir, missing) =>
+      markdownWriter(files, dir, folder, missing)(note),
     );
   }
   const path = await outputPath(files, labelOf(note), '.md');
@@ -109,10 +113,10 @@ export function exportFolders(services, db, name, folders, onProgress) {
   const total = sum(folders.map(folder => folder.note_count));
   const dirName = numberRepeats();
   let done = 0;
-  return zipped(services, name, async root => {
+  return zipped(services, name, async (root, missing) => {
     for (const folder of folders) {
       const dir = `${root}/${dirName(safeFileName(folder.name))}`;
-      const write = markdownWriter(services.files, dir, folder);
+      const write = markdownWriter(services.files, dir, folder, missing);
       await services.files.makeDir(dir);
       // In order of id, neighbours are stored together.
       const ids = (

@@ -1,3 +1,4 @@
+import {discardNote} from '../db/note_saves';
 import {openDatabase} from '../db/open';
 import {readSettings} from '../db/settings';
 import {Refusal} from '../rules/refusal';
@@ -6,7 +7,13 @@ import {hadLibrary, undoUnfinishedSetAside} from './set_aside';
 /** Opens the database, but never an empty one in place of notes that were here. */
 export async function openLibrary(services, whileUpgrading) {
   const db = await openDatabase(services, whileUpgrading);
-  const isNew = (await db.read(readSettings)).change_count === 0;
+  const {blank_note_id, change_count} = await db.read(readSettings);
+  const isNew = change_count === 0;
+  if (blank_note_id) {
+    await db
+      .write(sql => discardNote(sql, blank_note_id, services.clock.now()))
+      .catch(services.log.recorder('Discarding a blank note'));
+  }
   if (!isNew || !(await hadLibrary(services.files))) {
     return db;
   }

@@ -2,7 +2,7 @@
 import {diffArrays, diffLines, diffWordsWithSpace} from 'diff';
 import {isSame} from '../utils/compare';
 import {unique} from '../utils/lists';
-import {plainText} from './document';
+import {plainText} from './writing/document';
 import {capitalised, counted, listed} from './words';
 
 // Past this many edits a diff is slow to find and no help to read.

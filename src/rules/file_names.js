@@ -1,3 +1,4 @@
+import {newId} from '../utils/ids';
 import {cut, tidy} from './text';
 
 const FORBIDDEN = /[<>:"/\\|?*#%\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
@@ -32,3 +33,18 @@ export const isStoredFileName = name =>
 
 export const isPicture = ({mime_type}) =>
   /^image\/(jpeg|png|gif|webp)$/.test(mime_type);
+
+/** The attachment for a stored picture of which only the file name is known. */
+export function imageAttachment(file_name) {
+  const [sha256, extension] = splitExtension(file_name);
+  const type = extension.match(/png|gif|webp/)?.[0] ?? 'jpeg';
+  return {
+    id: newId(),
+    file_name,
+    name: `Photo${extension}`,
+    mime_type: `image/${type}`,
+    bytes: 0,
+    sha256,
+    inline: true,
+  };
+}

@@ -49,12 +49,14 @@ function foldWithOffsets(text) {
   let folded = '';
   let offset = 0;
   for (const piece of text.match(PLAIN_RUN_OR_LETTER) ?? []) {
-    pieces.push({piece, offset, at: folded.length});
+    const source = {piece, offset, at: folded.length};
     folded += fold(piece);
+    pieces.length = folded.length;
+    pieces.fill(source, source.at);
     offset += piece.length;
   }
   function spanAt(index) {
-    const {piece, offset: from, at} = pieces.findLast(it => it.at <= index);
+    const {piece, offset: from, at} = pieces[index];
     return NOT_ASCII.test(piece)
       ? [from, from + piece.length]
       : [from + index - at, from + index - at + 1];
@@ -65,9 +67,21 @@ function foldWithOffsets(text) {
   };
 }
 
-/** Splits text into `{text, marked}` runs, marking each of the folded words. */
-export function markWords(text, words) {
-  const {folded, original} = foldWithOffsets(text);
+/** The `[start, end]` in the text of each occurrence of the folded words, in order. */
+export function matchRanges(text, words) {
+  let lineStart = 0;
+  return text.split('\n').flatMap(line => {
+    const offset = lineStart;
+    lineStart += line.length + 1;
+    return rangesInLine(line, words).map(range => range.map(at => at + offset));
+  });
+}
+
+function rangesInLine(line, words) {
+  if (!words.some(word => fold(line).includes(word))) {
+    return [];
+  }
+  const {folded, original} = foldWithOffsets(line);
   const ranges = [];
   for (const word of words) {
     let at = folded.indexOf(word);
@@ -76,6 +90,11 @@ export function markWords(text, words) {
       at = folded.indexOf(word, at + word.length);
     }
   }
+  return ranges.sort((a, b) => a[0] - b[0]);
+}
+
+/** Splits text into `{text, marked}` runs, marking each of the folded words. */
+export function markWords(text, words) {
   const runs = [];
   let done = 0;
   const extendTo = (end, marked) => {
@@ -85,7 +104,7 @@ export function markWords(text, words) {
       done = end;
     }
   };
-  for (const [start, end] of ranges.sort((a, b) => a[0] - b[0])) {
+  for (const [start, end] of matchRanges(text, words)) {
     extendTo(start, false);
     extendTo(end, true);
   }

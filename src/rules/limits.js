@@ -11,6 +11,7 @@ const LIMITS = {
   name: [60, 'A name can be up to 60 characters.'],
   query: [500, 'A search can be up to 500 characters.'],
   short_text: [10000, 'A value or an item can be up to 10,000 characters.'],
+  tags: [200, 'A note can have up to 200 tags.'],
   title: [500, 'A title can be up to 500 characters.'],
   writing: [1000000, 'A note can hold up to 1,000,000 characters.'],
 };

@@ -2,8 +2,8 @@ import {newId} from '../utils/ids';
 
 import {newChecklist} from './checklists/lines';
 import {INGREDIENTS} from './checklists/sources';
-import {cleanDocument} from './clean_document';
-import {EMPTY_DOCUMENT, imagesIn, plainText} from './document';
+import {cleanDocument} from './writing/clean';
+import {EMPTY_DOCUMENT, imagesIn, plainText} from './writing/document';
 import {cut, isBlank, tidy} from './text';
 
 const LABEL_LENGTH = 120;

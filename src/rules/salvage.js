@@ -1,5 +1,5 @@
 // What can still be had from stored JSON that has been damaged.
-import {documentFromText} from './document';
+import {documentFromText} from './writing/document';
 import {isValid} from './schemas/records';
 
 const unescaped = text => text.replace(/\\(["\\])/g, '$1');

@@ -42,3 +42,36 @@ export function numberRepeats(reserved = []) {
     return free;
   };
 }
+
+const isLowSurrogate = unit => unit >= '\udc00' && unit <= '\udfff';
+
+// Comparing slices is native, where a loop over characters is slow on a phone.
+function sharedLength(most, isShared) {
+  let [low, high] = [0, most];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    [low, high] = isShared(low, middle) ? [middle, high] : [low, middle - 1];
+  }
+  return low;
+}
+
+/** The one edit that turns `before` into `after`: `text` replaces `start` to `end`. */
+export function textEdit(before, after) {
+  const most = Math.min(before.length, after.length);
+  const fromEnd = (text, a, b) => text.slice(text.length - b, text.length - a);
+  let start = sharedLength(
+    most,
+    (a, b) => before.slice(a, b) === after.slice(a, b),
+  );
+  start -= Number(start > 0 && isLowSurrogate(before[start]));
+  let tail = sharedLength(
+    most - start,
+    (a, b) => fromEnd(before, a, b) === fromEnd(after, a, b),
+  );
+  tail -= Number(tail > 0 && isLowSurrogate(before[before.length - tail]));
+  return {
+    start,
+    end: before.length - tail,
+    text: after.slice(start, after.length - tail),
+  };
+}

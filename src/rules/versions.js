@@ -1,73 +1,90 @@
+import {runsOf} from '../utils/lists';
 import {MINUTE} from './dates';
-import {plainText} from './document';
-import {linesOf} from './notes';
+import {limitOf} from './limits';
+import {textEdit, tidy} from './text';
+import {plainText} from './writing/document';
 
 export const VERSIONS_KEPT = 50;
+export const REMOVALS_KEPT_FROM_A_SITTING = 10;
 const VERSION_INTERVAL = 5 * MINUTE;
-const WORTH_GUARDING = 200;
+const ALWAYS_GUARDED = 100;
+const NEVER_GUARDED_UNDER = 20;
 
-const textOf = note =>
+const listText = block => block.lines.map(line => line.text).join('\n');
+
+const wholeText = note =>
   [
     note.title,
-    ...note.values.map(value => String(value.data)),
+    ...note.tags,
+    ...note.values.map(it => String(it.data)),
     plainText(note.body),
-    ...linesOf(note).map(line => line.text),
+    ...note.checklists.flatMap(it => [it.title, listText(it)]),
   ]
     .filter(Boolean)
     .join('\n');
 
-// Two texts in one language share many words, but few pairs of them.
-const wordPairs = text =>
-  text.split(/\s+/).map((word, at, words) => `${words[at - 1]} ${word}`);
-
-/** The parts of two texts between what they share at the start and the end. */
-function differingMiddles(a, b) {
-  const most = Math.min(a.length, b.length);
-  let [start, end] = [0, 0];
-  while (start < most && a[start] === b[start]) {
-    start += 1;
-  }
-  while (start + end < most && a.at(-1 - end) === b.at(-1 - end)) {
-    end += 1;
-  }
-  return [a, b].map(text => text.slice(start, text.length - end));
+/** The runs of words that are in `before` and not in `after`, even somewhere else. */
+function lostRuns(before, after) {
+  const {start, end, text} = textEdit(before, after);
+  const wordsOfText = part => part.split(/\s+/).filter(Boolean);
+  const [gone, come] = [before.slice(start, end), text].map(wordsOfText);
+  // Two texts in one language share many words, but few pairs of them.
+  const pairs = new Set(come.map((word, at) => `${word} ${come[at + 1]}`));
+  const isKept = at =>
+    pairs.has(`${gone[at - 1]} ${gone[at]}`) ||
+    pairs.has(`${gone[at]} ${gone[at + 1]}`);
+  return runsOf([...gone.keys()], isKept)
+    .filter(([first]) => !isKept(first))
+    .map(run => run.map(at => gone[at]).join(' '))
+    .filter(run => run.length < NEVER_GUARDED_UNDER || !text.includes(run));
 }
 
-/** Whether most of a note has gone, erased or pasted over. */
-function losesMost(earlier, edited) {
-  const before = textOf(earlier);
-  const [gone, come] = differingMiddles(before, textOf(edited));
-  if (before.length < WORTH_GUARDING || gone.length <= before.length / 2) {
-    return false;
-  }
-  const [pairs, remaining] = [wordPairs(gone), new Set(wordPairs(come))];
-  const keptFraction =
-    pairs.filter(pair => remaining.has(pair)).length / pairs.length;
+const lengthOf = runs => runs.join(' ').length;
+
+function losesMost(before, after) {
+  const lost = lengthOf(lostRuns(before, after));
+  return lost >= NEVER_GUARDED_UNDER && lost > tidy(before).length / 2;
+}
+
+const fileNamesOf = note => note.attachments.map(it => it.file_name);
+
+/** What an edit removes, `{runs, files, size}`, if that is worth a version. */
+export function findRemoval(earlier, edited) {
+  const files = fileNamesOf(earlier).filter(
+    name => !fileNamesOf(edited).includes(name),
+  );
+  const runs = lostRuns(wholeText(earlier), wholeText(edited));
+  const lists = new Map(edited.checklists.map(block => [block.id, block]));
+  const isLarge =
+    lengthOf(runs) >= ALWAYS_GUARDED ||
+    (lengthOf(runs) >= NEVER_GUARDED_UNDER &&
+      (losesMost(plainText(earlier.body), plainText(edited.body)) ||
+        earlier.checklists.some(it =>
+          losesMost(listText(it), listText(lists.get(it.id) ?? {lines: []})),
+        )));
+  return files.length > 0 || isLarge
+    ? {runs, files, size: lengthOf(runs) + files.length * limitOf('short_text')}
+    : null;
+}
+
+export function holdsRemoval(content, {runs, files}) {
+  const text = wholeText(content).replace(/\s+/g, ' ');
   return (
-    gone.length - Math.min(come.length, gone.length * keptFraction) >
-    before.length / 2
+    files.every(name => fileNamesOf(content).includes(name)) &&
+    runs.every(run => text.includes(run))
   );
 }
 
-/** The stored note, or a longer state that it has had since its last version. */
+/**
+ * The stored note, or a longer state that it has had since its last version.
+ * Comparing with that catches a note erased a little at each save.
+ */
 export const longerOf = (stored, earlier) =>
   earlier?.versioned_at === stored.versioned_at &&
-  textOf(earlier).length > textOf(stored).length
+  wholeText(earlier).length > wholeText(stored).length
     ? earlier
     : stored;
 
-/**
- * The `[note, reason]` pairs to keep as versions before an edit. Comparing with
- * the `longest` too catches a note erased a little at each save.
- */
-export function versionsDue(stored, longest, edited, now) {
-  const removed = [...new Set([longest, stored])].filter(it =>
-    losesMost(it, edited),
-  );
-  if (removed.length > 0) {
-    return removed.map(note => [note, 'removal']);
-  }
-  // A clock that was set back must not pause history.
-  const isDue = Math.abs(now - stored.versioned_at) >= VERSION_INTERVAL;
-  return isDue ? [[stored, 'edit']] : [];
-}
+// A clock that was set back must not pause history.
+export const isVersionDue = (stored, now) =>
+  Math.abs(now - stored.versioned_at) >= VERSION_INTERVAL;

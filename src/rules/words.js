@@ -27,7 +27,7 @@ export function fileSize(bytes) {
   const kilobytes = bytes / 1024;
   return kilobytes < 1000
     ? `${Math.ceil(kilobytes)} KB`
-    : `${(kilobytes / 1024).toFixed(1)} MB`;
+    : `${(Math.ceil(kilobytes / 102.4) / 10).toFixed(1)} MB`;
 }
 
 /** "“Soup”, “Stew” and 3 more" */

@@ -4,7 +4,9 @@ import {
   exportFolders,
   exportNote,
 } from '../files/exports';
+import {noteToText} from '../rules/note_text';
 import {Refusal, UNSAVED_NOTE} from '../rules/refusal';
+import {quotedList} from '../rules/words';
 import Store from './Store';
 import {attempt} from './flow';
 
@@ -24,16 +26,26 @@ export default Store.named('Exports').actions(self => {
       warning = notes.unsaved_warning;
       return write(library, report);
     };
-    const {path, mime_type} = yield jobs
+    const {
+      path,
+      mime_type,
+      missing = [],
+    } = yield jobs
       .run('Exporting', report =>
         library.pauseChanges(() => writeIfAny(report)),
       )
       .finally(upkeep.sweepSoon);
     yield self.services.sharing.share(path, mime_type);
-    if (warning) {
+    const detail = [
+      warning,
+      missing.length > 0 && `Missing from this phone: ${quotedList(missing)}.`,
+    ]
+      .filter(Boolean)
+      .join(' ');
+    if (detail) {
       toasts.show({
         message: 'The export is not complete',
-        detail: warning,
+        detail,
         is_error: true,
       });
     }
@@ -54,6 +66,13 @@ export default Store.named('Exports').actions(self => {
         db => exportNote(self.services, db, id, folder()),
       );
     },
+
+    text: attempt(self, 'The note was not shared', function* ({id}) {
+      const text = yield self.root.notes.edit(id, note =>
+        noteToText(note, note.folder.fields, self.root.locale),
+      );
+      yield self.services.sharing.shareText(text);
+    }),
 
     folder: folder => shareFolders(folder.name, [folder]),
 

@@ -2,7 +2,7 @@ import {observable, when} from 'mobx';
 import {discardNote} from '../db/note_saves';
 import {readNote} from '../db/notes';
 import {attachmentPath} from '../files/paths';
-import {documentFromText} from '../rules/document';
+import {documentFromText} from '../rules/writing/document';
 import {newNote} from '../rules/notes';
 import {Refusal, UNSAVED_NOTE} from '../rules/refusal';
 import {quotedList} from '../rules/words';
@@ -15,7 +15,11 @@ import Store from './Store';
  * `create` and `open` give a note that is held until a matching `close`.
  */
 export default Store.named('Notes')
-  .volatile(() => ({opened: observable.map({}, {deep: false})}))
+  .volatile(() => ({
+    opened: observable.map({}, {deep: false}),
+    /** The images last taken out of any writing, which may be on the clipboard. */
+    cut_images: [],
+  }))
   .views(self => ({
     get: id => self.opened.get(id),
 
@@ -43,11 +47,10 @@ export default Store.named('Notes')
       self.services.files.uriOf(attachmentPath(self.services.files, fileName)),
 
     usesFile: fileName =>
-      self.all.some(note =>
-        [...note.attachments, ...(note.longest?.attachments ?? [])].some(
-          it => it.file_name === fileName,
-        ),
-      ),
+      [
+        ...self.cut_images,
+        ...self.all.flatMap(note => note.reachable_attachments),
+      ].some(it => it.file_name === fileName),
   }))
   .actions(self => {
     function add(record, props) {
@@ -128,6 +131,10 @@ export default Store.named('Notes')
             .catch(self.services.log.recorder('Discarding a blank note'));
         }
       }),
+
+      rememberCutImages(attachments) {
+        self.cut_images = attachments;
+      },
 
       saveAll: () => Promise.all(self.all.map(note => note.save())),
 

@@ -15,7 +15,12 @@ import {attempt, flow} from './flow';
 const FAILED = 'Restore failed; your data is unchanged';
 const OWN_CHOICES = ['voice_enabled', 'diagnostics_enabled', 'backup_folder'];
 // Whatever was backed up or copied so far was another library.
-const NOT_BACKED_UP = {last_daily_on: null, last_copy_at: null, lost_files: []};
+const NOT_BACKED_UP = {
+  last_daily_on: null,
+  last_copy_at: null,
+  lost_files: [],
+  blank_note_id: null,
+};
 
 /**
  * Replacing everything with a backup. Once it has passed its checks, `confirm` is

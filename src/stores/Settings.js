@@ -9,6 +9,8 @@ export default Store.named('Settings')
   .props({
     default_folder_id: types.maybeNull(types.string),
     trashed_default_id: types.maybeNull(types.string),
+    /** A new note that was emptied again, to discard if the app is killed while it is open. */
+    blank_note_id: types.maybeNull(types.string),
     voice_enabled: true,
     diagnostics_enabled: false,
     last_backup_at: types.maybeNull(types.integer),

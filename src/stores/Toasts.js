@@ -12,7 +12,7 @@ export default Store.named('Toasts')
     let timer = null;
 
     return {
-      /** `{message, detail, is_error, action: {label, run}}` */
+      /** `{message, detail, is_error, outlasts_undo, action: {label, run}}` */
       show(toast) {
         self.current = toast;
         clearTimeout(timer);

@@ -26,7 +26,9 @@ export default Store.named('Undo')
     return {
       /** `details` may have the button's `label`, a `failure` message and `needs`. */
       offer(message, run, details) {
-        self.root.toasts.dismiss();
+        if (!self.root.toasts.current?.outlasts_undo) {
+          self.root.toasts.dismiss();
+        }
         add({
           label: 'Undo',
           failure: 'That could not be undone',
@@ -57,6 +59,12 @@ export default Store.named('Undo')
 
       withdraw(id) {
         self.offers = without(self.offers, id);
+      },
+
+      withdrawFor(noteId) {
+        self.offers = self.offers.filter(
+          offer => !offer.needs?.includes(noteId),
+        );
       },
 
       withdrawAll() {

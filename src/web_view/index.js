@@ -2,37 +2,24 @@
 //
 // It starts empty and reports nothing until `load` has given it the note, so an
 // editor that failed to start can never blank one. Each change is sent as it
-// happens, as only the blocks that differ. Images hold their stored name, and
-// get their pixels from a style rule, which keeps those out of every message.
-const BLANK =
-  'data:image/svg+xml,%3Csvg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 4 3"/%3E';
-const pictures = new Set();
+// happens, as only the blocks that differ. The app keeps the history for Undo.
+import {offsetAt, positionAt} from '../rules/writing/offsets';
+import drawMatches from './matches';
+import {post, shown} from './messages';
+import pasteProps from './paste';
+import {showPicture, toShown, toStored} from './pictures';
+
+const SHORTCUTS = new Map([
+  ['- ', chain => chain.toggleBulletList()],
+  ['1. ', chain => chain.toggleOrderedList()],
+  ['# ', chain => chain.setHeading({level: 2})],
+]);
+const HISTORY_INPUTS = {historyUndo: 'undo', historyRedo: 'redo'};
+
 let editor = null;
 let reported = null;
-let revision = null;
 
-const post = (name, details) =>
-  window.ReactNativeWebView.postMessage(
-    JSON.stringify({type: 'sheaf', payload: {name, revision, ...details}}),
-  );
-
-const mapImages = (node, change) =>
-  node.type === 'image'
-    ? {...node, attrs: change(node.attrs)}
-    : {...node, content: node.content?.map(child => mapImages(child, change))};
-
-const toStored = node => mapImages(node, ({title}) => ({src: title}));
-
-const toShown = node =>
-  mapImages(node, ({src}) => {
-    if (!pictures.has(src)) {
-      pictures.add(src);
-      post('needsPicture', {file_name: src});
-    }
-    return {src: BLANK, title: src, alt: 'Photo'};
-  });
-
-function reportChange() {
+function reportChange(is_step) {
   const before = reported;
   const after = editor.state.doc;
   if (before === after) return;
@@ -57,7 +44,7 @@ function reportChange() {
   const blocks = [];
   for (let at = start; at < newEnd; at++)
     blocks.push(toStored(after.child(at).toJSON()));
-  post('changed', {start, end, blocks});
+  post('changed', {start, end, blocks, is_step});
 }
 
 function reportCaret() {
@@ -68,7 +55,13 @@ function reportCaret() {
     heading: editor.getAttributes('heading').level,
     link: editor.getAttributes('link').href,
   };
-  for (const name of ['bold', 'italic', 'bulletList', 'orderedList']) {
+  for (const name of [
+    'bold',
+    'italic',
+    'strike',
+    'bulletList',
+    'orderedList',
+  ]) {
     formats[name] = editor.isActive(name);
   }
   post('caretMoved', {
@@ -77,13 +70,56 @@ function reportCaret() {
   });
 }
 
-function withoutForeignImages(html) {
-  const template = document.createElement('template');
-  template.innerHTML = html;
-  for (const image of template.content.querySelectorAll('img')) {
-    if (!pictures.has(image.title)) image.remove();
+/** The characters are typed first, so that Undo turns the formatting back into them. */
+function formatShortcut(view, from, to, text) {
+  const place = view.state.doc.resolve(from);
+  const isPlainLine =
+    place.depth === 1 && place.parent.type.name === 'paragraph';
+  const format =
+    isPlainLine &&
+    place.parentOffset < 3 &&
+    SHORTCUTS.get(
+      place.parent.textBetween(0, place.parentOffset, '', '\n') + text,
+    );
+  if (!format) {
+    return false;
   }
-  return template.innerHTML;
+  view.dispatch(view.state.tr.insertText(text, from, to));
+  format(
+    editor
+      .chain()
+      .setMeta('uiEvent', 'format')
+      .deleteRange({from: place.start(), to: from + text.length}),
+  ).run();
+  return true;
+}
+
+function forwardHistory(event, name) {
+  if (name) {
+    event.preventDefault();
+    post(name);
+  }
+  return !!name;
+}
+
+// While reading, a tap follows a link. While writing, it places the caret.
+// It never selects a picture, which the next keystroke would then replace.
+function onMouseDown(event) {
+  const link = !editor.isFocused && event.target.closest('a');
+  const picture = event.target.closest('img[title]');
+  if (link || picture) {
+    event.preventDefault();
+    event.stopImmediatePropagation();
+  }
+  if (link) {
+    post('linkTapped', {href: link.getAttribute('href')});
+  } else if (picture) {
+    post('pictureTapped', {
+      index: [...editor.view.dom.querySelectorAll('img[title]')].indexOf(
+        picture,
+      ),
+    });
+  }
 }
 
 function connect() {
@@ -95,76 +131,81 @@ function connect() {
         'aria-label': 'Note text',
         'aria-multiline': 'true',
       },
-      transformPastedHTML: withoutForeignImages,
+      ...pasteProps(),
+      handleTextInput: formatShortcut,
+      handleKeyDown: (view, event) =>
+        (event.ctrlKey || event.metaKey) &&
+        forwardHistory(
+          event,
+          {z: event.shiftKey ? 'redo' : 'undo', y: 'redo'}[
+            event.key.toLowerCase()
+          ],
+        ),
+      handleDOMEvents: {
+        beforeinput: (view, event) =>
+          forwardHistory(event, HISTORY_INPUTS[event.inputType]),
+      },
       // The app scrolls the whole note to the caret.
       handleScrollToSelection: () => true,
     },
   });
-  editor.on('transaction', () => {
+  editor.on('transaction', ({transaction}) => {
     if (reported) {
-      reportChange();
+      reportChange(!!transaction.getMeta('uiEvent'));
       reportCaret();
     }
   });
   editor.on('blur', () => post('blurred'));
-  // While reading, a tap follows a link. While writing, it places the caret.
-  // It never selects a picture, which the next key would then replace.
-  editor.view.dom.addEventListener(
-    'mousedown',
-    event => {
-      const link = !editor.isFocused && event.target.closest('a');
-      const picture = event.target.closest('img[title]');
-      if (link || picture) {
-        event.preventDefault();
-        event.stopImmediatePropagation();
-      }
-      if (link) post('linkTapped', {href: link.getAttribute('href')});
-      if (picture) post('pictureTapped', {file_name: picture.title});
-    },
-    true,
+  editor.view.dom.addEventListener('mousedown', onMouseDown, true);
+}
+
+function select({start, end}) {
+  const [from, to] = [start, end].map(offset =>
+    positionAt(editor.state.doc, offset),
   );
+  const {doc, selection} = editor.state;
+  // The nearest place that can hold the caret.
+  const near = position =>
+    selection.constructor.near(doc.resolve(position), -1).to;
+  editor.commands.setTextSelection({from: near(from), to: near(to)});
 }
 
 window.sheaf = {
   applyTheme(variables) {
-    for (const name in variables)
-      document.documentElement.style.setProperty(name, variables[name]);
+    Object.entries(variables).forEach(entry =>
+      document.documentElement.style.setProperty(...entry),
+    );
   },
 
-  load(doc, newRevision) {
-    if (!editor) connect();
-    const {from} = editor.state.selection;
-    const wasAtEnd = from >= editor.state.doc.content.size - 1;
+  load(doc, revision, selection) {
+    if (!editor) {
+      connect();
+    }
+    const {from, to} = editor.state.selection;
+    const [start, end] = [from, to].map(position =>
+      offsetAt(editor.state.doc, position),
+    );
+    const own = reported ? {start, end} : {start: Infinity, end: Infinity};
     reported = null;
-    revision = newRevision;
+    shown.revision = revision;
     editor
       .chain()
-      .setMeta('addToHistory', false)
       .setMeta('preventAutolink', true)
       .setContent(toShown(doc), {errorOnInvalidContent: true})
       .run();
-    editor.commands.setTextSelection(
-      wasAtEnd ? editor.state.doc.content.size : from,
-    );
+    select(selection ?? own);
     reported = editor.state.doc;
     post('loaded', {height: editor.view.dom.getBoundingClientRect().height});
+    reportCaret();
   },
 
   flush: () => post('flushed'),
 
-  focus() {
-    editor.commands.focus('end');
-    editor.view.focus();
-  },
-
-  startLine() {
-    const {doc} = editor.state;
-    if (
-      doc.lastChild.type.name !== 'paragraph' ||
-      doc.lastChild.childCount > 0
-    ) {
-      editor.commands.insertContentAt(doc.content.size, {type: 'paragraph'});
+  focus(selection) {
+    if (selection) {
+      select(selection);
     }
+    editor.view.focus();
   },
 
   insert(blocks) {
@@ -176,49 +217,26 @@ window.sheaf = {
   },
 
   setLink(href) {
-    const chain = editor.chain().focus().extendMarkRange('link');
-    if (!href) chain.unsetLink();
-    else if (editor.state.selection.empty && !editor.isActive('link')) {
-      chain.insertContent({
-        type: 'text',
-        text: href,
-        marks: [{type: 'link', attrs: {href}}],
-      });
-      chain.unsetMark('link');
-    } else chain.setLink({href});
+    const {empty, $from} = editor.state.selection;
+    const chain = editor.chain().focus().setMeta('uiEvent', 'format');
+    if (!href) {
+      chain.extendMarkRange('link').unsetLink();
+    } else if (empty && !editor.isActive('link')) {
+      const gap = /\S$/.test($from.nodeBefore?.text ?? '')
+        ? [{type: 'text', text: ' '}]
+        : [];
+      chain.insertContent([
+        ...gap,
+        {type: 'text', text: href, marks: [{type: 'link', attrs: {href}}]},
+      ]);
+    } else {
+      chain.extendMarkRange('link').setLink({href});
+    }
     chain.run();
   },
 
-  async showPicture(fileName, uri) {
-    const image = new Image();
-    image.src = uri;
-    await image.decode();
-    const scale = Math.min(1, (screen.width * devicePixelRatio) / image.width);
-    const canvas = document.createElement('canvas');
-    canvas.width = Math.ceil(image.width * scale);
-    canvas.height = Math.ceil(image.height * scale);
-    canvas.getContext('2d').drawImage(image, 0, 0, canvas.width, canvas.height);
-    canvas.toBlob(
-      blob =>
-        document
-          .getElementById('pictures')
-          .sheet.insertRule(
-            'img[title="' +
-              fileName +
-              '"]{content:url(' +
-              URL.createObjectURL(blob) +
-              ')}',
-          ),
-      uri.startsWith('data:image/jpeg') ? 'image/jpeg' : 'image/png',
-    );
-  },
-};
+  showMatches: matches =>
+    post('matchShown', {place: drawMatches(editor, matches)}),
 
-const reportError = error =>
-  post('failed', {
-    error: {name: error?.name, stack: error?.stack?.replace(error.message, '')},
-  });
-window.addEventListener('error', event => reportError(event.error));
-window.addEventListener('unhandledrejection', event =>
-  reportError(event.reason),
-);
+  showPicture,
+};

@@ -1,12 +1,11 @@
 import fc from 'fast-check';
-import {cleanDocument} from '../../src/rules/clean_document';
+import {textEdit} from '../../src/rules/text';
+import {cleanDocument} from '../../src/rules/writing/clean';
 import {wordChanges} from '../../src/rules/differences';
-import {
-  continueWriting,
-  documentFromText,
-  plainText,
-} from '../../src/rules/document';
-import {documentSchema} from '../../src/rules/document_schema';
+import {paragraph, plainText} from '../../src/rules/writing/document';
+import {applyTextEdit} from '../../src/rules/writing/edits';
+import {documentSchema} from '../../src/rules/writing/schema';
+import {spliced} from '../../src/utils/lists';
 
 const TYPES = [
   'paragraph',
@@ -80,13 +79,33 @@ test('only safe links and stored images stay in a document', () => {
   ]);
 });
 
-test('keys caught before the editor starts go on from the end', () => {
+test('an edit of the plain text gives that text, and keeps the formatting around it', () => {
+  const bold = text => ({type: 'text', text, marks: [{type: 'bold'}]});
+  const item = text => ({type: 'listItem', content: [paragraph(text)]});
+  const doc = {
+    type: 'doc',
+    content: [
+      {
+        type: 'paragraph',
+        content: [bold('Bold'), {type: 'text', text: ' 😀😃'}],
+      },
+      {type: 'bulletList', content: [item('one'), item('two')]},
+      paragraph('end'),
+    ],
+  };
+  const letters = [...plainText(doc)];
+  const place = fc.integer({min: 5, max: letters.length});
   fc.assert(
-    fc.property(lines, lines, (written, typed) => {
-      expect(plainText(continueWriting(documentFromText(written), typed))).toBe(
-        written + typed,
-      );
+    fc.property(place, fc.nat(6), lines, (start, count, typed) => {
+      const text = spliced(letters, start, start + count, [typed]).join('');
+      const edited = applyTextEdit(doc, textEdit(plainText(doc), text));
+      documentSchema.nodeFromJSON(edited).check();
+      expect([plainText(edited), edited.content[0].content[0]]).toEqual([
+        text,
+        bold('Bold'),
+      ]);
     }),
+    {numRuns: 500},
   );
 });
 

@@ -1,7 +1,8 @@
-import {documentFromText, plainText} from '../../src/rules/document';
+import {documentFromText, plainText} from '../../src/rules/writing/document';
 import {launchedPhone} from '../support/phone';
 import {
   editNote,
+  elapse,
   failCalls,
   fill,
   folderCalled,
@@ -100,6 +101,35 @@ describe('a quick note', () => {
     expect(noteCount()).toBe(0);
     await close();
     expect(await storedText(phone, note.id)).toBe('Shared');
+  });
+});
+
+describe('a kill', () => {
+  test('leaves no emptied new note behind, and keeps one that was written in again', async () => {
+    for (const texts of [
+      ['Oops', ''],
+      ['Oops', '', 'Kept'],
+    ]) {
+      const [note] = startNote('');
+      for (const text of texts) {
+        fill(note, {text});
+        await note.save();
+      }
+      await phone.launch();
+    }
+    expect(await labelsIn(phone, folderCalled(phone, 'Inbox'))).toEqual([
+      'Kept',
+    ]);
+  });
+
+  test('keeps a tag that was still being typed, beside one that differs by an accent', async () => {
+    const [note] = startNote('a');
+    note.addTags('año');
+    ['a', 'an', 'ano'].forEach(note.typeTag);
+    phone.setActive(false);
+    await elapse(0);
+    await phone.launch();
+    expect((await storedNote(phone, note.id)).tags).toEqual(['año', 'ano']);
   });
 });
 
@@ -226,7 +256,7 @@ describe('a stored note', () => {
 
   test('takes tags as people type them, and suggests those of other notes', async () => {
     const id = await writeNote(phone, undefined, {
-      tags: ' #Café, book  club,cafe #sci-fi,,',
+      tags: ' #Café, book  club,CAFÉ #sci-fi,,',
     });
     expect((await storedNote(phone, id)).tags).toEqual([
       'Café',

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import {MINUTE} from '../../src/rules/dates';
-import {imagesIn, plainText} from '../../src/rules/document';
+import {imagesIn, paragraph, plainText} from '../../src/rules/writing/document';
 import {launchedPhone} from '../support/phone';
 import {
   attach,
@@ -50,8 +50,8 @@ test('a version is the note before an edit, at most every five minutes from its 
 });
 
 test.each([
-  [200, 1],
-  [199, 0],
+  [21, 1],
+  [20, 0],
 ])(
   'removing most of %d characters takes %d versions',
   async (length, count) => {
@@ -90,6 +90,70 @@ test.each([
   expect(kept.map(({content}) => plainText(content.body))).toEqual(
     Array(count).fill(text),
   );
+});
+
+describe('a removal', () => {
+  const words = (from, count) =>
+    Array.from({length: count}, (_, n) => `w${from + n}`).join(' ');
+
+  test.each([
+    [
+      'of three door codes',
+      {text: 'Front 1234\nBack 5678\nShed 90'},
+      {text: ''},
+    ],
+    [
+      'of the writing beside a long checklist',
+      {text: words(0, 8), items: words(9, 90).split(' ')},
+      {text: ''},
+    ],
+    [
+      'of a photo',
+      note => attach(phone, note, 'a.png', 'pixels'),
+      note => note.removeImage(0),
+    ],
+    ['of 40% of a long note', {text: words(0, 100)}, {text: words(0, 60)}],
+    [
+      'of a checklist',
+      {text: words(0, 100), items: ['oat milk', 'brown bread', 'eggs']},
+      note => note.removeChecklist(note.checklists[0].id),
+    ],
+  ])(
+    '%s leaves a version, and the second time no other',
+    async (what, written, removal) => {
+      const id = await writeNote(phone, undefined, written);
+      await editNote(phone, id, async note => {
+        for (const time of [1, 2]) {
+          await (typeof removal === 'function'
+            ? removal(note)
+            : fill(note, removal));
+          expect([time, (await history(id)).map(it => it.reason)]).toEqual([
+            time,
+            ['removal'],
+          ]);
+          await note.undo();
+          await note.save();
+        }
+      });
+    },
+  );
+
+  test('after removal in one sitting takes ten places, with the first and the last', async () => {
+    const id = await writeNote(phone, undefined, {text: words(0, 30)});
+    await editNote(phone, id, async note => {
+      for (let n = 1; n <= 15; n++) {
+        fill(note, {text: words(n * 100, 30)});
+        await note.save();
+      }
+    });
+    const kept = await Promise.all(
+      (await history(id)).map(it => phone.store.versions.preview(id, it)),
+    );
+    expect([
+      kept.length,
+      ...[0, -1].map(at => plainText(kept.at(at).content.body)),
+    ]).toEqual([10, words(1400, 30), words(0, 30)]);
+  });
 });
 
 test('no version is blank', async () => {
@@ -209,6 +273,35 @@ describe('attachments', () => {
     ]);
   });
 
+  test('Remove photo takes one copy, and Undo puts it back in its list', async () => {
+    const id = await writeNote(phone, undefined, note =>
+      attach(phone, note, 'cat.png', 'pixels'),
+    );
+    const note = await phone.store.notes.open(id);
+    const copy = () => ({
+      type: 'image',
+      attrs: {src: note.attachments[0].file_name},
+    });
+    const body = {
+      type: 'doc',
+      content: [
+        copy(),
+        {
+          type: 'bulletList',
+          content: [{type: 'listItem', content: [paragraph('a'), copy()]}],
+        },
+      ],
+    };
+    note.setWriting(body);
+    note.removeImage(1);
+    expect([imagesIn(note.body).length, note.body.content[0].type]).toEqual([
+      1,
+      'image',
+    ]);
+    await undo(phone);
+    expect(note.body).toEqual(body);
+  });
+
   test('a file goes only when nothing, not even an Undo, refers to it', async () => {
     const [first, second] = [
       await writeNote(phone, undefined, note =>
@@ -225,12 +318,15 @@ describe('attachments', () => {
     await phone.store.trash.deleteNotes([first]);
     await phone.store.trash.empty();
     await remove();
-    await upkeep(phone);
+    await phone.store.upkeep.sweep();
     await undo(phone);
     expect(storedFiles(phone)).toEqual([
       expect.stringMatching(/^[a-f\d]{64}\.pdf$/),
     ]);
     await remove();
+    await phone.store.library.change(sql => sql`DELETE FROM versions`);
+    await phone.store.upkeep.sweep();
+    expect(storedFiles(phone)).toHaveLength(1);
     await phone.launch();
     await upkeep(phone);
     expect(storedFiles(phone)).toEqual([]);
@@ -238,11 +334,12 @@ describe('attachments', () => {
 
   test('a file over 25 MB is refused, and the others chosen with it are kept', async () => {
     phone.offer('film.mov', Buffer.alloc(26 * 1024 * 1024));
+    phone.offer('song.wav', Buffer.alloc(25 * 1024 * 1024 + 1));
     const id = await writeNote(phone, undefined, note =>
       attach(phone, note, 'a.pdf', 'small'),
     );
     expect(lastToast(phone).detail).toBe(
-      '“film.mov” is 26.0 MB. A file can be up to 25 MB.',
+      '“film.mov” is 26.0 MB. A file can be up to 25 MB.\n“song.wav” is 25.1 MB. A file can be up to 25 MB.',
     );
     expect((await storedNote(phone, id)).attachments).toMatchObject([
       {name: 'a.pdf'},

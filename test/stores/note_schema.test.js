@@ -10,8 +10,8 @@ import {
   compareNotes,
   summariseChanges,
 } from '../../src/rules/differences';
-import {documentFromText} from '../../src/rules/document';
-import {noteToMarkdown} from '../../src/rules/markdown';
+import {documentFromText} from '../../src/rules/writing/document';
+import {noteToMarkdown} from '../../src/rules/markdown/note';
 import {newNote} from '../../src/rules/notes';
 import {SchemaError} from '../../src/rules/schemas/checks';
 import {CONTENT_PARTS, NOTE} from '../../src/rules/schemas/note';

@@ -1,4 +1,4 @@
-import {plainText} from '../../src/rules/document';
+import {plainText} from '../../src/rules/writing/document';
 import {dotted} from '../../src/rules/words';
 import OpenBackup from '../../src/stores/models/OpenBackup';
 import {launchedPhone} from '../support/phone';

@@ -1,4 +1,4 @@
-import {plainText} from '../../src/rules/document';
+import {plainText} from '../../src/rules/writing/document';
 import {EXAMPLE_VALUES, nativeLinks} from '../native/native_links';
 import {launchedPhone} from '../support/phone';
 import {

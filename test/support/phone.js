@@ -141,6 +141,7 @@ export function createPhone({
         scheduler: phone.scheduler,
         sharing: {
           share: async path => send(path),
+          shareText: async text => phone.sent.push({text}),
           open: async (path, type, name) => send(path, name),
         },
         sqlite: watched(

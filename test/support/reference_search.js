@@ -1,6 +1,6 @@
 // Search as one would do it by hand, to check the real one against.
 import {progressOf} from '../../src/rules/checklists/rows';
-import {plainText} from '../../src/rules/document';
+import {plainText} from '../../src/rules/writing/document';
 import {showValue, typeOf} from '../../src/rules/field_types';
 import {fold} from '../../src/rules/folding';
 import {labelOf, linesOf} from '../../src/rules/notes';

@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import {readAllRecords} from '../../src/db/library_records';
 import {readNote} from '../../src/db/notes';
 import {layOut, sourceLabel, textOf} from '../../src/rules/checklists/rows';
-import {documentFromText, plainText} from '../../src/rules/document';
+import {documentFromText, plainText} from '../../src/rules/writing/document';
 import {typeOf} from '../../src/rules/field_types';
 import FolderDraft from '../../src/stores/models/FolderDraft';
 import NoteList from '../../src/stores/models/NoteList';

@@ -19,14 +19,16 @@ export default observer(function NoteTarget({list, row, ...props}) {
       />
     );
   }
-  const {pin, move, share, remove} = noteActions(store, row);
+  const {pin, move, shareText, exportFile, remove} = noteActions(store, row);
   const select = {
     title: 'Select',
     symbol: 'checkmark.circle',
     run: () => list.select([row.id]),
   };
   return (
-    <ActionMenu opensOnLongPress actions={[pin, move, select, share, remove]}>
+    <ActionMenu
+      opensOnLongPress
+      actions={[pin, move, select, shareText, exportFile, remove]}>
       <Touchable onPress={() => screens.showNote(row.id)} {...props} />
     </ActionMenu>
   );

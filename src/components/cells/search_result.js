@@ -28,7 +28,7 @@ export default memo(function SearchResult({note, words, color}) {
   const {title, place, snippet} = describeMatch(note, words, useStore().locale);
   return (
     <Touchable
-      onPress={() => screens.showNote(note.id)}
+      onPress={() => screens.showNote(note.id, words.join(' '))}
       style={[styles.card, {backgroundColor: card}]}>
       <Txt face="name" lines={2}>
         <Marked runs={title} />

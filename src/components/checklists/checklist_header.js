@@ -3,7 +3,8 @@ import {View} from 'react-native';
 import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import {FONTS, TOUCH} from '../../theme/tokens';
-import Input from '../parts/input';
+import FindMark from '../notes/find_mark';
+import NoteInput from '../notes/note_input';
 import MoreMenu from '../parts/more_menu';
 import Txt from '../parts/txt';
 import {addNoteLink} from './linking';
@@ -48,7 +49,10 @@ export default memo(function ChecklistHeader({
   ];
   return (
     <View style={layout.tightRow}>
-      <Input
+      <FindMark note={note} inputs={[blockId]} />
+      <NoteInput
+        note={note}
+        input={blockId}
         label="Checklist name"
         placeholder="Checklist"
         face="small"

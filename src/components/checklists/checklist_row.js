@@ -6,6 +6,7 @@ import {themed} from '../../theme/theme';
 import {FONTS, TOUCH} from '../../theme/tokens';
 import FieldButton from '../fields/field_button';
 import useScreens from '../hooks/use_screens';
+import FindMark from '../notes/find_mark';
 import Icon from '../parts/icon';
 import TickBox from '../parts/tick_box';
 import Touchable from '../parts/touchable';
@@ -88,6 +89,7 @@ export default memo(function ChecklistRow({
   progress,
   gapAbove,
   heights,
+  partIds,
   ...words
 }) {
   const styles = useStyles();
@@ -103,6 +105,7 @@ export default memo(function ChecklistRow({
         styles.row,
         {marginTop: gapAbove, paddingStart: line.depth * INDENT},
       ]}>
+      <FindMark note={note} inputs={partIds.split(' ')} />
       <Touchable
         role="checkbox"
         label={text}

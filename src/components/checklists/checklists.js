@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layOut} from '../../rules/checklists/rows';
+import {idsOf} from '../../utils/lists';
 import {Row} from '../parts/group';
 import ChecklistHeader from './checklist_header';
 import {addLinkedIngredients} from './linking';
@@ -48,7 +49,9 @@ const Checklist = observer(({note, block}) => {
       <Sources note={note} blockId={block.id} sources={block.sources} />
       <NearbyRows
         note={note}
-        rows={rows.filter(row => !row.is_hidden)}
+        rows={rows.filter(
+          row => !row.is_hidden || note.markOf(...idsOf(row.parts)),
+        )}
         sources={block.sources}
       />
       <Ending note={note} blockId={block.id} merges={block.merges} />

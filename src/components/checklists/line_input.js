@@ -1,6 +1,6 @@
-import {useLayoutEffect, useRef, useState} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 import {Platform, StyleSheet} from 'react-native';
-import Input from '../parts/input';
+import NoteInput from '../notes/note_input';
 
 const MOMENT_MS = 150;
 const AT_START = {start: 0, end: 0};
@@ -23,7 +23,7 @@ export default function LineInput({note, line, typingAt, style}) {
   const input = useRef(null);
   const selection = useRef(null);
   const isTyping = typingAt !== null;
-  const [isAtStart, setAtStart] = useState(isTyping && note.types_at_start);
+
   const hasJustMoved = useJustChanged(typingAt);
   const hasJustBeenEdited = useJustChanged(line.text);
 
@@ -57,17 +57,16 @@ export default function LineInput({note, line, typingAt, style}) {
   }
 
   return (
-    <Input
+    <NoteInput
+      note={note}
+      input={line.id}
       ref={input}
       label="Item"
       multiline
       value={line.text}
       onChangeText={text => note.typeLine(line.id, text)}
-      selection={isAtStart ? AT_START : undefined}
-      onSelectionChange={({nativeEvent}) => {
-        selection.current = nativeEvent.selection;
-        setAtStart(false);
-      }}
+      initialSelection={isTyping && note.types_at_start && AT_START}
+      onSelect={range => (selection.current = range)}
       submitBehavior="submit"
       onSubmitEditing={breakLine}
       onKeyPress={onKeyPress}

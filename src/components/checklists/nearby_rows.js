@@ -3,6 +3,7 @@ import {observer} from 'mobx-react';
 import {useCallback, useContext, useEffect, useRef, useState} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import {sourceLabel, wordsOf} from '../../rules/checklists/rows';
+import {idsOf} from '../../utils/lists';
 import {ScrollAreaContext} from '../parts/scroll_area';
 import ChecklistRow, {ROW_HEIGHT} from './checklist_row';
 
@@ -43,7 +44,12 @@ export default observer(function NearbyRows({note, rows, sources}) {
     const isNear =
       top + height > scrolled - screen / 2 && top < scrolled + screen * 1.5;
     top += height;
-    if (isLong && !isNear && !isTyping) {
+    if (
+      isLong &&
+      !isNear &&
+      !isTyping &&
+      note.markOf(...idsOf(row.parts)) !== 'current'
+    ) {
       gap += height;
       continue;
     }
@@ -61,6 +67,7 @@ export default observer(function NearbyRows({note, rows, sources}) {
         isTyped={row.is_typed}
         typingAt={isTyping ? rows.indexOf(row) : null}
         gapAbove={gap}
+        partIds={idsOf(row.parts).join(' ')}
         heights={heights}
       />,
     );

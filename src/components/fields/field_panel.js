@@ -4,6 +4,7 @@ import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTone} from '../../theme/theme';
 import {isSame} from '../../utils/compare';
+import FindMark from '../notes/find_mark';
 import {Group} from '../parts/group';
 import {Problem} from '../parts/input';
 import {FIELD_INPUTS} from './field_inputs';
@@ -18,6 +19,7 @@ const FieldLine = observer(({note, field, chain}) => {
   const {Input} = FIELD_INPUTS[field.type];
   return (
     <NamedLine name={field.name}>
+      <FindMark note={note} inputs={[field.id]} />
       <Input note={note} field={field} state={state} chain={chain} />
       {!!state.problem && (
         <View style={styles.problem}>

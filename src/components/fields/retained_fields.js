@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
+import FindMark from '../notes/find_mark';
 import {Group, SectionLabel} from '../parts/group';
 import FieldButton from './field_button';
 import ValueLine from './value_line';
@@ -14,6 +15,7 @@ export default observer(function RetainedFields({note}) {
         <Group>
           {values.map(value => (
             <ValueLine key={value.id} value={value}>
+              <FindMark note={note} inputs={[value.id]} />
               <FieldButton
                 label={`Remove ${value.name}`}
                 icon="close"

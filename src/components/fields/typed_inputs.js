@@ -4,8 +4,8 @@ import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import {TOUCH} from '../../theme/tokens';
 import {useAsync} from '../hooks/use_async';
+import NoteInput from '../notes/note_input';
 import Chip from '../parts/chip';
-import Input from '../parts/input';
 import {chooseCurrency} from './choose_currency';
 import FieldButton from './field_button';
 import {StarPicker} from './stars';
@@ -18,7 +18,9 @@ export const NUMBER_KEYBOARD =
 function ValueInput({note, field, state, chain, style, onBlur, ...props}) {
   const styles = useStyles();
   return (
-    <Input
+    <NoteInput
+      note={note}
+      input={field.id}
       label={field.name}
       placeholder="Add"
       value={state.text}

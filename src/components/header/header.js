@@ -7,7 +7,9 @@ export const headerWith = ({left, title, right}) => ({
   ...(left && {
     headerLeft: () => <View style={[styles.side, styles.left]}>{left}</View>,
   }),
-  ...(title && {headerTitle: typeof title === 'string' ? title : () => title}),
+  ...(title !== undefined && {
+    headerTitle: typeof title === 'string' ? title : () => title,
+  }),
   headerRight: right
     ? () => <View style={[styles.side, styles.right]}>{right}</View>
     : undefined,

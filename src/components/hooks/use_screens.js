@@ -17,9 +17,10 @@ export default function useScreens() {
     return {
       showFolder: id => navigation.navigate('Folder', {id}, POP),
 
-      showNote: id =>
+      /** With a `query`, it opens at its first match. */
+      showNote: (id, query) =>
         toasts.attempt('The note could not be opened', async () =>
-          showHeld(await notes.open(id), 'Note', {}, POP),
+          showHeld(await notes.open(id), 'Note', {query}, POP),
         ),
 
       showNewNote: folder =>

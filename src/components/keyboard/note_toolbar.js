@@ -1,87 +1,28 @@
 import {observer} from 'mobx-react';
 import {Keyboard} from 'react-native';
 import {ROW_MOVES} from '../checklists/row_moves';
-import {openSheet} from '../sheets/queue';
-import Toolbar, {Tool} from './toolbar';
+import FindBar from './find_bar';
+import Toolbar, {ScrollingTools, Spacer, Tool, UndoTools} from './toolbar';
+import WritingTools from './writing_tools';
 
-const WritingToolbar = observer(({note, editor}) => {
-  const {bold, italic, heading, bulletList, orderedList, link} = editor.formats;
+const InsertTools = ({note, editor}) => (
+  <>
+    <Tool label="Add checklist" icon="checklist" onPress={note.addChecklist} />
+    <Tool
+      label="Add photo"
+      icon="image"
+      onPress={() =>
+        note.attachPhotos({inWriting: true, placeImages: editor.placeImages})
+      }
+    />
+    <Tool label="Attach file" icon="paperclip" onPress={note.attachFiles} />
+  </>
+);
 
-  async function editLink() {
-    const answer = await openSheet('link', {href: link, onOpen: note.openLink});
-    if (answer) {
-      editor.setLink(answer.href);
-    }
-  }
-  const format =
-    (command, ...args) =>
-    () =>
-      editor.command(command, ...args);
-
-  return (
-    <Toolbar label="Writing tools">
-      <Tool
-        label="Bold"
-        icon="bold"
-        isOn={bold}
-        onPress={format('toggleBold')}
-      />
-      <Tool
-        label="Italic"
-        icon="italic"
-        isOn={italic}
-        onPress={format('toggleItalic')}
-      />
-      <Tool
-        label="Heading"
-        icon="heading"
-        isOn={!!heading}
-        onPress={format('toggleHeading', heading ?? 2)}
-      />
-      <Tool
-        label="Bulleted list"
-        icon="bullets"
-        isOn={bulletList}
-        onPress={format('toggleBulletList')}
-      />
-      {(bulletList || orderedList) && (
-        <>
-          <Tool
-            label="Numbered list"
-            icon="numbers"
-            isOn={orderedList}
-            onPress={format('toggleOrderedList')}
-          />
-          <Tool label="Outdent" icon="outdent" onPress={format('lift')} />
-          <Tool label="Indent" icon="indent" onPress={format('sink')} />
-        </>
-      )}
-      <Tool
-        label={link ? 'Edit link' : 'Add link'}
-        icon="link"
-        isOn={!!link}
-        onPress={editLink}
-      />
-      <Tool
-        label="Add photo"
-        icon="image"
-        onPress={() =>
-          note.attachPhotos({inWriting: true, placeImages: editor.placeImages})
-        }
-      />
-      <Tool
-        label="Add checklist"
-        icon="checklist"
-        onPress={note.addChecklist}
-      />
-      <Tool label="Attach file" icon="paperclip" onPress={note.attachFiles} />
-    </Toolbar>
-  );
-});
-
-function ChecklistToolbar({note}) {
-  return (
-    <Toolbar label="Checklist tools">
+const ChecklistToolbar = ({note}) => (
+  <Toolbar label="Checklist tools">
+    <UndoTools note={note} />
+    <ScrollingTools>
       {ROW_MOVES.map(({direction, ...tool}) => (
         <Tool
           key={direction}
@@ -100,15 +41,32 @@ function ChecklistToolbar({note}) {
         color="accent"
         onPress={Keyboard.dismiss}
       />
-    </Toolbar>
-  );
-}
+    </ScrollingTools>
+  </Toolbar>
+);
 
-/** Follows the focus: checklist tools in a checklist, otherwise formatting. */
+/** Follows the cursor: formatting in the writing, and moves in a checklist. */
 export default observer(function NoteToolbar({note, editor}) {
-  return note.typing_line_id ? (
-    <ChecklistToolbar note={note} />
-  ) : (
-    <WritingToolbar note={note} editor={editor} />
+  if (note.find_query !== null) {
+    return <FindBar note={note} />;
+  }
+  if (note.typing_line_id) {
+    return <ChecklistToolbar note={note} />;
+  }
+  return (
+    <Toolbar label={editor.is_writing ? 'Writing tools' : 'Note tools'}>
+      <UndoTools note={note} />
+      {editor.is_writing ? (
+        <ScrollingTools>
+          <WritingTools note={note} editor={editor} />
+          <InsertTools note={note} editor={editor} />
+        </ScrollingTools>
+      ) : (
+        <>
+          <Spacer />
+          <InsertTools note={note} editor={editor} />
+        </>
+      )}
+    </Toolbar>
   );
 });

@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {View} from 'react-native';
-import layout from '../../theme/layout';
 import {editReminder} from '../reminders/edit_reminder';
-import Toolbar, {Tool} from './toolbar';
+import Toolbar, {Spacer, Tool, UndoTools} from './toolbar';
 
 /** Each tool carries the same note on into the full editor. */
 export default function QuickToolbar({note}) {
@@ -14,29 +12,29 @@ export default function QuickToolbar({note}) {
   };
   return (
     <Toolbar label="Quick note tools">
-      <View style={[layout.tightRow, layout.fill]}>
-        <Tool
-          label="Formatting"
-          icon="formatting"
-          onPress={() => expand('writing')}
-        />
-        <Tool
-          label="Add checklist"
-          icon="checklist"
-          onPress={expandAnd(note.addChecklist, 'checklist')}
-        />
-        <Tool
-          label="Add photo"
-          icon="image"
-          onPress={expandAnd(() => note.attachPhotos({inWriting: true}))}
-        />
-        <Tool label="Add tag" icon="hash" onPress={() => expand('tags')} />
-        <Tool
-          label="Add reminder"
-          icon="bell"
-          onPress={expandAnd(() => editReminder(note))}
-        />
-      </View>
+      <UndoTools note={note} hasRedo={false} />
+      <Tool
+        label="Formatting"
+        icon="formatting"
+        onPress={() => expand('writing')}
+      />
+      <Tool
+        label="Add checklist"
+        icon="checklist"
+        onPress={expandAnd(note.addChecklist, 'checklist')}
+      />
+      <Tool
+        label="Add photo"
+        icon="image"
+        onPress={expandAnd(() => note.attachPhotos({inWriting: true}))}
+      />
+      <Tool label="Add tag" icon="hash" onPress={() => expand('tags')} />
+      <Tool
+        label="Add reminder"
+        icon="bell"
+        onPress={expandAnd(() => editReminder(note))}
+      />
+      <Spacer />
       <Tool label="Expand" icon="expand" onPress={() => expand('writing')} />
     </Toolbar>
   );

@@ -21,7 +21,12 @@ export const noteActions = (store, note) => ({
     symbol: 'folder',
     run: () => moveNotes(store, [note.id], note.folder_id),
   },
-  share: {
+  shareText: {
+    title: 'Share as text',
+    symbol: 'message',
+    run: () => store.exports.text(note),
+  },
+  exportFile: {
     title: 'Export as Markdown',
     symbol: 'square.and.arrow.up',
     run: () => store.exports.note(note),

@@ -1,6 +1,11 @@
-import {Pressable, StyleSheet} from 'react-native';
+import {computed, observable} from 'mobx';
+import {observer} from 'mobx-react';
+import {useMemo, useState} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {useTheme} from '../../theme/theme';
 import {TOUCH, TYPE} from '../../theme/tokens';
 import Checklists from '../checklists/checklists';
+import NoteHeader from '../header/note_header';
 import NoteToolbar from '../keyboard/note_toolbar';
 import Deferred from '../parts/deferred';
 import ScrollArea from '../parts/scroll_area';
@@ -13,9 +18,28 @@ import NoteHeading from './note_heading';
 import {SaveFailure} from './save_state';
 import Tags from './tags';
 
+const TITLE_HIDDEN_AT = 56;
+
+const ScrollingHeader = observer(({note, scroll}) => {
+  const {colors} = useTheme();
+  const isScrolled = useMemo(
+    () => computed(() => scroll.get() > TITLE_HIDDEN_AT),
+    [scroll],
+  ).get();
+  return (
+    <>
+      <NoteHeader note={note} isScrolled={isScrolled} />
+      {isScrolled && (
+        <View style={[styles.edge, {backgroundColor: colors.line}]} />
+      )}
+    </>
+  );
+});
+
 /** `start` says where the cursor begins: title, writing, tags or checklist. */
 export default function NoteEditor({note, start}) {
   const editor = useEditor(note, start === 'writing');
+  const [scroll] = useState(() => observable.box(0));
   return (
     <Screen
       footer={
@@ -24,9 +48,10 @@ export default function NoteEditor({note, start}) {
         </Deferred>
       }>
       <Deferred>
+        <ScrollingHeader note={note} scroll={scroll} />
         <SaveFailure note={note} />
       </Deferred>
-      <ScrollArea>
+      <ScrollArea offset={scroll}>
         <Deferred height={TYPE.tiny.lineHeight}>
           <FolderLine note={note} />
         </Deferred>
@@ -54,4 +79,7 @@ export default function NoteEditor({note, start}) {
   );
 }
 
-const styles = StyleSheet.create({rest: {flexGrow: 1, minHeight: 72}});
+const styles = StyleSheet.create({
+  edge: {position: 'absolute', zIndex: 1, left: 0, right: 0, height: 1},
+  rest: {flexGrow: 1, minHeight: 72},
+});

@@ -36,7 +36,9 @@ export const SaveFailure = observer(({note}) => {
   const navigation = useNavigation();
   const hasFailed = note.status === 'failed';
   usePreventRemove(hasFailed, async ({data}) => {
+    // Quick note replaces itself with the editor, which shows the same note.
     const leaves =
+      data.action.type === 'REPLACE' ||
       (await note.save()) ||
       (await confirm({
         title: 'This note is not saved yet',

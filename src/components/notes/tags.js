@@ -1,38 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {useCallback, useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import layout from '../../theme/layout';
 import {TOUCH} from '../../theme/tokens';
 import {useAsync} from '../hooks/use_async';
 import Chip, {ChipScroller} from '../parts/chip';
 import Icon from '../parts/icon';
-import Input from '../parts/input';
 import Touchable from '../parts/touchable';
 import Txt from '../parts/txt';
+import FindMark from './find_mark';
+import NoteInput from './note_input';
 
 const TagInput = observer(({note, onDone}) => {
-  const {tags} = note;
-  const [text, setText] = useState('');
-  const unfinished = useRef('');
+  const tags = note.finished_tags;
+  const text = note.tag_entry?.text ?? '';
   const {data: suggestions = []} = useAsync(
     useCallback(() => note.tagSuggestions(text, tags), [note, text, tags]),
   );
-  function type(next) {
-    unfinished.current = next;
-    setText(next);
-  }
-  const add = typed => note.addTags(typed) && type('');
-  // However the input goes away, a tag typed into it is kept.
-  useLayoutEffect(
-    () => () => {
-      note.addTags(unfinished.current);
-    },
-    [note],
-  );
+  const add = note.addTags;
+  useLayoutEffect(() => note.finishTag, [note]);
   return (
     <>
-      <Input
+      <NoteInput
+        note={note}
+        input="tags"
         label="Tag"
         placeholder="Add tag"
         face="small"
@@ -40,7 +32,9 @@ const TagInput = observer(({note, onDone}) => {
         autoCapitalize="none"
         autoCorrect={false}
         value={text}
-        onChangeText={next => (/[,，]/.test(next) ? add(next) : type(next))}
+        onChangeText={next =>
+          /[,，]/.test(next) ? add(next) : note.typeTag(next)
+        }
         submitBehavior="submit"
         blurOnSubmit={false}
         onSubmitEditing={() => (text ? add(text) : onDone())}
@@ -71,7 +65,8 @@ export default observer(function Tags({note, startsEditing}) {
   const [isEditing, setEditing] = useState(startsEditing);
   return (
     <View style={layout.wrap}>
-      {note.tags.map(tag => (
+      <FindMark note={note} inputs={['tags']} />
+      {note.finished_tags.map(tag => (
         <Chip
           key={tag}
           title={`#${tag}`}

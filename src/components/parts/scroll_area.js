@@ -13,13 +13,14 @@ export const ScrollAreaContext = createContext(null);
 export default function ScrollArea({
   Scroller = ScrollView,
   style = layout.fill,
+  offset,
   children,
   ...props
 }) {
   const content = useRef(null);
   const scroller = useRef(null);
   const [area] = useState(() => ({
-    offset: observable.box(0),
+    offset: offset ?? observable.box(0),
     viewportHeight: null,
     revealed: null,
 

@@ -1,4 +1,4 @@
-import {Text, View} from 'react-native';
+import {Platform, Text, View} from 'react-native';
 import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import {FONTS} from '../../theme/tokens';
@@ -8,6 +8,7 @@ import {
   HEADING_GAP,
   IMAGE_GAP,
   LIST_INDENT,
+  MARKER_GAP,
   headingFace,
 } from './writing_style';
 
@@ -21,7 +22,9 @@ function Run({node}) {
     <Text
       style={[
         face !== '' && {fontFamily: FONTS[face]},
+        has('italic') && Platform.OS === 'ios' && styles.italic,
         has('link') && styles.link,
+        has('strike') && layout.struck,
       ]}>
       {node.text ?? '\n'}
     </Text>
@@ -70,8 +73,10 @@ export default function DocumentView({blocks}) {
 
 const useStyles = themed(colors => ({
   link: {color: colors.accent, textDecorationLine: 'underline'},
+  // iOS picks a face by its style, even when the font is named.
+  italic: {fontStyle: 'italic'},
   heading: {marginTop: HEADING_GAP},
   image: {marginVertical: IMAGE_GAP},
   item: {flexDirection: 'row'},
-  marker: {minWidth: LIST_INDENT, paddingEnd: 6, textAlign: 'right'},
+  marker: {minWidth: LIST_INDENT, paddingEnd: MARKER_GAP, textAlign: 'right'},
 }));

@@ -1,7 +1,9 @@
+import {imagesIn} from '../../rules/writing/document';
 import {chooseAction} from '../sheets/questions';
 
 /** What a tap on a picture in the writing offers. */
-export default function offerPicture(note, fileName) {
+export default function offerPicture(note, index) {
+  const fileName = imagesIn(note.body)[index];
   const attachment = note.attachments.find(it => it.file_name === fileName);
   return chooseAction(attachment.name, '', [
     {
@@ -13,7 +15,7 @@ export default function offerPicture(note, fileName) {
       title: 'Remove photo',
       icon: 'trash',
       color: 'danger',
-      value: () => note.removeImage(fileName),
+      value: () => note.removeImage(index),
     },
   ]);
 }

@@ -1,14 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
 import {reaction} from 'mobx';
 import {useEffect, useState} from 'react';
+import {isSame} from '../../utils/compare';
 import createEditorController from './editor_controller';
 
 export default function useEditor(note, startsFocused) {
   const [editor] = useState(() => createEditorController(note, startsFocused));
   useEffect(() => {
-    const stop = reaction(() => note.writing_revision, editor.load);
+    const stops = [
+      reaction(() => note.writing_revision, editor.writingReplaced),
+      reaction(() => [note.matches, note.match_index], editor.showMatches, {
+        equals: isSame,
+      }),
+      reaction(
+        () => note.focus_request,
+        request =>
+          request?.input === 'writing' &&
+          editor.focusAt(note.writing_selection),
+      ),
+    ];
     return () => {
-      stop();
+      stops.forEach(stop => stop());
       editor.closed();
     };
   }, [note, editor]);

@@ -14,7 +14,11 @@ import {
   useRef,
 } from 'react';
 import {Pressable, StyleSheet, View, useWindowDimensions} from 'react-native';
-import {EMPTY_DOCUMENT, openingBlocks} from '../../rules/document';
+import {
+  EMPTY_DOCUMENT,
+  isUnformatted,
+  openingBlocks,
+} from '../../rules/writing/document';
 import {useTheme} from '../../theme/theme';
 import {isSame} from '../../utils/compare';
 import {useViews} from '../app_context';
@@ -22,9 +26,10 @@ import useDelay from '../hooks/use_delay';
 import {ScrollAreaContext} from '../parts/scroll_area';
 import Txt from '../parts/txt';
 import DocumentView from './document_view';
-import KeystrokeCatcher from './keystroke_catcher';
-import {BRIDGES, EDITOR_HTML, PLACEHOLDER, themeVariables} from './editor_html';
-import {SMALLEST_HEIGHT, WRITING_PADDING} from './writing_style';
+
+import {BRIDGES, EDITOR_HTML, themeVariables} from './editor_html';
+import PlainWriting from './plain_writing';
+import {PLACEHOLDER, SMALLEST_HEIGHT, WRITING_PADDING} from './writing_style';
 
 const FIRST_CHARACTERS = 1500;
 const TRANSPARENT = {webview: {backgroundColor: 'transparent'}};
@@ -81,21 +86,32 @@ export default observer(function Writing({note, editor}) {
   // Starting the editor is slow, and must not hold up the first drawing.
   const mayStart = useDelay(50);
   const revealCaret = useRef(
-    () => editor.caret && scroller.reveal(frame, editor.caret),
+    () =>
+      (editor.match ?? editor.caret) &&
+      scroller.reveal(frame, editor.match ?? editor.caret),
   ).current;
   useEffect(
-    () => reaction(() => editor.caret, revealCaret),
+    () => reaction(() => editor.match ?? editor.caret, revealCaret),
     [editor, revealCaret],
   );
+  // A native input cannot show formatting, so over any it takes keystrokes unseen.
+  const showsInput = editor.stands_in && isUnformatted(note.body);
+  const showsEditor = editor.is_ready && !showsInput;
   return (
     <View ref={frame} collapsable={false} onLayout={revealCaret}>
-      {!editor.is_ready && <NativePreview note={note} editor={editor} />}
-      {editor.wants_focus && (
-        <KeystrokeCatcher note={note} onBlur={editor.stopWantingFocus} />
+      {!showsInput && !showsEditor && (
+        <NativePreview note={note} editor={editor} />
+      )}
+      {editor.stands_in && (
+        <PlainWriting
+          note={note}
+          onBlur={editor.stopStandingIn}
+          style={!showsInput && styles.unseen}
+        />
       )}
       <View
         collapsable={false}
-        style={editor.is_ready ? {height: editor.height} : styles.unseen}>
+        style={showsEditor ? {height: editor.height} : styles.unseen}>
         {mayStart && <Editor key={editor.generation} editor={editor} />}
       </View>
     </View>

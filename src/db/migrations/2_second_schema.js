@@ -6,6 +6,7 @@ const COUNT_REMINDER_CHANGE =
 export default [
   ...[
     'trashed_default_id TEXT REFERENCES folders ON DELETE SET NULL',
+    'blank_note_id TEXT',
     'last_daily_on TEXT',
     'backed_up_note_count INTEGER NOT NULL DEFAULT 0',
     'last_checked_on TEXT',

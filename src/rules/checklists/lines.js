@@ -1,6 +1,7 @@
 // A checklist is a flat list of lines. The deeper lines that follow a line are
 // its children, and make it a nested checklist.
 import {newId} from '../../utils/ids';
+import {memoised} from '../../utils/memo';
 import {mergeKey, parseItem, sumAmounts} from '../ingredients';
 
 export const MAX_DEPTH = 2;
@@ -43,15 +44,10 @@ export const isWellNested = lines =>
       depth <= Math.min(MAX_DEPTH, (lines[index - 1]?.depth ?? -1) + 1),
   );
 
-const mergeKeys = new WeakMap();
-
 /** `mergeKey`, worked out once for each state of a line. */
-export function mergeKeyOf(line) {
-  if (!mergeKeys.has(line)) {
-    mergeKeys.set(line, line.linked_note_id ? null : mergeKey(line));
-  }
-  return mergeKeys.get(line);
-}
+export const mergeKeyOf = memoised(line =>
+  line.linked_note_id ? null : mergeKey(line),
+);
 
 /** Whether lines of one merge key now add up to more than they did. */
 export const amountRose = (before, after) =>

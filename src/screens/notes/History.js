@@ -14,7 +14,7 @@ import {groupBy} from '../../utils/lists';
 const REASONS = {
   move: 'Before a move',
   restore: 'Before a restore',
-  removal: 'Before a large deletion',
+  removal: 'Before a deletion',
 };
 
 export default function HistoryScreen({route, navigation}) {
@@ -47,7 +47,7 @@ export default function HistoryScreen({route, navigation}) {
           <EmptyState
             icon="history"
             title="No earlier versions"
-            message="Sheaf keeps a version every five minutes while you edit, and before a move or a restore."
+            message="Sheaf keeps a version every five minutes while you edit, and before a move, a restore or a deletion."
           />
         ) : (
           <ScrollView contentContainerStyle={layout.content}>

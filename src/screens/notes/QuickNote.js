@@ -1,10 +1,11 @@
 import {useRef} from 'react';
+import {StyleSheet} from 'react-native';
 import QuickNoteHeader from '../../components/header/quick_note_header';
 
 import QuickToolbar from '../../components/keyboard/quick_toolbar';
 import {FolderChipLine} from '../../components/notes/folder_line';
 import NoteHeading from '../../components/notes/note_heading';
-import PlainWriting from '../../components/notes/plain_writing';
+import PlainWriting from '../../components/writing/plain_writing';
 import {SaveFailure} from '../../components/notes/save_state';
 import withNote from '../../components/notes/with_note';
 import Deferred from '../../components/parts/deferred';
@@ -31,10 +32,14 @@ function QuickNoteScreen({note}) {
           <FolderChipLine note={note} onChosen={focusWriting} />
           <NoteHeading note={note} focusWriting={focusWriting} />
         </Deferred>
-        <PlainWriting note={note} inputRef={writing} />
+        <PlainWriting note={note} ref={writing} style={styles.writing} />
       </ScrollArea>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  writing: {flexGrow: 1, minHeight: 104, paddingBottom: 24},
+});
 
 export default withNote(QuickNoteScreen);

@@ -1,14 +1,9 @@
 import {types} from 'mobx-state-tree';
-import {targetsLeadingTo} from '../../db/note_links';
-import {suggestTags} from '../../db/suggestions';
-import {cutLinks, linkedNoteIds} from '../../rules/checklists/sources';
-import {appendText, removedImages, writingLength} from '../../rules/document';
 import {checkLimit} from '../../rules/limits';
 import {isBlankChecklist, labelOf, startingChecklists} from '../../rules/notes';
 import {placeValues} from '../../rules/placing';
 import {Refusal} from '../../rules/refusal';
 import {timeProblem} from '../../rules/repeats';
-import {withTags} from '../../rules/tags';
 import {INBOX} from '../../rules/templates';
 import {characterCount, oneLine} from '../../rules/text';
 import {isSafeLink} from '../../rules/web_links';
@@ -17,11 +12,13 @@ import {without} from '../../utils/lists';
 import {flow} from '../flow';
 import NoteAttachments from './NoteAttachments';
 import NoteChecklists from './NoteChecklists';
+import NoteFind from './NoteFind';
 import NoteLinks from './NoteLinks';
 import NoteSaving from './NoteSaving';
+import NoteTags from './NoteTags';
+import NoteUndo from './NoteUndo';
 import NoteValues from './NoteValues';
-
-const TAG_SUGGESTIONS = 8;
+import NoteWriting from './NoteWriting';
 
 /** A note while it is open, in Quick note or the editor. */
 export default types
@@ -32,7 +29,17 @@ export default types
     NoteChecklists,
     NoteLinks,
     NoteAttachments,
+    NoteWriting,
+    NoteTags,
+    NoteUndo,
+    NoteFind,
   )
+  .volatile(() => ({
+    /** `{input, caret}`, for the input that should take the cursor. */
+    focus_request: null,
+    /** The input that last had the cursor. */
+    focused_input: null,
+  }))
   .views(self => ({
     get folder() {
       return self.root.folders.get(self.folder_id) ?? INBOX;
@@ -44,62 +51,36 @@ export default types
   .actions(self => {
     const refusable = edit => self.root.toasts.unlessRefused(edit);
 
-    function write(body, options) {
-      checkLimit('writing', writingLength(body));
-      // Which images are stored depends on the writing, so they save with it.
-      const hasImages = self.attachments.some(attachment => attachment.inline);
-      const removed = hasImages ? removedImages(self.body, body) : [];
-      self.change(
-        {body, ...(hasImages && {attachments: [...self.attachments]})},
-        options,
-      );
-      if (removed.length > 0) {
-        self.offerImagesBack(removed);
-      }
-    }
-
     return {
+      requestFocus(request) {
+        self.focus_request = request;
+        if (self.checklistWith(request?.input)) {
+          self.typeInRow(request.input);
+        }
+      },
+
+      enterInput(input) {
+        self.focused_input = input;
+        self.find(null);
+      },
+
+      /** Drops half-typed text, so that inputs show the note's parts again. */
+      endEntries() {
+        self.entries.clear();
+        self.finishTag();
+      },
+
       setTitle: title =>
         refusable(() => {
           checkLimit('title', characterCount(title));
           self.change({title: oneLine(title)});
         }),
 
-      /** For typing, where the screen already shows the change. */
-      setWriting(body) {
-        const accepted = refusable(() => write(body));
-        self.writing_revision += Number(!accepted);
-        return accepted;
-      },
-
-      replaceWriting(body, options) {
-        write(body, options);
-        self.writing_revision += 1;
-      },
-
-      append: (text, linkId) =>
-        self.replaceWriting(appendText(self.body, text), {link_ids: [linkId]}),
-
-      addTags: typed =>
-        refusable(() => self.change({tags: withTags(self.tags, typed)})),
-
-      removeTag: tag =>
-        self.change({tags: self.tags.filter(other => other !== tag)}),
-
       openLink: href =>
         isSafeLink(href) &&
         self.root.toasts.attempt('The link could not be opened', () =>
           self.services.system.openUrl(href),
         ),
-
-      tagSuggestions: flow(function* (typed, taken) {
-        const found = yield self.root.library.read(sql =>
-          suggestTags(sql, typed, TAG_SUGGESTIONS + taken.length),
-        );
-        return found
-          .filter(tag => withTags(taken, tag) !== taken)
-          .slice(0, TAG_SUGGESTIONS);
-      }),
 
       setPinned(pinned) {
         self.change({pinned}, {is_edit: false});
@@ -118,7 +99,7 @@ export default types
               ? startingChecklists(folder)
               : self.checklists,
           },
-          {is_edit: false},
+          {is_edit: false, is_undoable: true},
         );
       },
 
@@ -143,32 +124,5 @@ export default types
         );
         return self.save();
       },
-
-      /** `reverse(note)` gives the parts that undo the change, even after leaving. */
-      changeWithUndo(message, parts, reverse) {
-        const {notes, undo} = self.root;
-        const needs = [self.id, ...self.attachments.map(it => it.file_name)];
-        self.change(parts);
-        undo.offer(
-          message,
-          () => notes.edit(self.id, note => note.revert(reverse)),
-          {needs},
-        );
-      },
-
-      // A link that comes back must not close a circle made in the meantime.
-      revert: flow(function* (reverse) {
-        const ids = linkedNoteIds(reverse(self).checklists ?? []);
-        if (ids.length === 0) {
-          const parts = reverse(self);
-          self.writing_revision += Number('body' in parts);
-          return self.change(parts);
-        }
-        yield self.root.notes.requireSaved();
-        const circular = yield self.root.library.read(sql =>
-          targetsLeadingTo(sql, self.id, ids),
-        );
-        self.change({checklists: cutLinks(reverse(self).checklists, circular)});
-      }),
     };
   });

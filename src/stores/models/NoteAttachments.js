@@ -1,12 +1,16 @@
 import {types} from 'mobx-state-tree';
 import {describeAttachment, storeFile} from '../../files/attachments';
 import {attachmentPath, discard} from '../../files/paths';
-import {cleanDocument} from '../../rules/clean_document';
-import {appendImages, withImagesBack, withoutImage} from '../../rules/document';
-import {isPicture} from '../../rules/file_names';
-import {Refusal} from '../../rules/refusal';
+import {imageAttachment, isPicture} from '../../rules/file_names';
+import {Refusal, causeOf} from '../../rules/refusal';
 import {counted, listed} from '../../rules/words';
-import {withItem, without} from '../../utils/lists';
+import {imagesIn} from '../../rules/writing/document';
+import {
+  appendImages,
+  withImagesBack,
+  withoutImage,
+} from '../../rules/writing/images';
+import {unique, withItem, without} from '../../utils/lists';
 import {attempt, flow} from '../flow';
 
 const NOT_ATTACHED = 'Not attached';
@@ -16,6 +20,26 @@ const NOT_OPENED = 'The file could not be opened';
 export default types
   .model('NoteAttachments')
   .views(self => ({
+    /**
+     * The attachments to save with this writing, or null if it involves no images.
+     * A picture pasted from another note becomes this note's too.
+     */
+    attachmentsFor(body) {
+      const own = self.attachments
+        .filter(it => it.inline)
+        .map(it => it.file_name);
+      const pasted = unique(imagesIn(body))
+        .filter(name => !own.includes(name))
+        .map(
+          name =>
+            self.root.notes.cut_images.find(it => it.file_name === name) ??
+            imageAttachment(name),
+        );
+      return own.length + pasted.length > 0
+        ? [...self.attachments, ...pasted]
+        : null;
+    },
+
     get listed_attachments() {
       return self.attachments.filter(attachment => !attachment.inline);
     },
@@ -23,16 +47,17 @@ export default types
   .actions(self => {
     const {files, pickers, sharing} = self.services;
 
-    const copyIn = flow(function* (picked, inline) {
+    const copyIn = flow(function* (picked, inline, problems) {
       try {
         const attachment = yield describeAttachment(files, picked, inline);
         yield storeFile(files, picked.path, attachment.file_name);
         return [attachment];
       } catch (error) {
-        self.root.toasts.showFailure(NOT_ATTACHED, error);
+        self.services.log.record(NOT_ATTACHED, error);
+        problems.push(causeOf(error) ?? `“${picked.name}” could not be read.`);
         return [];
       } finally {
-        yield discard(self.services, picked.path);
+        yield picked.path && discard(self.services, picked.path);
       }
     });
 
@@ -43,9 +68,11 @@ export default types
       const images = attachments
         .filter(it => it.inline)
         .map(it => it.file_name);
-      self.change({
-        attachments: [...self.attachments, ...attachments.filter(isNew)],
-      });
+      // A picture is undone with the writing that shows it.
+      self.change(
+        {attachments: [...self.attachments, ...attachments.filter(isNew)]},
+        {is_undoable: images.length < attachments.length},
+      );
       if (images.length > 0 && !placeImages?.(images)) {
         self.replaceWriting(appendImages(self.body, images));
       }
@@ -58,18 +85,28 @@ export default types
         yield self.root.jobs.run(
           'Attaching',
           flow(function* (report) {
-            const kept = [];
+            const [kept, problems] = [[], []];
             for (const [index, file] of picked.entries()) {
               kept.push(
-                ...(yield copyIn(file, !!inWriting && isPicture(file))),
+                ...(yield copyIn(
+                  file,
+                  !!inWriting && isPicture(file),
+                  problems,
+                )),
               );
               report((index + 1) / picked.length);
             }
             if (kept.length > 0) {
               add(kept, placeImages);
             }
-            // The list of files may be out of sight. An error toast is not replaced.
-            if (kept.length === picked.length && kept.some(it => !it.inline)) {
+            if (problems.length > 0) {
+              self.root.toasts.show({
+                message: NOT_ATTACHED,
+                detail: problems.join('\n'),
+                is_error: true,
+              });
+            } else if (kept.some(it => !it.inline)) {
+              // The list of files may be out of sight.
               self.root.toasts.show({
                 message: `Attached ${listed(kept.map(it => it.name))}`,
               });
@@ -116,13 +153,16 @@ export default types
         }
       }),
 
-      removeImage: fileName =>
-        self.replaceWriting(cleanDocument(withoutImage(self.body, fileName))),
+      removeImage: index =>
+        self.asOneStep(() =>
+          self.replaceWriting(withoutImage(self.body, index)),
+        ),
 
       offerImagesBack(removed) {
         const theirs = self.attachments.filter(
           it => it.inline && removed.some(({src}) => src === it.file_name),
         );
+        self.root.notes.rememberCutImages(theirs);
         self.changeWithUndo(
           `${counted(removed.length, 'photo')} removed`,
           {},
@@ -156,9 +196,9 @@ export default types
 
       /** The editor's web view cannot read files, so pictures travel as data. */
       readPicture: flow(function* (fileName) {
-        const {mime_type} = self.attachments.find(
-          it => it.file_name === fileName,
-        );
+        const {mime_type} =
+          self.attachments.find(it => it.file_name === fileName) ??
+          imageAttachment(fileName);
         yield self.root.repairs.ensureIntact(fileName);
         const data = yield files.readBase64(attachmentPath(files, fileName));
         return `data:${mime_type};base64,${data}`;

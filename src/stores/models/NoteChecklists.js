@@ -109,13 +109,21 @@ export default types
         self.typing_line_id = lineId;
       },
 
+      typeInRow(lineId) {
+        const {row} = self.rowOf(lineId);
+        self.typing_line_id =
+          row.is_typed && !row.is_hidden ? lineId : self.typing_line_id;
+      },
+
       stopTyping(lineId = self.typing_line_id) {
         if (self.typing_line_id === lineId) {
           self.typing_line_id = null;
         }
         const {row} = self.checklistWith(lineId) ? self.rowOf(lineId) : {};
         if (row && !row.is_group && isBlank(row.line.text)) {
-          self.removeRow(lineId);
+          self.putChecklist(removeLines(self.checklistWith(lineId), [lineId]), {
+            is_edit: false,
+          });
         }
       },
 

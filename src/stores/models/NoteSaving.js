@@ -2,10 +2,11 @@ import {when} from 'mobx';
 import {types} from 'mobx-state-tree';
 import {markHandled} from '../../db/handled_links';
 import {saveNote} from '../../db/note_saves';
-import {EMPTY_DOCUMENT} from '../../rules/document';
+import {updateSettings} from '../../db/settings';
+import {EMPTY_DOCUMENT} from '../../rules/writing/document';
 import {hasContent, storedForm} from '../../rules/notes';
 import {causeOf} from '../../rules/refusal';
-import {EDITABLE_PARTS} from '../../rules/schemas/note';
+import {CONTENT_PARTS, EDITABLE_PARTS} from '../../rules/schemas/note';
 import {isSame} from '../../utils/compare';
 import {newId} from '../../utils/ids';
 import {pick} from '../../utils/lists';
@@ -31,16 +32,14 @@ export default Store.named('NoteSaving')
     failure: types.maybeNull(
       types.model({cause: types.maybeNull(types.string)}),
     ),
-    /** Rises when the writing changes other than by typing, so the editor reloads. */
-    writing_revision: 0,
   })
   .volatile(() => ({
     ...pick({}, EDITABLE_PARTS),
     /** The parts as last stored. Parts are replaced, never changed in place. */
     saved: {},
 
-    /** An earlier stored state, which may yet become a version. */
-    longest: undefined,
+    /** What history needs to know from one save to the next. */
+    sitting: {},
   }))
   .views(self => ({
     get changed_parts() {
@@ -111,20 +110,44 @@ export default Store.named('NoteSaving')
           self.deleted_at = self.needs_saving ? null : self.now();
           return;
         }
+        const before = pick(self, CONTENT_PARTS);
         const parts = applyParts(
           record,
           EDITABLE_PARTS,
           storedForm(self.saved),
         );
+        const content = parts.filter(part => part in before);
         self.deleted_at = record.deleted_at;
-        self.writing_revision += Number(parts.includes('body'));
-        if (parts.includes('values')) {
-          self.entries.clear();
+        if (parts.includes('body')) {
+          self.reloadWriting();
+        }
+        if (content.length > 0) {
+          self.reportInvalidInput();
+          self.endEntries();
+        }
+        // A move changes values alone, and has an Undo of its own.
+        if (content.some(part => part !== 'values')) {
+          self.asOneStep(() =>
+            self.recordStep(pick(before, content), pick(record, content)),
+          );
         }
       },
 
       /** With `is_edit: false` the change is saved, but the note keeps its date. */
-      change(parts, {is_edit = true, link_ids = []} = {}) {
+      change(
+        parts,
+        {is_edit = true, is_undoable = is_edit, link_ids = []} = {},
+      ) {
+        const changed = Object.keys(parts).filter(
+          part => parts[part] !== self[part],
+        );
+        if (
+          is_undoable &&
+          changed.length > 0 &&
+          !changed.includes('reminders')
+        ) {
+          self.recordStep(pick(self, changed), pick(parts, changed));
+        }
         Object.assign(self, parts);
         addPending({is_edit, link_ids});
         saveAfter(PAUSE_MS);
@@ -156,14 +179,20 @@ export default Store.named('NoteSaving')
         }
         const saving = {
           ...unsaved,
-          longest: self.longest,
+          sitting: self.sitting,
           parts: self.changed_parts,
         };
         const parts = pick(self, EDITABLE_PARTS);
 
         unsaved = {is_edit: false, link_ids: []};
         try {
+          const isBlank = self.is_new && !self.is_worth_keeping;
           const job = flow(function* (sql, now) {
+            if (isBlank || self.root.settings.blank_note_id === self.id) {
+              yield updateSettings(sql, {
+                blank_note_id: isBlank ? self.id : null,
+              });
+            }
             yield markHandled(sql, saving.link_ids, now);
             return yield saveNote(
               sql,
@@ -173,7 +202,7 @@ export default Store.named('NoteSaving')
             );
           });
           const result = yield self.root.library.change(job, {scope: 'note'});
-          self.longest = result.longest;
+          self.sitting = result.sitting;
           self.saved = {...self.saved, ...pick(parts, saving.parts)};
           self.is_stored = true;
           self.failure = null;

@@ -14,7 +14,7 @@ const SUGGESTIONS = 5;
 export default types
   .model('NoteValues')
   .volatile(() => ({
-    /** By field id, text being typed: `{text, currency, problem, before}`. */
+    /** By field id, text being typed: `{name, text, currency, problem, before}`. */
     entries: observable.map({}, {deep: false}),
   }))
   .views(self => ({
@@ -73,7 +73,13 @@ export default types
           self.root.locale,
         );
         const currency = content?.currency ?? chosen;
-        self.entries.set(field.id, {text, currency, problem, before});
+        self.entries.set(field.id, {
+          name: field.name,
+          text,
+          currency,
+          problem,
+          before,
+        });
         put(field, problem ? before : content);
       },
 
@@ -86,20 +92,21 @@ export default types
 
       /** On leaving, when the error beside the input can no longer be seen. */
       reportInvalidInput() {
-        const invalid = self.folder.fields.filter(
-          field => self.inputFor(field).problem,
+        const invalid = [...self.entries.values()].filter(
+          entry => entry.problem,
         );
         if (invalid.length > 0) {
           self.root.toasts.show({
-            message: `Not saved: ${listed(invalid.map(field => `${field.name} “${self.inputFor(field).text}”`))}`,
-            detail: self.inputFor(invalid[0]).problem,
+            message: `Not saved: ${listed(invalid.map(it => `${it.name} “${it.text}”`))}`,
+            detail: invalid[0].problem,
             is_error: true,
+            outlasts_undo: true,
           });
         }
       },
 
       setValue(field, text) {
-        self.typeValue(field, text);
+        self.asOneStep(() => self.typeValue(field, text));
         self.finishValue(field);
       },
 
@@ -107,7 +114,7 @@ export default types
       setCurrency(field, currency) {
         self.finishValue(field);
         const {text} = self.inputFor(field);
-        self.typeValue(field, text, currency);
+        self.asOneStep(() => self.typeValue(field, text, currency));
         if (text !== '') {
           self.finishValue(field);
         }

@@ -15,7 +15,7 @@ import {indexNewNotes} from '../../db/search_index';
 import {placeHeldValues} from '../../db/values';
 import {gatherFiles} from '../../files/attachments';
 import {loadForReading, openBackup} from '../../files/open_backup';
-import {withCleanBody} from '../../rules/clean_document';
+import {withCleanBody} from '../../rules/writing/clean';
 import {SAME, compareNotes, summariseChanges} from '../../rules/differences';
 import {limitOf} from '../../rules/limits';
 import {salvageNote} from '../../rules/salvage';

@@ -65,6 +65,16 @@ export default class App {
     return this.page.evaluate(() => window.preview.idle());
   }
 
+  /** The open note's writing as SQLite has it, once saved. */
+  storedWriting() {
+    return this.page.evaluate(() => window.preview.storedWriting());
+  }
+
+  async throttle(rate) {
+    this.devtools ??= await this.page.context().newCDPSession(this.page);
+    await this.devtools.send('Emulation.setCPUThrottlingRate', {rate});
+  }
+
   find(role, name, options) {
     return this.page.getByRole(role, {name, exact: true, ...options});
   }

@@ -76,6 +76,7 @@ export default {
     await app.tap('Add tag');
     await look('Note');
     for (const sheet of ['Add reminder', 'Add link']) {
+      await app.editor.getByRole('heading').click();
       await app.tap(sheet);
       await look(`Sheet of ${sheet}`);
       await app.answer('Close');

@@ -13,5 +13,10 @@ export const documentSchema = new Schema({
     text: {group: 'inline'},
     hardBreak: {group: 'inline', inline: true},
   },
-  marks: {link: {attrs: {href: {}}}, bold: {}, italic: {}},
+  marks: {
+    link: {attrs: {href: {}}, inclusive: false},
+    bold: {},
+    italic: {},
+    strike: {},
+  },
 });

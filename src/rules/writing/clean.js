@@ -1,7 +1,9 @@
 // One node that the editor does not know makes it load the note as blank, so
 // every document is put into its vocabulary first, keeping all of the text.
-import {isStoredFileName} from './file_names';
-import {isSafeLink} from './web_links';
+import {isStoredFileName} from '../file_names';
+import {isSafeLink} from '../web_links';
+
+export const MAX_LIST_DEPTH = 8;
 
 const listOf = value => (Array.isArray(value) ? value.filter(Boolean) : []);
 const isInline = node => node.type === 'hardBreak' || node.text !== undefined;
@@ -13,8 +15,7 @@ function cleanMarks(marks) {
   const href = find('link')?.attrs?.href;
   return [
     isSafeLink(href) && {type: 'link', attrs: {href}},
-    find('bold') && {type: 'bold'},
-    find('italic') && {type: 'italic'},
+    ...['bold', 'italic', 'strike'].map(type => find(type) && {type}),
   ].filter(Boolean);
 }
 
@@ -30,20 +31,26 @@ function cleanInline(node) {
   return [marks.length > 0 ? {...text, marks} : text];
 }
 
-function cleanListItem(item) {
-  const content = cleanBlock(item);
+function cleanListItem(item, depth) {
+  const content = cleanBlock(item, depth);
   if (content[0]?.type !== 'paragraph') {
     content.unshift({type: 'paragraph'});
   }
   return {type: 'listItem', content};
 }
 
-function cleanList(list, node) {
-  const content = listOf(node.content).map(cleanListItem);
+/** Past the deepest level, items go on as lines of the item that holds them. */
+function cleanList(list, node, depth) {
+  if (depth >= MAX_LIST_DEPTH) {
+    return listOf(node.content).flatMap(item => cleanBlock(item, depth));
+  }
+  const content = listOf(node.content).map(item =>
+    cleanListItem(item, depth + 1),
+  );
   return content.length > 0 ? [{...list, content}] : [];
 }
 
-function cleanBlock(node) {
+function cleanBlock(node, depth) {
   const {type, attrs} = node;
   if (type === 'paragraph' || isInline(node)) {
     return [withContent({type: 'paragraph'}, cleanInline(node))];
@@ -54,10 +61,10 @@ function cleanBlock(node) {
       return [withContent({type, attrs: {level}}, cleanInline(node))];
     }
     case 'bulletList':
-      return cleanList({type}, node);
+      return cleanList({type}, node, depth);
     case 'orderedList': {
       const start = Number.isSafeInteger(attrs?.start) ? attrs.start : 1;
-      return cleanList({type, attrs: {start}}, node);
+      return cleanList({type, attrs: {start}}, node, depth);
     }
     case 'image':
       return isStoredFileName(attrs?.src)
@@ -67,13 +74,13 @@ function cleanBlock(node) {
       const content = listOf(node.content);
       return content.some(isInline)
         ? cleanBlock({type: 'paragraph', content})
-        : content.flatMap(cleanBlock);
+        : content.flatMap(child => cleanBlock(child, depth));
     }
   }
 }
 
 export function cleanDocument(doc) {
-  const content = listOf(doc?.content).flatMap(cleanBlock);
+  const content = listOf(doc?.content).flatMap(block => cleanBlock(block, 0));
   return {
     type: 'doc',
     content: content.length > 0 ? content : [{type: 'paragraph'}],

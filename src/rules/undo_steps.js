@@ -1,0 +1,77 @@
+// A step of a note's Undo is `{before, after, typing}`: the parts that it changed,
+// and where the typing ended if the next keystroke may join it.
+import {inputTexts} from './note_inputs';
+import {textEdit} from './text';
+
+/** The `input` that differs between two sets of parts, with its `textEdit`. */
+export function locateChange(before, after, locale) {
+  const [earlier, later] = [before, after].map(parts =>
+    inputTexts(parts, locale),
+  );
+  const differs = key => earlier.get(key) !== later.get(key);
+  const input =
+    [...later.keys()].findLast(differs) ?? [...earlier.keys()].find(differs);
+  const text = earlier.get(input) ?? '';
+  const edit = textEdit(text, later.get(input) ?? '');
+  return (
+    input && {
+      input,
+      ...edit,
+      follows_space: /\s/.test(text[edit.start - 1] ?? ''),
+    }
+  );
+}
+
+// Keyboards that compose or correct replace the whole word at each keystroke.
+const LONGEST_KEYSTROKE = 12;
+
+const isKeystroke = ({start, end, text}) =>
+  end - start <= LONGEST_KEYSTROKE &&
+  text.length <= LONGEST_KEYSTROKE &&
+  !/\S\s+\S|\n/.test(text);
+
+function continuesWord(last, next) {
+  if (last.text === '' || next.text === '') {
+    return (
+      last.text === next.text &&
+      Math.abs(next.end - last.start) <= 1 &&
+      !last.follows_space
+    );
+  }
+  const caret = last.start + last.text.length;
+  const startsWord =
+    /^\s\S/.test(next.text) ||
+    (next.follows_space && /^\S/.test(next.text) && next.start >= caret);
+  return !startsWord && next.start >= last.start && next.start <= caret + 1;
+}
+
+/** The steps with one more change, which joins the last if it carries on a word. */
+export function withStep(steps, before, after, locale) {
+  const change = locateChange(before, after, locale);
+  const typing = change && isKeystroke(change) ? change : null;
+  const last = steps.at(-1);
+  // A number is shown with signs and separators, so its digits do not arrive in order.
+  const isNumber = after.values?.some(
+    it => it.field_id === change?.input && typeof it.data === 'number',
+  );
+  const joins =
+    typing &&
+    last?.typing?.input === typing.input &&
+    (isNumber || continuesWord(last.typing, typing));
+  return joins
+    ? [
+        ...steps.slice(0, -1),
+        {
+          before: {...before, ...last.before},
+          after: {...last.after, ...after},
+          typing,
+        },
+      ]
+    : [...steps, {before, after, typing}];
+}
+
+/** The steps, with the last closed to further typing. */
+export const sealed = steps =>
+  steps.at(-1)?.typing
+    ? [...steps.slice(0, -1), {...steps.at(-1), typing: null}]
+    : steps;

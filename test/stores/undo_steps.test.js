@@ -1,0 +1,141 @@
+import fc from 'fast-check';
+import {linesOf} from '../../src/rules/notes';
+import {CONTENT_PARTS} from '../../src/rules/schemas/note';
+import {imagesIn, plainText} from '../../src/rules/writing/document';
+import {pick} from '../../src/utils/lists';
+import {launchedPhone} from '../support/phone';
+import {
+  addItems,
+  attach,
+  makeFolder,
+  storedFiles,
+  storedNote,
+  writeNote,
+} from '../support/use';
+
+let phone, folder, note;
+beforeEach(async () => {
+  phone = await launchedPhone();
+  folder = await makeFolder(phone, 'A', {Shop: 'text', Price: 'currency'});
+  note = phone.store.notes.create(folder);
+});
+
+const typeInto = (set, text) =>
+  [...text].forEach((_, at, all) => set(all.slice(0, at + 1).join('')));
+
+async function statesOnUndo(read) {
+  const states = [];
+  while (note.can_undo) {
+    await note.undo();
+    states.push(read());
+  }
+  return states;
+}
+
+test('steps are word-sized, and put the caret where the change was', async () => {
+  typeInto(note.typeWriting, 'Meet at 10\nOK');
+  expect(
+    await statesOnUndo(() => [plainText(note.body), note.focus_request.caret]),
+  ).toEqual([
+    ['Meet at 10\n', 11],
+    ['Meet at 10', 10],
+    ['Meet at ', 8],
+    ['Meet ', 5],
+    ['', 0],
+  ]);
+});
+
+test('one history runs across the inputs', async () => {
+  const [shop, price] = folder.fields;
+  typeInto(note.setTitle, 'Desk lamp');
+  typeInto(text => note.typeValue(shop, text), 'The Yard');
+  typeInto(text => note.typeValue(price, text), '1234.5');
+  typeInto(note.typeTag, 'study');
+  expect(await statesOnUndo(() => note.focus_request.input)).toEqual([
+    'tags',
+    price.id,
+    shop.id,
+    shop.id,
+    'title',
+    'title',
+  ]);
+  expect(note.inputFor(price).text).toBe('');
+});
+
+test('an edit after Undo ends what could be redone', async () => {
+  note.setTitle('a');
+  await note.undo();
+  note.setTitle('b');
+  expect([note.can_redo, await statesOnUndo(() => note.title)]).toEqual([
+    false,
+    [''],
+  ]);
+});
+
+const anyLine = n => linesOf(note).at(n % linesOf(note).length)?.id;
+const EDITS = [
+  text => note.setTitle(note.title + text),
+  text =>
+    typeInto(
+      typed => note.typeWriting(typed),
+      plainText(note.body).slice(0, -1) + text,
+    ),
+  text => note.append(text),
+  text => note.addTags(text),
+  () => note.removeTag(note.tags[0]),
+  (text, n) => note.setValue(folder.fields[n % 2], `${n}`),
+  text => addItems(note, [text]),
+  (text, n) => anyLine(n) && note.toggleRow(anyLine(n)),
+  (text, n) =>
+    anyLine(n) && note.shiftRow(anyLine(n), ['in', 'out', 'up'][n % 3]),
+  (text, n) => anyLine(n) && note.removeRow(anyLine(n)),
+  (text, n) => attach(phone, note, ['a.png', 'b.pdf'][n % 2], text),
+  () => imagesIn(note.body).length > 0 && note.removeImage(0),
+  () =>
+    note.listed_attachments.length > 0 &&
+    note.removeAttachment(note.listed_attachments[0]),
+  () => note.save().then(phone.store.upkeep.sweep),
+];
+
+test('any run of edits undoes to the start, and redoes to the end', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(
+        fc.tuple(
+          fc.nat(EDITS.length - 1),
+          fc.constantFrom('a', 'b c', 'd\ne', '😀'),
+          fc.nat(20),
+        ),
+        {minLength: 10, maxLength: 30},
+      ),
+      async edits => {
+        note = await phone.store.notes.open(
+          await writeNote(phone, folder, {
+            title: 'T',
+            text: 'Start',
+            items: ['x'],
+          }),
+        );
+        const stored = async () =>
+          (await note.save()) &&
+          pick(await storedNote(phone, note.id), CONTENT_PARTS);
+        const start = await stored();
+        for (const [which, text, n] of edits) {
+          await EDITS[which](text, n);
+        }
+        const end = await stored();
+        await statesOnUndo(() => {});
+        expect(await stored()).toEqual(start);
+        await phone.store.upkeep.sweep();
+        while (note.can_redo) {
+          await note.redo();
+        }
+        expect(await stored()).toEqual(end);
+        expect(storedFiles(phone)).toEqual(
+          expect.arrayContaining(end.attachments.map(it => it.file_name)),
+        );
+        await phone.store.notes.close(note);
+      },
+    ),
+    {numRuns: 40},
+  ));
