@@ -85,8 +85,10 @@ export async function takeVersionsBefore(sql, stored, edited, sitting, now) {
   const longest = longerOf(stored, sitting.longest);
   let {removals = []} = sitting;
   let took_any = false;
+  let isLongestKept = false;
   for (const earlier of unique([longest, stored])) {
     const removal = findRemoval(earlier, edited);
+    isLongestKept ||= !!removal;
     if (removal && !(await isInHistory(sql, stored.id, removal))) {
       if (removals.length >= REMOVALS_KEPT_FROM_A_SITTING) {
         // The first holds the note as it was opened.
@@ -106,7 +108,10 @@ export async function takeVersionsBefore(sql, stored, edited, sitting, now) {
   }
   return {
     took_any,
-    sitting: {longest: took_any ? undefined : longest, removals},
+    sitting: {
+      longest: took_any || isLongestKept ? undefined : longest,
+      removals,
+    },
   };
 }
 

@@ -75,3 +75,25 @@ export const sealed = steps =>
   steps.at(-1)?.typing
     ? [...steps.slice(0, -1), {...steps.at(-1), typing: null}]
     : steps;
+
+/** The `input` that takes the cursor after an Undo or Redo, and its `caret`. */
+export function focusAfter(before, after, locale) {
+  const change = locateChange(before, after, locale);
+  if (!change) {
+    return null;
+  }
+  const [earlier, later] = [before, after].map(it => inputTexts(it, locale));
+  const [was, is] = [earlier, later].map(it => it.get(change.input) ?? '');
+  // A word that begins like the next one only looks as if it was removed from inside it.
+  const word = is.slice(0, change.start).match(/\S{0,40}$/).index;
+  const isWholeWord =
+    /\S/.test(is[change.start] ?? '') &&
+    was.slice(0, word) + was.slice(word + change.end - change.start) === is;
+  const joinsLines = later.size < earlier.size;
+  return {
+    input: change.input,
+    caret: isWholeWord
+      ? word
+      : change.start + (joinsLines ? 0 : change.text.length),
+  };
+}

@@ -1,5 +1,5 @@
 import {isStoredFileName} from '../rules/file_names';
-import {documentFromText} from '../rules/writing/document';
+import {documentFromText, plainText} from '../rules/writing/document';
 import createDocumentBuilder from '../rules/writing/from_html';
 import {toShown} from './pictures';
 
@@ -20,6 +20,24 @@ function feed(builder, node) {
   }
 }
 
+/** HTML drops the spaces around a line, but a part of a line needs them. */
+function withEdgeSpaces(doc, text) {
+  const [line] = doc.content;
+  const copied = text.replace(/^\s*\n\s*|\s*\n\s*$/g, '');
+  const space = edge =>
+    edge.test(copied) && !edge.test(plainText(doc))
+      ? [{type: 'text', text: ' '}]
+      : [];
+  return doc.content.length === 1 && line.type === 'paragraph' && line.content
+    ? {
+        ...doc,
+        content: [
+          {...line, content: [...space(/^ /), ...line.content, ...space(/ $/)]},
+        ],
+      }
+    : doc;
+}
+
 function documentFromHtml(html) {
   const template = Object.assign(document.createElement('template'), {
     innerHTML: html,
@@ -36,7 +54,9 @@ function documentFromHtml(html) {
   }
   builder.open('span', {style: isOwn ? 'white-space: pre' : ''});
   feed(builder, template.content);
-  return builder.finish();
+  return isOwn
+    ? builder.finish()
+    : withEdgeSpaces(builder.finish(), template.content.textContent);
 }
 
 /** Editor props that read a paste or a drop with Sheaf's own rules. */
@@ -55,7 +75,12 @@ export default function pasteProps() {
         return slice;
       }
       const {content} = view.state.schema.nodeFromJSON(toShown(pasted));
-      const opening = node => Number(node.type.name === 'paragraph');
+      // Words copied from a heading join a line that has text.
+      const joinsLine =
+        content.childCount === 1 &&
+        view.state.selection.$from.parent.content.size > 0;
+      const opening = node =>
+        Number(joinsLine ? node.isTextblock : node.type.name === 'paragraph');
       pasted = null;
       return new slice.constructor(
         content,

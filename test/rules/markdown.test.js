@@ -91,7 +91,7 @@ function textOfTokens(tokens) {
       if (token.type === 'text' || token.type.endsWith('break')) {
         return (
           {hardbreak: '\n', softbreak: 'joined'}[token.type] ??
-          spelled(token.content, active.values())
+          spelled(token.content, [...active.values()])
         );
       }
       active.delete(tag) ||

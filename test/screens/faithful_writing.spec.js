@@ -304,3 +304,37 @@ test('a search result opens at its match, and Find steps through the rest', asyn
   await app.tap('Previous match');
   await app.sees('61 of 61');
 });
+
+test('Undo puts the caret before a word that begins like the one undone', async ({
+  app,
+}) => {
+  await startWriting(app);
+  await app.keyboard.type('buy milk');
+  await app.keyboard.press('Control+ArrowLeft');
+  await app.keyboard.insertText('more than a little');
+  await app.tap('Undo edit');
+  await expect(app.editor).toHaveText('buy milk');
+  await app.keyboard.type('oat ');
+  await expectStored(app, 'buy oat milk');
+});
+
+test('part of a line, or of a heading, is pasted into the line with its spaces', async ({
+  app,
+}) => {
+  await startWriting(app);
+  await app.keyboard.type('a');
+  await paste(app, 'text/html', '<b> big </b>');
+  await paste(app, 'text/html', '<h2>dog</h2>');
+  await expectStored(app, 'a big dog');
+});
+
+test('an address pasted over a selection links the words, and keeps them', async ({
+  app,
+}) => {
+  await startWriting(app);
+  await app.keyboard.type('Front door 4821\nBack door 9917');
+  await app.keyboard.press('ControlOrMeta+A');
+  await paste(app, 'text/plain', 'https://example.org/codes');
+  await expect(app.editor.getByRole('link')).toHaveCount(2);
+  await expectStored(app, 'Front door 4821\nBack door 9917');
+});

@@ -295,10 +295,10 @@ test('an empty library says so, and shares nothing', async () => {
 });
 
 test('a tiny number and a lone sign are written as every YAML parser reads them', async () => {
-  const folder = await makeFolder(phone, 'A', {N: 'number', T: 'text'});
+  const folder = await makeFolder(phone, 'A', {Size: 'number', T: 'text'});
   expect(
-    (await exported(folder, {values: {N: '0.0000001', T: '='}})).header,
-  ).toContain("N: 0.0000001\nT: '='");
+    (await exported(folder, {values: {Size: '0.0000001', T: '='}})).header,
+  ).toContain("Size: 0.0000001\nT: '='");
 });
 
 test('a missing picture is named, in the file and on screen', async () => {

@@ -22,12 +22,14 @@ export default function NoteInput({
         () => note.focus_request,
         request => {
           if (request?.input === input) {
+            note.requestFocus(null);
             native.current.focus();
             setSelection(
               request.caret >= 0 && {start: request.caret, end: request.caret},
             );
           }
         },
+        {fireImmediately: true},
       ),
     [note, input],
   );

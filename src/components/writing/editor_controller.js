@@ -1,7 +1,7 @@
 import {observable, runInAction} from 'mobx';
 import {Keyboard, Platform} from 'react-native';
 import {plainText, replaceBlocks} from '../../rules/writing/document';
-import {rebaseTyping} from '../../rules/writing/edits';
+import {rebaseBlocks, rebaseTyping} from '../../rules/writing/edits';
 import {imageBlocks} from '../../rules/writing/images';
 import {isSame} from '../../utils/compare';
 import {noop} from '../../utils/tasks';
@@ -66,12 +66,9 @@ export default function createEditorController(note, startsFocused) {
       return;
     }
     // It was typed just as the app replaced the writing.
-    const {body, caret} = rebaseTyping(
-      before,
-      after,
-      note.body,
-      note.writing_selection?.end,
-    );
+    const {body, caret} =
+      (is_step && rebaseBlocks(before, {start, end, blocks}, note.body)) ||
+      rebaseTyping(before, after, note.body, note.writing_selection?.end);
     note.root.toasts.unlessRefused(() => note.replaceWriting(body, {caret}));
   }
 
@@ -161,8 +158,12 @@ export default function createEditorController(note, startsFocused) {
       },
 
       died() {
+        const wasWriting = !!editor.caret;
         hasStarted = false;
         set({is_ready: false, caret: null, generation: editor.generation + 1});
+        if (wasWriting) {
+          editor.focus();
+        }
       },
 
       resized: height => editor.is_ready && set({height}),

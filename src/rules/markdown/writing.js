@@ -13,7 +13,7 @@ const MARKS = {
 const WORD_AT_EACH_END = /^[\p{L}\p{N}](.*[\p{L}\p{N}])?$/u;
 const NO_SPACE_AT_EITHER_END = /^\S(.*\S)?$/;
 
-const markup = value => ({type: 'html', value});
+const markup = value => ({type: 'markup', value});
 export const literal = value => ({type: 'text', value});
 export const inParagraph = children => ({type: 'paragraph', children});
 
@@ -26,7 +26,7 @@ export const serialise = children =>
       bullet: '-',
       listItemIndent: 'one',
       resourceLink: true,
-      handlers: {break: () => '  \n'},
+      handlers: {break: () => '  \n', markup: node => node.value},
       // These mean something to the common extensions: struck-out text and tables.
       unsafe: ['~', '|'].map(character => ({
         character,
@@ -52,12 +52,23 @@ function delimiters(type, run, before, after) {
   return standsApart && isSimple ? [sign, sign] : [`<${tag}>`, `</${tag}>`];
 }
 
+/** Spaces that end a line would be read as part of the break after it. */
+const textBefore = (next, text) =>
+  next && !next.text && /[ \t]$/.test(text)
+    ? [
+        literal(text.slice(0, -1)),
+        markup(`&#${text.charCodeAt(text.length - 1)};`),
+      ].filter(it => it.value)
+    : literal(text);
+
 function phrasing(nodes, lineBreak) {
   const runs = runsOf(nodes, node => JSON.stringify(node.marks?.[0]));
   return runs.flatMap((run, index) => {
     const [mark] = run[0].marks ?? [];
     if (!mark) {
-      return run.map(node => (node.text ? literal(node.text) : lineBreak));
+      return run.flatMap((node, at) =>
+        node.text ? textBefore(run[at + 1], node.text) : lineBreak,
+      );
     }
     const children = phrasing(
       run.map(node => ({...node, marks: node.marks.slice(1)})),
@@ -132,7 +143,7 @@ function blocks(nodes, imageFor) {
       const partsLines = [-1, 1].every(
         side => runs[index + side]?.[0].type === 'line',
       );
-      return run.slice(Number(partsLines)).map(() => BLANK_LINE);
+      return partsLines && run.length === 1 ? [] : run.map(() => BLANK_LINE);
     }
     return run.map(node => otherBlock(node, imageFor));
   });

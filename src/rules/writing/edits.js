@@ -47,16 +47,51 @@ export function applyTextEdit(doc, {start, end, text}) {
   return replaceBlocks(doc, first.index, last.index + 1, edited.content);
 }
 
+/** As `textEdit`, but text that could have gone in at several places goes in at `caret`. */
+export function typingEdit(before, after, caret) {
+  const text = after.slice(caret, caret + after.length - before.length);
+  return text && before.slice(0, caret) + text + before.slice(caret) === after
+    ? {start: caret, end: caret, text}
+    : textEdit(before, after);
+}
+
+/** Where `edit` falls once `other` has been made. It removes nothing that `other` changed. */
+function rangeAfter(other, {start, end}) {
+  const shift = other.text.length - (other.end - other.start);
+  if (end <= other.start) {
+    return {start, end};
+  }
+  return start >= other.end
+    ? {start: start + shift, end: end + shift}
+    : {start: other.end + shift, end: other.end + shift};
+}
+
 /**
- * Repeats on `current` the typing that turned `before` into `after`. It happens
- * at `caret` if the writing's replacement put that somewhere, and otherwise in place.
+ * Repeats on `current` the typing that turned `before` into `after`. New text goes
+ * in at `caret`, if the writing's replacement put that somewhere.
  */
 export function rebaseTyping(before, after, current, caret) {
-  const edit = textEdit(plainText(before), plainText(after));
-  const end = Math.min(caret ?? edit.end, plainText(current).length);
-  const start = Math.max(0, end - (edit.end - edit.start));
+  const [was, typed, is] = [before, after, current].map(doc => plainText(doc));
+  const edit = textEdit(was, typed);
+  const range =
+    edit.start === edit.end && caret <= is.length
+      ? {start: caret, end: caret}
+      : rangeAfter(textEdit(was, is), edit);
   return {
-    body: applyTextEdit(current, {start, end, text: edit.text}),
-    caret: start + edit.text.length,
+    body: applyTextEdit(current, {...range, text: edit.text}),
+    caret: range.start + edit.text.length,
   };
+}
+
+/** Repeats a replacement of blocks on `current`. Null unless it still has them all. */
+export function rebaseBlocks(before, {start, end, blocks}, current) {
+  const at = current.content.indexOf(before.content[start]);
+  const isIntact =
+    at >= 0 &&
+    before.content
+      .slice(start, end)
+      .every((block, n) => block === current.content[at + n]);
+  return isIntact
+    ? {body: replaceBlocks(current, at, at + end - start, blocks)}
+    : null;
 }

@@ -3,7 +3,7 @@ import {targetsLeadingTo} from '../../db/note_links';
 import {cutLinks, linkedNoteIds} from '../../rules/checklists/sources';
 import {placeValues} from '../../rules/placing';
 import {INBOX} from '../../rules/templates';
-import {locateChange, sealed, withStep} from '../../rules/undo_steps';
+import {focusAfter, sealed, withStep} from '../../rules/undo_steps';
 import {pick} from '../../utils/lists';
 import {attempt, flow} from '../flow';
 
@@ -45,7 +45,7 @@ export default types
       );
 
     function show(parts, options) {
-      const change = locateChange(
+      const focus = focusAfter(
         pick(self, Object.keys(parts)),
         parts,
         self.root.locale,
@@ -63,17 +63,17 @@ export default types
         },
         options,
       );
-      const caret = change && change.start + change.text.length;
+
       if (parts.body) {
-        self.reloadWriting(change?.input === 'writing' ? caret : undefined);
+        self.reloadWriting(
+          focus?.input === 'writing' ? focus.caret : undefined,
+        );
       }
       if (!self.checklistWith(self.typing_line_id)) {
         self.typing_line_id = null;
       }
       // A value is typed otherwise than it is shown, so its caret stays at the end.
-      return (
-        change && {input: change.input, caret: parts.values ? undefined : caret}
-      );
+      return focus && parts.values ? {input: focus.input} : focus;
     }
 
     const travel = (from, to, side) =>

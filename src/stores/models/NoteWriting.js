@@ -1,12 +1,11 @@
 import {types} from 'mobx-state-tree';
 import {checkLimit} from '../../rules/limits';
-import {textEdit} from '../../rules/text';
 import {
   appendText,
   plainText,
   writingLength,
 } from '../../rules/writing/document';
-import {applyTextEdit} from '../../rules/writing/edits';
+import {applyTextEdit, typingEdit} from '../../rules/writing/edits';
 import {removedImages} from '../../rules/writing/images';
 
 /** The rich text of an open note. */
@@ -43,7 +42,11 @@ export default types
       /** For a native input, which has only the plain text. */
       typeWriting: text =>
         self.root.toasts.unlessRefused(() => {
-          const edit = textEdit(plainText(self.body), text);
+          const edit = typingEdit(
+            plainText(self.body),
+            text,
+            self.writing_selection?.end,
+          );
           self.replaceWriting(applyTextEdit(self.body, edit), {
             caret: edit.start + edit.text.length,
           });
