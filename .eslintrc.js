@@ -78,6 +78,7 @@ function layerRules([layer, allowed]) {
 
 module.exports = {
   root: true,
+  globals: {atob: 'readonly', btoa: 'readonly'},
   extends: '@react-native',
   plugins: ['import'],
   settings: {'import/ignore': ['node_modules']},

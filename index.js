@@ -3,6 +3,7 @@ import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
 import {name} from './app.json';
 import backupFolder from './src/device/backup_folder';
+import clock from './src/device/clock';
 import DatePicker from './src/device/date_picker';
 import EditorFrame from './src/device/editor_frame';
 import files from './src/device/files';
@@ -19,12 +20,12 @@ import createErrorLog from './src/files/error_log';
 import App from './src/screens/App';
 import createStore from './src/stores/Root';
 
-const log = createErrorLog(files, Date);
+const log = createErrorLog(files, clock);
 logUncaughtErrors(log);
 
 const store = createStore({
   backup_folder: backupFolder,
-  clock: Date,
+  clock,
   // Sheaf has no server, so on a phone there is nowhere for events to go.
   diagnostics: {record() {}},
   files,

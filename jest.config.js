@@ -1,4 +1,5 @@
 const ES_MODULES = [
+  '@exodus/bytes',
   'character-entities',
   'country-to-currency',
   'decode-named-character-reference',
@@ -14,6 +15,8 @@ const ES_MODULES = [
 module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.js'],
+  // These need the bundles: see jest.phone.config.js.
+  testPathIgnorePatterns: ['/test/phone/'],
   testEnvironment: '<rootDir>/test/support/environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   // These are published only as ES modules.

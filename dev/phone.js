@@ -34,10 +34,8 @@ async function launch({sqlite, files, zip, disk}) {
       console.error(`${context}:`, error),
     ),
     pickers: createPickers(disk, files),
-    scheduler: createScheduler(
-      clock,
-      options.get('notifications') !== 'denied',
-      () => store.reminders.sync(),
+    scheduler: createScheduler(clock, options.get('notifications'), () =>
+      store.reminders.sync(),
     ),
     sharing: createSharing(disk),
     sqlite,

@@ -1,22 +1,13 @@
-const CHARACTERS_AT_ONCE = 0x8000;
-
-function toBase64(bytes) {
-  let binary = '';
-  for (let at = 0; at < bytes.length; at += CHARACTERS_AT_ONCE) {
-    binary += String.fromCharCode.apply(
-      null,
-      bytes.subarray(at, at + CHARACTERS_AT_ONCE),
-    );
-  }
-  return btoa(binary);
-}
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
+import {textToBase64} from '../../src/utils/base64';
 
 /**
  * The files service over a `disk`, which is the browser's or Node's. It refuses
  * what the strictest phone refuses, such as copying onto an existing file.
  */
 export default function createFiles(disk, home) {
-  const encode = text => new TextEncoder().encode(text);
+  // The phone's own conversion, so that benchmarks include it.
+  const encode = text => fromBase64(textToBase64(text));
   const readText = async (...range) =>
     new TextDecoder('utf-8', {ignoreBOM: true}).decode(
       await disk.read(...range),

@@ -1,7 +1,9 @@
 import showNotification from './notification';
 
 /** Shows a banner in the page when a reminder is due. */
-export default function createScheduler(clock, isPermitted, onDelivered) {
+export default function createScheduler(clock, permission, onDelivered) {
+  let isPermitted = permission !== 'denied';
+  let isPunctual = permission !== 'inexact';
   const pending = new Map();
   let onTap = null;
 
@@ -23,6 +25,8 @@ export default function createScheduler(clock, isPermitted, onDelivered) {
     repeats: [],
     hasPermission: async () => isPermitted,
     requestPermission: async () => {},
+    isPunctual: async () => isPunctual,
+    openAlarmSettings: async () => (isPunctual = true),
     pending: async () => [...pending.values()],
     schedule: async notification => pending.set(notification.id, notification),
     cancel: async id => pending.delete(id),

@@ -14,7 +14,8 @@ export default function executeStrictly(database, sql, params) {
   if (SECOND_STATEMENT.test(sql) && !sql.startsWith('CREATE TRIGGER')) {
     throw new Error(`A phone would run only the first statement: ${sql}`);
   }
+  // The driver's rows come from an unordered map.
   return database
     .selectObjects(sql, params.length > 0 ? params : undefined)
-    .map(row => ({...row}));
+    .map(row => Object.fromEntries(Object.entries(row).reverse()));
 }

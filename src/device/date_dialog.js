@@ -1,3 +1,4 @@
+/* global ErrorUtils */
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {useEffect, useRef} from 'react';
 
@@ -19,7 +20,7 @@ export default function DateDialog({mode, ...props}) {
       onDismiss: cancel,
       onError: error => {
         cancel();
-        throw error;
+        ErrorUtils.reportError(error);
       },
     });
     return () => {

@@ -5,6 +5,7 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import {Platform} from 'react-native';
+import {newId} from '../utils/ids';
 import files from './files';
 import namedCopy from './named_copy';
 import {fromFileUri, toFileUri} from './paths';
@@ -16,8 +17,14 @@ export function noneIfCancelled(error) {
   throw error;
 }
 
-// Each call copies into a new folder, so the name on disk can be a fixed one.
-async function localCopy({uri, name, type}) {
+async function copyToCache({uri, size}) {
+  // Android refuses to copy an empty file.
+  if (size === 0) {
+    const path = `${files.cache_dir}/${newId()}`;
+    await files.writeText(path, '');
+    return path;
+  }
+  // Each call copies into a new folder, so the name on disk can be a fixed one.
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName: 'picked'}],
     destination: 'cachesDirectory',
@@ -25,20 +32,32 @@ async function localCopy({uri, name, type}) {
   if (copy.status !== 'success') {
     throw new Error(copy.copyError);
   }
-  const path = fromFileUri(copy.localUri);
-  return {
-    path,
-    name: name ?? 'File',
-    mime_type: type ?? 'application/octet-stream',
-    bytes: await files.size(path),
-  };
+  return fromFileUri(copy.localUri);
 }
 
-export async function pickFiles({multiple = false} = {}) {
+async function describe(chosen, largest) {
+  const file = {
+    name: chosen.name ?? 'File',
+    mime_type: chosen.type ?? 'application/octet-stream',
+    bytes: chosen.size,
+  };
+  if (file.bytes > largest) {
+    return file;
+  }
+  try {
+    const path = await copyToCache(chosen);
+    return {...file, path, bytes: await files.size(path)};
+  } catch (error) {
+    return {...file, error};
+  }
+}
+
+/** A file has no `path` if it is over `largest` bytes, or has an `error`. */
+export async function pickFiles({multiple = false, largest = Infinity} = {}) {
   const chosen = await pick({allowMultiSelection: multiple}).catch(
     noneIfCancelled,
   );
-  return Promise.all(chosen.map(localCopy));
+  return Promise.all(chosen.map(it => describe(it, largest)));
 }
 
 export async function saveCopy(path, name, mimeType) {

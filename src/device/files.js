@@ -1,5 +1,20 @@
 import * as fs from '@dr.pogodin/react-native-fs';
+import {textToBase64} from '../utils/base64';
 import {toFileUri} from './paths';
+
+/** The library converts text in JavaScript, slowly, so it is given only base64. */
+const writing = write => async (path, text) => {
+  const content = textToBase64(text);
+  try {
+    await write(path, content, 'base64');
+  } catch (error) {
+    // iOS reports a full disk as a missing folder.
+    const isFull =
+      error.code === 'ENOENT' &&
+      (await fs.exists(path.slice(0, path.lastIndexOf('/'))));
+    throw isFull ? new Error('ENOSPC', {cause: error}) : error;
+  }
+};
 
 export default {
   documents_dir: fs.DocumentDirectoryPath,
@@ -16,12 +31,12 @@ export default {
   remove: path => fs.unlink(path),
   copy: (from, to) => fs.copyFile(from, to),
   move: (from, to) => fs.moveFile(from, to),
-  writeText: (path, text) => fs.writeFile(path, text, 'utf8'),
-  appendText: (path, text) => fs.appendFile(path, text, 'utf8'),
+  writeText: writing(fs.writeFile),
+  appendText: writing(fs.appendFile),
   readText: path => fs.readFile(path, 'utf8'),
   // To iOS, a length of 0 means the rest of the file.
   readAscii: async (path, position, length) =>
-    length > 0 ? fs.read(path, length, position, 'ascii') : '',
+    length > 0 ? atob(await fs.read(path, length, position, 'base64')) : '',
   readBase64: path => fs.readFile(path, 'base64'),
   uriOf: async path => toFileUri(path),
   sha256: path => fs.hash(path, 'sha256'),

@@ -1,6 +1,7 @@
 import {MenuView} from '@react-native-menu/menu';
 import {Children, cloneElement} from 'react';
 import {Platform} from 'react-native';
+import {noop} from '../utils/tasks';
 
 // Shorter than either platform's own long press.
 const LONG_PRESS_MS = 300;
@@ -19,7 +20,7 @@ function nativeAction({id, title, symbol, destructive = false, checked}) {
 // the open menu. Screen readers get the menu as the card's own actions.
 function asLongPressCard(card, actions, choose) {
   return cloneElement(card, {
-    onLongPress: () => {},
+    onLongPress: noop,
     delayLongPress: LONG_PRESS_MS,
     accessibilityActions: actions.map(({id, title}) => ({
       name: String(id),

@@ -1,14 +1,14 @@
 import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
-import {Refusal} from '../rules/refusal';
 import files from './files';
 import {fromFileUri} from './paths';
 
 const OPTIONS = {
   mediaType: 'photo',
   selectionLimit: 0,
-  maxWidth: 2048,
-  maxHeight: 2048,
+  // Large enough to leave the small print of a receipt or a long screenshot legible.
+  maxWidth: 4096,
+  maxHeight: 16384,
   // Any quality below 1 has the library encode small HEIC photos as JPEG too.
   quality: 0.8,
   assetRepresentationMode: 'compatible',
@@ -17,7 +17,10 @@ const OPTIONS = {
 const FORMATS = [
   {signature: '\xFF\xD8\xFF', extension: 'jpg', mime_type: 'image/jpeg'},
   {signature: '\x89PNG', extension: 'png', mime_type: 'image/png'},
+  {signature: 'GIF8', extension: 'gif', mime_type: 'image/gif'},
 ];
+
+const LEFT_IN_CACHE = 'rn_image_picker_lib_temp_';
 
 function failure(code, message) {
   return Object.assign(new Error(message), {code});
@@ -26,11 +29,12 @@ function failure(code, message) {
 // Android keeps a photo's old name and type after turning it into a JPEG.
 async function formatOf(path) {
   const start = await files.readAscii(path, 0, 4);
-  const format = FORMATS.find(({signature}) => start.startsWith(signature));
-  if (!format) {
-    throw new Refusal('This picture can only be attached as a file');
-  }
-  return format;
+  return (
+    FORMATS.find(({signature}) => start.startsWith(signature)) ?? {
+      extension: path.split('.').at(-1),
+      mime_type: 'application/octet-stream',
+    }
+  );
 }
 
 // iOS gives a random id in place of the photo's name.
@@ -41,14 +45,30 @@ function titleOf({fileName}) {
 }
 
 async function describe(asset) {
-  const path = fromFileUri(asset.uri);
-  const {extension, mime_type} = await formatOf(path);
-  return {
-    path,
-    name: `${titleOf(asset)}.${extension}`,
-    mime_type,
-    bytes: await files.size(path),
-  };
+  try {
+    const path = fromFileUri(asset.uri);
+    const {extension, mime_type} = await formatOf(path);
+    return {
+      path,
+      name: `${titleOf(asset)}.${extension}`,
+      mime_type,
+      bytes: await files.size(path),
+    };
+  } catch (error) {
+    return {name: titleOf(asset), error};
+  }
+}
+
+// Android leaves its full-size copy of each photo that it has shrunk.
+async function removeOriginals(photos) {
+  for (const {name} of await files.list(files.cache_dir)) {
+    if (
+      name.startsWith(LEFT_IN_CACHE) &&
+      !photos.some(it => it.path?.endsWith(name))
+    ) {
+      await files.remove(`${files.cache_dir}/${name}`);
+    }
+  }
 }
 
 export async function pickPhotos() {
@@ -60,5 +80,7 @@ export async function pickPhotos() {
   if (errorCode) {
     throw failure(errorCode, errorMessage ?? 'Photos could not be opened');
   }
-  return Promise.all(assets.map(describe));
+  const photos = await Promise.all(assets.map(describe));
+  await removeOriginals(photos);
+  return photos;
 }

@@ -23,8 +23,9 @@ const FREQUENCIES = {
 };
 
 // A force stop clears Android's alarms and not notifee's list of them. So those
-// from an earlier run are reported without a title, and get scheduled again.
-const armed = new Set();
+// from an earlier run, or of another type, are reported without a title, and get
+// scheduled again.
+const armed = new Map();
 
 let tapListener = null;
 let waitingTap = null;
@@ -43,13 +44,16 @@ function tapped({id, data}) {
 const asPlainText = text =>
   IS_IOS ? text : text.replace(/[&<>]/g, sign => `&#${sign.charCodeAt(0)};`);
 
-// Without the permission, Android drops an exact alarm and says nothing.
-async function alarmType() {
+async function isPunctual() {
   const {android} = await notifee.getNotificationSettings();
-  return android.alarm === AndroidNotificationSetting.DISABLED
-    ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
 }
+
+// Without the permission, Android drops an exact alarm and says nothing.
+const alarmType = async () =>
+  (await isPunctual())
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 
 /** Call once, at launch: the tap that opens the app comes before any screen. */
 export function listenToNotifications(onDelivered) {
@@ -83,15 +87,20 @@ export default {
     await notifee.requestPermission();
   },
 
+  isPunctual,
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+
   async pending() {
     const triggers = await notifee.getTriggerNotifications();
+    const type = await alarmType();
     return triggers.map(({notification: {id, data}}) => ({
       id,
-      title: IS_IOS || armed.has(id) ? data?.title : null,
+      title: IS_IOS || armed.get(id) === type ? data?.title : null,
     }));
   },
 
   async schedule({id, note_id, title, at, repeat}) {
+    const type = await alarmType();
     await notifee.createChannel(CHANNEL);
     await notifee.createTriggerNotification(
       {
@@ -111,10 +120,10 @@ export default {
         type: TriggerType.TIMESTAMP,
         timestamp: at,
         repeatFrequency: FREQUENCIES[repeat],
-        alarmManager: {type: await alarmType()},
+        alarmManager: {type},
       },
     );
-    armed.add(id);
+    armed.set(id, type);
   },
 
   cancel: async id => notifee.cancelTriggerNotification(id),

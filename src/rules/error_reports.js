@@ -1,4 +1,4 @@
-import {causeOf} from './refusal';
+import {NO_SPACE, causeOf} from './refusal';
 import {cut} from './text';
 
 const MOST_FRAMES = 12;
@@ -29,7 +29,11 @@ export function describeError(error) {
     message = '',
     stack = '',
   } = error instanceof Object ? error : {};
-  const kind = [name ?? typeof error, code, causeOf(error) && '(disk full)']
+  const kind = [
+    name ?? typeof error,
+    code,
+    causeOf(error) === NO_SPACE && '(disk full)',
+  ]
     .filter(Boolean)
     .join(' ');
   const text = beforeData(String(message));

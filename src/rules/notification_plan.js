@@ -14,7 +14,7 @@ const notification = (reminder, at, repeat = 'none') => ({
   repeat,
 });
 
-/** The system's repeats noop a start date: they fire at the next match. */
+/** The system's repeats ignore a start date: they fire at the next match. */
 const suitsSystemRepeat = (reminder, now, systemRepeats) =>
   systemRepeats.includes(reminder.repeat) && occurrence(reminder, -1) <= now;
 

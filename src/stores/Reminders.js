@@ -13,6 +13,10 @@ export default Store.named('Reminders')
   .props({
     /** Whether there are reminders to come, and no permission to show them. */
     are_blocked: false,
+    /** Whether the system may hold them back, for want of exact alarms. */
+    may_be_late: false,
+    /** Whether the last try left any unscheduled. */
+    have_failed: false,
     synced_at: 0,
   })
   .actions(self => {
@@ -30,15 +34,16 @@ export default Store.named('Reminders')
       }
     });
 
-    const syncInTurn = coalesced(() => self.syncOnce().catch(retryLater));
-
-    function retryLater(error) {
-      log.record('Scheduling reminders', error);
-      clearTimeout(retryTimer);
-      retryTimer = setTimeout(self.sync, RETRY_MS);
-    }
+    const syncInTurn = coalesced(() => self.syncOnce().catch(self.retryLater));
 
     return {
+      retryLater(error) {
+        log.record('Scheduling reminders', error);
+
+        clearTimeout(retryTimer);
+        retryTimer = setTimeout(self.sync, RETRY_MS);
+      },
+
       /** Makes the scheduler match the database. After a failure it tries again. */
       sync() {
         self.root.locks.checkOrder('writes');
@@ -52,9 +57,11 @@ export default Store.named('Reminders')
           readActiveReminders(sql, toLocalTime(now - DAY)),
         );
         const isPermitted = yield scheduler.hasPermission();
-        self.are_blocked =
-          !isPermitted &&
-          reminders.some(it => nextOccurrence(it, now) !== null);
+        const areToCome = reminders.some(
+          it => nextOccurrence(it, now) !== null,
+        );
+        self.are_blocked = areToCome && !isPermitted;
+        self.may_be_late = areToCome && !(yield scheduler.isPunctual());
         self.synced_at = now;
         const {cancel, schedule} = planNotifications(
           isPermitted ? reminders : [],
@@ -63,11 +70,18 @@ export default Store.named('Reminders')
           scheduler,
         );
         for (const {id} of cancel) {
-          yield scheduler.cancel(id).catch(retryLater);
+          yield scheduler.cancel(id).catch(self.retryLater);
         }
+        let haveFailed = false;
         for (const notification of schedule) {
-          yield scheduler.schedule(notification).catch(retryLater);
+          try {
+            yield scheduler.schedule(notification);
+          } catch (error) {
+            haveFailed = true;
+            self.retryLater(error);
+          }
         }
+        self.have_failed = haveFailed;
         yield updateStates(reminders, now);
       }),
 
@@ -77,6 +91,15 @@ export default Store.named('Reminders')
           .catch(log.recorder('Asking to show notifications'));
         yield self.sync();
       }),
+
+      allowExactAlarms: attempt(
+        self,
+        'Settings could not be opened',
+        function* () {
+          yield scheduler.openAlarmSettings();
+          yield self.sync();
+        },
+      ),
 
       /** After a restore on a new phone, the system may not have asked yet. */
       allow: attempt(self, 'Settings could not be opened', function* () {

@@ -150,7 +150,12 @@ export default Store.named('Restores').actions(self => {
     fromBackup,
 
     fromFile: attempt(self, FAILED, function* (confirm) {
-      for (const {path, name} of yield pickers.pickFiles({multiple: false})) {
+      for (const {path, name, error} of yield pickers.pickFiles({
+        multiple: false,
+      })) {
+        if (error) {
+          throw error;
+        }
         try {
           if (/\.(md|csv)$/i.test(name)) {
             throw anExport();

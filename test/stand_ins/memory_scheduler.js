@@ -9,6 +9,10 @@ export default function createScheduler(clock, platform = ANDROID) {
     notifications: new Map(),
     hasPermission: async () => scheduler.is_permitted,
     requestPermission: async () => {},
+    // As on Android 14, exact alarms are refused until the user allows them.
+    is_punctual: platform === IOS,
+    isPunctual: async () => scheduler.is_punctual,
+    openAlarmSettings: async () => (scheduler.is_punctual = true),
     pending: async () =>
       [...scheduler.notifications.values()].sort((a, b) => a.at - b.at),
     async schedule(notification) {

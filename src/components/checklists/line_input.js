@@ -39,18 +39,25 @@ export default function LineInput({note, line, typingAt, style}) {
       ? input.current?.focus()
       : note.stopTyping(line.id);
 
-  function breakLine() {
-    const {start = line.text.length, end = start} = selection.current ?? {};
-    note.typeLine(
-      line.id,
-      `${line.text.slice(0, start)}\n${line.text.slice(end)}`,
-    );
+  // A phone delivers every waiting event before it draws, so `line` may be out of date.
+  const hasCursor = () => note.typing_line_id === line.id;
+
+  function breakLine({nativeEvent: {text}}) {
+    const {start = text.length, end = start} = selection.current ?? {};
+    if (hasCursor()) {
+      note.typeLine(line.id, `${text.slice(0, start)}\n${text.slice(end)}`);
+    }
   }
 
   function onKeyPress(event) {
     // Some Android keyboards report a Backspace after the change that it made.
     const isEcho = Platform.OS === 'android' && hasJustBeenEdited();
-    if (event.nativeEvent.key === 'Backspace' && line.text === '' && !isEcho) {
+    if (
+      event.nativeEvent.key === 'Backspace' &&
+      hasCursor() &&
+      note.rowOf(line.id).row.line.text === '' &&
+      !isEcho
+    ) {
       event.preventDefault();
       note.removeRow(line.id);
     }

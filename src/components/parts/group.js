@@ -117,7 +117,8 @@ export function SwitchRow({isOn, onChange, ...props}) {
   const {colors} = useTheme();
   const control = (
     <Switch
-      aria-label={props.title}
+      // A phone's switch does not read `aria-label`.
+      accessibilityLabel={props.title}
       value={isOn}
       onValueChange={onChange}
       trackColor={{true: colors.accent, false: colors.track}}

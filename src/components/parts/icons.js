@@ -48,6 +48,7 @@ export {default as italic} from 'lucide-react-native/icons/italic';
 export {default as leaf} from 'lucide-react-native/icons/leaf';
 export {default as link} from 'lucide-react-native/icons/link';
 export {default as linked} from 'lucide-react-native/icons/link-2';
+export {default as lock} from 'lucide-react-native/icons/lock';
 export {default as mic} from 'lucide-react-native/icons/mic';
 export {default as more} from 'lucide-react-native/icons/ellipsis';
 export {default as move} from 'lucide-react-native/icons/folder-input';

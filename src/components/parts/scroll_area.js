@@ -65,7 +65,8 @@ export default function ScrollArea({
         <Scroller
           ref={scroller}
           keyboardShouldPersistTaps="always"
-          keyboardDismissMode="interactive"
+          // Android would jump to the top of a long editor that takes the focus.
+          scrollsChildToFocus={false}
           scrollEventThrottle={16}
           onScroll={({nativeEvent}) =>
             runInAction(() => area.offset.set(nativeEvent.contentOffset.y))

@@ -7,19 +7,26 @@ import Banner from '../parts/banner';
 import Chip from '../parts/chip';
 import {editReminder} from './edit_reminder';
 
-export const PermissionBanner = observer(() => {
+export const ReminderProblem = observer(() => {
   const {reminders} = useStore();
-  return (
-    reminders.are_blocked && (
-      <Banner
-        icon="bell_off"
-        color="amber"
-        message="Notifications are off, so reminders cannot alert you."
-        action="Open settings"
-        onPress={reminders.allow}
-      />
-    )
-  );
+  const problem = [
+    reminders.are_blocked && {
+      message: 'Notifications are off, so reminders cannot alert you.',
+      action: 'Open settings',
+      onPress: reminders.allow,
+    },
+    reminders.have_failed && {
+      message: 'The phone did not accept a reminder, so it cannot alert you.',
+      action: 'Try again',
+      onPress: reminders.sync,
+    },
+    reminders.may_be_late && {
+      message: 'Reminders may come late until you allow alarms for Sheaf.',
+      action: 'Allow alarms',
+      onPress: reminders.allowExactAlarms,
+    },
+  ].find(Boolean);
+  return problem && <Banner icon="bell_off" color="amber" {...problem} />;
 });
 
 export default observer(function NoteReminders({note}) {
@@ -40,7 +47,7 @@ export default observer(function NoteReminders({note}) {
           />
         ))}
       </View>
-      {note.reminders.some(isToCome) && <PermissionBanner />}
+      {note.reminders.some(isToCome) && <ReminderProblem />}
     </>
   );
 });

@@ -10,7 +10,7 @@ import {MARGIN, SHEET_CORNER} from '../../theme/tokens';
 import {IconButton} from '../parts/button';
 import ScrollArea from '../parts/scroll_area';
 import Txt from '../parts/txt';
-import {closeOrphanedSheets} from './queue';
+import usePresentation from './use_presentation';
 
 const FALL = {duration: 130};
 const RISE = {damping: 60, mass: 1, stiffness: 900, overshootClamping: true};
@@ -48,6 +48,7 @@ export default function Sheet({
   const styles = useStyles();
   const {colors} = useTheme();
   const close = useCloseSheet();
+  const {tries, ...presentation} = usePresentation();
   const scrolling = {
     keyboardShouldPersistTaps: 'handled',
     style: isTall ? layout.fill : styles.scroller,
@@ -55,6 +56,7 @@ export default function Sheet({
   };
   return (
     <ActionSheet
+      key={tries}
       gestureEnabled
       drawUnderStatusBar={false}
       headerAlwaysVisible
@@ -66,7 +68,7 @@ export default function Sheet({
       backdropProps={{accessible: false, tabIndex: -1}}
       containerStyle={[styles.sheet, isTall && styles.tall]}
       indicatorStyle={styles.handle}
-      onOpen={closeOrphanedSheets}
+      {...presentation}
       {...props}>
       <View style={styles.top}>
         {onBack && (

@@ -33,7 +33,7 @@ const ProgressSheet = observer(({jobs}) => {
     }
   }, []);
   return (
-    <View style={[styles.cover, isSlow && styles.scrim]}>
+    <View collapsable={false} style={[styles.cover, isSlow && styles.scrim]}>
       {isSlow && (
         <View
           role="dialog"

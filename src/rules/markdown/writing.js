@@ -27,8 +27,8 @@ export const serialise = children =>
       listItemIndent: 'one',
       resourceLink: true,
       handlers: {break: () => '  \n', markup: node => node.value},
-      // These mean something to the common extensions: struck-out text and tables.
-      unsafe: ['~', '|'].map(character => ({
+      // Two mean something to the common extensions, and the library misses `_` beside an emoji.
+      unsafe: ['~', '|', '_'].map(character => ({
         character,
         inConstruct: 'phrasing',
       })),

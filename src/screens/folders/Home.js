@@ -8,7 +8,7 @@ import {FloatingButton} from '../../components/parts/button';
 import {SearchFrame} from '../../components/parts/input';
 import Touchable from '../../components/parts/touchable';
 import Txt from '../../components/parts/txt';
-import {PermissionBanner} from '../../components/reminders/note_reminders';
+import {ReminderProblem} from '../../components/reminders/note_reminders';
 import Screen from '../../components/shell/screen';
 import {MARGIN} from '../../theme/tokens';
 
@@ -33,7 +33,7 @@ export default function HomeScreen({navigation}) {
             <Txt color="soft">Search</Txt>
           </SearchFrame>
         </Touchable>
-        <PermissionBanner />
+        <ReminderProblem />
         <DamageNotice />
         <BackupNotice />
       </View>

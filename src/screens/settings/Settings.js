@@ -111,6 +111,11 @@ export default observer(function SettingsScreen({navigation}) {
         </Group>
         <SectionLabel title="Privacy" />
         <Group>
+          <Row
+            icon="lock"
+            title="How Sheaf treats your data"
+            onPress={() => navigation.navigate('Privacy')}
+          />
           <SwitchRow
             icon="activity"
             title="Anonymous diagnostics"

@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {Platform} from 'react-native';
 import BackButton, {CloseButton} from '../../components/header/back';
 
 import {headerWith} from '../../components/header/header';
@@ -15,6 +16,7 @@ import BackupScreen from '../settings/Backup';
 import BackupsScreen from '../settings/Backups';
 import ErrorLogScreen from '../settings/ErrorLog';
 import FolderBackupsScreen from '../settings/FolderBackups';
+import PrivacyScreen from '../settings/Privacy';
 import RecoveryScreen from '../settings/Recovery';
 import SettingsScreen from '../settings/Settings';
 import TrashScreen from '../settings/Trash';
@@ -28,7 +30,8 @@ const EVERY_SCREEN = {
   headerTitleAlign: 'left',
   headerTitleStyle: {
     fontFamily: FONTS.semibold,
-    fontWeight: 'normal',
+    // iOS picks the face by its weight. Android would make a bold face bolder still.
+    fontWeight: Platform.OS === 'ios' ? '600' : 'normal',
     fontSize: 17,
   },
 };
@@ -87,6 +90,7 @@ export default function MainStack({isReadable}) {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Backups" component={BackupsScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Trash" component={TrashScreen} />
         </>
       ) : (

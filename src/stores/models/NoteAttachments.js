@@ -2,6 +2,7 @@ import {types} from 'mobx-state-tree';
 import {describeAttachment, storeFile} from '../../files/attachments';
 import {attachmentPath, discard} from '../../files/paths';
 import {imageAttachment, isPicture} from '../../rules/file_names';
+import {limitOf} from '../../rules/limits';
 import {Refusal, causeOf} from '../../rules/refusal';
 import {counted, listed} from '../../rules/words';
 import {imagesIn} from '../../rules/writing/document';
@@ -125,7 +126,14 @@ export default types
        */
       attachFiles: options =>
         self.root.toasts.attempt(NOT_ATTACHED, () =>
-          attach(() => pickers.pickFiles({multiple: true}), options),
+          attach(
+            () =>
+              pickers.pickFiles({
+                multiple: true,
+                largest: limitOf('attachment'),
+              }),
+            options,
+          ),
         ),
 
       attachPhotos: flow(function* (options) {

@@ -105,8 +105,10 @@ export default types
         self.putChecklist({...self.checklist(blockId), merges}),
 
       startTyping(lineId) {
-        self.types_at_start = false;
-        self.typing_line_id = lineId;
+        if (self.checklistWith(lineId)) {
+          self.types_at_start = false;
+          self.typing_line_id = lineId;
+        }
       },
 
       typeInRow(lineId) {
@@ -143,7 +145,11 @@ export default types
       typeLine: (lineId, text) =>
         refusable(() => {
           const before = self.checklistWith(lineId);
-          const line = before.lines.find(it => it.id === lineId);
+          const line = before?.lines.find(it => it.id === lineId);
+          // A key can arrive just after the one that removed its line.
+          if (!line) {
+            return;
+          }
           // Return on an empty line steps out a level, and at last ends the list.
           if (line.text === '' && text === '\n') {
             return line.depth > 0

@@ -75,8 +75,8 @@ export default Store.named('ShortcutActions')
       return {saved: note.whenSaved().then(() => ui.showNote(note.id))};
     }
 
-    function startQuickNote(folder, text = self.link.text) {
-      ui.showQuickNote(notes.create(folder, text));
+    function startQuickNote(folder) {
+      ui.showQuickNote(notes.create(folder, self.link.text));
       return markLinkHandled();
     }
 
@@ -177,7 +177,10 @@ export default Store.named('ShortcutActions')
             .filter(Boolean)
             .join('\n');
           if (error instanceof Refusal && self.trusted && dictated) {
-            yield startQuickNote(undefined, dictated);
+            const note = notes.create();
+            note.append(dictated, self.link.id);
+            ui.showQuickNote(note);
+            return {saved: note.whenSaved().then(() => Promise.reject(error))};
           }
           throw error;
         }

@@ -1,0 +1,7 @@
+module.exports = {
+  ...require('./jest.config'),
+  roots: ['<rootDir>/test/phone'],
+  testPathIgnorePatterns: [],
+  // The bundles run on real timers.
+  setupFilesAfterEnv: [],
+};

@@ -1,0 +1,3 @@
+/** Text as UTF-8 in base64. Each step is native in Hermes, where a loop would be slow. */
+export const textToBase64 = text =>
+  btoa(unescape(encodeURIComponent(text.toWellFormed())));
