@@ -9,7 +9,7 @@ import EditorFrame from './src/device/editor_frame';
 import files from './src/device/files';
 import createLinks from './src/device/links';
 import Menu from './src/device/menu';
-import pickers from './src/device/pickers';
+import createPickers from './src/device/pickers';
 import scheduler, {listenToNotifications} from './src/device/scheduler';
 import sharing from './src/device/sharing';
 import sqlite from './src/device/sqlite';
@@ -31,7 +31,7 @@ const store = createStore({
   files,
   links: createLinks(log),
   log,
-  pickers,
+  pickers: createPickers(log),
   scheduler,
   sharing,
   sqlite,

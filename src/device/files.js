@@ -8,10 +8,11 @@ const writing = write => async (path, text) => {
   try {
     await write(path, content, 'base64');
   } catch (error) {
-    // iOS reports a full disk as a missing folder.
+    // iOS reports a full disk as a missing folder, or only in an exception's details.
     const isFull =
-      error.code === 'ENOENT' &&
-      (await fs.exists(path.slice(0, path.lastIndexOf('/'))));
+      /no space/i.test(error.userInfo?.ExceptionReason) ||
+      (error.code === 'ENOENT' &&
+        (await fs.exists(path.slice(0, path.lastIndexOf('/')))));
     throw isFull ? new Error('ENOSPC', {cause: error}) : error;
   }
 };

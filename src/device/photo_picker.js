@@ -7,7 +7,7 @@ const OPTIONS = {
   mediaType: 'photo',
   selectionLimit: 0,
   // Large enough to leave the small print of a receipt or a long screenshot legible.
-  maxWidth: 4096,
+  maxWidth: 2560,
   maxHeight: 16384,
   // Any quality below 1 has the library encode small HEIC photos as JPEG too.
   quality: 0.8,
@@ -17,6 +17,7 @@ const OPTIONS = {
 const FORMATS = [
   {signature: '\xFF\xD8\xFF', extension: 'jpg', mime_type: 'image/jpeg'},
   {signature: '\x89PNG', extension: 'png', mime_type: 'image/png'},
+  {signature: 'RIFF', extension: 'webp', mime_type: 'image/webp'},
   {signature: 'GIF8', extension: 'gif', mime_type: 'image/gif'},
 ];
 
@@ -71,7 +72,7 @@ async function removeOriginals(photos) {
   }
 }
 
-export async function pickPhotos() {
+export async function pickPhotos(log) {
   const {
     assets = [],
     errorCode,
@@ -81,6 +82,6 @@ export async function pickPhotos() {
     throw failure(errorCode, errorMessage ?? 'Photos could not be opened');
   }
   const photos = await Promise.all(assets.map(describe));
-  await removeOriginals(photos);
+  await removeOriginals(photos).catch(log.recorder('Clearing picked photos'));
   return photos;
 }

@@ -1,4 +1,8 @@
 import {pickFiles, saveCopy} from './document_picker';
 import {pickPhotos} from './photo_picker';
 
-export default {pickPhotos, pickFiles, saveCopy};
+export default log => ({
+  pickPhotos: () => pickPhotos(log),
+  pickFiles,
+  saveCopy,
+});

@@ -39,6 +39,7 @@ export default Store.named('Reminders')
     return {
       retryLater(error) {
         log.record('Scheduling reminders', error);
+        self.have_failed = true;
 
         clearTimeout(retryTimer);
         retryTimer = setTimeout(self.sync, RETRY_MS);

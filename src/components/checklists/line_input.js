@@ -25,7 +25,7 @@ export default function LineInput({note, line, typingAt, style}) {
   const isTyping = typingAt !== null;
 
   const hasJustMoved = useJustChanged(typingAt);
-  const hasJustBeenEdited = useJustChanged(line.text);
+  const editedAt = useRef(0);
 
   useLayoutEffect(() => {
     if (isTyping && !input.current.isFocused()) {
@@ -51,7 +51,8 @@ export default function LineInput({note, line, typingAt, style}) {
 
   function onKeyPress(event) {
     // Some Android keyboards report a Backspace after the change that it made.
-    const isEcho = Platform.OS === 'android' && hasJustBeenEdited();
+    const isEcho =
+      Platform.OS === 'android' && Date.now() - editedAt.current < MOMENT_MS;
     if (
       event.nativeEvent.key === 'Backspace' &&
       hasCursor() &&
@@ -71,7 +72,10 @@ export default function LineInput({note, line, typingAt, style}) {
       label="Item"
       multiline
       value={line.text}
-      onChangeText={text => note.typeLine(line.id, text)}
+      onChangeText={text => {
+        editedAt.current = Date.now();
+        note.typeLine(line.id, text);
+      }}
       initialSelection={isTyping && note.types_at_start && AT_START}
       onSelect={range => (selection.current = range)}
       submitBehavior="submit"

@@ -27,8 +27,8 @@ export const serialise = children =>
       listItemIndent: 'one',
       resourceLink: true,
       handlers: {break: () => '  \n', markup: node => node.value},
-      // Two mean something to the common extensions, and the library misses `_` beside an emoji.
-      unsafe: ['~', '|', '_'].map(character => ({
+      // These mean something to the common extensions: struck-out text and tables.
+      unsafe: ['~', '|'].map(character => ({
         character,
         inConstruct: 'phrasing',
       })),
@@ -52,14 +52,22 @@ function delimiters(type, run, before, after) {
   return standsApart && isSimple ? [sign, sign] : [`<${tag}>`, `</${tag}>`];
 }
 
-/** Spaces that end a line would be read as part of the break after it. */
-const textBefore = (next, text) =>
-  next && !next.text && /[ \t]$/.test(text)
-    ? [
-        literal(text.slice(0, -1)),
-        markup(`&#${text.charCodeAt(text.length - 1)};`),
-      ].filter(it => it.value)
-    : literal(text);
+// The library leaves these bare, though they can start emphasis.
+const UNDERSCORES_BY_EMOJI = /((?<=[\udc00-\udfff])_+|_+(?=[\ud800-\udbff]))/;
+
+const asEntities = text =>
+  markup(text.replace(/./g, it => `&#${it.charCodeAt(0)};`));
+
+/** A space that ends a line would be read as part of the break after it. */
+function textBefore(next, text) {
+  const ending = next && !next.text && /[ \t]$/.test(text) ? text.at(-1) : '';
+  return [
+    ...text.slice(0, text.length - ending.length).split(UNDERSCORES_BY_EMOJI),
+    ending,
+  ]
+    .map((part, at) => (at % 2 ? asEntities(part) : literal(part)))
+    .filter(it => it.value);
+}
 
 function phrasing(nodes, lineBreak) {
   const runs = runsOf(nodes, node => JSON.stringify(node.marks?.[0]));

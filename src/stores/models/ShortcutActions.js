@@ -179,6 +179,7 @@ export default Store.named('ShortcutActions')
           if (error instanceof Refusal && self.trusted && dictated) {
             const note = notes.create();
             note.append(dictated, self.link.id);
+            note.save();
             ui.showQuickNote(note);
             return {saved: note.whenSaved().then(() => Promise.reject(error))};
           }
