@@ -35,6 +35,7 @@ export const folderRecords = (folders, now) => [
         sort_by: 'updated',
         sort_descending: true,
         view: 'cards',
+        saved_views: [],
         created_at: now,
         updated_at: now,
         deleted_at: null,

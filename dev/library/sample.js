@@ -6,7 +6,7 @@ import {
   linkSource,
 } from '../../src/rules/checklists/sources';
 import {DAY, MINUTE, toCalendarDate} from '../../src/rules/dates';
-import {INBOX as INBOX_FOLDER} from '../../src/rules/templates';
+import {INBOX as INBOX_FOLDER, shapeField} from '../../src/rules/templates';
 import {appendImages} from '../../src/rules/writing/images';
 import {newId} from '../../src/utils/ids';
 import attachHills from './picture';
@@ -20,7 +20,15 @@ import {
   versionFrom,
   writingFrom,
 } from './records';
-import {BOOKS, INBOX, MEETINGS, PURCHASES, RECIPES, RUNS} from './sample_notes';
+import {
+  BOOKS,
+  EXPENSES,
+  INBOX,
+  MEETINGS,
+  PURCHASES,
+  RECIPES,
+  RUNS,
+} from './sample_notes';
 
 function shoppingList(called) {
   const linked = ['Pancakes', 'Focaccia'].map(called).reduce(
@@ -63,6 +71,32 @@ function historyOf(note, books) {
   ];
 }
 
+function expensesFolder() {
+  const fields = [
+    {name: 'Amount', type: 'currency'},
+    {name: 'Date', type: 'date'},
+    {name: 'Category', type: 'choice', options: ['Food', 'Travel', 'Home']},
+    {name: 'Shop', type: 'text'},
+  ].map(field => shapeField(field, 'GBP'));
+  const [, date, category, shop] = fields;
+  const view = {
+    id: newId(),
+    name: 'Food this month',
+    sort_by: date.id,
+    sort_descending: true,
+    summary: {by: shop.id},
+    filters: {
+      [date.id]: {period: 'This month'},
+      [category.id]: {any_of: ['Food']},
+    },
+  };
+  return {
+    ...folderFrom('blank', {name: 'Expenses', icon: 'wallet', color: 'blue'}),
+    fields,
+    saved_views: [view],
+  };
+}
+
 export async function loadSampleLibrary(store, disk) {
   const now = store.now();
   const books = folderFrom('book');
@@ -72,6 +106,7 @@ export async function loadSampleLibrary(store, disk) {
     icon: 'basket',
     color: 'green',
   });
+  const expenses = expensesFolder();
   const shelves = new Map([
     [
       folderFrom('blank', INBOX_FOLDER),
@@ -84,6 +119,14 @@ export async function loadSampleLibrary(store, disk) {
           deleted_at: now,
         },
       ],
+    ],
+    [
+      expenses,
+      EXPENSES.map(([title, amount, days, category, shop]) => ({
+        title,
+        days,
+        values: [amount, toCalendarDate(now - days * DAY), category, shop],
+      })),
     ],
     [books, BOOKS],
     [

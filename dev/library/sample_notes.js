@@ -230,3 +230,16 @@ export const RUNS = [
   ['Hill repeats', '2026-12-22', 'Hills', 7.1],
   ['Round the common', '2026-12-18', 'Easy', 4.8],
 ].map(([title, ...values], index) => ({days: 1 + index * 5, title, values}));
+
+/** Title, amount, days ago, category and shop. */
+export const EXPENSES = [
+  ['Coffee', '3.40', 0, 'Food', 'Laynes'],
+  ['Groceries', '42.10', 2, 'Food', 'Co-op'],
+  ['Lunch with Ana', '18.50', 4, 'Food', 'Laynes'],
+  ['Bus pass', '54', 6, 'Travel', ''],
+  ['Train to Leeds', '68', 17, 'Travel', ''],
+  ['Paint', '36.50', 21, 'Home', 'Wickes'],
+  ['Bakery', '8.20', 22, 'Food', ''],
+  ['Big shop', '96.35', 32, 'Food', 'Co-op'],
+  ['Stamps', '13.20', 33, '', ''],
+];

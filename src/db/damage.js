@@ -2,8 +2,8 @@ import {withCleanBody} from '../rules/writing/clean';
 import {salvageNote} from '../rules/salvage';
 import {CONTENT_PARTS} from '../rules/schemas/note';
 import {idsOf} from '../utils/lists';
-import {readNotes, updateNote} from './notes';
-import {indexEditedNote} from './search_index';
+import {readNotes, updateNotes} from './notes';
+import {indexEditedNotes} from './search_index';
 import {raw} from './statements';
 
 const DAMAGED_VERSIONS = raw('versions WHERE NOT json_valid(content)');
@@ -25,12 +25,12 @@ export async function repairNotes(sql, found, now) {
     sql,
     idsOf(found.filter(it => !it.is_history)),
   )) {
-    await updateNote(
+    await updateNotes(
       sql,
       {...withCleanBody(salvageNote(note)), updated_at: now},
       CONTENT_PARTS,
       now,
     );
-    await indexEditedNote(sql, note.id);
+    await indexEditedNotes(sql, [note.id]);
   }
 }

@@ -1,23 +1,26 @@
-import {planFieldChanges, retypeProblem} from '../rules/field_changes';
+import {
+  planFieldChanges,
+  retypeProblem,
+  reversedEdit,
+} from '../rules/field_changes';
+import {filtersAfter} from '../rules/filters';
 import {placeValues} from '../rules/placing';
 import {Refusal} from '../rules/refusal';
 import {nameKey} from '../rules/text';
-import {byId, idsOf} from '../utils/lists';
+import {isSame} from '../utils/compare';
+import {byId, idsOf, pick} from '../utils/lists';
 import {inBatches} from './batches';
 import {readFields, writeFields} from './fields';
-import {checkedDetails, updateFolder} from './folders';
+import {checkedDetails, readFolders, updateFolder} from './folders';
 import {indexNotes} from './search_index';
 import {oneOf} from './statements';
 import {readNoteValues, writeValues} from './values';
 
 /** Notes with a value that will change, or a retained one that may revive. */
 async function affectedNoteIds(sql, folderId, {altered, reviving}) {
-  const sameNamed = (await sql`SELECT id, name, type FROM fields`).filter(
-    field =>
-      reviving.some(
-        it =>
-          it.type === field.type && nameKey(it.name) === nameKey(field.name),
-      ),
+  const names = [...altered, ...reviving].map(it => nameKey(it.name));
+  const sameNamed = (await sql`SELECT id, name FROM fields`).filter(field =>
+    names.includes(nameKey(field.name)),
   );
   const rows = await sql`
     SELECT note_id AS id FROM field_values WHERE field_id IN ${oneOf(idsOf(altered))}
@@ -28,19 +31,15 @@ async function affectedNoteIds(sql, folderId, {altered, reviving}) {
   return idsOf(rows);
 }
 
-/** Gives `work` batches of notes, with their `values` after the edit and `before`. */
-async function forAffectedNotes(sql, folder, plan, work, onProgress) {
-  const reshape = note => {
-    const changed = note.values.map(plan.change);
-    const isHere = note.folder_id === folder.id;
-    const values = isHere ? placeValues(changed, folder.fields) : changed;
-    return {id: note.id, before: note.values, values};
+/** A function from a note or a version to its values after the edit. */
+function reshaper(folder, plan, {earlier = () => null, revive = true} = {}) {
+  return ({id, folder_id = folder.id, values}) => {
+    const isHere = folder_id === folder.id;
+    const changed = values.map(
+      value => earlier(id, value) ?? plan.change(value, isHere),
+    );
+    return isHere ? placeValues(changed, folder.fields, {revive}) : changed;
   };
-  await inBatches(
-    await affectedNoteIds(sql, folder.id, plan),
-    async ids => work((await readNoteValues(sql, ids)).map(reshape)),
-    onProgress,
-  );
 }
 
 async function planFor(sql, folder) {
@@ -58,45 +57,155 @@ async function planFor(sql, folder) {
 /** How many values saving this folder would convert, and how many retain. */
 export async function measureFolderEdit(sql, folder) {
   const impact = {converted: 0, retained: 0};
-  await forAffectedNotes(sql, folder, await planFor(sql, folder), notes => {
-    for (const {before, values} of notes) {
-      values.forEach((value, index) => {
-        impact.converted += Number(value.type !== before[index].type);
-        impact.retained += Number(value.retained && !before[index].retained);
+  const plan = await planFor(sql, folder);
+  const reshape = reshaper(folder, plan);
+  await inBatches(await affectedNoteIds(sql, folder.id, plan), async ids => {
+    for (const note of await readNoteValues(sql, ids)) {
+      reshape(note).forEach((value, index) => {
+        impact.converted += Number(value.type !== note.values[index].type);
+        impact.retained += Number(
+          value.retained && !note.values[index].retained,
+        );
       });
     }
   });
   return impact;
 }
 
-const readsDifferently = ({before, values}) =>
-  values.some(
-    ({type, data}, at) => type !== before[at].type || data !== before[at].data,
+/** Gives `replaced`: by note id or version number, each value `before` and `after`. */
+async function rewriteValues(
+  sql,
+  folder,
+  plan,
+  {note_ids = [], ...options},
+  report,
+) {
+  const reshape = reshaper(folder, plan, options);
+  const altered = byId(plan.altered);
+  const replaced = new Map();
+  const reworded = new Set();
+
+  function rewritten(owner) {
+    const values = reshape(owner);
+    const pairs = owner.values
+      .map((before, at) => ({before, after: values[at]}))
+      .filter(
+        ({before, after}) => before !== after || altered.has(before.field_id),
+      );
+    replaced.set(owner.id, pairs);
+    if (
+      owner.folder_id &&
+      pairs.some(
+        ({before, after}) =>
+          before.type !== after.type || before.data !== after.data,
+      )
+    ) {
+      reworded.add(owner.id);
+    }
+    return isSame(values, owner.values) ? [] : [{id: owner.id, values}];
+  }
+
+  const ids = new Set([
+    ...(await affectedNoteIds(sql, folder.id, plan)),
+    ...note_ids,
+  ]);
+  await inBatches(
+    [...ids],
+    async some => {
+      const notes = (await readNoteValues(sql, some)).flatMap(rewritten);
+      await writeFields(sql, folder.id, plan.archived);
+      await writeValues(sql, notes);
+    },
+    fraction => report(fraction / 2),
   );
 
-export async function saveFolderEdit(sql, folder, now, onProgress) {
+  const versions =
+    altered.size === 0 && !options.earlier
+      ? []
+      : await sql`
+    SELECT seq AS id FROM notes CROSS JOIN versions ON note_id = notes.id WHERE folder_id = ${folder.id}`;
+  await inBatches(idsOf(versions), async seqs => {
+    const held =
+      await sql`SELECT seq AS id, content -> 'values' AS "values" FROM versions
+      WHERE seq IN ${oneOf(seqs)} AND json_valid(content)`;
+    await sql`UPDATE versions SET content = json_set(content, '$.values', value -> 'values')
+      FROM json_each(${held.flatMap(rewritten)}) WHERE seq = value ->> 'id'`;
+  });
+  return {replaced, reworded: [...reworded]};
+}
+
+/** Gives what `undoFolderEdit` needs. */
+export async function saveFolderEdit(sql, folder, now, report, options = {}) {
+  const before = byId(await readFolders(sql)).get(folder.id);
+  if (!before) {
+    throw new Refusal('The folder has been deleted.');
+  }
   const plan = await planFor(sql, folder);
-  const kept = oneOf(idsOf(folder.fields));
-  await updateFolder(sql, folder.id, await checkedDetails(sql, folder, now));
-  await writeFields(sql, folder.id, plan.added);
+  const kept = idsOf(folder.fields);
+  const losesSort =
+    byId(before.fields).has(before.sort_by) && !kept.includes(before.sort_by);
+  await updateFolder(sql, folder.id, {
+    ...(await checkedDetails(sql, folder, now)),
+    ...(losesSort && {sort_by: 'updated', sort_descending: true}),
+    saved_views: before.saved_views.map(view => ({
+      ...view,
+      filters: filtersAfter(folder.fields, view.filters),
+    })),
+  });
+  await writeFields(
+    sql,
+    folder.id,
+    folder.fields.filter(it => !byId(before.fields).has(it.id)),
+  );
   // Values go first, while they can still be read as their old type.
-  const reworded = [];
-  const rewrite = notes => {
-    reworded.push(...idsOf(notes.filter(readsDifferently)));
-    return writeValues(sql, notes);
-  };
-  await forAffectedNotes(sql, folder, plan, rewrite, fraction =>
-    onProgress(fraction / 2),
+  const {replaced, reworded} = await rewriteValues(
+    sql,
+    folder,
+    plan,
+    options,
+    report,
   );
   await writeFields(sql, folder.id, folder.fields);
-  await sql`UPDATE fields SET archived = 1
-    WHERE folder_id = ${folder.id} AND id NOT IN ${kept}`;
-  await sql`UPDATE folders SET sort_by = 'updated', sort_descending = 1
-    WHERE id = ${folder.id} AND sort_by NOT IN ('updated', 'title')
-      AND sort_by NOT IN ${kept}`;
+  await sql`UPDATE fields SET archived = 1 WHERE folder_id = ${folder.id} AND id NOT IN ${oneOf(kept)}`;
   await inBatches(
     reworded,
     ids => indexNotes(sql, ids),
-    fraction => onProgress(0.5 + fraction / 2),
+    fraction => report(0.5 + fraction / 2),
   );
+  return {
+    folder: {...before, fields: reversedEdit(before.fields, folder.fields)},
+    made_field_ids: [...kept, ...idsOf(plan.archived)],
+    lost_sort: losesSort,
+    replaced,
+  };
+}
+
+const CONTENT = ['id', 'field_id', 'type', 'data', 'currency', 'retained'];
+
+/** Values return to exactly what they were. One edited since is converted back. */
+export async function undoFolderEdit(
+  sql,
+  {folder, made_field_ids, lost_sort, replaced},
+  report,
+) {
+  const earlier = (id, value) =>
+    replaced
+      .get(id)
+      ?.find(({after}) => isSame(pick(after, CONTENT), pick(value, CONTENT)))
+      ?.before;
+  const note_ids = [...replaced.keys()].filter(id => typeof id === 'string');
+  await saveFolderEdit(sql, folder, folder.updated_at, report, {
+    earlier,
+    note_ids,
+    revive: false,
+  });
+  if (lost_sort) {
+    await updateFolder(
+      sql,
+      folder.id,
+      pick(folder, ['sort_by', 'sort_descending']),
+    );
+  }
+  await sql`DELETE FROM fields WHERE archived AND id IN ${oneOf(made_field_ids)}
+    AND NOT EXISTS (SELECT 1 FROM field_values WHERE field_id = fields.id)`;
 }

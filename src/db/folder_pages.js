@@ -8,9 +8,13 @@ import {readRows} from './note_rows';
 import {allOf, clause, raw} from './statements';
 
 const NOTES = raw('notes n');
+const NOTE_KEYS = {title: 'n.label_key', created: 'n.created_at'};
+// The offset gives every amount the same number of digits.
+const CURRENCY_THEN_AMOUNT =
+  'v.currency || (CAST(v.value_number AS INTEGER) + 2000000000000000000)';
 const FIRST = {segment: 0, last: null};
 
-const asFilters = conditions =>
+export const asFilters = conditions =>
   conditions.map(({field_id, ...condition}) => hasValue(field_id, condition));
 
 const inFolder = (folder, conditions) => clause`
@@ -23,7 +27,7 @@ function segmentsOf(folder, notes) {
   const field = folder.fields.find(({id}) => id === folder.sort_by);
   const byNote = {from: notes ?? NOTES, id: 'n.id', key: 'n.updated_at'};
   if (!field) {
-    const key = folder.sort_by === 'title' ? 'n.label_key' : byNote.key;
+    const key = NOTE_KEYS[folder.sort_by] ?? byNote.key;
     return [{...byNote, key, descending}];
   }
   const byValue = where => ({
@@ -35,6 +39,15 @@ function segmentsOf(folder, notes) {
     key: 'v.sort_key',
     descending,
   });
+  const otherwise = typeOf(field).has_currency
+    ? [
+        byValue(clause`v.currency = ${field.currency}`),
+        {
+          ...byValue(clause`v.currency != ${field.currency}`),
+          key: CURRENCY_THEN_AMOUNT,
+        },
+      ]
+    : [byValue()];
   const options = descending ? [...field.options].reverse() : field.options;
   return [
     ...(typeOf(field).has_options
@@ -42,7 +55,7 @@ function segmentsOf(folder, notes) {
           ...byValue(clause`v.sort_key = ${option}`),
           key: 'v.note_id',
         }))
-      : [byValue()]),
+      : otherwise),
     {
       ...byNote,
       where: clause`NOT (${passing([hasValue(field.id, {})], 'n.id')})`,
@@ -102,47 +115,6 @@ export const readMatchingIds = async (sql, folder, conditions) =>
     await sql`SELECT n.id FROM notes n WHERE ${inFolder(folder, conditions)}
       ORDER BY n.pinned DESC, n.updated_at DESC`,
   );
-
-// Live values belong to the folder's own notes, so only its Trash need be left
-// out, and the sums come from the index of values alone.
-const counts = (folder, conditions, column) => clause`
-  ${raw(column)} NOT IN (
-    SELECT id FROM notes WHERE folder_id = ${folder.id} AND deleted_at >= 0)
-  AND ${allOf(
-    asFilters(conditions).map(
-      ({table, id, where}) =>
-        clause`+${raw(column)} IN (SELECT ${id} FROM ${table} WHERE ${where})`,
-    ),
-  )}`;
-
-export async function countMatches(sql, folder, [first, ...others]) {
-  const [{where}] = asFilters([first]);
-  const [{count}] = await sql`SELECT count(*) AS count FROM field_values v
-    WHERE ${where} AND ${counts(folder, others, 'v.note_id')}`;
-  return count;
-}
-
-/** Values that hold the total of each number field, and of each currency in use. */
-export async function readTotals(sql, folder, conditions) {
-  const totals = [];
-  for (const {id, type} of folder.fields.filter(it => typeOf(it).has_total)) {
-    const rows = await sql`
-      SELECT v.currency, sum(v.value_number) AS data FROM field_values v
-      WHERE v.field_id = ${id} AND v.retained = 0
-        AND ${counts(folder, conditions, 'v.note_id')}
-      GROUP BY v.currency`;
-    // Decimals that cancel out leave a binary remainder far below this.
-    totals.push(
-      ...rows.map(({currency, data}) => ({
-        field_id: id,
-        type,
-        currency,
-        data: Number(data.toFixed(9)) + 0,
-      })),
-    );
-  }
-  return totals;
-}
 
 /** Those of the ids whose notes are still in the folder. */
 export const stillInFolder = async (sql, folderId, ids) =>

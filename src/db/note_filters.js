@@ -24,8 +24,26 @@ export const HAS_UNCHECKED = filter(
   'id',
 );
 
+/** The folded text at the end of a natural sort key. */
+export const foldedPart = key =>
+  clause`substr(${key}, instr(${key}, char(1)) + 1)`;
+
+const lacksValue = fieldId =>
+  filter(
+    'notes',
+    clause`folder_id = (SELECT folder_id FROM fields WHERE id = ${fieldId})
+  AND NOT EXISTS (SELECT 1 FROM field_values WHERE note_id = notes.id AND field_id = ${fieldId} AND retained = 0)`,
+    'id',
+  );
+
 /** Bounds and choices are sort keys. */
-export function hasValue(fieldId, {any_of, min, max, contains, currency}) {
+export function hasValue(
+  fieldId,
+  {any_of, min, max, contains, currency, is_empty},
+) {
+  if (is_empty) {
+    return lacksValue(fieldId);
+  }
   const within = key =>
     allOf(
       clause`field_id = ${fieldId} AND retained = 0`,
@@ -33,7 +51,7 @@ export function hasValue(fieldId, {any_of, min, max, contains, currency}) {
       currency && clause`currency = ${currency}`,
       min !== undefined && clause`${key} >= ${min}`,
       max !== undefined && clause`${key} <= ${max}`,
-      contains !== undefined && clause`instr(${key}, ${contains})`,
+      contains !== undefined && clause`instr(${foldedPart(key)}, ${contains})`,
     );
   return {
     ...filter('field_values', within(raw('sort_key'))),

@@ -1,5 +1,5 @@
 // A row is what a card or a line of the table shows of a note.
-import {fold} from '../rules/folding';
+import {naturalKey} from '../rules/folding';
 import {tidy} from '../rules/text';
 import {byId} from '../utils/lists';
 import {HAS_REMINDER, passing} from './note_filters';
@@ -10,7 +10,7 @@ import {withValues} from './values';
 export async function readRows(sql, ids) {
   const rows = byId(
     await sql`
-      SELECT n.id, folder_id, label, excerpt, tags, pinned, updated_at, item_count,
+      SELECT n.id, folder_id, label, excerpt, tags, pinned, created_at, updated_at, item_count,
         ticked_count, ${passing([HAS_REMINDER], 'n.id')} AS has_reminder
       FROM notes n WHERE n.id IN ${oneOf(ids)}`,
   );
@@ -21,5 +21,5 @@ export async function readRows(sql, ids) {
 export const findNotesCalled = (sql, name) => sql`
   SELECT n.id, n.folder_id, n.label, n.excerpt, n.updated_at
   FROM folders f CROSS JOIN notes n ON n.folder_id = f.id
-  WHERE n.deleted_at IS NULL AND n.pinned IN (0, 1) AND n.label_key = ${fold(tidy(name))}
+  WHERE n.deleted_at IS NULL AND n.pinned IN (0, 1) AND n.label_key = ${naturalKey(tidy(name))}
   ORDER BY n.updated_at DESC LIMIT 50`;

@@ -4,8 +4,8 @@ import {isSame} from '../utils/compare';
 import {pick} from '../utils/lists';
 import {adoptInbox, ensureDefaultFolder, isLiveFolder} from './folders';
 import {targetsLeadingTo} from './note_links';
-import {insertNotes, readNote, updateNote} from './notes';
-import {indexEditedNote} from './search_index';
+import {insertNotes, readNote, updateNotes} from './notes';
+import {indexEditedNotes} from './search_index';
 import {trashNotes} from './trash';
 import {placeAndStoreFields} from './values';
 import {listVersions, takeVersions, takeVersionsBefore} from './versions';
@@ -35,7 +35,7 @@ export async function saveNote(sql, note, {parts, is_edit, sitting}, now) {
     const fresh = await withCurrentFolder(sql, live, now);
     const times = {created_at: now, updated_at: now, versioned_at: now};
     await insertNotes(sql, [{...fresh, ...times}], now);
-    await indexEditedNote(sql, note.id);
+    await indexEditedNotes(sql, [note.id]);
     await adoptInbox(sql, fresh.folder_id);
     return {note: fresh, sitting};
   }
@@ -52,9 +52,9 @@ export async function saveNote(sql, note, {parts, is_edit, sitting}, now) {
     next.versioned_at = history.took_any ? now : next.versioned_at;
     next.updated_at = now;
   }
-  await updateNote(sql, next, [...new Set(changed)], now);
+  await updateNotes(sql, [next], [...new Set(changed)], now);
   if (hasNewContent) {
-    await indexEditedNote(sql, note.id, {is_newest: is_edit});
+    await indexEditedNotes(sql, [note.id], {is_newest: is_edit});
   }
   return {note: next, sitting};
 }
@@ -93,7 +93,7 @@ export async function restoreVersion(sql, noteId, content, now) {
     updated_at: now,
     versioned_at: now,
   });
-  await updateNote(sql, restored, CONTENT_PARTS, now);
-  await indexEditedNote(sql, noteId);
+  await updateNotes(sql, [restored], CONTENT_PARTS, now);
+  await indexEditedNotes(sql, [noteId]);
   return pick(stored, CONTENT_PARTS);
 }

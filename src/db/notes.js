@@ -4,7 +4,7 @@ import {progressOf} from '../rules/checklists/rows';
 import {linkedNoteIds} from '../rules/checklists/sources';
 import {withCleanBody} from '../rules/writing/clean';
 import {plainText} from '../rules/writing/document';
-import {fold} from '../rules/folding';
+import {fold, naturalKey} from '../rules/folding';
 import {checkLimit} from '../rules/limits';
 import {describeNote, linesOf} from '../rules/notes';
 import {reminderStatus} from '../rules/repeats';
@@ -14,6 +14,7 @@ import {
   propertiesOf,
 } from '../rules/schemas/records';
 import {groupBy, idsOf, pick} from '../utils/lists';
+import {inBatches} from './batches';
 import {indexNewNotes} from './search_index';
 import {insertRows, oneOf, raw, upsertRows} from './statements';
 import {valueRow, withValues} from './values';
@@ -56,7 +57,7 @@ function noteRow(note) {
   return {
     ...pick(note, COLUMNS),
     label,
-    label_key: fold(label),
+    label_key: naturalKey(label),
     excerpt,
     item_count: total,
     ticked_count: ticked,
@@ -107,15 +108,34 @@ export async function addNotes(
   await indexNewNotes(sql, report);
 }
 
-/** Writes a stored note again, with the parts of it that are named. */
-export async function updateNote(sql, note, parts, now) {
-  checkChanges('note', pick(note, [...COLUMNS, ...parts]));
-  checkFitsInBackup(note);
-  await upsertRows(sql, 'notes', [noteRow(note)]);
+async function writeParts(sql, notes, parts, now) {
+  await upsertRows(sql, 'notes', notes.map(noteRow));
   for (const {table, rowsFor} of tablesOf(parts)) {
-    await sql`DELETE FROM ${raw(table)} WHERE note_id = ${note.id}`;
-    await insertRows(sql, table, rowsFor(note, now));
+    await sql`DELETE FROM ${raw(table)} WHERE note_id IN ${oneOf(idsOf(notes))}`;
+    await insertRows(
+      sql,
+      table,
+      notes.flatMap(note => rowsFor(note, now)),
+    );
   }
+}
+
+/** Writes stored notes again, with the parts of them that are named. */
+export function updateNotes(sql, notes, parts, now) {
+  notes.forEach(note =>
+    checkChanges('note', pick(note, [...COLUMNS, ...parts])),
+  );
+  notes.forEach(checkFitsInBackup);
+  return writeParts(sql, notes, parts, now);
+}
+
+/** Works out labels, excerpts and sort keys again. */
+export async function refreshDerivedColumns(sql, report) {
+  await inBatches(
+    idsOf(await sql`SELECT id FROM notes`),
+    async ids => writeParts(sql, await readNotes(sql, ids), ['values', 'tags']),
+    report,
+  );
 }
 
 async function readPart(sql, table, ids) {

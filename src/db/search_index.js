@@ -43,14 +43,14 @@ export async function indexNotes(sql, ids) {
   }
 }
 
-export async function indexEditedNote(sql, id, {is_newest = true} = {}) {
+export async function indexEditedNotes(sql, ids, {is_newest = true} = {}) {
   if (is_newest) {
-    await sql`DELETE FROM search_notes WHERE note_id = ${id}`;
+    await sql`DELETE FROM search_notes WHERE note_id IN ${oneOf(ids)}`;
     await sql`INSERT INTO search_notes (seq, note_id, folder_id)
-      SELECT (SELECT coalesce(max(seq), 0) FROM search_notes) + ${raw(SEQUENCE_GAP)},
-        id, ${LIVE_FOLDER} FROM notes n WHERE id = ${id}`;
+      SELECT (SELECT coalesce(max(seq), 0) FROM search_notes) + ${raw(SEQUENCE_GAP)} * (key + 1),
+        n.id, ${LIVE_FOLDER} FROM json_each(${ids}) CROSS JOIN notes n ON n.id = value`;
   }
-  await indexNotes(sql, [id]);
+  await indexNotes(sql, ids);
 }
 
 /** Indexes the notes that are not yet, each in its place by `updated_at`. */

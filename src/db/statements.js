@@ -15,6 +15,7 @@ const JSON_COLUMNS = {
   lost_files: none,
   options: salvageTexts,
   places: none,
+  saved_views: none,
   sources: none,
   tags: salvageTexts,
   values: none,

@@ -1,5 +1,6 @@
 import {fold} from '../rules/folding';
 import {unique} from '../utils/lists';
+import {foldedPart} from './note_filters';
 import {clause, raw} from './statements';
 
 const MOST_HOPS = 500;
@@ -20,7 +21,7 @@ async function hop(sql, {rows, key, text}, wanted, {from, hops, limit}) {
       SELECT ${text} FROM ${rows} AND ${key} = k AND EXISTS (
         SELECT 1 FROM notes WHERE notes.id = note_id AND deleted_at IS NULL)
     ) AS suggestion
-    FROM keys WHERE instr(k, ${wanted}) AND suggestion IS NOT NULL LIMIT ${limit}`;
+    FROM keys WHERE instr(${foldedPart(raw('k'))}, ${wanted}) AND suggestion IS NOT NULL LIMIT ${limit}`;
   return found.map(row => row.suggestion);
 }
 
@@ -28,7 +29,11 @@ async function hop(sql, {rows, key, text}, wanted, {from, hops, limit}) {
 async function suggest(sql, source, typed, limit) {
   const wanted = fold(typed.trim());
   return unique([
-    ...(await hop(sql, source, wanted, {from: wanted, hops: 4 * limit, limit})),
+    ...(await hop(sql, source, wanted, {
+      from: wanted.split(/\d/)[0],
+      hops: 4 * limit,
+      limit,
+    })),
     ...(await hop(sql, source, wanted, {from: '', hops: MOST_HOPS, limit})),
   ]);
 }

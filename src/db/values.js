@@ -62,14 +62,18 @@ export async function writeValues(sql, notes) {
  */
 export async function placeHeldValues(sql, held, folderId, options) {
   const known = byId(
-    await sql`SELECT id, name, type FROM fields
+    await sql`SELECT id, folder_id, name, type FROM fields
       WHERE id IN ${oneOf(held.map(value => value.field_id))}`,
   );
   const standIns = [];
   const current = held.map(value => {
     const {name, type, currency} = value;
     const field = known.get(value.field_id);
-    if (field?.type === type) {
+    // Another folder's renaming does not reach a note that has left it.
+    if (
+      field?.type === type &&
+      (field.folder_id === folderId || field.name === name)
+    ) {
       return {...value, name: field.name};
     }
     standIns.push({
@@ -92,4 +96,10 @@ export async function placeAndStoreFields(sql, held, folderId, options) {
   const placed = await placeHeldValues(sql, held, folderId, options);
   await writeFields(sql, null, placed.lost_fields);
   return placed.values;
+}
+
+export async function haveValues(sql, noteIds) {
+  const rows =
+    await sql`SELECT 1 FROM field_values WHERE note_id IN ${oneOf(noteIds)} LIMIT 1`;
+  return rows.length > 0;
 }

@@ -31,7 +31,7 @@ async function forEachPage(db, folder, work) {
   let cursor = null;
   do {
     const page = await db.read(sql =>
-      readFolderPage(sql, folder, [], cursor, BATCH_SIZE),
+      readFolderPage(sql, folder, folder.conditions ?? [], cursor, BATCH_SIZE),
     );
     if (page.rows.length > 0) {
       await work(page.rows);

@@ -2,7 +2,7 @@ import {newId} from '../utils/ids';
 import {byId, hasRepeats} from '../utils/lists';
 import {FIELD_TYPES, readValue, typeOf} from './field_types';
 import {nameProblem} from './names';
-import {retain} from './placing';
+import {canHold, retain, settle} from './placing';
 import {nameKey} from './text';
 
 /** Why a saved field cannot take another type, or null if it can. */
@@ -35,13 +35,33 @@ function convert(value, before, after) {
   if (value.currency !== null && value.currency !== before.currency) {
     return null;
   }
-  const [plain] = typeOf(before).cells(value);
-  return readValue(after, plain.decimal ?? plain, 'en').content;
+  const plain = typeOf(before).cells(value)[0].decimal ?? value.data;
+  const {content} = readValue(after, plain, 'en');
+  return content && typeOf(after).converted(plain, content);
+}
+
+/** What a retained value would be in another field. Nothing if it does not fit. */
+export function contentFor(value, field) {
+  if (canHold(field, value)) {
+    return settle(value, field);
+  }
+  const text = String(
+    typeOf(value).has_currency
+      ? typeOf(value).exported(value)
+      : typeOf(value).typed(value, 'en'),
+  );
+  const choices = typeOf(field).choices?.(field);
+  return readValue(
+    field,
+    choices ? (choices.find(it => nameKey(it) === nameKey(text)) ?? '') : text,
+    'en',
+  ).content;
 }
 
 const affectsValues = (before, after) =>
   !after ||
   after.type !== before.type ||
+  after.name !== before.name ||
   after.renamed_options?.length > 0 ||
   before.options.some(option => !after.options.includes(option));
 
@@ -57,49 +77,82 @@ const mayReviveValues = (before, after) =>
  *
  * - `altered`: saved fields whose values may change.
  * - `reviving`: edited fields that retained values may now join.
- * - `added`: new fields, and an archived twin of each retyped one, which keeps
- *   the values that do not fit.
- * - `change(value)`: the value afterwards, before it is placed again.
+ * - `change(value, isHere)`: the value afterwards, before it is placed again.
+ * - `archived`: definitions for values that no longer match their own field. It
+ *   grows as `change` is used.
  */
 export function planFieldChanges(savedFields, editedFields) {
   const saved = byId(savedFields);
   const edited = byId(editedFields);
-  const altered = savedFields.filter(it =>
-    affectsValues(it, edited.get(it.id)),
-  );
-  const archivedCopies = new Map(
-    altered
-      .filter(it => edited.has(it.id) && edited.get(it.id).type !== it.type)
-      .map(it => [it.id, {...it, id: newId(), archived: true}]),
-  );
+  const archived = [];
 
-  function change(value) {
-    const before = saved.get(value.field_id);
-    const after = edited.get(value.field_id);
+  function setAside(value, name = value.name) {
+    const {type, currency} = value;
+    const fits = field => field.name === name && field.type === type;
+    if (!archived.some(fits)) {
+      archived.push({
+        id: newId(),
+        name,
+        type,
+        currency,
+        options: [],
+        archived: true,
+      });
+    }
+    return retain({...value, name, field_id: archived.find(fits).id});
+  }
+
+  /** A value that a change of type left behind follows its field's name. */
+  function followRename(value) {
+    const origin = savedFields.find(
+      it => it.name === value.name && typeOf(it).converts_to === value.type,
+    );
+    const name = edited.get(origin?.id)?.name ?? value.name;
+    return name === value.name ? value : setAside(value, name);
+  }
+
+  function change(value, isHere) {
+    const [before, after] = [saved, edited].map(it => it.get(value.field_id));
     if (!before) {
-      return value;
+      return isHere ? followRename(value) : value;
     }
     if (!after) {
       return retain(value);
     }
-    if (after.type !== before.type) {
-      // A retained value, perhaps in another folder, is left exactly as it is.
-      const content = !value.retained && convert(value, before, after);
+    if (!isHere) {
+      return after.type === before.type && after.name === before.name
+        ? value
+        : setAside(value);
+    }
+    if (after.type !== value.type) {
+      const content =
+        !value.retained &&
+        value.type === before.type &&
+        convert(value, before, after);
       return content
         ? {...value, ...content, type: after.type}
-        : retain({...value, field_id: archivedCopies.get(before.id).id});
+        : setAside(value, after.name);
     }
-    const renamed = after.renamed_options?.find(([old]) => old === value.data);
-    return renamed ? {...value, data: renamed[1]} : value;
+    const data = value.retained ? value.data : optionAfter(after, value.data);
+    return data === value.data ? value : {...value, data};
   }
 
   return {
-    altered,
+    altered: savedFields.filter(it => affectsValues(it, edited.get(it.id))),
     reviving: editedFields.filter(it => mayReviveValues(saved.get(it.id), it)),
-    added: [
-      ...editedFields.filter(it => !saved.has(it.id)),
-      ...archivedCopies.values(),
-    ],
+    archived,
     change,
   };
 }
+
+export const optionAfter = (field, option) =>
+  field?.renamed_options?.find(([old]) => old === option)?.[1] ?? option;
+
+/** The saved fields, as the edit that would lead back to them. */
+export const reversedEdit = (savedFields, editedFields) =>
+  savedFields.map(field => ({
+    ...field,
+    renamed_options: byId(editedFields)
+      .get(field.id)
+      ?.renamed_options?.map(([old, name]) => [name, old]),
+  }));

@@ -1,17 +1,18 @@
 import {isCalendarDate, showCalendarDate} from './dates';
-import {fold} from './folding';
+import {naturalKey} from './folding';
 import {checkLimit} from './limits';
-import {amountOf, plainAmount, readMoney, showMoney} from './money';
+import {amountOf, moneyMark, plainAmount, readMoney, showMoney} from './money';
 import {
-  asTyped,
+  decimalMark,
   decimalToNumber,
   plainDecimal,
   readDecimal,
   showNumber,
+  withPlainDigits,
 } from './numbers';
 import {Refusal} from './refusal';
 import {characterCount, isBlank, oneLine} from './text';
-import {isWebLink, readWebLink, shortLink} from './web_links';
+import {isWebLink, readWebLink, shortLink, withScheme} from './web_links';
 
 const isRating = data => Number.isInteger(data) && data >= 1 && data <= 5;
 const pointAndComma = decimal => [decimal, decimal.replace('.', ',')];
@@ -33,7 +34,9 @@ const TEXT = {
   show: ({data}) => data,
   /** The text to edit, which `read` turns back into the same value. */
   typed: ({data}) => String(data),
-  sortKey: ({data}) => fold(data),
+  sortKey: ({data}) => naturalKey(data),
+  /** The content of a value whose field takes this type, given its plain form and what that reads as. */
+  converted: (plain, content) => content,
   /** Ways to search for the value, besides how it is shown. */
   spellings: () => [],
   exported: ({data}) => data,
@@ -49,38 +52,54 @@ const NUMBER = {
   orders: ['Lowest first', 'Highest first'],
   starts_descending: true,
   holds: ({data}) => Number.isFinite(data),
-  read: (text, {locale}) => ({
-    data: decimalToNumber(readDecimal(text, locale)),
+  read: (text, {locale, mark = decimalMark(locale)}) => ({
+    data: decimalToNumber(readDecimal(text, mark)),
   }),
   show: ({data}, locale) => showNumber(data, locale),
-  typed: ({data}, locale) => asTyped(plainDecimal(data), locale),
+  typed: ({data}, locale) =>
+    plainDecimal(data).replace('.', decimalMark(locale)),
   sortKey: ({data}) => data,
   spellings: ({data}) => pointAndComma(plainDecimal(data)),
   cells: ({data}) => [{decimal: plainDecimal(data)}],
 };
 
-/** Everything that depends on a field's type, apart from its input. */
+/**
+ * Everything that depends on a field's type, apart from its input. A value that
+ * `needs_name` means nothing alone. One that `reads_alike` could pass for another field's.
+ */
 export const FIELD_TYPES = {
-  text: {...TEXT, label: 'Text', icon: 'type', converts_to: 'link'},
+  text: {
+    ...TEXT,
+    label: 'Text',
+    icon: 'type',
+    converts_to: 'link',
+    groups: 'value',
+  },
   number: {
     ...NUMBER,
     label: 'Number',
     icon: 'hash',
+    needs_name: true,
     converts_to: 'currency',
     has_total: true,
+    has_average: true,
   },
   currency: {
     ...NUMBER,
     label: 'Currency',
     icon: 'banknote',
+    reads_alike: true,
     converts_to: 'number',
     has_total: true,
+    has_average: true,
     has_currency: true,
     holds: ({data, currency}) =>
       Number.isSafeInteger(data) && /^[A-Z]{3}$/.test(currency),
-    read: (text, {currency, locale}) => readMoney(text, currency, locale),
+    read: (text, {currency, locale, mark}) =>
+      readMoney(text, currency, locale, mark),
     show: showMoney,
-    typed: (value, locale) => asTyped(plainAmount(value), locale),
+    typed: (value, locale) =>
+      plainAmount(value).replace('.', moneyMark(locale)),
     sortKey: amountOf,
     spellings: value =>
       pointAndComma(`${plainAmount(value)} ${value.currency}`),
@@ -92,8 +111,11 @@ export const FIELD_TYPES = {
     ...TEXT,
     label: 'Date',
     icon: 'calendar',
+    reads_alike: true,
     column: 'value_date',
     filter: 'period',
+    groups: 'month',
+    sortKey: ({data}) => data,
     orders: ['Oldest first', 'Newest first'],
     starts_descending: true,
     holds: ({data}) => isCalendarDate(data),
@@ -105,10 +127,15 @@ export const FIELD_TYPES = {
     ...NUMBER,
     label: 'Rating',
     icon: 'star',
+    reads_alike: true,
     filter: 'at_least',
+    groups: 'value',
+    has_average: true,
     holds: ({data}) => isRating(data),
     read(text) {
-      const stars = Number(text.normalize('NFKC').replace(',', '.'));
+      const stars = Number(
+        withPlainDigits(text).match(/^\+?0?(\d)([.,]0*)?$/)?.[1],
+      );
       return accept(stars, isRating(stars), 'Enter a whole number from 1 to 5');
     },
   },
@@ -117,19 +144,24 @@ export const FIELD_TYPES = {
     label: 'Link',
     icon: 'link',
     converts_to: 'text',
-    holds: ({data}) => isWebLink(data),
+    holds: ({data}) => typeof data === 'string' && isWebLink(withScheme(data)),
+    converted: (data, content) => ({...content, data}),
+    exported: ({data}) => withScheme(data),
+    cells: ({data}) => [withScheme(data)],
     read: text => ({data: readWebLink(text)}),
     show: ({data}) => shortLink(data),
     typed: ({data}) => shortLink(data),
-    sortKey: ({data}) => fold(data.replace(/^https?:\/\//, '')),
+    sortKey: ({data}) => naturalKey(data.replace(/^https?:\/\//, '')),
     spellings: ({data}) => [data],
   },
   boolean: {
     ...NUMBER,
     label: 'Yes/no',
     icon: 'toggle',
+    needs_name: true,
     filter: 'any_of',
     orders: ['No first', 'Yes first'],
+    groups: 'value',
     choices: () => ['Yes', 'No'],
     holds: ({data}) => data === 0 || data === 1,
     read: text => ({data: text === 'Yes' ? 1 : 0}),
@@ -146,6 +178,7 @@ export const FIELD_TYPES = {
     filter: 'any_of',
     orders: ['First to last', 'Last to first'],
     has_options: true,
+    groups: 'value',
     choices: field => field.options,
     read: (text, {options}) =>
       accept(text, options.includes(text), 'Choose one of the options'),

@@ -1,6 +1,14 @@
-// A field's filter holds text, as typed or chosen: `{any_of, min, max, contains}`.
+// A field's filter holds text, as typed or chosen:
+// `{any_of, min, max, contains, period, currency}`, or else `{is_empty}`.
+import {isSame} from '../utils/compare';
+import {byId} from '../utils/lists';
+import {showCalendarDate} from './dates';
+import {optionAfter} from './field_changes';
 import {readValue, typeOf} from './field_types';
+import {fold} from './folding';
+import {PERIODS, monthAround, showMonth} from './periods';
 import {isBlank} from './text';
+import {capitalised} from './words';
 
 /** Reads a bound or a choice into `{key, currency}`, both absent if blank, or `{problem}`. */
 export function readBound(field, text, locale) {
@@ -17,29 +25,95 @@ export function readBound(field, text, locale) {
     : {problem};
 }
 
-function conditionFor(
-  field,
-  {any_of = [], min = '', max = '', contains = ''},
-  locale,
-) {
-  const read = text => readBound(field, text, locale);
-  const choices = any_of
-    .map(text => read(text).key)
-    .filter(key => key !== undefined);
+/** `{min, max, currency}` as sort keys, or the `problem` with the two together. */
+export function readRange(field, {min = '', max = '', currency}, locale) {
+  const [from, to] = [min, max].map(text =>
+    readBound({...field, currency: currency ?? field.currency}, text, locale),
+  );
+  const currencies = [currency, from.currency, to.currency].filter(Boolean);
+  if (new Set(currencies).size > 1) {
+    return {problem: 'Use one currency for the whole range'};
+  }
+  return from.key > to.key
+    ? {problem: 'The range ends before it starts'}
+    : {min: from.key, max: to.key, currency: currencies[0]};
+}
+
+function conditionFor(field, filter, locale, now) {
+  const {any_of = [], contains = '', period, is_empty} = filter;
+  const {problem, ...range} = readRange(
+    field,
+    {...filter, ...PERIODS[period]?.(now)},
+    locale,
+  );
   const parts = {
-    any_of: choices.length > 0 ? choices : undefined,
-    min: read(min).key,
-    max: read(max).key,
+    ...range,
+    is_empty,
+    // An option that has gone matches nothing, and not everything.
+    any_of:
+      any_of.length > 0
+        ? any_of.map(text => readBound(field, text, locale).key ?? text)
+        : undefined,
     contains: isBlank(contains)
       ? undefined
-      : typeOf(field).sortKey({data: contains.trim()}),
+      : fold(contains.trim()).replace(/^https?:\/\//, ''),
   };
-  const currency = read(min).currency ?? read(max).currency;
   return Object.values(parts).some(part => part !== undefined)
-    ? [{field_id: field.id, ...parts, currency}]
+    ? [{field_id: field.id, ...parts}]
     : [];
 }
 
 /** The filters that say something, as conditions on the values' sort keys. */
-export const conditionsFrom = (filters, fields, locale) =>
-  fields.flatMap(field => conditionFor(field, filters[field.id] ?? {}, locale));
+export const conditionsFrom = (filters, fields, locale, now) =>
+  fields.flatMap(field =>
+    filters[field.id]
+      ? conditionFor(field, filters[field.id], locale, now)
+      : [],
+  );
+
+function describeRange(field, {min, max, currency}) {
+  const isPeriod = typeOf(field).filter === 'period';
+  if (isPeriod && min && isSame({min, max}, monthAround(min))) {
+    return showMonth(min);
+  }
+  const [from, to] = [min, max].map(it =>
+    it && isPeriod ? showCalendarDate(it) : it,
+  );
+  const range =
+    from && to
+      ? `${from} to ${to}`
+      : (from && `from ${from}`) || (to && `up to ${to}`);
+  return [range, currency].filter(Boolean).join(' ');
+}
+
+/** A filter's chip. It leaves out the field's name only where no other could be meant. */
+export function describeFilter(field, filter, fields) {
+  if (filter.is_empty) {
+    return `No ${field.name.toLowerCase()}`;
+  }
+  const words =
+    filter.period ||
+    filter.any_of?.join(', ') ||
+    filter.contains?.trim() ||
+    describeRange(field, filter);
+  const isPlain =
+    (typeOf(field).has_options || typeOf(field).filter === 'period') &&
+    fields.filter(it => it.type === field.type).length === 1;
+  return isPlain ? capitalised(words) : `${field.name}: ${words}`;
+}
+
+/** The same filters, once these edited fields have been saved. */
+export const filtersAfter = (fields, filters) =>
+  Object.fromEntries(
+    Object.entries(filters).map(([id, filter]) => [
+      id,
+      filter.any_of
+        ? {
+            ...filter,
+            any_of: filter.any_of.map(it =>
+              optionAfter(byId(fields).get(id), it),
+            ),
+          }
+        : filter,
+    ]),
+  );

@@ -111,3 +111,16 @@ export function markWords(text, words) {
   extendTo(text.length, false);
   return runs;
 }
+
+/** Parts a `naturalKey` from the folded text that follows it. */
+const KEY_END = '\x01';
+
+/** Sorts Week 2 before Week 10. It ends in the folded text, which filters look in. */
+export function naturalKey(text) {
+  const folded = fold(text).replaceAll(KEY_END, '');
+  const key = folded.replace(
+    /0*(\d+)/g,
+    (all, digits) => String(digits.length).padStart(2, '0') + digits,
+  );
+  return key === folded ? key : key + KEY_END + folded;
+}

@@ -1,5 +1,11 @@
-import {CURRENCIES, decimalsOf} from './currencies';
-import {decimalToNumber, numberFormat, readDecimal} from './numbers';
+import {CURRENCIES, decimalsOf, localCurrency} from './currencies';
+import {
+  decimalMark,
+  decimalToNumber,
+  numberFormat,
+  readDecimal,
+  withPlainDigits,
+} from './numbers';
 import {Refusal} from './refusal';
 
 // A sign means the current currency where it can, and otherwise its first.
@@ -31,27 +37,58 @@ const SIGNS = {
   KČ: ['CZK'],
   ZŁ: ['PLN'],
   KR: [null, 'DKK', 'ISK', 'NOK', 'SEK'],
+  RS: ['INR', 'LKR', 'MUR', 'NPR', 'PKR', 'SCR'],
+  RP: ['IDR'],
+  RM: ['MYR'],
+  FR: ['CHF'],
+  FT: [null, 'HUF'],
+  LEI: ['RON', 'MDL'],
+  TL: ['TRY'],
+  R: [null, 'ZAR'],
 };
-const CURRENCY_LABEL = /[\p{L}\p{Sc}]+/u;
+// The label, the amount with its sign, and the label again: only one may be there.
+const PARTS =
+  /^([-+( ]*)([^\d]*?)([-+( ]*(?:(?<!\p{L})[.,])?\d(?:.*\d)?(?:[.,]-*|-)?)([^\d]*?)(\)?)$/u;
 
-function currencyCalled(label, current) {
-  const key = label.normalize('NFKC').toUpperCase();
-  const meanings = SIGNS[key];
-  if (!meanings) {
-    return CURRENCIES.find(({code}) => code === key)?.code;
-  }
-  return meanings.includes(current) ? current : meanings[0];
+const keyOf = label =>
+  label.normalize('NFKC').replace(/[. ]/g, '').toUpperCase();
+
+function splitMoney(text) {
+  const [, sign, before, amount, after, bracket] =
+    withPlainDigits(text).match(PARTS) ?? [];
+  const labels = [before, after].map(it => keyOf(it ?? '')).filter(Boolean);
+  return amount && labels.length < 2
+    ? {label: labels.join(), amount: sign + amount + bracket}
+    : {};
 }
 
+function currencyCalled(label, current, locale) {
+  const isShownSo = currency =>
+    splitMoney(showMoney({data: 1, currency}, locale)).label === label;
+  const meanings = SIGNS[label] ?? [];
+  const codes = CURRENCIES.map(it => it.code);
+  if (label === '' || isShownSo(current) || meanings.includes(current)) {
+    return current;
+  }
+  return (
+    codes.find(code => code === label) ??
+    meanings.find(code => code === localCurrency(locale)) ??
+    meanings[0] ??
+    codes.find(isShownSo)
+  );
+}
+
+export const moneyMark = locale =>
+  decimalMark(locale, {style: 'currency', currency: 'USD'});
+
 /** Reads "€12", "12,50" or "1200 jpy" into minor units and a currency. */
-export function readMoney(text, current, locale) {
-  const found = text.match(CURRENCY_LABEL);
-  const sides = found ? text.split(found[0]) : [text];
-  const currency = found ? currencyCalled(found[0], current) : current;
-  if (!currency || sides.filter(side => /\d/.test(side)).length > 1) {
+export function readMoney(text, current, locale, mark = moneyMark(locale)) {
+  const {label, amount} = splitMoney(text);
+  const currency = amount && currencyCalled(label, current, locale);
+  if (!currency || /\p{L}|\p{Sc}/u.test(amount)) {
     throw new Refusal('Enter an amount, like 12.50 or 12.50 EUR');
   }
-  const {sign, whole, fraction} = readDecimal(sides.join(''), locale);
+  const {sign, whole, fraction} = readDecimal(amount, mark);
   const decimals = decimalsOf(currency);
   if (fraction.length > decimals) {
     throw new Refusal(`${currency} has ${decimals || 'no'} decimal places`);

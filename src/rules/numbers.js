@@ -4,7 +4,7 @@ import {Refusal} from './refusal';
 const MAX_DIGITS = 15;
 const GROUPED = /^[1-9]\d{0,2}(?:([ '.,])\d{3}(?:\1\d{3})*|(?:,\d\d)+,\d{3})$/;
 const COULD_BE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
-const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const OTHER_DIGIT = /(?![0-9])\p{Nd}/gu;
 const NOT_A_NUMBER = 'Enter a number, like 12.5';
 
 const formats = new Map();
@@ -21,41 +21,59 @@ export function numberFormat(locale, options) {
 export const showNumber = (number, locale) =>
   numberFormat(locale, {maximumSignificantDigits: MAX_DIGITS}).format(number);
 
-const decimalMark = locale =>
-  showNumber(1.5, locale).includes(',') ? ',' : '.';
+// Unicode keeps each script's digits in a run from 0 to 9.
+function valueOfDigit(digit) {
+  let before = 0;
+  while (
+    /\p{Nd}/u.test(String.fromCodePoint(digit.codePointAt(0) - before - 1))
+  ) {
+    before += 1;
+  }
+  return before % 10;
+}
 
-/** A plain decimal as this locale would type it. */
-export const asTyped = (decimal, locale) =>
-  decimal.replace('.', decimalMark(locale));
+/** Text with ASCII digits, signs and spaces, and no marks of direction. */
+export const withPlainDigits = text =>
+  text
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[，．－＋]/g, wide => wide.normalize('NFKC'))
+    .replace(OTHER_DIGIT, valueOfDigit)
+    .replace(/[−–—]/g, '-')
+    .replace(/[’\u066c\u2e41]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** A few locales write money with another mark than other numbers. */
+export const decimalMark = (locale, options) =>
+  /1,5/.test(withPlainDigits(numberFormat(locale, options).format(1.5)))
+    ? ','
+    : '.';
 
 /** "1234.5": a point, no grouping and no exponent. */
 export const plainDecimal = number =>
   showNumber(number, 'en').replace(/,/g, '');
 
-function splitAtDecimalMark(digits, locale) {
-  const [, whole, mark, fraction] = digits.match(/^(.*)([.,])(\d*)$/) ?? [];
+function splitAtDecimalMark(digits, usualMark) {
+  const [, whole, mark, fraction] =
+    digits.match(/^(.*)([.,\u066b])(\d*)$/) ?? [];
   const groupsThousands =
     !mark ||
     whole.includes(mark) ||
-    (COULD_BE_THOUSANDS.test(digits) && mark !== decimalMark(locale));
+    (COULD_BE_THOUSANDS.test(digits) && mark !== usualMark);
   return groupsThousands ? [digits, ''] : [whole, fraction];
 }
 
 /**
  * Reads a number as people type it into exact digits: `{sign, whole,
- * fraction}`. Only "1,234" and "1.234" depend on the locale.
+ * fraction}`. Only "1,234" and "1.234" depend on the `usualMark` for decimals.
  */
-export function readDecimal(text, locale) {
-  const plain = text
-    .replace(/[０-９，．－]/g, wide => wide.normalize('NFKC'))
-    .replace(ARABIC_DIGIT, digit => digit.charCodeAt(0) % 16)
-    .replace(/\u066b/g, '.')
-    .replace(/[−–]/g, '-')
-    .replace(/’/g, "'")
-    .replace(/\s+/g, ' ')
-    .trim();
-  const [, sign, digits = ''] = plain.match(/^([+-]?) ?([\d '.,]+)$/) ?? [];
-  const [grouped, decimals] = splitAtDecimalMark(digits, locale);
+export function readDecimal(text, usualMark) {
+  const plain = withPlainDigits(text)
+    .replace(/[.,]-+$/, '')
+    .replace(/^\( ?(.*?) ?\)$|^([^-]*?) ?-$/, '-$1$2');
+  const [, sign, digits = ''] =
+    plain.match(/^([+-]?) ?([\d '.,\u066b]+)$/) ?? [];
+  const [grouped, decimals] = splitAtDecimalMark(digits, usualMark);
   if (!/\d/.test(digits) || !(/^\d*$/.test(grouped) || GROUPED.test(grouped))) {
     throw new Refusal(NOT_A_NUMBER);
   }

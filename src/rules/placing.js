@@ -1,18 +1,33 @@
-import {byId} from '../utils/lists';
+import {newId} from '../utils/ids';
+import {byId, withItem, without} from '../utils/lists';
 import {typeOf} from './field_types';
 import {nameKey} from './text';
 
-const canHold = (field, value) =>
-  field.type === value.type &&
-  (!typeOf(field).has_options || field.options.includes(value.data));
+/** A value's data as the field spells it. Undefined if the field has no such option. */
+const spellingIn = ({options}, {type, data}) =>
+  !typeOf({type}).has_options || options.includes(data)
+    ? data
+    : options.find(it => nameKey(it) === nameKey(data));
+
+export const canHold = (field, value) =>
+  field.type === value.type && spellingIn(field, value) !== undefined;
 
 export const retain = value =>
   value.retained ? value : {...value, retained: true};
 
-const settle = (value, field) =>
-  !value.retained && value.field_id === field.id && value.name === field.name
+export const settle = (value, field) =>
+  !value.retained &&
+  value.field_id === field.id &&
+  value.name === field.name &&
+  value.data === spellingIn(field, value)
     ? value
-    : {...value, field_id: field.id, name: field.name, retained: false};
+    : {
+        ...value,
+        field_id: field.id,
+        name: field.name,
+        data: spellingIn(field, value),
+        retained: false,
+      };
 
 /** Lower wins: live values before retained ones, a field's own before others. */
 const claim = (value, field) =>
@@ -82,3 +97,25 @@ export const liveValue = (values, field) =>
 /** A note's live values, in the order of its folder's fields. */
 export const liveValues = (values, fields) =>
   fields.map(field => liveValue(values, field)).filter(Boolean);
+
+/** The values with a field's set to `content`, or cleared. The same list if nothing changes. */
+export function withValue(values, field, content) {
+  const current = liveValue(values, field);
+  if (
+    current?.data === content?.data &&
+    current?.currency === content?.currency
+  ) {
+    return values;
+  }
+  return content
+    ? withItem(values, {
+        id: current?.id ?? content.id ?? newId(),
+        field_id: field.id,
+        name: field.name,
+        type: field.type,
+        data: content.data,
+        currency: content.currency,
+        retained: false,
+      })
+    : without(values, current.id);
+}

@@ -2,6 +2,7 @@ import {typeOf} from './field_types';
 
 const BUILT_IN = [
   {id: 'updated', name: 'Last updated', type: 'date'},
+  {id: 'created', name: 'Created', type: 'date'},
   {id: 'title', name: 'Title', type: 'text'},
 ];
 

@@ -87,14 +87,15 @@ export const BUILT_IN_TEMPLATES = [
 export const INBOX = {name: 'Inbox', icon: 'inbox', color: 'slate', fields: []};
 
 /** A field with only the settings that its type uses. */
-export const shapeField = (draft, defaultCurrency) => ({
+export const shapeField = (draft, defaultCurrency, saved) => ({
   id: draft.id ?? newId(),
   name: draft.name,
   type: draft.type,
   options: typeOf(draft).has_options ? draft.options : [],
+  // A number that was once money remembers its currency, for the way back.
   currency: typeOf(draft).has_currency
     ? (draft.currency ?? defaultCurrency)
-    : null,
+    : (saved?.currency ?? null),
 });
 
 export const newFolder = details => ({

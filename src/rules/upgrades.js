@@ -5,6 +5,7 @@
  */
 export const UPGRADES = [
   {
+    folder: folder => ({...folder, saved_views: []}),
     settings: settings => ({...settings, trashed_default_id: null}),
   },
 ];

@@ -4,6 +4,8 @@ const WEB_SCHEME = /^https?:\/\//i;
 const OTHER_SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(\/|$))/i;
 const BARE_ADDRESS = /^[^/@.:]+(\.[^/@.:]+)*\.\p{L}[^/@.:]+([/:?#]|$)/u;
 
+const HOST = /^([\w-]+\.?)(\.[\w-]+)*\.?$|^\[/;
+
 export const isWebLink = text =>
   WEB_SCHEME.test(text) && !/\s/.test(text) && URL.canParse(text);
 
@@ -18,14 +20,20 @@ export function shortLink(link) {
   return BARE_ADDRESS.test(rest) && !OTHER_SCHEME.test(rest) ? rest : link;
 }
 
+/** Text that became a link is stored as it was typed, perhaps with no scheme. */
+export const withScheme = text =>
+  WEB_SCHEME.test(text) || OTHER_SCHEME.test(text) || !BARE_ADDRESS.test(text)
+    ? text
+    : `https://${text}`;
+
 /** Reads an address as typed: "example.com/page" becomes an https link. */
 export function readWebLink(typed) {
   const text = typed.trim();
   if (OTHER_SCHEME.test(text) && !/^https?:/i.test(text)) {
     throw new Refusal('Use a link that starts with http or https');
   }
-  const link = BARE_ADDRESS.test(text) ? `https://${text}` : text;
-  if (!isWebLink(link)) {
+  const link = withScheme(text);
+  if (!isWebLink(link) || !HOST.test(new URL(link).hostname)) {
     throw new Refusal('Enter a web address, like example.com');
   }
   return link.replace(WEB_SCHEME, scheme => scheme.toLowerCase());

@@ -1,9 +1,7 @@
 import {cut} from './text';
 
-const SHORT = 32;
-
-export const shortened = name =>
-  name.length > SHORT ? `${cut(name, 0, SHORT).trimEnd()}…` : name;
+export const shortened = (name, longest = 32) =>
+  name.length > longest ? `${cut(name, 0, longest).trimEnd()}…` : name;
 
 export const thousands = count =>
   String(count).replace(/\B(?=(\d{3})+$)/g, ',');

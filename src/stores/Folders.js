@@ -1,3 +1,4 @@
+import {saveFolderEdit, undoFolderEdit} from '../db/folder_edits';
 import {orderFolders, updateFolder} from '../db/folders';
 import {fold} from '../rules/folding';
 import {INBOX} from '../rules/templates';
@@ -8,7 +9,11 @@ import Store from './Store';
 import {flow} from './flow';
 
 export default Store.named('Folders')
-  .volatile(() => ({all: []}))
+  .volatile(() => ({
+    all: [],
+    /** The fields of each edit since launch, for open lists to follow renamed options. */
+    edits: [],
+  }))
   .views(self => ({
     get: id => self.all.find(folder => folder.id === id),
 
@@ -39,6 +44,28 @@ export default Store.named('Folders')
           isSame(it, self.get(it.id)) ? self.get(it.id) : it,
         );
       }
+    },
+
+    saveEdit: flow(function* (folder) {
+      const {library, undo} = self.root;
+      const change = (job, {fields}) =>
+        library
+          .change(job, {title: 'Saving the folder'})
+          .then(result => self.recordEdit(fields) ?? result);
+      const done = yield change(
+        (sql, now, report) => saveFolderEdit(sql, folder, now, report),
+        folder,
+      );
+      undo.offer(`Changed ${folder.name}`, () =>
+        change(
+          (sql, now, report) => undoFolderEdit(sql, done, report),
+          done.folder,
+        ),
+      );
+    }),
+
+    recordEdit(fields) {
+      self.edits = [...self.edits, fields];
     },
 
     reorder: flow(function* (from, to) {

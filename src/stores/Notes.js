@@ -2,10 +2,12 @@ import {observable, when} from 'mobx';
 import {discardNote} from '../db/note_saves';
 import {readNote} from '../db/notes';
 import {attachmentPath} from '../files/paths';
+import {CONTENT_PARTS} from '../rules/schemas/note';
 import {documentFromText} from '../rules/writing/document';
 import {newNote} from '../rules/notes';
 import {Refusal, UNSAVED_NOTE} from '../rules/refusal';
 import {quotedList} from '../rules/words';
+import {pick} from '../utils/lists';
 import {flow} from './flow';
 import Note from './models/Note';
 import Store from './Store';
@@ -19,6 +21,8 @@ export default Store.named('Notes')
     opened: observable.map({}, {deep: false}),
     /** The images last taken out of any writing, which may be on the clipboard. */
     cut_images: [],
+    /** By field id, what was last picked there. */
+    last_picked: {},
   }))
   .views(self => ({
     get: id => self.opened.get(id),
@@ -131,6 +135,22 @@ export default Store.named('Notes')
             .catch(self.services.log.recorder('Discarding a blank note'));
         }
       }),
+
+      rememberValue(field, text) {
+        self.last_picked = {
+          ...self.last_picked,
+          [field.id]: text || self.last_picked[field.id],
+        };
+      },
+
+      /** Gives a held copy of a note's content, without its reminders. */
+      duplicate: id =>
+        self.edit(id, note => {
+          const copy = self.create(note.folder);
+          copy.change(pick(note, CONTENT_PARTS), {is_undoable: false});
+          copy.save();
+          return copy;
+        }),
 
       rememberCutImages(attachments) {
         self.cut_images = attachments;

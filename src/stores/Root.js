@@ -3,6 +3,7 @@ import Activity from './Activity';
 import Archives from './Archives';
 import BackupFolder from './BackupFolder';
 import Backups from './Backups';
+import BulkEdits from './BulkEdits';
 import Diagnostics from './Diagnostics';
 import Exports from './Exports';
 import Folders from './Folders';
@@ -14,6 +15,7 @@ import Notes from './Notes';
 import Reminders from './Reminders';
 import Repairs from './Repairs';
 import Restores from './Restores';
+import SavedViews from './SavedViews';
 import Settings from './Settings';
 import Shortcuts from './Shortcuts';
 import Store from './Store';
@@ -31,6 +33,7 @@ const Root = Store.named('Root')
     archives: child(Archives),
     backup_folder: child(BackupFolder),
     backups: child(Backups),
+    bulk_edits: child(BulkEdits),
     diagnostics: child(Diagnostics),
     exports: child(Exports),
     folders: child(Folders),
@@ -42,6 +45,7 @@ const Root = Store.named('Root')
     reminders: child(Reminders),
     repairs: child(Repairs),
     restores: child(Restores),
+    saved_views: child(SavedViews),
     settings: child(Settings),
     shortcuts: child(Shortcuts),
     toasts: child(Toasts),

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import {showValue} from '../../src/rules/field_types';
 import {launchedPhone} from '../support/phone';
 import {
   editNote,
@@ -54,14 +53,16 @@ const filter = byName =>
     ),
   );
 const totals = () =>
-  list.totals.map(total => showValue(total, 'en-GB').replace(/\s/, ' '));
+  Object.values(list.totals)
+    .flat()
+    .map(total => total.replace(/\s/, ' '));
 
 const ORDERS = [
   ['updated', 'abcde', 'edcba'],
   ['title', 'abcde', 'edcba'],
   ['Shop', 'ebcad', 'acbed'],
   ['Count', 'cabed', 'ebacd'],
-  ['Price', 'ecabd', 'baced'],
+  ['Price', 'eabcd', 'cbaed'],
   ['On', 'baced', 'cabed'],
   ['Stars', 'bcaed', 'acbed'],
   ['Gift', 'baced', 'cabed'],

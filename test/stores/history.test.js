@@ -216,7 +216,7 @@ test('restoring leaves folder, pin and reminders, and places values by the move 
     checklists: [{lines: [{text: 'a'}]}],
   });
   expect(await storedValues(phone, id)).toEqual([
-    'Pages: 9 (retained)',
+    'Pages: 9.00 GBP (retained)',
     'Price: 5 JPY (retained)',
     'author: Eliot',
   ]);

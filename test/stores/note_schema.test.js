@@ -1,6 +1,6 @@
 // Fails when a property is declared, and storage, history, backup or export misses it.
 import fc from 'fast-check';
-import {addNotes, updateNote} from '../../src/db/notes';
+import {addNotes, updateNotes} from '../../src/db/notes';
 import {updateSettings} from '../../src/db/settings';
 import {takeVersions} from '../../src/db/versions';
 import {newChecklist, newLine} from '../../src/rules/checklists/lines';
@@ -130,7 +130,7 @@ describe('the database refuses what a backup would', () => {
     );
     await expect(
       phone.store.library.change((sql, now) =>
-        updateNote(sql, {...note, ...parts()}, Object.keys(parts()), now),
+        updateNotes(sql, [{...note, ...parts()}], Object.keys(parts()), now),
       ),
     ).rejects.toThrow(SchemaError);
     expect(await phone.store.archives.backUpNow()).toBe(true);

@@ -1,9 +1,11 @@
+import {Fragment} from 'react';
 import {View} from 'react-native';
 import {counted, thousands} from '../../rules/words';
 import {themed} from '../../theme/theme';
 import {MARGIN} from '../../theme/tokens';
 import {Row} from '../parts/group';
 import Tile from '../parts/tile';
+import SavedViewRow from './saved_view_row.js';
 
 const fieldNames = ({fields}) =>
   fields
@@ -28,6 +30,12 @@ export default function FolderRow({folder, isDefault, isLifted, ...props}) {
         {...props}
       />
       <View style={styles.rule} />
+      {folder.saved_views.map(view => (
+        <Fragment key={view.id}>
+          <SavedViewRow folder={folder} view={view} />
+          <View style={styles.rule} />
+        </Fragment>
+      ))}
     </View>
   );
 }

@@ -1,22 +1,19 @@
 import {observer} from 'mobx-react';
-import {Fragment} from 'react';
 import {View, useWindowDimensions} from 'react-native';
-import {showDay} from '../../rules/dates';
-import {liveValues} from '../../rules/placing';
-import {dotted} from '../../rules/words';
+import {midSentence, showDay} from '../../rules/dates';
+import {typeOf} from '../../rules/field_types';
 import layout from '../../theme/layout';
 import {themed, useTone} from '../../theme/theme';
 import {CORNER} from '../../theme/tokens';
 import {useStore} from '../app_context';
-import FieldValue from '../fields/field_value';
 import Icon from '../parts/icon';
 import TickBox from '../parts/tick_box';
 import Txt from '../parts/txt';
 import NoteTarget from './note_target';
 import SwipeToDelete from './swipe_to_delete';
+import ValueSummary from './value_summary.js';
 
-const VALUES_SHOWN = 2;
-const BESIDE_TAGS = 150;
+const BESIDE_TAGS = 100;
 
 /** Whole tags, going by their length, and then a count of the rest. */
 function tagsThatFit(tags, room) {
@@ -28,6 +25,16 @@ function tagsThatFit(tags, room) {
   return [...shown.map(tag => `#${tag}`), ...(rest > 0 ? [`+${rest}`] : [])];
 }
 
+/** Beside a date field, the note's own date says what it is. */
+function dayOf(row, folder, now) {
+  const isByCreation = folder.sort_by === 'created';
+  const day = showDay(isByCreation ? row.created_at : row.updated_at, now);
+  return isByCreation ||
+    folder.fields.some(it => typeOf(it).filter === 'period')
+    ? `${isByCreation ? 'Created' : 'Edited'} ${midSentence(day)}`
+    : day;
+}
+
 export function Marker({label, ...icon}) {
   return (
     <View accessible role="img" aria-label={label}>
@@ -36,34 +43,8 @@ export function Marker({label, ...icon}) {
   );
 }
 
-function Summary({row, fields}) {
-  const values = liveValues(row.values, fields).slice(0, VALUES_SHOWN);
-  if (values.length === 0) {
-    return row.excerpt ? (
-      <Txt face="small" color="soft" lines={2}>
-        {row.excerpt}
-      </Txt>
-    ) : null;
-  }
-  return (
-    <View style={layout.tightRow}>
-      {values.map((value, index) => (
-        <Fragment key={index}>
-          {index > 0 && (
-            <Txt face="small" color="soft">
-              ·
-            </Txt>
-          )}
-          <FieldValue value={value} face="small" color="soft" standsAlone />
-        </Fragment>
-      ))}
-    </View>
-  );
-}
-
 function Footer({row, ink, isNarrowed}) {
   const styles = useStyles();
-  const store = useStore();
   const {width, fontScale} = useWindowDimensions();
   const beside =
     BESIDE_TAGS + (row.item_count > 0 ? 50 : 0) + (isNarrowed ? 34 : 0);
@@ -82,7 +63,7 @@ function Footer({row, ink, isNarrowed}) {
       {row.has_reminder && <Marker label="Has a reminder" name="bell" />}
       {progress && <Marker label="Checklist" name="checklist" />}
       <Txt face="tiny" color="soft">
-        {dotted(progress, showDay(row.updated_at, store.now()))}
+        {progress}
       </Txt>
     </View>
   );
@@ -90,7 +71,9 @@ function Footer({row, ink, isNarrowed}) {
 
 export default observer(function NoteCard({list, row, folder}) {
   const styles = useStyles();
-  const {trash} = useStore();
+  const store = useStore();
+  const {trash} = store;
+
   const {ink, card} = useTone(folder.color);
   return (
     <View style={styles.spacing}>
@@ -121,9 +104,16 @@ export default observer(function NoteCard({list, row, folder}) {
                   filled
                 />
               )}
+              <Txt face="tiny" color="soft">
+                {dayOf(row, folder, store.now())}
+              </Txt>
             </View>
-            <Summary row={row} fields={folder.fields} />
-            <Footer row={row} ink={ink} isNarrowed={list.is_selecting} />
+            <ValueSummary row={row} folder={folder} otherwise={row.excerpt} />
+            {(row.tags.length > 0 ||
+              row.has_reminder ||
+              row.item_count > 0) && (
+              <Footer row={row} ink={ink} isNarrowed={list.is_selecting} />
+            )}
           </View>
         </NoteTarget>
       </SwipeToDelete>
@@ -132,16 +122,16 @@ export default observer(function NoteCard({list, row, folder}) {
 });
 
 const useStyles = themed(colors => ({
-  spacing: {paddingBottom: 10},
+  spacing: {paddingBottom: 8},
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: 14,
-    paddingVertical: 12,
+    paddingVertical: 10,
     borderRadius: CORNER,
   },
-  content: {flex: 1, gap: 3},
+  content: {flex: 1, gap: 2},
   footer: {marginTop: 3},
   tags: {flex: 1, flexDirection: 'row', gap: 6, marginEnd: 4},
   tag: {

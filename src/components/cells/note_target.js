@@ -6,7 +6,7 @@ import {ActionMenu} from '../parts/more_menu';
 import Touchable from '../parts/touchable';
 
 /** What a touch does to a note in a list: open it, show its menu, or select it. */
-export default observer(function NoteTarget({list, row, ...props}) {
+export default observer(function NoteTarget({list, row, intercept, ...props}) {
   const store = useStore();
   const screens = useScreens();
   if (list.is_selecting) {
@@ -19,7 +19,11 @@ export default observer(function NoteTarget({list, row, ...props}) {
       />
     );
   }
-  const {pin, move, shareText, exportFile, remove} = noteActions(store, row);
+  const {pin, move, duplicate, shareText, exportFile, remove} = noteActions(
+    store,
+    row,
+    screens,
+  );
   const select = {
     title: 'Select',
     symbol: 'checkmark.circle',
@@ -28,8 +32,11 @@ export default observer(function NoteTarget({list, row, ...props}) {
   return (
     <ActionMenu
       opensOnLongPress
-      actions={[pin, move, select, shareText, exportFile, remove]}>
-      <Touchable onPress={() => screens.showNote(row.id)} {...props} />
+      actions={[pin, move, duplicate, select, shareText, exportFile, remove]}>
+      <Touchable
+        onPress={event => intercept?.(event) || screens.showNote(row.id)}
+        {...props}
+      />
     </ActionMenu>
   );
 });

@@ -6,8 +6,9 @@ import {liveValue} from '../../rules/placing';
 import {sortChoices} from '../../rules/sorting';
 import layout from '../../theme/layout';
 import {themed, useTheme, useTone} from '../../theme/theme';
-import {MARGIN} from '../../theme/tokens';
+import {MARGIN, TOUCH} from '../../theme/tokens';
 import FieldValue from '../fields/field_value';
+import {editCell} from '../folders/edit_values';
 import Icon from '../parts/icon';
 import TickBox from '../parts/tick_box';
 import Touchable from '../parts/touchable';
@@ -17,6 +18,7 @@ import NoteTarget from './note_target';
 
 export const ROW_HEIGHT = 46;
 export const CELL_PADDING = 12;
+const MOST_TOTALS = 2;
 
 /** One line of the table. Its first cell stays put as the rest scroll under it. */
 function Line({table, ground, first, cellFor}) {
@@ -67,7 +69,7 @@ export function Headings({table, list, folder}) {
           face="small"
           weight="semibold"
           color={ink}
-          lines={1}
+          lines={2}
           style={layout.shrink}>
           {name}
         </Txt>
@@ -102,8 +104,12 @@ export const NoteLine = observer(({table, list, row}) => {
       {row.pinned && <Marker label="Pinned" name="pin" filled />}
     </>
   );
+  function editTappedCell({nativeEvent}) {
+    const field = table.fieldAt(nativeEvent.pageX);
+    return field && editCell(list, row, field);
+  }
   return (
-    <NoteTarget list={list} row={row}>
+    <NoteTarget list={list} row={row} intercept={editTappedCell}>
       <Line
         table={table}
         ground={colors.background}
@@ -120,28 +126,31 @@ export const Totals = observer(({table, list}) => {
   const {colors} = useTheme();
   const {totals} = list;
   const styles = useStyles();
-  const totalsOf = field => (
-    <View style={styles.sums}>
-      {totals
-        .filter(total => total.field_id === field.id)
-        .map(total => (
-          <FieldValue
-            key={total.currency}
-            value={total}
-            face="small"
-            weight="semibold"
-            lines={2}
-          />
-        ))}
-    </View>
-  );
+  function totalsOf(field) {
+    const all = totals[field.id] ?? [];
+    const shown =
+      all.length > MOST_TOTALS ? [all[0], `+${all.length - 1} more`] : all;
+    return (
+      all.length > 0 && (
+        <Touchable
+          onPress={() => list.setSummary({measure: `total ${field.id}`})}
+          style={styles.sums}>
+          {shown.map(text => (
+            <Txt key={text} face="small" weight="semibold">
+              {text}
+            </Txt>
+          ))}
+        </Touchable>
+      )
+    );
+  }
   const first = (
     <Txt face="small" weight="semibold">
       Total
     </Txt>
   );
   return (
-    totals.length > 0 && (
+    Object.values(totals).flat().length > 0 && (
       <Line
         table={table}
         ground={colors.well}
@@ -171,6 +180,11 @@ const useStyles = themed(colors => ({
   },
   cell: {justifyContent: 'center', paddingHorizontal: CELL_PADDING},
   figures: {alignItems: 'flex-end'},
-  sums: {alignItems: 'flex-end', gap: 2, paddingVertical: 8},
+  sums: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+  },
   heading: {minHeight: ROW_HEIGHT - 1, maxWidth: '100%'},
 }));

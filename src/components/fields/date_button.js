@@ -14,12 +14,13 @@ import Txt from '../parts/txt';
 import FieldButton from './field_button';
 import {Controls} from './named_line';
 
-/** A calendar date that opens the platform's picker. Blank is no date. */
+/** A calendar date that opens the platform's picker. Blank is no date. `shortcuts` take its text's place. */
 export default function DateButton({
   label,
   placeholder = 'Add',
   date,
   onChange,
+  shortcuts,
 }) {
   const {DatePicker} = useViews();
   const store = useStore();
@@ -27,19 +28,22 @@ export default function DateButton({
   const shown = date ? showCalendarDate(date) : placeholder;
   return (
     <Controls>
+      {shortcuts}
       <Touchable
         role="combobox"
         label={label}
         aria-expanded={isPicking}
         accessibilityValue={{text: date ? shown : ''}}
-        style={[layout.row, styles.button]}
+        style={[layout.row, shortcuts ? styles.beside : styles.button]}
         onPress={() => {
           Keyboard.dismiss();
           setPicking(true);
         }}>
-        <Txt color={date ? 'text' : 'hint'} style={layout.fill}>
-          {shown}
-        </Txt>
+        {!shortcuts && (
+          <Txt color={date ? 'text' : 'hint'} style={layout.fill}>
+            {shown}
+          </Txt>
+        )}
         {!date && <Icon name="calendar" size={18} color="soft" />}
       </Touchable>
       {!!date && (
@@ -64,4 +68,12 @@ export default function DateButton({
   );
 }
 
-const styles = StyleSheet.create({button: {flex: 1, minHeight: TOUCH}});
+const styles = StyleSheet.create({
+  button: {flex: 1, minHeight: TOUCH},
+  beside: {
+    width: TOUCH,
+    height: TOUCH,
+    marginEnd: -12,
+    justifyContent: 'center',
+  },
+});

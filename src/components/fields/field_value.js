@@ -4,19 +4,19 @@ import {useStore} from '../app_context';
 import Txt from '../parts/txt';
 import {FIELD_INPUTS} from './field_inputs';
 
-/** A value, for reading. One that `standsAlone` says what it is, if it must. */
-export default function FieldValue({value, standsAlone, ...text}) {
+/** A value, for reading. */
+export default function FieldValue({value, ...text}) {
   const {locale} = useStore();
   if (!value) {
     return null;
   }
-  const {Shown, needs_name} = FIELD_INPUTS[value.type];
-  const name = standsAlone && needs_name ? `${value.name}: ` : '';
+  const {Shown} = FIELD_INPUTS[value.type];
+
   return Shown ? (
     <Shown value={value} />
   ) : (
     <Txt lines={1} style={layout.shrink} {...text}>
-      {name + showValue(value, locale)}
+      {showValue(value, locale)}
     </Txt>
   );
 }

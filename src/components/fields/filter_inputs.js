@@ -1,12 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import {typeOf} from '../../rules/field_types';
-import {readBound} from '../../rules/filters';
+import {readBound, readRange} from '../../rules/filters';
+import {PERIODS} from '../../rules/periods';
 import layout from '../../theme/layout';
 import {toggled} from '../../utils/lists';
 import {useStore} from '../app_context';
-import Chip from '../parts/chip';
+import Chip, {ChipScroller} from '../parts/chip';
 import {Group} from '../parts/group';
-import {BoxedInput} from '../parts/input';
+import {BoxedInput, Problem} from '../parts/input';
+import {chooseCurrency} from './choose_currency';
 import DateButton from './date_button';
 import {StarPicker} from './stars';
 import {NUMBER_KEYBOARD} from './typed_inputs';
@@ -17,17 +19,20 @@ const BOUNDS = [
   ['max', 'To'],
 ];
 
-const Bounds = ({field, render}) => (
-  <View style={styles.bounds}>
-    {BOUNDS.map(([bound, word]) => (
-      <View key={bound} style={layout.fill}>
-        {render(bound, {
-          label: `${field.name} ${word.toLowerCase()}`,
-          placeholder: word,
-        })}
-      </View>
-    ))}
-  </View>
+const Bounds = ({field, filter, render}) => (
+  <>
+    <View style={styles.bounds}>
+      {BOUNDS.map(([bound, word]) => (
+        <View key={bound} style={layout.fill}>
+          {render(bound, {
+            label: `${field.name} ${word.toLowerCase()}`,
+            placeholder: word,
+          })}
+        </View>
+      ))}
+    </View>
+    <Problem text={readRange(field, filter, useStore().locale).problem} />
+  </>
 );
 
 const Contains = ({field, filter, onChange}) => (
@@ -35,8 +40,8 @@ const Contains = ({field, filter, onChange}) => (
     label={`${field.name} contains`}
     placeholder="Contains"
     autoCapitalize="none"
-    value={filter.contains ?? ''}
-    onChangeText={contains => onChange({contains})}
+    value={filter.contains ?? filter.any_of?.[0] ?? ''}
+    onChangeText={contains => onChange({contains, any_of: undefined})}
   />
 );
 
@@ -51,7 +56,31 @@ function Range({field, filter, onChange}) {
       onChangeText={text => onChange({[bound]: text})}
     />
   );
-  return <Bounds field={field} render={render} />;
+  async function changeCurrency() {
+    onChange({
+      currency:
+        (await chooseCurrency(filter.currency ?? field.currency)) ??
+        filter.currency,
+    });
+  }
+  return (
+    <>
+      <Bounds field={field} filter={filter} render={render} />
+      {typeOf(field).has_currency && (
+        <View style={layout.wrap}>
+          <Chip
+            title={filter.currency ?? 'Any currency'}
+            opens={!filter.currency}
+            selected={!!filter.currency}
+            onPress={changeCurrency}
+            onRemove={
+              filter.currency && (() => onChange({currency: undefined}))
+            }
+          />
+        </View>
+      )}
+    </>
+  );
 }
 
 function Period({field, filter, onChange}) {
@@ -60,11 +89,32 @@ function Period({field, filter, onChange}) {
       <DateButton
         {...names}
         date={filter[bound]}
-        onChange={date => onChange({[bound]: date})}
+        onChange={date => onChange({[bound]: date, period: undefined})}
       />
     </Group>
   );
-  return <Bounds field={field} render={render} />;
+  return (
+    <>
+      <ChipScroller>
+        {Object.keys(PERIODS).map(period => (
+          <Chip
+            key={period}
+            role="checkbox"
+            title={period}
+            selected={period === filter.period}
+            onPress={() =>
+              onChange({
+                min: '',
+                max: '',
+                period: period === filter.period ? undefined : period,
+              })
+            }
+          />
+        ))}
+      </ChipScroller>
+      <Bounds field={field} filter={filter} render={render} />
+    </>
+  );
 }
 
 const AtLeast = ({filter, onChange}) => (
@@ -73,7 +123,7 @@ const AtLeast = ({filter, onChange}) => (
       <Controls>
         <StarPicker
           stars={Number(filter.min ?? 0)}
-          onPick={min => onChange({min})}
+          onPick={min => onChange({min, any_of: undefined})}
         />
       </Controls>
     </NamedLine>

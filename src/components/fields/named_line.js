@@ -22,8 +22,8 @@ export const Controls = ({children}) => (
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', gap: 8},
   name: {
-    width: '29%',
-    minWidth: 88,
+    width: '26%',
+    minWidth: 80,
     alignSelf: 'flex-start',
     marginVertical: 12,
   },

@@ -1,7 +1,10 @@
+import {addDays} from 'date-fns/addDays';
 import {View} from 'react-native';
+import {showCalendarDate, toCalendarDate} from '../../rules/dates';
 import {typeOf} from '../../rules/field_types';
 import layout from '../../theme/layout';
 import {themed, useTone} from '../../theme/theme';
+import {unique} from '../../utils/lists';
 import Chip from '../parts/chip';
 import Icon from '../parts/icon';
 import {ActionMenu} from '../parts/more_menu';
@@ -9,19 +12,48 @@ import Txt from '../parts/txt';
 import DateButton from './date_button';
 import {Controls} from './named_line';
 
-export const DateInput = ({note, field, state}) => (
-  <DateButton
-    label={field.name}
-    date={state.text}
-    onChange={date => note.setValue(field, date)}
-  />
-);
+// More than this and a menu is quicker to read.
+const MOST_CHIPS = 5;
+const MOST_LETTERS = 40;
+const TIGHT = {columnGap: 4};
+
+export function DateInput({note, field, state, chain}) {
+  const now = note.now();
+  const near = {
+    [toCalendarDate(now)]: 'Today',
+    [toCalendarDate(addDays(now, -1))]: 'Yesterday',
+  };
+  const dates = unique([
+    ...Object.keys(near),
+    note.root.notes.last_picked[field.id],
+  ]).filter(Boolean);
+  const shortcuts = !state.text && (
+    <View style={[layout.wrap, layout.fill, TIGHT]}>
+      {dates.map(date => (
+        <Chip
+          key={date}
+          title={near[date] ?? showCalendarDate(date)}
+          ground="background"
+          onPress={() => chain.pick(field, date)}
+        />
+      ))}
+    </View>
+  );
+  return (
+    <DateButton
+      label={field.name}
+      date={state.text}
+      shortcuts={shortcuts}
+      onChange={date => chain.pick(field, date)}
+    />
+  );
+}
 
 /** Tapping the answer that is chosen clears it. */
-export const YesNoInput = ({note, field, state}) => (
-  <View role="radiogroup" aria-label={field.name} style={layout.wrap}>
+export const ChipsInput = ({field, state, chain}) => (
+  <View role="radiogroup" aria-label={field.name} style={[layout.wrap, TIGHT]}>
     {typeOf(field)
-      .choices()
+      .choices(field)
       .map(answer => (
         <Chip
           key={answer}
@@ -29,15 +61,23 @@ export const YesNoInput = ({note, field, state}) => (
           title={answer}
           ground="background"
           selected={answer === state.text}
-          onPress={() =>
-            note.setValue(field, answer === state.text ? '' : answer)
-          }
+          onPress={() => chain.pick(field, answer === state.text ? '' : answer)}
         />
       ))}
   </View>
 );
 
-export function ChoiceInput({note, field, state}) {
+export function ChoiceInput(props) {
+  const {options} = props.field;
+  return options.length <= MOST_CHIPS &&
+    options.join('').length <= MOST_LETTERS ? (
+    <ChipsInput {...props} />
+  ) : (
+    <MenuInput {...props} />
+  );
+}
+
+function MenuInput({note, field, state, chain}) {
   const styles = useStyles();
   const {ink} = useTone(note.folder.color);
   const color = state.value ? ink : 'soft';
@@ -45,12 +85,12 @@ export function ChoiceInput({note, field, state}) {
     ...field.options.map(title => ({
       title,
       checked: title === state.text,
-      run: () => note.setValue(field, title),
+      run: () => chain.pick(field, title),
     })),
     state.value && {
       title: 'Clear',
       destructive: true,
-      run: () => note.setValue(field, ''),
+      run: () => chain.pick(field, ''),
     },
   ];
   return (

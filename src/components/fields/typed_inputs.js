@@ -1,5 +1,6 @@
 import {useCallback, useState} from 'react';
 import {Platform, View} from 'react-native';
+import {withScheme} from '../../rules/web_links';
 import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import {TOUCH} from '../../theme/tokens';
@@ -106,12 +107,12 @@ export function CurrencyInput(props) {
 
 export function RatingInput(props) {
   const styles = useStyles();
-  const {note, field, state} = props;
+  const {field, state} = props;
   return (
     <Controls>
       <StarPicker
         stars={state.value?.data}
-        onPick={text => note.setValue(field, text)}
+        onPick={text => props.chain.pick(field, text)}
       />
       <ValueInput
         keyboardType="number-pad"
@@ -138,7 +139,7 @@ export function LinkInput(props) {
         <FieldButton
           label={`Open ${field.name}`}
           icon="open"
-          onPress={() => note.openLink(state.value.data)}
+          onPress={() => note.openLink(withScheme(state.value.data))}
         />
       )}
     </Controls>

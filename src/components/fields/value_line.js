@@ -7,7 +7,7 @@ export default function ValueLine({value, children}) {
     <NamedLine name={value.name}>
       <Controls>
         <View style={styles.value}>
-          <FieldValue value={value} lines={6} selectable />
+          <FieldValue value={value} lines={0} selectable />
         </View>
         {children}
       </Controls>

@@ -7,7 +7,7 @@ import layout from '../../theme/layout';
 import {MARGIN} from '../../theme/tokens';
 import {without} from '../../utils/lists';
 import Button from '../parts/button';
-import {GroupItem, Row, SectionLabel} from '../parts/group';
+import {Group, GroupItem, Row, SectionLabel, SwitchRow} from '../parts/group';
 import Icon from '../parts/icon';
 import {BoxedInput} from '../parts/input';
 import ReorderableList from '../parts/reorderable_list';
@@ -47,6 +47,7 @@ async function saveAsTemplate(draft) {
 
 const Details = observer(({draft}) => (
   <>
+    {!draft.folder_id && <TemplatePicker draft={draft} />}
     <View style={styles.naming}>
       <Tile icon={draft.icon} color={draft.color} size={52} />
       <BoxedInput
@@ -61,13 +62,13 @@ const Details = observer(({draft}) => (
       />
     </View>
     <LookPicker draft={draft} />
-    <TemplatePicker draft={draft} />
+    {!!draft.folder_id && <TemplatePicker draft={draft} />}
     <SectionLabel title="Fields" />
   </>
 ));
 
 function FieldLine({field, drag, ...props}) {
-  const {icon, label} = typeOf(field);
+  const {icon, label, has_currency} = typeOf(field);
   return (
     <View style={styles.fieldLine}>
       <Pressable
@@ -86,7 +87,11 @@ function FieldLine({field, drag, ...props}) {
           <View style={layout.tightRow}>
             <Icon name={icon} size={15} color="soft" />
             <Txt face="small" color="soft">
-              {dotted(label, field.options.length, field.currency)}
+              {dotted(
+                label,
+                field.options.length,
+                has_currency && field.currency,
+              )}
             </Txt>
             <Icon name="forward" size={18} color="soft" />
           </View>
@@ -96,6 +101,21 @@ function FieldLine({field, drag, ...props}) {
     </View>
   );
 }
+
+const IngredientsSwitch = observer(
+  ({draft}) =>
+    [draft, draft.original, draft.template].some(
+      it => it?.starts_with_ingredients,
+    ) && (
+      <Group style={styles.ingredients}>
+        <SwitchRow
+          title="Start notes with an Ingredients list"
+          isOn={draft.starts_with_ingredients}
+          onChange={draft.setStartsWithIngredients}
+        />
+      </Group>
+    ),
+);
 
 function Ending({draft, count}) {
   return (
@@ -113,6 +133,7 @@ function Ending({draft, count}) {
       <Txt face="small" color="soft" style={styles.hint}>
         The first two fields show on each note’s card.
       </Txt>
+      <IngredientsSwitch draft={draft} />
       {count > 0 && (
         <Button
           title="Save as template"
@@ -161,5 +182,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   lifted: {boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)'},
+  ingredients: {marginBottom: 20},
   hint: {marginTop: 8, marginBottom: 20},
 });

@@ -4,6 +4,7 @@ import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
 import NoteCard from '../cells/note_card';
 import {SectionLabel} from '../parts/group';
 import PagedList from '../parts/paged_list';
+import ViewHeading from './view_heading.js';
 
 const label = id => ({id, kind: 'label'});
 
@@ -26,6 +27,7 @@ export default observer(function NoteCards({list, folder}) {
       pages={list}
       data={withLabels(list.rows)}
       contentContainerStyle={styles.list}
+      ListHeaderComponent={<ViewHeading list={list} />}
       renderItem={({item}) =>
         item.kind === 'label' ? (
           <SectionLabel title={item.id} style={styles.label} />

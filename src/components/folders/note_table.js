@@ -1,14 +1,15 @@
 import {observer} from 'mobx-react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 import {showValue, typeOf} from '../../rules/field_types';
-import {liveValue} from '../../rules/placing';
+import {liveValues} from '../../rules/placing';
 import layout from '../../theme/layout';
-import {FLOATING_CLEARANCE} from '../../theme/tokens';
+import {useTone} from '../../theme/theme';
+import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
 import {
   CELL_PADDING,
   Headings,
@@ -17,7 +18,9 @@ import {
   Totals,
 } from '../cells/table_lines';
 import {FIELD_INPUTS} from '../fields/field_inputs';
+import Icon from '../parts/icon';
 import PagedList from '../parts/paged_list';
+import ViewHeading from './view_heading.js';
 
 const TITLE_WIDTH = 136;
 const DIGIT_WIDTH = 9.5;
@@ -25,17 +28,28 @@ const DIGIT_WIDTH = 9.5;
 /** A column of figures grows to its longest, since a cut number reads as another. */
 function columnWidth({rows, totals, root}, field) {
   const figures = typeOf(field).has_total
-    ? [...rows.map(row => liveValue(row.values, field)), ...totals].filter(
-        it => it?.field_id === field.id,
-      )
+    ? [
+        ...rows
+          .flatMap(row => liveValues(row.values, [field]))
+          .map(value => showValue(value, root.locale)),
+        ...(totals[field.id] ?? []),
+      ]
     : [];
+  // A heading has two lines.
+  const heading = Math.min(
+    field.name.length,
+    Math.max(
+      field.name.length / 2 + 3,
+      ...field.name.split(' ').map(word => word.length),
+    ),
+  );
   return figures.reduce(
-    (widest, value) =>
-      Math.max(
-        widest,
-        showValue(value, root.locale).length * DIGIT_WIDTH + 2 * CELL_PADDING,
-      ),
-    FIELD_INPUTS[field.type].column_width,
+    (widest, text) =>
+      Math.max(widest, text.length * DIGIT_WIDTH + 2 * CELL_PADDING),
+    Math.max(
+      FIELD_INPUTS[field.type].column_width,
+      heading * DIGIT_WIDTH + 3 * CELL_PADDING,
+    ),
   );
 }
 
@@ -62,39 +76,83 @@ export default observer(function NoteTable({list, folder}) {
     titleWidth: Math.min(TITLE_WIDTH * scale, windowWidth / 2),
     widthOf: field => widths.get(field) * scale,
     stickyStyle,
+    /** The field whose column is under a point of the screen. */
+    fieldAt(x) {
+      let end = table.titleWidth - scrolled.value;
+      return (
+        x > table.titleWidth &&
+        folder.fields.find(field => (end += table.widthOf(field)) > x)
+      );
+    },
   };
   const width = folder.fields.reduce(
     (all, field) => all + table.widthOf(field),
     table.titleWidth,
   );
+  const hidden = width - windowWidth;
+  const hintStyle = useAnimatedStyle(
+    () => ({opacity: scrolled.value < hidden - CELL_PADDING ? 1 : 0}),
+    [scrolled, hidden],
+  );
+  const {ink, card} = useTone(folder.color);
   return (
-    <Animated.ScrollView
-      horizontal
-      bounces={false}
-      onScroll={onScroll}
-      scrollEventThrottle={16}
-      style={!list.is_selecting && styles.clearOfButton}>
-      <View style={{width: Math.max(width, windowWidth)}}>
-        <Headings table={table} list={list} folder={folder} />
-        <View
-          style={[
-            layout.shrink,
-            {flexBasis: list.rows.length * table.rowHeight},
-          ]}>
-          <PagedList
-            pages={list}
-            data={list.rows}
-            renderItem={({item}) => (
-              <NoteLine table={table} list={list} row={item} />
-            )}
-          />
-        </View>
-        <Totals table={table} list={list} />
+    <>
+      {(list.conditions.length > 0 || !!list.summary) && (
+        <ScrollView style={styles.heading} contentContainerStyle={styles.inset}>
+          <ViewHeading list={list} />
+        </ScrollView>
+      )}
+      <View style={layout.fill}>
+        <Animated.ScrollView
+          horizontal
+          bounces={false}
+          onScroll={onScroll}
+          scrollEventThrottle={16}
+          style={!list.is_selecting && styles.clearOfButton}>
+          <View style={{width: Math.max(width, windowWidth)}}>
+            <Headings table={table} list={list} folder={folder} />
+            <View
+              style={[
+                layout.shrink,
+                {flexBasis: list.rows.length * table.rowHeight},
+              ]}>
+              <PagedList
+                pages={list}
+                data={list.rows}
+                renderItem={({item}) => (
+                  <NoteLine table={table} list={list} row={item} />
+                )}
+              />
+            </View>
+            <Totals table={table} list={list} />
+          </View>
+        </Animated.ScrollView>
+        {hidden > 0 && (
+          <Animated.View
+            testID="More columns"
+            style={[
+              styles.hint,
+              {height: table.rowHeight - 1, backgroundColor: card},
+              hintStyle,
+            ]}>
+            <Icon name="forward" size={16} color={ink} />
+          </Animated.View>
+        )}
       </View>
-    </Animated.ScrollView>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
+  heading: {flexGrow: 0, maxHeight: '40%'},
+  inset: {paddingHorizontal: MARGIN, paddingTop: 12},
+  hint: {
+    position: 'absolute',
+    end: 0,
+    paddingHorizontal: 4,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    boxShadow: '-4px 0 6px -2px rgba(0, 0, 0, 0.2)',
+  },
   clearOfButton: {marginBottom: FLOATING_CLEARANCE - 8},
 });

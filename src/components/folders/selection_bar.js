@@ -6,6 +6,7 @@ import {MARGIN} from '../../theme/tokens';
 import {useStore} from '../app_context';
 import {moveNotes} from '../notes/note_actions';
 import Button from '../parts/button';
+import {editSelection} from './edit_values';
 
 export default observer(function SelectionBar({list}) {
   const styles = useStyles();
@@ -20,12 +21,12 @@ export default observer(function SelectionBar({list}) {
     <View style={[layout.row, styles.bar]}>
       <Button
         title="Move"
-        icon="move"
+
         {...actOn(ids => moveNotes(store, ids, list.folder_id))}
       />
+      <Button title="Edit" kind="plain" {...actOn(() => editSelection(list))} />
       <Button
         title="Delete"
-        icon="trash"
         kind="danger_text"
         {...actOn(store.trash.deleteNotes)}
       />

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
+import {describeFilter} from '../../rules/filters';
 import {sortChoices} from '../../rules/sorting';
-import {dotted} from '../../rules/words';
 import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import {MARGIN} from '../../theme/tokens';
@@ -12,32 +12,54 @@ import {openSheet} from '../sheets/queue';
 export default observer(function ViewBar({list, folder}) {
   const styles = useStyles();
   const sort = sortChoices(folder).find(choice => choice.is_current);
-  const filterCount = list.conditions.length;
+  const {fields} = folder;
+  const filtered = fields.filter(it =>
+    list.conditions.some(({field_id}) => field_id === it.id),
+  );
   const [otherView, otherTitle] =
     folder.view === 'table' ? ['cards', 'Cards'] : ['table', 'Table'];
   return (
     <View style={[layout.row, styles.bar]}>
-      <Chip
-        label={`Sort: ${sort.name}`}
-        title={sort.name}
-        icon={folder.sort_descending ? 'sort_descending' : 'sort_ascending'}
-        onPress={() => openSheet('sort', {list})}
-      />
-      {(folder.fields.length > 0 || folder.view === 'table') && (
-        <View style={styles.rest}>
+      <View style={[layout.wrap, styles.chips]}>
+        <Chip
+          label={`Sort: ${sort.name}`}
+          title={sort.name}
+          icon={folder.sort_descending ? 'sort_descending' : 'sort_ascending'}
+          onPress={() => openSheet('sort', {list})}
+        />
+        {fields.length > 0 && (
           <Chip
-            title={dotted('Filter', filterCount)}
+            label="Filter"
+            title={filtered.length === 0 && 'Filter'}
             icon="filter"
-            selected={filterCount > 0}
-            disabled={folder.fields.length === 0}
             onPress={() => openSheet('filter', {list})}
           />
+        )}
+        {filtered.map(field => (
           <Chip
-            title={otherTitle}
-            icon={otherView}
-            onPress={() => list.showAs(otherView)}
+            key={field.id}
+            selected
+            title={describeFilter(field, list.filters[field.id], fields)}
+            onPress={() => openSheet('filter', {list})}
+            onRemove={() => list.setFilter(field, {})}
           />
-        </View>
+        ))}
+      </View>
+      {fields.length > 0 && (
+        <Chip
+          role="checkbox"
+          label="Summary"
+          icon="chart"
+          selected={!!list.summary_settings}
+          onPress={() => list.setSummary(list.summary_settings ? null : {})}
+        />
+      )}
+      {(fields.length > 0 || folder.view === 'table') && (
+        <Chip
+          label={otherTitle}
+          icon={otherView}
+          onPress={() => list.showAs(otherView)}
+        />
       )}
     </View>
   );
@@ -45,15 +67,12 @@ export default observer(function ViewBar({list, folder}) {
 
 const useStyles = themed(colors => ({
   bar: {
+    gap: 4,
+    alignItems: 'flex-start',
     paddingHorizontal: MARGIN,
     paddingBottom: 4,
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  rest: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
+  chips: {flex: 1, columnGap: 4},
 }));

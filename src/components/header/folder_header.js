@@ -5,6 +5,7 @@ import {thousands} from '../../rules/words';
 import layout from '../../theme/layout';
 import {useTone} from '../../theme/theme';
 import {useStore} from '../app_context';
+import {saveView} from '../folders/view_heading';
 import {IconButton, TextButton} from '../parts/button';
 import Icon from '../parts/icon';
 import MoreMenu from '../parts/more_menu';
@@ -28,17 +29,22 @@ const FolderTitle = observer(({list, folder}) => {
         lines={1}
         maxFontSizeMultiplier={1.4}
         style={layout.shrink}>
-        {folder.name}
+        {list.saved_view?.name ?? folder.name}
       </Txt>
-      <Txt face="small" color="soft" maxFontSizeMultiplier={1.4}>
+      <Txt
+        face="small"
+        color="soft"
+        maxFontSizeMultiplier={1.4}
+        style={layout.rigid}>
         {count.map(thousands).join(' of ')}
       </Txt>
     </View>
   );
 });
 
-function FolderMenu({folder}) {
-  const {exports, trash} = useStore();
+function FolderMenu({list, folder}) {
+  const view = list.saved_view;
+  const {exports, saved_views, trash} = useStore();
   const {navigate, push} = useNavigation();
   const actions = [
     {
@@ -59,7 +65,13 @@ function FolderMenu({folder}) {
     {
       title: 'Export fields as CSV',
       symbol: 'tablecells',
-      run: () => exports.fields(folder),
+      run: () => exports.fields({...folder, conditions: list.conditions}),
+    },
+    {title: 'Save view', symbol: 'bookmark', run: () => saveView(list)},
+    view && {
+      title: 'Delete this view',
+      symbol: 'bookmark.slash',
+      run: () => saved_views.remove(folder.id, view),
     },
     {
       title: 'Delete folder',
@@ -104,7 +116,7 @@ export default observer(function FolderHeader({list, folder}) {
           {folder.note_count > 0 && (
             <TextButton title="Select" onPress={() => list.select([])} />
           )}
-          <FolderMenu folder={folder} />
+          <FolderMenu list={list} folder={folder} />
         </>
       }
     />

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {useWindowDimensions} from 'react-native';
 import {useStore} from '../app_context';
+import useScreens from '../hooks/use_screens';
 import {noteActions} from '../notes/note_actions';
 import {IconButton} from '../parts/button';
 import MoreMenu from '../parts/more_menu';
@@ -17,7 +18,11 @@ export default observer(function NoteHeader({note, isScrolled}) {
   const store = useStore();
   const navigation = useNavigation();
   const maxWidth = useWindowDimensions().width - BUTTONS_WIDTH;
-  const {move, shareText, exportFile, remove} = noteActions(store, note);
+  const {move, duplicate, shareText, exportFile, remove} = noteActions(
+    store,
+    note,
+    useScreens(),
+  );
 
   const onceStored = (action, otherwise) => async () =>
     (await note.saveWithInitialText()) &&
@@ -47,6 +52,7 @@ export default observer(function NoteHeader({note, isScrolled}) {
   const menu = [
     {title: 'Find', symbol: 'magnifyingglass', run: () => note.find('')},
     {...move, run: onceStored(move.run, sayEmpty)},
+    {...duplicate, run: onceStored(duplicate.run, sayEmpty)},
     {
       ...shareText,
       run: () => (note.is_worth_keeping ? shareText.run() : sayEmpty()),

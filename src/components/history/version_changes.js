@@ -10,6 +10,8 @@ import Icon from '../parts/icon';
 import TickBox from '../parts/tick_box';
 import Txt from '../parts/txt';
 
+const WITHIN_LINE = {maxWidth: '100%'};
+
 function Change({value, added, removed}) {
   const styles = useStyles();
   return added || removed ? (
@@ -36,7 +38,7 @@ const TextChanges = ({face, texts}) => (
 
 const ValueOrNone = ({value}) =>
   value ? (
-    <FieldValue value={value} face="small" lines={4} />
+    <FieldValue value={value} face="small" lines={4} style={WITHIN_LINE} />
   ) : (
     <Txt face="small" color="soft">
       None
@@ -56,7 +58,7 @@ export default function VersionChanges({changes}) {
           {values.map(({name, from, to}, index) => (
             <NamedLine key={index} name={name}>
               <Controls>
-                <View style={[layout.row, layout.fill]}>
+                <View style={[layout.wrap, layout.fill]}>
                   <ValueOrNone value={from} />
                   <Icon name="arrow_right" size={16} color="soft" />
                   <ValueOrNone value={to} />

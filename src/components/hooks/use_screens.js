@@ -15,7 +15,8 @@ export default function useScreens() {
       notes.closeOnceShared(note);
     }
     return {
-      showFolder: id => navigation.navigate('Folder', {id}, POP),
+      showFolder: (id, view_id) =>
+        navigation.navigate('Folder', {id, view_id}, POP),
 
       /** With a `query`, it opens at its first match. */
       showNote: (id, query) =>
@@ -23,6 +24,11 @@ export default function useScreens() {
           showHeld(await notes.open(id), 'Note', {query}, POP),
         ),
 
+      showCopy: id =>
+        toasts.attempt('The note was not duplicated', async () => {
+          showHeld(await notes.duplicate(id), 'Note');
+          toasts.show({message: 'This is the copy'});
+        }),
       showNewNote: folder =>
         showHeld(notes.create(folder), 'Note', {start: 'title'}),
 

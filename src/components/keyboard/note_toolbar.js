@@ -1,6 +1,8 @@
 import {observer} from 'mobx-react';
 import {Keyboard} from 'react-native';
+import {idsOf} from '../../utils/lists';
 import {ROW_MOVES} from '../checklists/row_moves';
+import AddAnother from './add_another.js';
 import FindBar from './find_bar';
 import Toolbar, {ScrollingTools, Spacer, Tool, UndoTools} from './toolbar';
 import WritingTools from './writing_tools';
@@ -45,6 +47,22 @@ const ChecklistToolbar = ({note}) => (
   </Toolbar>
 );
 
+const FieldToolbar = ({note, editor}) => (
+  <Toolbar label="Field tools">
+    <UndoTools note={note} />
+    <ScrollingTools>
+      <Tool
+        label="Previous field"
+        icon="up"
+        onPress={() => note.stepFocus(-1)}
+      />
+      <Tool label="Next field" icon="down" onPress={() => note.stepFocus(1)} />
+      <InsertTools note={note} editor={editor} />
+    </ScrollingTools>
+    <AddAnother note={note} screen="Note" />
+  </Toolbar>
+);
+
 /** Follows the cursor: formatting in the writing, and moves in a checklist. */
 export default observer(function NoteToolbar({note, editor}) {
   if (note.find_query !== null) {
@@ -52,6 +70,14 @@ export default observer(function NoteToolbar({note, editor}) {
   }
   if (note.typing_line_id) {
     return <ChecklistToolbar note={note} />;
+  }
+  const fieldIds = idsOf(note.folder.fields);
+  if (
+    !editor.is_writing &&
+    fieldIds.length > 0 &&
+    ['title', ...fieldIds].includes(note.focused_input)
+  ) {
+    return <FieldToolbar note={note} editor={editor} />;
   }
   return (
     <Toolbar label={editor.is_writing ? 'Writing tools' : 'Note tools'}>

@@ -2,12 +2,13 @@ import {openSheet} from '../sheets/queue';
 
 /** Asks where to, with a preview, then moves. Says whether the notes moved. */
 export async function moveNotes(store, noteIds, fromId) {
-  const folder = await openSheet('move', {noteIds, fromId});
+  const needsPreview = await store.moves.needsPreview(noteIds);
+  const folder = await openSheet('move', {noteIds, fromId, needsPreview});
   return !!folder && store.moves.move(noteIds, folder);
 }
 
 /** Menu actions on one note, which may be open or only a row. */
-export const noteActions = (store, note) => ({
+export const noteActions = (store, note, screens) => ({
   pin: {
     title: note.pinned ? 'Unpin' : 'Pin',
     symbol: note.pinned ? 'pin.slash' : 'pin',
@@ -20,6 +21,11 @@ export const noteActions = (store, note) => ({
     title: 'Move',
     symbol: 'folder',
     run: () => moveNotes(store, [note.id], note.folder_id),
+  },
+  duplicate: {
+    title: 'Duplicate',
+    symbol: 'plus.square.on.square',
+    run: () => screens.showCopy(note.id),
   },
   shareText: {
     title: 'Share as text',

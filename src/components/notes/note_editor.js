@@ -3,7 +3,7 @@ import {observer} from 'mobx-react';
 import {useMemo, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../theme/theme';
-import {TOUCH, TYPE} from '../../theme/tokens';
+import {TOUCH} from '../../theme/tokens';
 import Checklists from '../checklists/checklists';
 import NoteHeader from '../header/note_header';
 import NoteToolbar from '../keyboard/note_toolbar';
@@ -13,7 +13,7 @@ import Screen from '../shell/screen';
 import useEditor from '../writing/use_editor';
 import Writing from '../writing/writing';
 import Attachments from './attachments';
-import {FolderLine} from './folder_line';
+import {FOLDER_LINE_HEIGHT, FolderLine} from './folder_line';
 import NoteHeading from './note_heading';
 import {SaveFailure} from './save_state';
 import Tags from './tags';
@@ -52,7 +52,7 @@ export default function NoteEditor({note, start}) {
         <SaveFailure note={note} />
       </Deferred>
       <ScrollArea offset={scroll}>
-        <Deferred height={TYPE.tiny.lineHeight}>
+        <Deferred height={FOLDER_LINE_HEIGHT}>
           <FolderLine note={note} />
         </Deferred>
         <NoteHeading

@@ -1,30 +1,33 @@
 import {useState} from 'react';
+import {FIELD_INPUTS} from '../fields/field_inputs';
 
-/**
- * Makes Return go from the title through the typed fields to the writing.
- * `link(key)` gives an input its props; `focusWriting` must not change.
- */
-export default function useFocusChain(note, focusWriting) {
-  return useState(() => {
-    const inputs = new Map();
-    function focusAfter(key) {
-      const order = note.folder.fields.map(field => field.id);
-      const next = order
-        .slice(order.indexOf(key) + 1)
-        .find(id => inputs.get(id));
-      return next ? inputs.get(next).focus() : focusWriting();
-    }
-    return {
-      link: key => ({
-        ref: input => {
-          inputs.set(key, input);
-        },
-        enterKeyHint: 'next',
-        submitBehavior: 'submit',
-        // What react-native-web reads, to submit from an input of many lines.
-        blurOnSubmit: true,
-        onSubmitEditing: () => focusAfter(key),
-      }),
-    };
-  })[0];
+/** How the cursor goes from the title through the fields to the writing. */
+export default function useFocusChain(note, onEnd) {
+  return useState(() => ({
+    /** An input's props. Return skips the fields that would put the keyboard away. */
+    link: key => ({
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      // What react-native-web reads, to submit from an input of many lines.
+      blurOnSubmit: true,
+      onSubmitEditing() {
+        const {fields} = note.folder;
+        const next = fields
+          .slice(fields.findIndex(it => it.id === key) + 1)
+          .find(it => !FIELD_INPUTS[it.type].is_picked);
+        return next ? note.requestFocus({input: next.id}) : onEnd();
+      },
+    }),
+
+    /** A field that was reached with Next hands on to the one after it. */
+    pick(field, text) {
+      note.setValue(field, text);
+      if (
+        note.focused_input === field.id &&
+        field !== note.folder.fields.at(-1)
+      ) {
+        note.stepFocus(1);
+      }
+    },
+  }))[0];
 }

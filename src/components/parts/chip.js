@@ -33,14 +33,16 @@ export default function Chip({
         aria-checked={props.role && selected}
         {...props}>
         {icon && <Icon name={icon} size={15} color={ink} />}
-        <Txt
-          face="small"
-          weight="medium"
-          color={ink}
-          lines={1}
-          style={layout.shrink}>
-          {title}
-        </Txt>
+        {!!title && (
+          <Txt
+            face="small"
+            weight="medium"
+            color={ink}
+            lines={1}
+            style={layout.shrink}>
+            {title}
+          </Txt>
+        )}
         {opens && <Icon name="down" size={15} color={ink} />}
       </Touchable>
       {onRemove && (
@@ -90,7 +92,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minWidth: TOUCH,
     minHeight: TOUCH,
-    paddingHorizontal: 12,
+    paddingHorizontal: 11,
     paddingVertical: 12,
   },
   beforeRemove: {paddingEnd: 0},

@@ -16,6 +16,7 @@ export {default as calendar} from 'lucide-react-native/icons/calendar';
 export {default as camera} from 'lucide-react-native/icons/camera';
 export {default as car} from 'lucide-react-native/icons/car';
 export {default as cards} from 'lucide-react-native/icons/rows-3';
+export {default as chart} from 'lucide-react-native/icons/chart-bar';
 export {default as check} from 'lucide-react-native/icons/check';
 export {default as checklist} from 'lucide-react-native/icons/list-checks';
 export {default as chef} from 'lucide-react-native/icons/chef-hat';

@@ -14,11 +14,17 @@ export function ActionMenu({actions, ...props}) {
   );
 }
 
-export default function MoreMenu({label = 'More', color, size, ...props}) {
+export default function MoreMenu({
+  label = 'More',
+  icon = 'more',
+  color,
+  size,
+  ...props
+}) {
   return (
     <ActionMenu label={label} {...props}>
       <View style={iconButtonStyle}>
-        <Icon name="more" color={color} size={size} />
+        <Icon name={icon} color={color} size={size} />
       </View>
     </ActionMenu>
   );

@@ -19,9 +19,11 @@ const toForm = (field, saved, defaultCurrency) => ({
   ...field,
   currency: field.currency ?? defaultCurrency,
   options: (field.options.length > 0 ? field.options : ['']).map(text => {
-    const [old] = field.renamed_options?.find(([, name]) => name === text) ?? [
-      text,
-    ];
+    const renamed = field.renamed_options ?? [];
+    // A name that was renamed away now belongs to a new option.
+    const [old] =
+      renamed.find(([, name]) => name === text) ??
+      (renamed.some(([name]) => name === text) ? [] : [text]);
     return {
       ...newOption(),
       text,

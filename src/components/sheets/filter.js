@@ -39,9 +39,10 @@ export default observer(function FilterSheet({list}) {
               field={field}
               filter={filter}
               onChange={changes =>
-                list.setFilters({
-                  ...filters,
-                  [field.id]: {...filter, ...changes},
+                list.setFilter(field, {
+                  ...filter,
+                  is_empty: undefined,
+                  ...changes,
                 })
               }
             />

@@ -15,7 +15,7 @@ import {useCheckedText} from './prompt';
 import Sheet, {useCloseSheet} from './sheet';
 
 /** Asks where to, shows what will become of each value, and answers with the folder. */
-export default observer(function MoveSheet({noteIds, fromId}) {
+export default observer(function MoveSheet({noteIds, fromId, needsPreview}) {
   const store = useStore();
   const close = useCloseSheet();
   const [{isNaming, folder, preview}, setStep] = useState({});
@@ -23,6 +23,10 @@ export default observer(function MoveSheet({noteIds, fromId}) {
   const back = () => setStep({});
 
   function showPreview(destination) {
+    if (!needsPreview) {
+      close(destination);
+      return;
+    }
     const pages = store.spawn(MovePreview, {
       note_ids: noteIds,
       fields: destination.fields,
@@ -66,7 +70,11 @@ export default observer(function MoveSheet({noteIds, fromId}) {
     );
   }
   return (
-    <Sheet title={title}>
+    <Sheet
+      title={title}
+      subtitle={
+        !needsPreview && 'No field values, so everything moves as it is.'
+      }>
       <Group>
         <Row
           leading={<FolderTile folder={{icon: 'new_folder', color: 'teal'}} />}

@@ -20,7 +20,7 @@ const FOCUS_DELAY_MS = Platform.OS === 'android' ? 250 : 0;
 
 /** The `ref` for an input that takes the cursor when its sheet opens. */
 export function focusInSheet(input) {
-  const timer = setTimeout(() => input.focus(), FOCUS_DELAY_MS);
+  const timer = setTimeout(() => input?.focus(), FOCUS_DELAY_MS);
   return () => clearTimeout(timer);
 }
 

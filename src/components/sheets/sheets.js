@@ -14,6 +14,7 @@ import PromptSheet from './prompt';
 import ReminderSheet from './reminder';
 import RestoreSheet from './restore';
 import SortSheet from './sort';
+import ValueSheet from './value';
 import VersionSheet from './version';
 
 const SHEETS = {
@@ -31,6 +32,7 @@ const SHEETS = {
   reminder: ReminderSheet,
   restore: RestoreSheet,
   sort: SortSheet,
+  value: ValueSheet,
   version: VersionSheet,
 };
 

@@ -1,3 +1,4 @@
+import {refreshDerivedColumns} from '../notes';
 import {reindexAllNotes} from '../search_index';
 
 const COUNT_REMINDER_CHANGE =
@@ -41,5 +42,8 @@ export default [
   WHEN new.default_folder_id IN (SELECT id FROM folders WHERE deleted_at IS NOT NULL)
   BEGIN SELECT RAISE(ABORT, 'A folder in Trash is in use'); END`,
 
+  "ALTER TABLE folders ADD saved_views TEXT NOT NULL DEFAULT '[]'",
+  'CREATE INDEX notes_by_creation ON notes (folder_id, deleted_at, pinned, created_at, id)',
+  refreshDerivedColumns,
   reindexAllNotes,
 ];

@@ -1,5 +1,6 @@
 // What a library is made of. The database and backups both check against these.
 import * as v from 'valibot';
+import {PERIODS} from '../periods';
 import {
   checkSchema,
   count,
@@ -20,12 +21,34 @@ const LOOK = {
   starts_with_ingredients: v.boolean(),
 };
 
+const text = v.optional(v.string());
+
+const filter = v.strictObject({
+  any_of: v.optional(v.array(v.string())),
+  min: text,
+  max: text,
+  contains: text,
+  period: v.optional(v.picklist(Object.keys(PERIODS))),
+  currency: v.optional(currency),
+  is_empty: v.optional(v.literal(true)),
+});
+
+const SORT = {sort_by: v.string(), sort_descending: v.boolean()};
+
+const savedView = v.strictObject({
+  id,
+  name,
+  ...SORT,
+  filters: v.record(id, filter),
+  summary: v.nullable(v.strictObject({measure: text, by: text})),
+});
+
 const RECORDS = {
   folder: v.strictObject({
     ...LOOK,
+    ...SORT,
     sort_index: count,
-    sort_by: v.string(),
-    sort_descending: v.boolean(),
+    saved_views: v.array(savedView),
     view: v.picklist(['cards', 'table']),
     created_at: moment,
     updated_at: moment,

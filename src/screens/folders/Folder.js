@@ -13,7 +13,10 @@ import NoteList from '../../stores/models/NoteList';
 
 export default observer(function FolderScreen({route, navigation}) {
   const screens = useScreens();
-  const list = useModel(NoteList, {folder_id: route.params.id});
+  const list = useModel(NoteList, {
+    folder_id: route.params.id,
+    view_id: route.params.view_id,
+  });
   const {folder, is_selecting} = list;
   useLibraryRefresh(list.update);
   useLeaveWhen(!folder);

@@ -3,6 +3,7 @@ import {useStore} from '../../components/app_context';
 import {BackupNotice, DamageNotice} from '../../components/backups/notices';
 import FolderList from '../../components/folders/folder_list';
 import HomeHeader from '../../components/header/home_header';
+import useLibraryRefresh from '../../components/hooks/use_library_refresh';
 import useScreens from '../../components/hooks/use_screens';
 import {FloatingButton} from '../../components/parts/button';
 import {SearchFrame} from '../../components/parts/input';
@@ -13,7 +14,8 @@ import Screen from '../../components/shell/screen';
 import {MARGIN} from '../../theme/tokens';
 
 export default function HomeScreen({navigation}) {
-  const {notes} = useStore();
+  const {notes, saved_views} = useStore();
+  useLibraryRefresh(saved_views.refresh);
   const screens = useScreens();
   return (
     <Screen

@@ -48,7 +48,7 @@ const noteOptions = ({route}) => ({
   title: '',
   animation: route.params.expanded ? 'fade' : 'default',
 });
-const byId = ({params}) => params.id;
+const byId = ({params}) => params.view_id ?? params.id;
 const guarded = ({navigation, children}) => (
   <ErrorBoundary navigation={navigation}>{children}</ErrorBoundary>
 );

@@ -1,5 +1,5 @@
 import {types} from 'mobx-state-tree';
-import {measureFolderEdit, saveFolderEdit} from '../../db/folder_edits';
+import {measureFolderEdit} from '../../db/folder_edits';
 import {createFolder} from '../../db/folders';
 import {
   deleteTemplate,
@@ -93,6 +93,10 @@ export default Store.named('FolderDraft')
         self.icon = icon;
       },
 
+      setStartsWithIngredients(isOn) {
+        self.starts_with_ingredients = isOn;
+      },
+
       setColor(color) {
         self.color = color;
       },
@@ -134,6 +138,7 @@ export default Store.named('FolderDraft')
         const field = shapeField(
           {...draft, name: tidy(draft.name)},
           self.default_currency,
+          self.savedField(draft.id),
         );
         const {renamed_options} = draft;
         return setFields(
@@ -201,10 +206,7 @@ export default Store.named('FolderDraft')
             ) {
               return false;
             }
-            yield library.change(
-              (sql, now, report) => saveFolderEdit(sql, folder, now, report),
-              {title: 'Saving the folder'},
-            );
+            yield self.is_changed && self.root.folders.saveEdit(folder);
           } else {
             yield library.change((sql, now) => createFolder(sql, folder, now));
           }

@@ -8,7 +8,7 @@ import {INBOX} from '../../rules/templates';
 import {characterCount, oneLine} from '../../rules/text';
 import {isSafeLink} from '../../rules/web_links';
 import {newId} from '../../utils/ids';
-import {without} from '../../utils/lists';
+import {idsOf, without} from '../../utils/lists';
 import {flow} from '../flow';
 import NoteAttachments from './NoteAttachments';
 import NoteChecklists from './NoteChecklists';
@@ -57,6 +57,14 @@ export default types
         if (self.checklistWith(request?.input)) {
           self.typeInRow(request.input);
         }
+      },
+
+      /** Goes to the next or the previous of the title, the fields and the writing. */
+      stepFocus(by) {
+        const order = ['title', ...idsOf(self.folder.fields), 'writing'];
+        self.requestFocus({
+          input: order[order.indexOf(self.focused_input) + by] ?? 'title',
+        });
       },
 
       enterInput(input) {

@@ -1,117 +1,188 @@
-import {observable} from 'mobx';
 import {types} from 'mobx-state-tree';
-import {
-  countMatches,
-  readFolderPage,
-  readMatchingIds,
-  readTotals,
-  stillInFolder,
-} from '../../db/folder_pages';
-import {conditionsFrom} from '../../rules/filters';
+import {readFolderPage} from '../../db/folder_pages';
+import {countMatches, readSums} from '../../db/summaries';
+import {typeOf} from '../../rules/field_types';
+import {conditionsFrom, filtersAfter} from '../../rules/filters';
+import {resolveSummary, summarise} from '../../rules/summaries';
+import {nameKey, tidy} from '../../rules/text';
+import {newId} from '../../utils/ids';
+import {pick} from '../../utils/lists';
 import {coalesced} from '../../utils/tasks';
-import {attempt, flow} from '../flow';
+import {flow} from '../flow';
+import NoteSelection from './NoteSelection';
 import Pages from './Pages';
 
-/** The notes of one folder, with its filter, totals and selection. */
-export default Pages.named('NoteList')
+const SORT = ['sort_by', 'sort_descending'];
+
+/** The notes of one folder, with its filters, sort and summary. */
+export default types
+  .compose('NoteList', Pages, NoteSelection)
   .props({
     folder_id: types.string,
-    /** By field id, what the filter sheet holds. */
-    filters: types.frozen({}),
+    /** The saved view that it was opened as, which has a sort of its own. */
+    view_id: types.maybe(types.string),
+    own_sort: types.frozen(null),
+    /** By field id, what the filter sheet holds, and how many folder edits came before. */
+    chosen_filters: types.frozen({}),
+    edits_before: 0,
+    /** The moment that presets such as This month go by. */
+    read_at: 0,
+    /** Null while the summary is hidden. */
+    summary_settings: types.frozen(null),
     match_count: types.maybeNull(types.integer),
-    is_selecting: false,
   })
-  .volatile(() => ({
-    totals: [],
-    selection: observable.set([], {deep: false}),
-  }))
+  .volatile(() => ({summary: null, totals: {}}))
   .views(self => ({
     get folder() {
-      return self.root.folders.get(self.folder_id);
+      const folder = self.root.folders.get(self.folder_id);
+      return folder && self.own_sort ? {...folder, ...self.own_sort} : folder;
+    },
+    get saved_view() {
+      return self.folder?.saved_views.find(it => it.id === self.view_id);
+    },
+    get filters() {
+      return self.root.folders.edits
+        .slice(self.edits_before)
+        .reduce(
+          (filters, fields) => filtersAfter(fields, filters),
+          self.chosen_filters,
+        );
     },
     get conditions() {
       return conditionsFrom(
         self.filters,
         self.folder?.fields ?? [],
         self.root.locale,
+        self.read_at,
       );
+    },
+    get summary_plan() {
+      return resolveSummary(self.summary_settings, self.folder.fields);
     },
     readPage: (sql, cursor, limit) =>
       self.folder
         ? readFolderPage(sql, self.folder, self.conditions, cursor, limit)
         : {rows: [], cursor: null},
   }))
-  .actions(self => ({
-    summarise: coalesced(() =>
-      self.root.library.read(self.readSummary).catch(self.fail),
-    ),
+  .actions(self => {
+    let wasSummaryHidden = false;
 
-    readSummary: flow(function* (sql) {
-      const {folder, conditions} = self;
-      const selected = [...self.selection];
-      if (selected.length > 0) {
-        const remaining = new Set(
-          yield stillInFolder(sql, self.folder_id, selected),
-        );
-        selected
-          .filter(id => !remaining.has(id))
-          .forEach(id => self.selection.delete(id));
-      }
-      self.match_count =
-        conditions.length > 0
-          ? yield countMatches(sql, folder, conditions)
-          : null;
-      self.totals =
-        folder?.view === 'table'
-          ? yield readTotals(sql, folder, conditions)
-          : [];
-    }),
-
-    /** Totals read the whole folder, so they follow the first page. */
-    update: () => self.refresh().then(self.summarise),
-
-    setFilters(filters) {
-      self.filters = filters;
-      self.match_count = null;
-      self.totals = [];
-      self.selection.clear();
-      return self.restart().then(self.summarise);
-    },
-
-    sortBy: flow(function* (sort_by, sort_descending) {
-      yield self.root.folders.saveViewOptions(self.folder_id, {
-        sort_by,
-        sort_descending,
-      });
-      yield self.restart();
-    }),
-
-    showAs: flow(function* (view) {
-      yield self.root.folders.saveViewOptions(self.folder_id, {view});
-      yield self.summarise();
-    }),
-
-    select(ids) {
-      self.is_selecting = true;
-      self.selection.replace(ids);
-    },
-
-    selectAll: attempt(self, 'The notes could not be selected', function* () {
-      self.select(
-        yield self.root.library.read(sql =>
-          readMatchingIds(sql, self.folder, self.conditions),
-        ),
+    const summed = (sql, plan) =>
+      readSums(sql, self.folder, self.conditions, plan).then(rows =>
+        summarise(rows, plan, self.root.locale),
       );
-    }),
 
-    toggleSelected(id) {
-      if (!self.selection.delete(id)) {
-        self.selection.add(id);
-      }
-    },
+    function chooseFilters(filters) {
+      self.chosen_filters = filters;
+      self.edits_before = self.root.folders.edits.length;
+      self.read_at = self.now();
+    }
 
-    stopSelecting() {
-      self.is_selecting = false;
-      self.selection.clear();
-    },
-  }));
+    return {
+      afterCreate() {
+        const view = self.saved_view;
+        chooseFilters(view?.filters ?? {});
+        self.own_sort = view ? pick(view, SORT) : null;
+        self.summary_settings = view?.summary ?? null;
+      },
+
+      summarise: coalesced(() =>
+        self.root.library.read(self.readFigures).catch(self.fail),
+      ),
+
+      readFigures: flow(function* (sql) {
+        const {folder, conditions} = self;
+        yield self.pruneSelection(sql);
+        if (!folder) {
+          return;
+        }
+        self.match_count =
+          conditions.length > 0
+            ? yield countMatches(sql, folder, conditions)
+            : null;
+        const plan = self.summary_plan;
+        self.summary = self.summary_settings && {
+          ...plan,
+          ...(yield summed(sql, plan)),
+        };
+        if (folder.view === 'table') {
+          const totals = {};
+          for (const field of folder.fields.filter(
+            it => typeOf(it).has_total,
+          )) {
+            totals[field.id] = (yield summed(sql, {
+              measure: {field},
+            })).figures.map(it => it.text);
+          }
+          self.totals = totals;
+        }
+      }),
+
+      /** Figures read the whole folder, so they follow the first page. */
+      update() {
+        self.read_at = self.now();
+        return self.refresh().then(self.summarise);
+      },
+
+      /** In a folder of amounts, a filter is a question, so the summary comes with it. */
+      setFilters(filters) {
+        chooseFilters(filters);
+        if (
+          !wasSummaryHidden &&
+          self.conditions.length > 0 &&
+          self.folder.fields.some(it => typeOf(it).has_currency)
+        ) {
+          self.summary_settings ??= {};
+        }
+        self.match_count = null;
+        self.totals = {};
+        self.selection.clear();
+        return self.restart().then(self.summarise);
+      },
+
+      setFilter: (field, filter) =>
+        self.setFilters({...self.filters, [field.id]: filter}),
+
+      setSummary(settings) {
+        wasSummaryHidden = !settings;
+        self.summary_settings = settings && {
+          ...self.summary_settings,
+          ...settings,
+        };
+        return self.summarise();
+      },
+
+      sortBy: flow(function* (sort_by, sort_descending) {
+        const sort = {sort_by, sort_descending};
+        if (self.own_sort) {
+          self.own_sort = sort;
+        } else {
+          yield self.root.folders.saveViewOptions(self.folder_id, sort);
+        }
+        yield self.restart();
+      }),
+
+      showAs: flow(function* (view) {
+        yield self.root.folders.saveViewOptions(self.folder_id, {view});
+        yield self.summarise();
+      }),
+
+      /** A view of the same name is replaced. */
+      saveView(name) {
+        const {measure, by} = self.summary_plan;
+        return self.root.saved_views.save(self.folder_id, {
+          id:
+            self.folder.saved_views.find(
+              it => nameKey(it.name) === nameKey(name),
+            )?.id ?? newId(),
+          name: tidy(name),
+          ...pick(self.folder, SORT),
+          filters: pick(
+            self.filters,
+            self.conditions.map(it => it.field_id),
+          ),
+          summary: self.summary_settings && {measure: measure.id, by: by?.id},
+        });
+      },
+    };
+  });

@@ -1,10 +1,10 @@
 import {observable} from 'mobx';
 import {types} from 'mobx-state-tree';
 import {suggestValues} from '../../db/suggestions';
+import {contentFor} from '../../rules/field_changes';
 import {readValue, typeOf} from '../../rules/field_types';
-import {liveValue, placeValues} from '../../rules/placing';
+import {liveValue, placeValues, retain, withValue} from '../../rules/placing';
 import {listed} from '../../rules/words';
-import {newId} from '../../utils/ids';
 import {withItem, without} from '../../utils/lists';
 import {flow} from '../flow';
 
@@ -34,31 +34,19 @@ export default types
       };
     },
 
+    fieldsFitting: value =>
+      self.folder.fields.filter(field => contentFor(value, field)),
+
     get retained_values() {
       return self.values.filter(value => value.retained);
     },
   }))
   .actions(self => {
     function put(field, content) {
-      const current = self.valueIn(field);
-      if (
-        current?.data === content?.data &&
-        current?.currency === content?.currency
-      ) {
-        return;
+      const values = withValue(self.values, field, content);
+      if (values !== self.values) {
+        self.change({values});
       }
-      const values = content
-        ? withItem(self.values, {
-            id: current?.id ?? newId(),
-            field_id: field.id,
-            name: field.name,
-            type: field.type,
-            data: content.data,
-            currency: content.currency,
-            retained: false,
-          })
-        : without(self.values, current.id);
-      self.change({values});
     }
 
     return {
@@ -85,7 +73,9 @@ export default types
 
       /** Ends an edit. Invalid text stays on screen, with its error. */
       finishValue(field) {
-        if (!self.entries.get(field.id)?.problem) {
+        const {problem, text, currency} = self.inputFor(field);
+        // A currency chosen before the amount has nowhere else to wait.
+        if (!problem && (text !== '' || currency === field.currency)) {
           self.entries.delete(field.id);
         }
       },
@@ -108,6 +98,7 @@ export default types
       setValue(field, text) {
         self.asOneStep(() => self.typeValue(field, text));
         self.finishValue(field);
+        self.root.notes.rememberValue(field, text);
       },
 
       /** Keeps the amount as it reads, under another currency. */
@@ -115,9 +106,21 @@ export default types
         self.finishValue(field);
         const {text} = self.inputFor(field);
         self.asOneStep(() => self.typeValue(field, text, currency));
-        if (text !== '') {
-          self.finishValue(field);
-        }
+        self.finishValue(field);
+      },
+
+      /** What the field held, if anything, is retained in its turn. */
+      placeRetained(value, field) {
+        const current = self.valueIn(field);
+        const others = without(self.values, value.id).map(it =>
+          it === current ? retain(it) : it,
+        );
+        self.endEntries();
+        self.asOneStep(() =>
+          self.change({
+            values: withValue(others, field, contentFor(value, field)),
+          }),
+        );
       },
 
       removeRetained: value =>

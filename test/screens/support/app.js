@@ -70,6 +70,15 @@ export default class App {
     return this.page.evaluate(() => window.preview.storedWriting());
   }
 
+  /** Gives a function that says how many taps there have been since. */
+  async countTaps() {
+    await this.page.evaluate(() => {
+      window.taps = 0;
+      window.addEventListener('pointerdown', () => (window.taps += 1), true);
+    });
+    return () => this.page.evaluate(() => window.taps);
+  }
+
   async throttle(rate) {
     this.devtools ??= await this.page.context().newCDPSession(this.page);
     await this.devtools.send('Emulation.setCPUThrottlingRate', {rate});

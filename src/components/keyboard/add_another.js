@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react';
+import {TextButton} from '../parts/button';
+
+/** Saves the note, and starts the next one of its folder in its place. */
+export default observer(function AddAnother({note, screen}) {
+  const navigation = useNavigation();
+  const {notes} = note.root;
+
+  async function addAnother() {
+    if ((await note.saveWithInitialText()) && navigation.isFocused()) {
+      const next = notes.create(note.folder);
+      navigation.replace(screen, {id: next.id, start: 'title', expanded: true});
+      notes.closeOnceShared(next);
+    }
+  }
+
+  return (
+    <TextButton
+      title="Add another"
+      disabled={!note.is_worth_keeping}
+      onPress={addAnother}
+    />
+  );
+});

@@ -1,0 +1,72 @@
+import {isSame} from '../utils/compare';
+import {byId, idsOf} from '../utils/lists';
+import {inBatches} from './batches';
+import {readNotes, updateNotes} from './notes';
+import {indexEditedNotes, indexNewNotes} from './search_index';
+import {oneOf} from './statements';
+import {placeAndStoreFields} from './values';
+import {takeVersions} from './versions';
+
+/** Makes one of `rules/bulk_edits` on many notes. Gives what `undoBulkEdit` needs. */
+export async function editInBulk(sql, ids, {part, apply, recall}, now, report) {
+  const edited = [];
+  await inBatches(
+    ids,
+    async some => {
+      const notes = (await readNotes(sql, some)).filter(
+        note => note.deleted_at === null && !isSame(apply(note), note[part]),
+      );
+      await takeVersions(sql, notes, 'edit', now);
+      await updateNotes(
+        sql,
+        notes.map(note => ({
+          ...note,
+          [part]: apply(note),
+          updated_at: now,
+          versioned_at: now,
+        })),
+        [part],
+        now,
+      );
+      await indexEditedNotes(sql, idsOf(notes));
+      edited.push(
+        ...notes.map(note => ({
+          id: note.id,
+          updated_at: note.updated_at,
+          had: recall(note),
+        })),
+      );
+    },
+    report,
+  );
+  return {edited, at: now};
+}
+
+/** Later edits stay. A note that has none gets its date back too. */
+export async function undoBulkEdit(sql, {part, revert}, {edited, at}, report) {
+  await inBatches(
+    edited,
+    async some => {
+      const earlier = byId(some);
+      const notes = await readNotes(sql, idsOf(some));
+      for (const note of notes) {
+        const {had, updated_at} = earlier.get(note.id);
+        const known = note.values.map(it => it.field_id);
+        note[part] = revert(note, had);
+        note.updated_at = note.updated_at === at ? updated_at : note.updated_at;
+        if (note.values.some(it => !known.includes(it.field_id))) {
+          note.values = await placeAndStoreFields(
+            sql,
+            note.values,
+            note.folder_id,
+            {revive: false},
+          );
+        }
+      }
+      await updateNotes(sql, notes, [part], at);
+      await sql`DELETE FROM search_notes WHERE note_id IN ${oneOf(idsOf(notes))}`;
+    },
+    report,
+  );
+  await indexNewNotes(sql);
+}
