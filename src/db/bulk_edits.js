@@ -17,23 +17,19 @@ export async function editInBulk(sql, ids, {part, apply, recall}, now, report) {
         note => note.deleted_at === null && !isSame(apply(note), note[part]),
       );
       await takeVersions(sql, notes, 'edit', now);
-      await updateNotes(
-        sql,
-        notes.map(note => ({
-          ...note,
-          [part]: apply(note),
-          updated_at: now,
-          versioned_at: now,
-        })),
-        [part],
-        now,
-      );
+      const changed = notes.map(note => ({
+        ...note,
+        [part]: apply(note),
+        updated_at: now,
+        versioned_at: now,
+      }));
+      await updateNotes(sql, changed, [part], now);
       await indexEditedNotes(sql, idsOf(notes));
       edited.push(
-        ...notes.map(note => ({
+        ...notes.map((note, at) => ({
           id: note.id,
           updated_at: note.updated_at,
-          had: recall(note),
+          states: [note, changed[at]].map(recall),
         })),
       );
     },
@@ -50,9 +46,9 @@ export async function undoBulkEdit(sql, {part, revert}, {edited, at}, report) {
       const earlier = byId(some);
       const notes = await readNotes(sql, idsOf(some));
       for (const note of notes) {
-        const {had, updated_at} = earlier.get(note.id);
+        const {states, updated_at} = earlier.get(note.id);
         const known = note.values.map(it => it.field_id);
-        note[part] = revert(note, had);
+        note[part] = revert(note, ...states);
         note.updated_at = note.updated_at === at ? updated_at : note.updated_at;
         if (note.values.some(it => !known.includes(it.field_id))) {
           note.values = await placeAndStoreFields(

@@ -116,9 +116,9 @@ export const readMatchingIds = async (sql, folder, conditions) =>
       ORDER BY n.pinned DESC, n.updated_at DESC`,
   );
 
-/** Those of the ids whose notes are still in the folder. */
-export const stillInFolder = async (sql, folderId, ids) =>
+/** Those of the ids whose notes are still in the folder, and pass its filters. */
+export const stillListed = async (sql, folder, conditions, ids) =>
   idsOf(
     await sql`SELECT n.id FROM json_each(${ids}) CROSS JOIN notes n ON n.id = value
-      WHERE ${inFolder({id: folderId}, [])}`,
+      WHERE ${inFolder(folder, conditions)}`,
   );

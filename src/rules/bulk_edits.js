@@ -1,5 +1,6 @@
 // An edit of one `part` of many notes. `apply(note)` gives the new part, and
-// `revert(note, had)` takes it back, given what `recall(note)` kept beforehand.
+// `revert(note, before, after)` takes it back, given what `recall(note)` kept of each.
+import {withItem, without} from '../utils/lists';
 import {liveValue, withValue} from './placing';
 import {withTags} from './tags';
 
@@ -8,10 +9,19 @@ export const settingValue = (field, content) => ({
   part: 'values',
   apply: note => withValue(note.values, field, content),
   recall: note => liveValue(note.values, field),
-  revert: ({values}, had) =>
-    withValue(values, field, content) === values
-      ? withValue(values, field, had)
-      : values,
+  revert({values}, had, set) {
+    // By id, since a move gives the value another field.
+    const current = values.find(it => it.id === set?.id);
+    if (!set) {
+      return liveValue(values, field) ? values : [...values, had];
+    }
+    if (current?.data !== set.data || current.type !== set.type) {
+      return values;
+    }
+    return had
+      ? withItem(values, {...current, data: had.data, currency: had.currency})
+      : without(values, set.id);
+  },
 });
 
 export const addingTags = typed => ({

@@ -41,20 +41,20 @@ function convert(value, before, after) {
 }
 
 /** What a retained value would be in another field. Nothing if it does not fit. */
-export function contentFor(value, field) {
+export function contentFor(value, field, locale) {
   if (canHold(field, value)) {
     return settle(value, field);
   }
   const text = String(
     typeOf(value).has_currency
-      ? typeOf(value).exported(value)
-      : typeOf(value).typed(value, 'en'),
+      ? `${typeOf(value).typed(value, locale)} ${value.currency}`
+      : typeOf(value).typed(value, locale),
   );
   const choices = typeOf(field).choices?.(field);
   return readValue(
     field,
     choices ? (choices.find(it => nameKey(it) === nameKey(text)) ?? '') : text,
-    'en',
+    locale,
   ).content;
 }
 

@@ -6,8 +6,10 @@ import {showCalendarDate} from './dates';
 import {optionAfter} from './field_changes';
 import {readValue, typeOf} from './field_types';
 import {fold} from './folding';
+import {splitMoney} from './money';
 import {PERIODS, monthAround, showMonth} from './periods';
-import {isBlank} from './text';
+import {measuresOf} from './summaries';
+import {isBlank, nameKey} from './text';
 import {capitalised} from './words';
 
 /** Reads a bound or a choice into `{key, currency}`, both absent if blank, or `{problem}`. */
@@ -30,7 +32,11 @@ export function readRange(field, {min = '', max = '', currency}, locale) {
   const [from, to] = [min, max].map(text =>
     readBound({...field, currency: currency ?? field.currency}, text, locale),
   );
-  const currencies = [currency, from.currency, to.currency].filter(Boolean);
+  const currencies = [
+    typeOf(field).has_currency && currency,
+    from.currency,
+    to.currency,
+  ].filter(Boolean);
   if (new Set(currencies).size > 1) {
     return {problem: 'Use one currency for the whole range'};
   }
@@ -38,6 +44,15 @@ export function readRange(field, {min = '', max = '', currency}, locale) {
     ? {problem: 'The range ends before it starts'}
     : {min: from.key, max: to.key, currency: currencies[0]};
 }
+
+/** A month's `{min, max}`, cut to the period that is already chosen. */
+export const narrowed = (filter, condition) =>
+  filter.min && condition
+    ? {
+        min: condition.min > filter.min ? condition.min : filter.min,
+        max: condition.max < filter.max ? condition.max : filter.max,
+      }
+    : filter;
 
 function conditionFor(field, filter, locale, now) {
   const {any_of = [], contains = '', period, is_empty} = filter;
@@ -102,18 +117,36 @@ export function describeFilter(field, filter, fields) {
   return isPlain ? capitalised(words) : `${field.name}: ${words}`;
 }
 
-/** The same filters, once these edited fields have been saved. */
-export const filtersAfter = (fields, filters) =>
-  Object.fromEntries(
-    Object.entries(filters).map(([id, filter]) => [
-      id,
-      filter.any_of
-        ? {
-            ...filter,
-            any_of: filter.any_of.map(it =>
-              optionAfter(byId(fields).get(id), it),
-            ),
-          }
-        : filter,
-    ]),
+/** A filter that asks the same of a field that has been edited. */
+function filterAfter(field, filter) {
+  const spelled = text =>
+    field.options.find(it => nameKey(it) === nameKey(text)) ?? text;
+  if (filter.any_of) {
+    return {
+      ...filter,
+      any_of: filter.any_of.map(it => spelled(optionAfter(field, it))),
+    };
+  }
+  const bare = (text = '') => splitMoney(text).amount ?? text;
+  return field.type === 'number'
+    ? {...filter, min: bare(filter.min), max: bare(filter.max)}
+    : filter;
+}
+
+export const filtersAfter = (fields, filters) => ({
+  ...filters,
+  ...Object.fromEntries(
+    fields
+      .filter(it => filters[it.id])
+      .map(field => [field.id, filterAfter(field, filters[field.id])]),
+  ),
+});
+
+/** Whether a saved view filters on, or measures, a field that is no longer there. */
+export function hasLostField({filters, summary}, fields) {
+  const measure = summary?.measure;
+  return (
+    Object.keys(filters).some(id => !byId(fields).has(id)) ||
+    (!!measure && !byId(measuresOf(fields)).has(measure))
   );
+}

@@ -53,7 +53,7 @@ const PARTS =
 const keyOf = label =>
   label.normalize('NFKC').replace(/[. ]/g, '').toUpperCase();
 
-function splitMoney(text) {
+export function splitMoney(text) {
   const [, sign, before, amount, after, bracket] =
     withPlainDigits(text).match(PARTS) ?? [];
   const labels = [before, after].map(it => keyOf(it ?? '')).filter(Boolean);

@@ -1,6 +1,7 @@
 import {saveFolderEdit, undoFolderEdit} from '../db/folder_edits';
 import {orderFolders, updateFolder} from '../db/folders';
 import {fold} from '../rules/folding';
+import {Refusal} from '../rules/refusal';
 import {INBOX} from '../rules/templates';
 import {nameKey, tidy} from '../rules/text';
 import {isSame} from '../utils/compare';
@@ -56,12 +57,19 @@ export default Store.named('Folders')
         (sql, now, report) => saveFolderEdit(sql, folder, now, report),
         folder,
       );
-      undo.offer(`Changed ${folder.name}`, () =>
-        change(
+
+      const saved = self.get(folder.id).fields;
+      undo.offer(`Changed ${folder.name}`, () => {
+        if (!isSame(self.get(folder.id)?.fields, saved)) {
+          throw new Refusal(
+            'The folder has been changed again. Undo that first.',
+          );
+        }
+        return change(
           (sql, now, report) => undoFolderEdit(sql, done, report),
           done.folder,
-        ),
-      );
+        );
+      });
     }),
 
     recordEdit(fields) {

@@ -1,10 +1,10 @@
 import {types} from 'mobx-state-tree';
 import {updateFolder} from '../db/folders';
 import {readSums} from '../db/summaries';
-import {conditionsFrom} from '../rules/filters';
+import {conditionsFrom, hasLostField} from '../rules/filters';
 import {resolveSummary, summarise} from '../rules/summaries';
 import {dotted} from '../rules/words';
-import {idsOf, withItem, without} from '../utils/lists';
+import {withItem, without} from '../utils/lists';
 import {coalesced} from '../utils/tasks';
 import Store from './Store';
 import {attempt, flow} from './flow';
@@ -24,11 +24,7 @@ export default Store.named('SavedViews')
 
     const figureOf = flow(function* (folder, view) {
       const {library, locale} = self.root;
-      if (
-        !Object.keys(view.filters).every(id =>
-          idsOf(folder.fields).includes(id),
-        )
-      ) {
+      if (hasLostField(view, folder.fields)) {
         return 'A field has gone';
       }
       const conditions = conditionsFrom(

@@ -1,10 +1,16 @@
 import {observer} from 'mobx-react';
+import {View} from 'react-native';
+import {hasLostField} from '../../rules/filters';
+import {MARGIN} from '../../theme/tokens';
 import useScreens from '../hooks/use_screens';
+import Banner from '../parts/banner';
 import Button from '../parts/button';
 import EmptyState, {Loaded} from '../parts/empty_state';
 import NoteCards from './note_cards';
 import NoteTable from './note_table';
 import ViewBar from './view_bar';
+
+const INSET = {paddingHorizontal: MARGIN};
 
 export default observer(function FolderNotes({list, folder}) {
   const screens = useScreens();
@@ -27,6 +33,15 @@ export default observer(function FolderNotes({list, folder}) {
   return (
     <>
       <ViewBar list={list} folder={folder} />
+      {list.saved_view && hasLostField(list.saved_view, folder.fields) && (
+        <View style={INSET}>
+          <Banner
+            icon="warning"
+            color="amber"
+            message="This view used a field that has gone, so it now leaves that out."
+          />
+        </View>
+      )}
       <Loaded status={list.status} onRetry={list.update}>
         {list.rows.length === 0 && list.conditions.length > 0 ? (
           <EmptyState

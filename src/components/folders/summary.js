@@ -115,7 +115,7 @@ export default observer(function Summary({list}) {
           group={group}
           ink={ink}
           showsCount={!!measure.field}
-          onPress={() => list.setFilter(by, group.filter)}
+          onPress={() => list.narrowTo(by, group.filter)}
         />
       ))}
       {groups.length > barsShown && (

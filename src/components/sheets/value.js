@@ -15,7 +15,7 @@ export default observer(function ValueSheet({title, draft, field, isForMany}) {
       ref: FIELD_INPUTS[field.type].Shown ? undefined : focusInSheet,
       submitBehavior: 'submit',
       blurOnSubmit: true,
-      onSubmitEditing: finish,
+      onSubmitEditing: () => (!isForMany || draft.valueIn(field)) && finish(),
     }),
     pick(picked, text) {
       draft.setValue(picked, text);

@@ -2,7 +2,7 @@ import {types} from 'mobx-state-tree';
 import {readFolderPage} from '../../db/folder_pages';
 import {countMatches, readSums} from '../../db/summaries';
 import {typeOf} from '../../rules/field_types';
-import {conditionsFrom, filtersAfter} from '../../rules/filters';
+import {conditionsFrom, filtersAfter, narrowed} from '../../rules/filters';
 import {resolveSummary, summarise} from '../../rules/summaries';
 import {nameKey, tidy} from '../../rules/text';
 import {newId} from '../../utils/ids';
@@ -142,6 +142,15 @@ export default types
 
       setFilter: (field, filter) =>
         self.setFilters({...self.filters, [field.id]: filter}),
+
+      narrowTo: (field, filter) =>
+        self.setFilter(
+          field,
+          narrowed(
+            filter,
+            self.conditions.find(it => it.field_id === field.id),
+          ),
+        ),
 
       setSummary(settings) {
         wasSummaryHidden = !settings;

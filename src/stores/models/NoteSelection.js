@@ -1,6 +1,6 @@
 import {observable} from 'mobx';
 import {types} from 'mobx-state-tree';
-import {readMatchingIds, stillInFolder} from '../../db/folder_pages';
+import {readMatchingIds, stillListed} from '../../db/folder_pages';
 import {attempt, flow} from '../flow';
 
 /** The selected notes of a folder's list. */
@@ -32,12 +32,17 @@ export default types
       self.selection.clear();
     },
 
-    /** Drops notes that have left the folder. */
+    /** Drops notes that are no longer in the list. */
     pruneSelection: flow(function* (sql) {
       const selected = [...self.selection];
       if (selected.length > 0) {
         const remaining = new Set(
-          yield stillInFolder(sql, self.folder_id, selected),
+          yield stillListed(
+            sql,
+            {id: self.folder_id},
+            self.conditions,
+            selected,
+          ),
         );
         selected
           .filter(id => !remaining.has(id))

@@ -35,7 +35,9 @@ export default types
     },
 
     fieldsFitting: value =>
-      self.folder.fields.filter(field => contentFor(value, field)),
+      self.folder.fields.filter(field =>
+        contentFor(value, field, self.root.locale),
+      ),
 
     get retained_values() {
       return self.values.filter(value => value.retained);
@@ -118,7 +120,11 @@ export default types
         self.endEntries();
         self.asOneStep(() =>
           self.change({
-            values: withValue(others, field, contentFor(value, field)),
+            values: withValue(
+              others,
+              field,
+              contentFor(value, field, self.root.locale),
+            ),
           }),
         );
       },
