@@ -38,6 +38,8 @@ export function createPickers(disk, files) {
     Promise.all((await chooseFiles(attributes)).map(copyIn));
   return {
     pickPhotos: () => pick({multiple: true, accept: 'image/jpeg,image/png'}),
+    takePhoto: () =>
+      pick({accept: 'image/jpeg,image/png', capture: 'environment'}),
     pickFiles: ({multiple}) => pick({multiple}),
     saveCopy: (path, name, type) => download(disk, path, name, type),
   };

@@ -1,3 +1,4 @@
+import {withOfferedValues} from '../rules/offers';
 import {placeOf, placeValues, returnValues} from '../rules/placing';
 import {Refusal} from '../rules/refusal';
 import {newId} from '../utils/ids';
@@ -17,7 +18,10 @@ async function fieldsOfLiveFolder(sql, id) {
   return readFields(sql, id);
 }
 
-/** Moves notes to a folder, which is made first if it `is_new`. Gives a batch id. */
+/**
+ * Moves notes to a folder, which is made first if it `is_new`. `accepted` holds, by
+ * note id, offers of values to fill in. Gives a batch id.
+ */
 export async function moveNotes(sql, noteIds, folder, now, onProgress) {
   const batch = {
     id: newId(),
@@ -33,21 +37,30 @@ export async function moveNotes(sql, noteIds, folder, now, onProgress) {
     const notes = (await readNotes(sql, ids)).filter(
       note => note.deleted_at === null && note.folder_id !== folder.id,
     );
+    const moved = notes.map(({id, values}) => ({
+      id,
+      values: withOfferedValues(
+        placeValues(values, fields),
+        folder.accepted[id] ?? [],
+      ),
+    }));
     await takeVersions(sql, notes, 'move', now);
     await insertRows(
       sql,
       'moved_notes',
-      notes.map(note => ({
+      notes.map((note, at) => ({
         batch_id: batch.id,
         note_id: note.id,
         from_folder_id: note.folder_id,
-        places: note.values.map(placeOf),
+        places: [
+          ...note.values.map(placeOf),
+          ...moved[at].values
+            .slice(note.values.length)
+            .map(({id, data}) => ({id, filled_with: data})),
+        ],
       })),
     );
-    await writeValues(
-      sql,
-      notes.map(({id, values}) => ({id, values: placeValues(values, fields)})),
-    );
+    await writeValues(sql, moved);
     await sql`UPDATE notes SET folder_id = ${folder.id}, versioned_at = ${now}
       WHERE id IN ${oneOf(idsOf(notes))}`;
   };
@@ -66,7 +79,14 @@ async function returnNotes(sql, batch, folderId, moves) {
     .map(({id, values}) => ({
       id,
       values: returnValues(
-        values,
+        values.filter(
+          value =>
+            !movesById
+              .get(id)
+              .places.some(
+                it => it.id === value.id && it.filled_with === value.data,
+              ),
+        ),
         movesById.get(id).places.filter(stillExists),
         fields,
       ),

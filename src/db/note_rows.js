@@ -11,7 +11,8 @@ export async function readRows(sql, ids) {
   const rows = byId(
     await sql`
       SELECT n.id, folder_id, label, excerpt, tags, pinned, created_at, updated_at, item_count,
-        ticked_count, ${passing([HAS_REMINDER], 'n.id')} AS has_reminder
+        ticked_count, ${passing([HAS_REMINDER], 'n.id')} AS has_reminder,
+        (SELECT file_name FROM attachments WHERE note_id = n.id AND inline) AS photo
       FROM notes n WHERE n.id IN ${oneOf(ids)}`,
   );
   return withValues(sql, ids.map(id => rows.get(id)).filter(Boolean));

@@ -18,6 +18,7 @@ const JSON_COLUMNS = {
   saved_views: none,
   sources: none,
   tags: salvageTexts,
+  undelivered_reminders: none,
   values: none,
 };
 const BOOLEAN_COLUMNS = [

@@ -1,9 +1,10 @@
 import {fold} from '../rules/folding';
-import {unique} from '../utils/lists';
+import {groupBy, idsOf, unique} from '../utils/lists';
 import {foldedPart} from './note_filters';
 import {clause, raw} from './statements';
 
 const MOST_HOPS = 500;
+const MOST_WORDS = 60;
 
 /**
  * Distinct texts of live notes whose key holds the typed text. It hops from one
@@ -50,14 +51,38 @@ export const readAllTags = sql =>
 export const suggestTags = (sql, typed, limit) =>
   suggest(sql, TAGS, typed.replace(/^\s*#/, ''), limit);
 
+const valuesOf = fieldId => ({
+  rows: clause`field_values WHERE field_id = ${fieldId} AND retained = 0`,
+  key: raw('sort_key'),
+  text: raw('value_text'),
+});
+
 export const suggestValues = (sql, fieldId, typed, limit) =>
-  suggest(
-    sql,
-    {
-      rows: clause`field_values WHERE field_id = ${fieldId} AND retained = 0`,
-      key: raw('sort_key'),
-      text: raw('value_text'),
-    },
-    typed,
-    limit,
+  suggest(sql, valuesOf(fieldId), typed, limit);
+
+/** By field id, the texts in use that start with one of a text's words. */
+export async function readKnownTexts(sql, fields, text) {
+  const starts = unique(fold(text).match(/\p{L}+/gu) ?? []).slice(
+    0,
+    MOST_WORDS,
   );
+  const texts = idsOf(fields.filter(it => it.type === 'text'));
+  const next = bound => clause`(SELECT min(sort_key) FROM field_values
+    WHERE field_id = field AND retained = 0 AND sort_key ${raw(bound)} AND sort_key < word || 'a')`;
+  const rows = await sql`
+    WITH RECURSIVE keys (field, word, k) AS (
+      SELECT field, word, ${next('>= word')} FROM (SELECT f.value AS field, w.value AS word FROM json_each(${texts}) f, json_each(${starts}) w)
+      UNION ALL
+      SELECT field, word, ${next('> k')} FROM keys WHERE k IS NOT NULL LIMIT ${texts.length * starts.length + 4 * MOST_HOPS}
+    )
+    SELECT field, (SELECT value_text FROM field_values WHERE field_id = field AND retained = 0 AND sort_key = k
+      AND EXISTS (SELECT 1 FROM notes WHERE notes.id = note_id AND deleted_at IS NULL)) AS text
+    FROM keys WHERE k IS NOT NULL AND text IS NOT NULL`;
+  return Object.fromEntries(
+    groupBy(
+      rows,
+      row => row.field,
+      row => row.text,
+    ),
+  );
+}

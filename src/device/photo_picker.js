@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
-import {launchImageLibrary} from 'react-native-image-picker';
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {Refusal} from '../rules/refusal';
 import files from './files';
 import {fromFileUri} from './paths';
 
@@ -38,9 +39,11 @@ async function formatOf(path) {
   );
 }
 
-// iOS gives a random id in place of the photo's name.
+// iOS, and the camera, give a random id in place of the photo's name.
 function titleOf({fileName}) {
-  return Platform.OS === 'android' && fileName
+  return Platform.OS === 'android' &&
+    fileName &&
+    !fileName.startsWith(LEFT_IN_CACHE)
     ? fileName.replace(/\.[^.]*$/, '')
     : 'Photo';
 }
@@ -72,12 +75,11 @@ async function removeOriginals(photos) {
   }
 }
 
-export async function pickPhotos(log) {
-  const {
-    assets = [],
-    errorCode,
-    errorMessage,
-  } = await launchImageLibrary(OPTIONS);
+async function photosFrom(launch, log) {
+  const {assets = [], errorCode, errorMessage} = await launch(OPTIONS);
+  if (errorCode === 'camera_unavailable') {
+    throw new Refusal('This phone has no camera that Sheaf can use.');
+  }
   if (errorCode) {
     throw failure(errorCode, errorMessage ?? 'Photos could not be opened');
   }
@@ -85,3 +87,8 @@ export async function pickPhotos(log) {
   await removeOriginals(photos).catch(log.recorder('Clearing picked photos'));
   return photos;
 }
+
+export default log => ({
+  pickPhotos: () => photosFrom(launchImageLibrary, log),
+  takePhoto: () => photosFrom(launchCamera, log),
+});

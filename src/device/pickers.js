@@ -1,8 +1,8 @@
 import {pickFiles, saveCopy} from './document_picker';
-import {pickPhotos} from './photo_picker';
+import photoPickers from './photo_picker';
 
 export default log => ({
-  pickPhotos: () => pickPhotos(log),
+  ...photoPickers(log),
   pickFiles,
   saveCopy,
 });

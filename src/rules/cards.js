@@ -5,6 +5,16 @@ import {shortened} from './words';
 const FIELDS_SHOWN = 2;
 const LONGEST_NAME = 16;
 
+/** "Pages: ", or nothing where the value speaks for itself. */
+export function nameBefore(field, fields, isWanted = false) {
+  const {needs_name, reads_alike} = typeOf(field);
+  const isNamed =
+    isWanted ||
+    needs_name ||
+    (reads_alike && fields.some(it => it !== field && it.type === field.type));
+  return isNamed ? `${shortened(field.name, LONGEST_NAME)}: ` : '';
+}
+
 /** What a card says of a note's values: the folder's first two, and the one that it is sorted by. */
 export function cardValues(values, {fields, sort_by}, locale) {
   return fields.flatMap((field, index) => {
@@ -14,15 +24,9 @@ export function cardValues(values, {fields, sort_by}, locale) {
     if (!value) {
       return [];
     }
-    const {needs_name, reads_alike} = typeOf(field);
-    const isNamed =
-      index >= FIELDS_SHOWN ||
-      needs_name ||
-      (reads_alike &&
-        fields.some(it => it !== field && it.type === field.type));
     return {
       value,
-      name: isNamed ? `${shortened(field.name, LONGEST_NAME)}: ` : '',
+      name: nameBefore(field, fields, index >= FIELDS_SHOWN),
       text: shortened(showValue(value, locale)),
     };
   });

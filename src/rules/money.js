@@ -50,6 +50,9 @@ const SIGNS = {
 const PARTS =
   /^([-+( ]*)([^\d]*?)([-+( ]*(?:(?<!\p{L})[.,])?\d(?:.*\d)?(?:[.,]-*|-)?)([^\d]*?)(\)?)$/u;
 
+// These have minor units that nobody uses, so "25.000" is never twenty-five.
+const COUNTED_IN_THOUSANDS = ['COP', 'HUF', 'IDR'];
+
 const keyOf = label =>
   label.normalize('NFKC').replace(/[. ]/g, '').toUpperCase();
 
@@ -85,11 +88,19 @@ export const moneyMark = locale =>
 export function readMoney(text, current, locale, mark = moneyMark(locale)) {
   const {label, amount} = splitMoney(text);
   const currency = amount && currencyCalled(label, current, locale);
+  if (!currency && SIGNS[label]) {
+    throw new Refusal(
+      `Say which currency: ${SIGNS[label].filter(Boolean).join(', ')}`,
+    );
+  }
   if (!currency || /\p{L}|\p{Sc}/u.test(amount)) {
     throw new Refusal('Enter an amount, like 12.50 or 12.50 EUR');
   }
-  const {sign, whole, fraction} = readDecimal(amount, mark);
   const decimals = decimalsOf(currency);
+  const {sign, whole, fraction} = readDecimal(
+    amount,
+    decimals === 0 || COUNTED_IN_THOUSANDS.includes(currency) ? null : mark,
+  );
   if (fraction.length > decimals) {
     throw new Refusal(`${currency} has ${decimals || 'no'} decimal places`);
   }

@@ -55,13 +55,22 @@ export function describeNote(note) {
     .map(tidy)
     .filter(Boolean);
   const label =
-    tidy(note.title) || cut(lines.shift() ?? 'Untitled', 0, LABEL_LENGTH);
+    tidy(note.title) ||
+    cut(
+      lines.shift() ??
+        (note.attachments.some(it => it.inline) ? 'Photo' : 'Untitled'),
+      0,
+      LABEL_LENGTH,
+    );
   const rest =
     lines
       .join('\n')
       .replace(/(\p{P})\n/gu, '$1 ')
       .replaceAll('\n', isBlank(writing) ? ', ' : ' · ') ||
-    note.attachments.map(attachment => attachment.name).join(', ');
+    note.attachments
+      .filter(it => !it.inline)
+      .map(it => it.name)
+      .join(', ');
   return {label, excerpt: cut(rest, 0, EXCERPT_LENGTH)};
 }
 

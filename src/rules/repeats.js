@@ -16,6 +16,8 @@ export const REPEATS = {
   monthly: {label: 'Monthly', add: addMonths, longest: 31 * DAY},
 };
 
+const FURTHEST = 100 * 365 * DAY;
+
 export const toLocalTime = moment => format(moment, "yyyy-MM-dd'T'HH:mm");
 
 /** A skipped time falls an hour later; a repeated one, the first time round. */
@@ -39,6 +41,9 @@ export function occurrencesAfter(reminder, now, count) {
   let step = Math.max(0, Math.floor((now - first) / longest) - 1);
   while (moments.length < count) {
     const moment = occurrence(reminder, step++);
+    if (Number.isNaN(moment)) {
+      break;
+    }
     if (moment > now) {
       moments.push(moment);
     }
@@ -64,8 +69,12 @@ export const showReminder = (reminder, now) =>
     reminder.repeat !== 'none' && REPEATS[reminder.repeat].label,
   );
 
-export const timeProblem = (localAt, now) =>
-  fromLocalTime(localAt) > now ? null : 'Choose a time in the future.';
+export const timeProblem = (reminder, now) => {
+  if (!(fromLocalTime(reminder.local_at) < now + FURTHEST)) {
+    return 'Choose a time within the next 100 years.';
+  }
+  return nextOccurrence(reminder, now) ? null : 'Choose a time in the future.';
+};
 
 export const quickTimes = now =>
   [
@@ -77,4 +86,4 @@ export const quickTimes = now =>
       label,
       local_at: `${toCalendarDate(day)}T${time}`,
     }))
-    .filter(({local_at}) => !timeProblem(local_at, now));
+    .filter(({local_at}) => !timeProblem({local_at, repeat: 'none'}, now));

@@ -1,7 +1,9 @@
 import {readActiveReminders, setReminderState} from '../db/reminders';
-import {DAY} from '../rules/dates';
+import {updateSettings} from '../db/settings';
+import {DAY, showMoment} from '../rules/dates';
 import {planNotifications} from '../rules/notification_plan';
 import {nextOccurrence, reminderStatus, toLocalTime} from '../rules/repeats';
+import {isSame} from '../utils/compare';
 import {groupBy, idsOf} from '../utils/lists';
 import {coalesced} from '../utils/tasks';
 import Store from './Store';
@@ -19,6 +21,20 @@ export default Store.named('Reminders')
     have_failed: false,
     synced_at: 0,
   })
+  .volatile(() => ({active: []}))
+  .views(self => ({
+    isMissed: reminder =>
+      self.root.settings.undelivered_reminders.includes(reminder.id) &&
+      nextOccurrence(reminder, self.now()) === null,
+
+    nextDueIn(noteId) {
+      const moments = self.active
+        .filter(it => it.note_id === noteId)
+        .map(it => nextOccurrence(it, self.now()))
+        .filter(Boolean);
+      return moments.length > 0 && showMoment(Math.min(...moments), self.now());
+    },
+  }))
   .actions(self => {
     const {log, scheduler} = self.services;
     let retryTimer = null;
@@ -29,6 +45,21 @@ export default Store.named('Reminders')
       for (const [state, some] of groupBy(changed, stateOf)) {
         yield self.root.library.change(
           sql => setReminderState(sql, idsOf(some), state),
+          {scope: 'phone'},
+        );
+      }
+    });
+
+    const recordUndelivered = flow(function* (reminders, isPermitted) {
+      const {library, settings} = self.root;
+      const ids = idsOf(
+        reminders.filter(
+          it => self.isMissed(it) || (!isPermitted && it.state === 'scheduled'),
+        ),
+      );
+      if (!isSame(ids, settings.undelivered_reminders)) {
+        yield library.change(
+          sql => updateSettings(sql, {undelivered_reminders: ids}),
           {scope: 'phone'},
         );
       }
@@ -64,6 +95,7 @@ export default Store.named('Reminders')
         self.are_blocked = areToCome && !isPermitted;
         self.may_be_late = areToCome && !(yield scheduler.isPunctual());
         self.synced_at = now;
+        self.active = reminders;
         const {cancel, schedule} = planNotifications(
           isPermitted ? reminders : [],
           yield scheduler.pending(),
@@ -83,6 +115,7 @@ export default Store.named('Reminders')
           }
         }
         self.have_failed = haveFailed;
+        yield recordUndelivered(reminders, isPermitted);
         yield updateStates(reminders, now);
       }),
 

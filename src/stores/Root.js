@@ -12,6 +12,7 @@ import Library from './Library';
 import Locks from './Locks';
 import Moves from './Moves';
 import Notes from './Notes';
+import Overview from './Overview';
 import Reminders from './Reminders';
 import Repairs from './Repairs';
 import Restores from './Restores';
@@ -19,6 +20,7 @@ import SavedViews from './SavedViews';
 import Settings from './Settings';
 import Shortcuts from './Shortcuts';
 import Store from './Store';
+import Suggestions from './Suggestions';
 import Toasts from './Toasts';
 import Trash from './Trash';
 import Undo from './Undo';
@@ -42,12 +44,14 @@ const Root = Store.named('Root')
     locks: child(Locks),
     moves: child(Moves),
     notes: child(Notes),
+    overview: child(Overview),
     reminders: child(Reminders),
     repairs: child(Repairs),
     restores: child(Restores),
     saved_views: child(SavedViews),
     settings: child(Settings),
     shortcuts: child(Shortcuts),
+    suggestions: child(Suggestions),
     toasts: child(Toasts),
     trash: child(Trash),
     undo: child(Undo),

@@ -42,6 +42,8 @@ export default Store.named('Settings')
     backed_up_change_count: 0,
     backed_up_note_count: 0,
     copied_change_count: types.maybeNull(types.integer),
+    /** The ids of reminders that came due, or will, with no permission to show them. */
+    undelivered_reminders: types.frozen([]),
     reminder_change_count: 0,
   })
   .views(self => ({

@@ -107,6 +107,14 @@ export default {
     await user.sees('Sheaf is not allowed to open your photos');
   },
 
+  async 'A photo from the camera makes a note called Photo'(user, phone) {
+    await user.tap('Quick note');
+    await attach(user, phone, 'Take photo', file('c.jpg', '\xFF\xD8\xFF\xE0'));
+    await user.sees('Saved');
+    await goBack(user);
+    await user.sees('Photo');
+  },
+
   async 'Sharing a note, and a full disk'(user, phone) {
     await quickNote(user, 'Crème 🍮');
     await user.tap(/^Inbox/, /^Crème/);

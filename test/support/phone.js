@@ -134,6 +134,7 @@ export function createPhone({
         }),
         pickers: {
           pickPhotos: pick,
+          takePhoto: pick,
           pickFiles: pick,
           saveCopy: async (path, name) =>
             !phone.cancels_saving && !!send(path, name),

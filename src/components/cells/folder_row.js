@@ -1,21 +1,27 @@
+import {observer} from 'mobx-react';
 import {Fragment} from 'react';
 import {View} from 'react-native';
 import {counted, thousands} from '../../rules/words';
 import {themed} from '../../theme/theme';
 import {MARGIN} from '../../theme/tokens';
+import {useStore} from '../app_context';
 import {Row} from '../parts/group';
 import Tile from '../parts/tile';
 import SavedViewRow from './saved_view_row.js';
 
-const fieldNames = ({fields}) =>
-  fields
-    .slice(0, 3)
-    .map(field => field.name)
-    .join(', ') || 'No fields';
-
-export default function FolderRow({folder, isDefault, isLifted, ...props}) {
+export default observer(function FolderRow({
+  folder,
+  isDefault,
+  isLifted,
+  ...props
+}) {
   const styles = useStyles();
-  const detail = isDefault ? 'Quick notes land here' : fieldNames(folder);
+  const {titles} = useStore().overview;
+  const detail = isDefault
+    ? 'Quick notes land here'
+    : folder.note_count > 0
+      ? (titles[folder.id] ?? ' ')
+      : 'No notes yet';
   return (
     <View style={[styles.frame, isLifted && styles.lifted]}>
       <Row
@@ -38,7 +44,7 @@ export default function FolderRow({folder, isDefault, isLifted, ...props}) {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = themed(colors => ({
   frame: {paddingHorizontal: MARGIN, backgroundColor: colors.background},

@@ -1,7 +1,10 @@
+import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {capitalised} from '../../rules/words';
+import layout from '../../theme/layout';
 import {useTone} from '../../theme/theme';
 import ValueLine from '../fields/value_line';
+import Chip from '../parts/chip';
 import {Group, Row, SectionLabel} from '../parts/group';
 import Txt from '../parts/txt';
 
@@ -20,7 +23,7 @@ function Outcome({outcome}) {
 }
 
 /** One note of a move, and what becomes of each of its values. */
-export default function MovePreviewCell({row}) {
+export default observer(function MovePreviewCell({row, preview}) {
   return (
     <View role="group" aria-label={row.label}>
       <SectionLabel title={row.label} style={styles.label} />
@@ -34,9 +37,22 @@ export default function MovePreviewCell({row}) {
           <Row title="No field values" color="soft" />
         )}
       </Group>
+      <View style={layout.wrap}>
+        {row.offers.map(offer => (
+          <Chip
+            key={offer.key}
+            role="checkbox"
+            label={`Use ${offer.title}`}
+            icon="plus"
+            title={offer.title}
+            selected={!!preview.accepted[row.id]?.includes(offer)}
+            onPress={() => preview.toggleOffer(row.id, offer)}
+          />
+        ))}
+      </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: {marginTop: 12},

@@ -2,13 +2,17 @@ import {observer} from 'mobx-react';
 import {View, useWindowDimensions} from 'react-native';
 import {midSentence, showDay} from '../../rules/dates';
 import {typeOf} from '../../rules/field_types';
+import {shortened} from '../../rules/words';
 import layout from '../../theme/layout';
 import {themed, useTone} from '../../theme/theme';
-import {CORNER} from '../../theme/tokens';
+import {CORNER, TOUCH} from '../../theme/tokens';
 import {useStore} from '../app_context';
+import {moveNotes} from '../notes/note_actions.js';
+import {IconButton} from '../parts/button';
 import Icon from '../parts/icon';
 import TickBox from '../parts/tick_box';
 import Txt from '../parts/txt';
+import {Thumbnail} from '../writing/picture';
 import NoteTarget from './note_target';
 import SwipeToDelete from './swipe_to_delete';
 import ValueSummary from './value_summary.js';
@@ -72,7 +76,9 @@ function Footer({row, ink, isNarrowed}) {
 export default observer(function NoteCard({list, row, folder}) {
   const styles = useStyles();
   const store = useStore();
-  const {trash} = store;
+  const {folders, trash} = store;
+  const canFile =
+    list.folder_id && !list.is_selecting && folder.id === folders.default?.id;
 
   const {ink, card} = useTone(folder.color);
   return (
@@ -86,10 +92,15 @@ export default observer(function NoteCard({list, row, folder}) {
         <NoteTarget
           list={list}
           row={row}
-          style={[styles.card, {backgroundColor: card}]}>
+          style={[
+            styles.card,
+            canFile && styles.beforeButton,
+            {backgroundColor: card},
+          ]}>
           {list.is_selecting && (
             <TickBox checked={list.selection.has(row.id)} />
           )}
+          {!!row.photo && <Thumbnail key={row.photo} fileName={row.photo} />}
           <View style={styles.content}>
             <View style={layout.row}>
               <Txt face="name" lines={2} style={layout.fill}>
@@ -105,7 +116,9 @@ export default observer(function NoteCard({list, row, folder}) {
                 />
               )}
               <Txt face="tiny" color="soft">
-                {dayOf(row, folder, store.now())}
+                {list.folder_id
+                  ? dayOf(row, folder, store.now())
+                  : shortened(folder.name, 16)}
               </Txt>
             </View>
             <ValueSummary row={row} folder={folder} otherwise={row.excerpt} />
@@ -116,6 +129,16 @@ export default observer(function NoteCard({list, row, folder}) {
             )}
           </View>
         </NoteTarget>
+        {canFile && (
+          <IconButton
+            label={`File ${row.label}`}
+            icon="move"
+            size={20}
+            color="soft"
+            style={styles.file}
+            onPress={() => moveNotes(store, [row.id], folder.id)}
+          />
+        )}
       </SwipeToDelete>
     </View>
   );
@@ -124,6 +147,7 @@ export default observer(function NoteCard({list, row, folder}) {
 const useStyles = themed(colors => ({
   spacing: {paddingBottom: 8},
   card: {
+    minHeight: TOUCH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
@@ -131,6 +155,8 @@ const useStyles = themed(colors => ({
     paddingVertical: 10,
     borderRadius: CORNER,
   },
+  beforeButton: {paddingEnd: TOUCH},
+  file: {position: 'absolute', end: 0, height: '100%'},
   content: {flex: 1, gap: 2},
   footer: {marginTop: 3},
   tags: {flex: 1, flexDirection: 'row', gap: 6, marginEnd: 4},

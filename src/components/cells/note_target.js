@@ -24,7 +24,7 @@ export default observer(function NoteTarget({list, row, intercept, ...props}) {
     row,
     screens,
   );
-  const select = {
+  const select = list.select && {
     title: 'Select',
     symbol: 'checkmark.circle',
     run: () => list.select([row.id]),

@@ -21,18 +21,23 @@ export function Marked({runs}) {
   );
 }
 
-export default memo(function SearchResult({note, words, color}) {
+export default memo(function SearchResult({note, words, color, due}) {
   const styles = useStyles();
   const screens = useScreens();
   const {card} = useTone(color);
   const {title, place, snippet} = describeMatch(note, words, useStore().locale);
   return (
     <Touchable
-      onPress={() => screens.showNote(note.id, words.join(' '))}
+      onPress={() => screens.showNote(note.id, {query: words.join(' ')})}
       style={[styles.card, {backgroundColor: card}]}>
       <Txt face="name" lines={2}>
         <Marked runs={title} />
       </Txt>
+      {!!due && (
+        <Txt face="small" weight="medium" color="accent">
+          {due}
+        </Txt>
+      )}
       {snippet.length > 0 && (
         <Txt face="small" color="soft" lines={2}>
           {place && <Text style={styles.place}>{`${place} · `}</Text>}

@@ -21,6 +21,7 @@ export default function DateButton({
   date,
   onChange,
   shortcuts,
+  children,
 }) {
   const {DatePicker} = useViews();
   const store = useStore();
@@ -46,6 +47,7 @@ export default function DateButton({
         )}
         {!date && <Icon name="calendar" size={18} color="soft" />}
       </Touchable>
+      {children}
       {!!date && (
         <FieldButton
           label={`Clear ${label}`}

@@ -9,6 +9,7 @@ import Chip from '../parts/chip';
 import Icon from '../parts/icon';
 import {ActionMenu} from '../parts/more_menu';
 import Txt from '../parts/txt';
+import RemindMe from '../reminders/remind_me.js';
 import DateButton from './date_button';
 import {Controls} from './named_line';
 
@@ -44,8 +45,11 @@ export function DateInput({note, field, state, chain}) {
       label={field.name}
       date={state.text}
       shortcuts={shortcuts}
-      onChange={date => chain.pick(field, date)}
-    />
+      onChange={date => chain.pick(field, date)}>
+      {!!state.text && note.holders > 0 && (
+        <RemindMe note={note} date={state.text} />
+      )}
+    </DateButton>
   );
 }
 

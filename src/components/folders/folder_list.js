@@ -5,6 +5,8 @@ import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
 import {useStore} from '../app_context';
 import useBackupActions from '../backups/use_backup_actions';
 import FolderRow from '../cells/folder_row';
+import RecentNotes from '../home/recent_notes.js';
+import UpcomingCard from '../home/upcoming_card.js';
 import useScreens from '../hooks/use_screens';
 import Button, {TextButton} from '../parts/button';
 import EmptyState from '../parts/empty_state';
@@ -43,6 +45,8 @@ export default observer(function FolderList() {
       onMove={folders.reorder}
       ListHeaderComponent={
         <View style={styles.label}>
+          <RecentNotes />
+          <UpcomingCard />
           <SectionLabel title="Folders" />
         </View>
       }

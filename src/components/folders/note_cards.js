@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react';
 import {StyleSheet} from 'react-native';
+import {INBOX} from '../../rules/templates';
 import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
 import NoteCard from '../cells/note_card';
 import {SectionLabel} from '../parts/group';
@@ -21,18 +22,26 @@ function withLabels(rows) {
     : rows;
 }
 
-export default observer(function NoteCards({list, folder}) {
+export default observer(function NoteCards({
+  list,
+  folder,
+  heading = <ViewHeading list={list} />,
+}) {
   return (
     <PagedList
       pages={list}
       data={withLabels(list.rows)}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={<ViewHeading list={list} />}
+      ListHeaderComponent={heading}
       renderItem={({item}) =>
         item.kind === 'label' ? (
           <SectionLabel title={item.id} style={styles.label} />
         ) : (
-          <NoteCard list={list} row={item} folder={folder} />
+          <NoteCard
+            list={list}
+            row={item}
+            folder={folder ?? list.root.folders.get(item.folder_id) ?? INBOX}
+          />
         )
       }
     />

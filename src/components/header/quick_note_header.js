@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import AddAnother from '../keyboard/add_another.js';
 import {TextButton} from '../parts/button';
 import Deferred from '../parts/deferred';
 import TopBar from './top_bar';
@@ -19,6 +20,7 @@ export default function QuickNoteHeader({note}) {
   return (
     <TopBar title="Quick note" face="name">
       <Deferred>
+        <AddAnother note={note} screen="QuickNote" />
         <TextButton title="Done" onPress={finish} />
       </Deferred>
     </TopBar>

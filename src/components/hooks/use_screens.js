@@ -18,10 +18,10 @@ export default function useScreens() {
       showFolder: (id, view_id) =>
         navigation.navigate('Folder', {id, view_id}, POP),
 
-      /** With a `query`, it opens at its first match. */
-      showNote: (id, query) =>
+      /** With a `query`, it opens at its first match. If it `suggests`, offers show. */
+      showNote: (id, params) =>
         toasts.attempt('The note could not be opened', async () =>
-          showHeld(await notes.open(id), 'Note', {query}, POP),
+          showHeld(await notes.open(id), 'Note', params, POP),
         ),
 
       showCopy: id =>

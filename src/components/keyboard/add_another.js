@@ -16,10 +16,12 @@ export default observer(function AddAnother({note, screen}) {
   }
 
   return (
-    <TextButton
-      title="Add another"
-      disabled={!note.is_worth_keeping}
-      onPress={addAnother}
-    />
+    note.folder.fields.length > 0 && (
+      <TextButton
+        title="Add another"
+        disabled={!note.is_worth_keeping}
+        onPress={addAnother}
+      />
+    )
   );
 });

@@ -17,6 +17,17 @@ const InsertTools = ({note, editor}) => (
         note.attachPhotos({inWriting: true, placeImages: editor.placeImages})
       }
     />
+    <Tool
+      label="Take photo"
+      icon="camera"
+      onPress={() =>
+        note.attachPhotos({
+          inWriting: true,
+          withCamera: true,
+          placeImages: editor.placeImages,
+        })
+      }
+    />
     <Tool label="Attach file" icon="paperclip" onPress={note.attachFiles} />
   </>
 );

@@ -13,20 +13,18 @@ export default function QuickToolbar({note}) {
   return (
     <Toolbar label="Quick note tools">
       <UndoTools note={note} hasRedo={false} />
-      <Tool
-        label="Formatting"
-        icon="formatting"
-        onPress={() => expand('writing')}
-      />
+
       <Tool
         label="Add checklist"
         icon="checklist"
         onPress={expandAnd(note.addChecklist, 'checklist')}
       />
       <Tool
-        label="Add photo"
-        icon="image"
-        onPress={expandAnd(() => note.attachPhotos({inWriting: true}))}
+        label="Take photo"
+        icon="camera"
+        onPress={expandAnd(() =>
+          note.attachPhotos({inWriting: true, withCamera: true}),
+        )}
       />
       <Tool label="Add tag" icon="hash" onPress={() => expand('tags')} />
       <Tool

@@ -20,7 +20,7 @@ async function changeFolder(note) {
     note.folder,
   );
   if (folder) {
-    note.setFolder(folder);
+    note.chooseFolder(folder);
   }
 }
 

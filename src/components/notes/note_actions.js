@@ -2,9 +2,9 @@ import {openSheet} from '../sheets/queue';
 
 /** Asks where to, with a preview, then moves. Says whether the notes moved. */
 export async function moveNotes(store, noteIds, fromId) {
-  const needsPreview = await store.moves.needsPreview(noteIds);
-  const folder = await openSheet('move', {noteIds, fromId, needsPreview});
-  return !!folder && store.moves.move(noteIds, folder);
+  const choices = await store.moves.prepare(noteIds, fromId);
+  const answer = await openSheet('move', {noteIds, ...choices});
+  return !!answer && store.moves.move(noteIds, ...answer);
 }
 
 /** Menu actions on one note, which may be open or only a row. */

@@ -16,6 +16,7 @@ import Attachments from './attachments';
 import {FOLDER_LINE_HEIGHT, FolderLine} from './folder_line';
 import NoteHeading from './note_heading';
 import {SaveFailure} from './save_state';
+import SuggestionCard from './suggestion_card.js';
 import Tags from './tags';
 
 const TITLE_HIDDEN_AT = 56;
@@ -37,13 +38,14 @@ const ScrollingHeader = observer(({note, scroll}) => {
 });
 
 /** `start` says where the cursor begins: title, writing, tags or checklist. */
-export default function NoteEditor({note, start}) {
+export default function NoteEditor({note, start, suggests}) {
   const editor = useEditor(note, start === 'writing');
   const [scroll] = useState(() => observable.box(0));
   return (
     <Screen
       footer={
         <Deferred>
+          {suggests && <SuggestionCard note={note} />}
           <NoteToolbar note={note} editor={editor} />
         </Deferred>
       }>

@@ -1,10 +1,19 @@
-import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  ActivityIndicator,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import {useTheme} from '../../theme/theme';
 import {FLOATING_CLEARANCE} from '../../theme/tokens';
 import useDelay from '../hooks/use_delay';
 import Button from './button';
 import Tile from './tile';
 import Txt from './txt';
+
+// Below this height, the picture would push the buttons under the floating one.
+const SHORT_SCREEN = 680;
 
 /** What a screen shows in place of its content. Children are its buttons. */
 export default function EmptyState({
@@ -14,11 +23,12 @@ export default function EmptyState({
   message,
   children,
 }) {
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
   return (
     <ScrollView
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isShort && styles.compact]}
       keyboardShouldPersistTaps="handled">
-      <Tile icon={icon} color={color} size={80} />
+      {!isShort && <Tile icon={icon} color={color} size={80} />}
       <Txt role="heading" face="title" style={[styles.text, styles.title]}>
         {title}
       </Txt>
@@ -66,6 +76,7 @@ const styles = StyleSheet.create({
     paddingTop: 24,
     paddingBottom: FLOATING_CLEARANCE,
   },
+  compact: {paddingTop: 0, paddingHorizontal: 24},
   text: {textAlign: 'center'},
   title: {marginTop: 20, marginBottom: 8},
   buttons: {alignSelf: 'stretch', gap: 10, marginTop: 24},

@@ -13,6 +13,7 @@ export {default as book} from 'lucide-react-native/icons/book-open';
 export {default as briefcase} from 'lucide-react-native/icons/briefcase';
 export {default as bullets} from 'lucide-react-native/icons/list';
 export {default as calendar} from 'lucide-react-native/icons/calendar';
+export {default as calendar_clock} from 'lucide-react-native/icons/calendar-clock';
 export {default as camera} from 'lucide-react-native/icons/camera';
 export {default as car} from 'lucide-react-native/icons/car';
 export {default as cards} from 'lucide-react-native/icons/rows-3';

@@ -33,16 +33,23 @@ export default observer(function NoteReminders({note}) {
   const store = useStore();
   const now = Math.max(store.now(), store.reminders.synced_at);
   const isToCome = reminder => nextOccurrence(reminder, now) !== null;
+  function lookOf(reminder) {
+    const title = showReminder(reminder, now);
+    if (isToCome(reminder)) {
+      return {title, icon: 'bell', color: 'accent'};
+    }
+    return store.reminders.isMissed(reminder)
+      ? {title: `Missed: ${title}`, icon: 'bell_off', color: 'danger'}
+      : {title, icon: 'check', color: 'soft'};
+  }
   return (
     <>
       <View style={layout.wrap}>
         {note.reminders.map(reminder => (
           <Chip
             key={reminder.id}
-            label={`Reminder: ${showReminder(reminder, now)}`}
-            title={showReminder(reminder, now)}
-            icon={isToCome(reminder) ? 'bell' : 'check'}
-            color={isToCome(reminder) ? 'accent' : 'soft'}
+            label={`${store.reminders.isMissed(reminder) ? 'Missed reminder' : 'Reminder'}: ${showReminder(reminder, now)}`}
+            {...lookOf(reminder)}
             onPress={() => editReminder(note, reminder)}
           />
         ))}

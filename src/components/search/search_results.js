@@ -47,7 +47,7 @@ function GroupHeading({folder}) {
 
 const CELLS = {folder: FolderResult, heading: GroupHeading, note: SearchResult};
 
-const itemsOf = ({matching_folders, groups, words}) => [
+const itemsOf = ({matching_folders, groups, words, has_reminder, root}) => [
   ...matching_folders.map(folder => ({
     kind: 'folder',
     id: `folder ${folder.id}`,
@@ -62,6 +62,7 @@ const itemsOf = ({matching_folders, groups, words}) => [
       note,
       words,
       color: folder.color,
+      due: has_reminder && root.reminders.nextDueIn(note.id),
     })),
   ]),
 ];

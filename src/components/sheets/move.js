@@ -1,12 +1,14 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
+import {View} from 'react-native';
 import {nameProblem} from '../../rules/names';
-import {counted} from '../../rules/words';
+import {counted, dotted} from '../../rules/words';
 import MovePreview from '../../stores/models/MovePreview';
-import {without} from '../../utils/lists';
+import layout from '../../theme/layout';
 import {useStore} from '../app_context';
 import MovePreviewCell from '../cells/move_preview';
 import Button from '../parts/button';
+import Chip from '../parts/chip';
 import {Loaded} from '../parts/empty_state';
 import {Group, Row} from '../parts/group';
 import {BoxedInput} from '../parts/input';
@@ -14,17 +16,21 @@ import {FolderTile} from './choose';
 import {useCheckedText} from './prompt';
 import Sheet, {useCloseSheet} from './sheet';
 
-/** Asks where to, shows what will become of each value, and answers with the folder. */
-export default observer(function MoveSheet({noteIds, fromId, needsPreview}) {
+/** Asks where to, shows what will become of each value, and answers `[folder, accepted]`. */
+export default observer(function MoveSheet({
+  noteIds,
+  destinations,
+  needsPreview,
+}) {
   const store = useStore();
   const close = useCloseSheet();
   const [{isNaming, folder, preview}, setStep] = useState({});
   const title = `Move ${counted(noteIds.length, 'note')} to`;
   const back = () => setStep({});
 
-  function showPreview(destination) {
+  function showPreview(destination, offers = []) {
     if (!needsPreview) {
-      close(destination);
+      close([destination, {[noteIds[0]]: offers}]);
       return;
     }
     const pages = store.spawn(MovePreview, {
@@ -46,10 +52,17 @@ export default observer(function MoveSheet({noteIds, fromId, needsPreview}) {
         subtitle="Writing, checklists, reminders and attachments move as they are. Retained values stay on the note."
         onBack={back}
         isTall={noteIds.length > 2}
-        footer={<Button title="Confirm" onPress={() => close(folder)} />}
+        footer={
+          <Button
+            title="Confirm"
+            onPress={() => close([folder, preview.accepted])}
+          />
+        }
         list={{
           data: preview.rows,
-          renderItem: ({item}) => <MovePreviewCell row={item} />,
+          renderItem: ({item}) => (
+            <MovePreviewCell row={item} preview={preview} />
+          ),
           onEndReached: () => preview.loadMore(),
           tabIndex: 0,
           ListFooterComponent: (
@@ -83,13 +96,26 @@ export default observer(function MoveSheet({noteIds, fromId, needsPreview}) {
           color="accent"
           onPress={() => setStep({isNaming: true})}
         />
-        {without(store.folders.all, fromId).map(other => (
-          <Row
-            key={other.id}
-            leading={<FolderTile folder={other} />}
-            title={other.name}
-            onPress={() => showPreview(other)}
-          />
+        {destinations.map(({folder: other, offers}) => (
+          <View key={other.id} style={layout.row}>
+            <Row
+              label={other.name}
+              leading={<FolderTile folder={other} />}
+              title={other.name}
+              detail={dotted(...offers.map(it => it.title))}
+              trailing={needsPreview ? undefined : false}
+              style={layout.fill}
+              onPress={() => showPreview(other)}
+            />
+            {!needsPreview && offers.length > 0 && (
+              <Chip
+                label={`Move to ${other.name} and use all`}
+                title="Use all"
+                selected
+                onPress={() => showPreview(other, offers)}
+              />
+            )}
+          </View>
         ))}
       </Group>
     </Sheet>

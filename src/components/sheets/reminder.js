@@ -34,7 +34,7 @@ export default function ReminderSheet({reminder}) {
   const [form, setForm] = useState(first);
   const [picking, setPicking] = useState(null);
   const [date, time] = form.local_at.split('T');
-  const problem = timeProblem(form.local_at, store.now());
+  const problem = timeProblem(form, store.now());
 
   function pick(moment) {
     const local_at =

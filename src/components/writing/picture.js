@@ -36,7 +36,25 @@ export default function Picture({fileName, style}) {
   );
 }
 
+export function Thumbnail({fileName}) {
+  const styles = useStyles();
+  const {notes} = useStore();
+  const {data: uri} = useAsync(
+    useCallback(() => notes.uriOf(fileName), [notes, fileName]),
+  );
+  return (
+    <Image
+      aria-hidden
+      testID="Thumbnail"
+      source={uri && {uri}}
+      resizeMethod="resize"
+      style={[styles.picture, styles.thumbnail]}
+    />
+  );
+}
+
 const useStyles = themed(colors => ({
   picture: {width: '100%', borderRadius: CORNER, backgroundColor: colors.well},
+  thumbnail: {width: 44, height: 44, borderRadius: 8},
   absent: {aspectRatio: 4 / 3, alignItems: 'center', justifyContent: 'center'},
 }));

@@ -15,6 +15,7 @@ export default [
     'backup_folder TEXT',
     "damage TEXT NOT NULL DEFAULT '[]'",
     "lost_files TEXT NOT NULL DEFAULT '[]'",
+    "undelivered_reminders TEXT NOT NULL DEFAULT '[]'",
     'notice_snoozed_at INTEGER',
     'last_seen_at INTEGER',
     'clock_jumped_at INTEGER',

@@ -1,14 +1,34 @@
 // The writing of a note is a ProseMirror document, held as plain JSON.
+import {isSame} from '../../utils/compare';
 import {spliced, sum} from '../../utils/lists';
 import {memoised} from '../../utils/memo';
+import {addressesIn} from '../addresses';
 import {characterCount, splitLines} from '../text';
 
 const TEXT_BLOCKS = ['paragraph', 'heading'];
 
+function linkedRuns(text) {
+  const runs = [];
+  let done = 0;
+  for (const {start, end, href} of addressesIn(text)) {
+    runs.push(
+      {type: 'text', text: text.slice(done, start)},
+      {
+        type: 'text',
+        text: text.slice(start, end),
+        marks: [{type: 'link', attrs: {href}}],
+      },
+    );
+    done = end;
+  }
+  return [...runs, {type: 'text', text: text.slice(done)}].filter(
+    run => run.text,
+  );
+}
+
+/** Addresses in the text become links. */
 export const paragraph = text =>
-  text
-    ? {type: 'paragraph', content: [{type: 'text', text}]}
-    : {type: 'paragraph'};
+  text ? {type: 'paragraph', content: linkedRuns(text)} : {type: 'paragraph'};
 
 export const documentFromText = text => ({
   type: 'doc',
@@ -43,11 +63,14 @@ export function blockAt({content}, offset) {
   return {index, starts};
 }
 
+/** Whether its plain text says all that there is. */
 export const isUnformatted = ({content}) =>
   content.every(
     block =>
       block.type === 'paragraph' &&
-      (block.content ?? []).every(it => it.text && !it.marks),
+      (block.content ?? []).every(
+        it => it.text && (!it.marks || isSame([it], linkedRuns(it.text))),
+      ),
   );
 
 export const writingLength = ({content}) =>

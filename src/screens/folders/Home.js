@@ -14,7 +14,8 @@ import Screen from '../../components/shell/screen';
 import {MARGIN} from '../../theme/tokens';
 
 export default function HomeScreen({navigation}) {
-  const {notes, saved_views} = useStore();
+  const {notes, overview, saved_views} = useStore();
+  useLibraryRefresh(overview.refresh);
   useLibraryRefresh(saved_views.refresh);
   const screens = useScreens();
   return (

@@ -11,9 +11,9 @@ function NoteScreen({note, route}) {
   useLibraryRefresh(note.refreshLinks);
   useLayoutEffect(() => note.dropBlankLines, [note]);
   useLeaveWhen(note.deleted_at !== null);
-  const {query, start} = route.params;
+  const {query, start, suggests} = route.params;
   useLayoutEffect(() => note.showMatchesOf(query ?? null), [note, query]);
-  return <NoteEditor note={note} start={start} />;
+  return <NoteEditor note={note} start={start} suggests={suggests} />;
 }
 
 export default withNote(observer(NoteScreen));

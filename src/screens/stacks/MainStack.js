@@ -8,9 +8,11 @@ import {FONTS} from '../../theme/tokens';
 import FolderScreen from '../folders/Folder';
 import FolderEditorScreen from '../folders/FolderEditor';
 import HomeScreen from '../folders/Home';
+import AllNotesScreen from '../notes/AllNotes';
 import HistoryScreen from '../notes/History';
 import NoteScreen from '../notes/Note';
 import QuickNoteScreen from '../notes/QuickNote';
+import UpcomingScreen from '../notes/Upcoming';
 import SearchScreen from '../search/Search';
 import BackupScreen from '../settings/Backup';
 import BackupsScreen from '../settings/Backups';
@@ -81,6 +83,12 @@ export default function MainStack({isReadable}) {
             getId={byId}
             options={noteOptions}
           />
+          <Stack.Screen
+            name="AllNotes"
+            component={AllNotesScreen}
+            options={{title: 'All notes'}}
+          />
+          <Stack.Screen name="Upcoming" component={UpcomingScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen
             name="Search"

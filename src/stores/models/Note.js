@@ -15,6 +15,7 @@ import NoteChecklists from './NoteChecklists';
 import NoteFind from './NoteFind';
 import NoteLinks from './NoteLinks';
 import NoteSaving from './NoteSaving';
+import NoteSuggestions from './NoteSuggestions';
 import NoteTags from './NoteTags';
 import NoteUndo from './NoteUndo';
 import NoteValues from './NoteValues';
@@ -30,7 +31,9 @@ export default types
     NoteLinks,
     NoteAttachments,
     NoteWriting,
+    NoteSuggestions,
     NoteTags,
+
     NoteUndo,
     NoteFind,
   )
@@ -113,7 +116,7 @@ export default types
 
       /** Adds a reminder, in place of the one whose id is given. */
       setReminder: flow(function* ({local_at, repeat}, replacedId) {
-        const problem = timeProblem(local_at, self.now());
+        const problem = timeProblem({local_at, repeat}, self.now());
         if (problem) {
           throw new Refusal(problem);
         }

@@ -138,11 +138,14 @@ export default types
 
       attachPhotos: flow(function* (options) {
         try {
-          yield attach(pickers.pickPhotos, options);
+          yield attach(
+            options?.withCamera ? pickers.takePhoto : pickers.pickPhotos,
+            options,
+          );
         } catch (error) {
           if (error.code === 'permission') {
             self.root.toasts.show({
-              message: 'Sheaf is not allowed to open your photos',
+              message: `Sheaf is not allowed to ${options?.withCamera ? 'use the camera' : 'open your photos'}`,
               action: {
                 label: 'Choose a file',
                 run: () =>

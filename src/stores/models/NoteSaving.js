@@ -141,11 +141,11 @@ export default Store.named('NoteSaving')
         const changed = Object.keys(parts).filter(
           part => parts[part] !== self[part],
         );
-        if (
-          is_undoable &&
-          changed.length > 0 &&
-          !changed.includes('reminders')
-        ) {
+        // An earlier step would bring back the reminders of its own time.
+        if (!is_undoable && changed.includes('reminders')) {
+          self.dropFromSteps('reminders');
+        }
+        if (is_undoable && changed.length > 0) {
           self.recordStep(pick(self, changed), pick(parts, changed));
         }
         Object.assign(self, parts);

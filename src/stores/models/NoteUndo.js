@@ -102,6 +102,23 @@ export default types
         self.redo_steps = self.can_redo ? [] : self.redo_steps;
       },
 
+      dropFromSteps(part) {
+        const drop = parts =>
+          pick(
+            parts,
+            Object.keys(parts).filter(key => key !== part),
+          );
+        for (const list of ['undo_steps', 'redo_steps']) {
+          self[list] = self[list]
+            .map(step => ({
+              ...step,
+              before: drop(step.before),
+              after: drop(step.after),
+            }))
+            .filter(step => Object.keys(step.before).length > 0);
+        }
+      },
+
       /** Makes whatever `edit` changes a single step of its own. */
       asOneStep(edit) {
         const earlier = (self.undo_steps = sealed(self.undo_steps));

@@ -72,7 +72,11 @@ export default Store.named('ShortcutActions')
       } finally {
         notes.close(note);
       }
-      return {saved: note.whenSaved().then(() => ui.showNote(note.id))};
+      return {
+        saved: note
+          .whenSaved()
+          .then(() => ui.showNote(note.id, {suggests: note.is_new})),
+      };
     }
 
     function startQuickNote(folder) {

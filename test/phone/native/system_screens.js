@@ -95,6 +95,8 @@ export default function systemScreens(phone, runtime) {
       },
     },
     ImagePicker: {
+      launchCamera: (options, reply) =>
+        reply(runtime.copyIn({assets: phone.picked.splice(0).map(photo)})),
       launchImageLibrary: (options, reply) =>
         reply(
           runtime.copyIn(
