@@ -16,7 +16,11 @@ export const hasTag = tag =>
 
 export const HAS_REMINDER = filter('reminders', raw("state = 'scheduled'"));
 
-export const HAS_ITEMS = filter('notes', raw('item_count > 0'), 'id');
+export const HAS_LIST = filter(
+  'notes',
+  raw('item_count + has_bullets > 0'),
+  'id',
+);
 
 export const HAS_UNCHECKED = filter(
   'notes',

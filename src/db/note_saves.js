@@ -5,7 +5,7 @@ import {pick} from '../utils/lists';
 import {adoptInbox, ensureDefaultFolder, isLiveFolder} from './folders';
 import {targetsLeadingTo} from './note_links';
 import {insertNotes, readNote, updateNotes} from './notes';
-import {indexEditedNotes} from './search_index';
+import {indexEditedNotes, indexLinksTo} from './search_index';
 import {trashNotes} from './trash';
 import {placeAndStoreFields} from './values';
 import {listVersions, takeVersions, takeVersionsBefore} from './versions';
@@ -55,6 +55,7 @@ export async function saveNote(sql, note, {parts, is_edit, sitting}, now) {
   await updateNotes(sql, [next], [...new Set(changed)], now);
   if (hasNewContent) {
     await indexEditedNotes(sql, [note.id], {is_newest: is_edit});
+    await indexLinksTo(sql, stored, next);
   }
   return {note: next, sitting};
 }
@@ -95,5 +96,6 @@ export async function restoreVersion(sql, noteId, content, now) {
   });
   await updateNotes(sql, [restored], CONTENT_PARTS, now);
   await indexEditedNotes(sql, [noteId]);
+  await indexLinksTo(sql, stored, restored);
   return pick(stored, CONTENT_PARTS);
 }

@@ -1,5 +1,6 @@
 // Reads and writes whole notes, across the tables that hold their parts.
 import {checkFitsInBackup} from '../rules/backup_format';
+import {hasBullets} from '../rules/checklists/from_writing';
 import {progressOf} from '../rules/checklists/rows';
 import {linkedNoteIds} from '../rules/checklists/sources';
 import {withCleanBody} from '../rules/writing/clean';
@@ -35,7 +36,10 @@ const PART_TABLES = {
       ),
   },
   checklists: {
-    checklists: blocks => inOrder(blocks.map(({lines, ...block}) => block)),
+    checklists: blocks =>
+      inOrder(
+        blocks.map(({lines, ...block}) => ({hides_ticked: false, ...block})),
+      ),
     checklist_lines: blocks =>
       inOrder(
         blocks.flatMap(({id, lines}) =>
@@ -59,6 +63,7 @@ function noteRow(note) {
     label,
     label_key: naturalKey(label),
     excerpt,
+    has_bullets: hasBullets(note),
     item_count: total,
     ticked_count: ticked,
   };

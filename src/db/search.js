@@ -1,7 +1,7 @@
 import {wordsBeyond} from '../rules/search';
 import {groupBy, idsOf, sum} from '../utils/lists';
 import {
-  HAS_ITEMS,
+  HAS_LIST,
   HAS_REMINDER,
   HAS_UNCHECKED,
   fewCandidates,
@@ -105,7 +105,7 @@ export async function readSearchPage(sql, request, cursor, limit) {
     tag && hasTag(tag),
     request.has_reminder && HAS_REMINDER,
     request.has_unchecked && HAS_UNCHECKED,
-    request.has_items && HAS_ITEMS,
+    request.has_list && HAS_LIST,
   ].filter(Boolean);
   const search = {
     ...request,

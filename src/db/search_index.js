@@ -1,8 +1,9 @@
 // Keeps the folded text that search reads in step with the stored notes.
+import {labelOf} from '../rules/notes';
 import {indexEntry} from '../rules/search';
 import {SEQUENCE_GAP, planSequenceNumbers} from '../rules/sequence_numbers';
 import {idsOf} from '../utils/lists';
-import {BATCH_SIZE, inPages} from './batches';
+import {BATCH_SIZE, inBatches, inPages} from './batches';
 import {insertRows, oneOf, raw} from './statements';
 import {withTrigramsRebuilt} from './trigrams';
 
@@ -10,10 +11,11 @@ const LIVE_FOLDER = raw('iif(n.deleted_at IS NULL, n.folder_id, NULL)');
 
 /** What search needs of each note. */
 export const readSearchable = (sql, ids) => sql`
-  SELECT n.id, s.seq, n.folder_id, label, excerpt, tags, plain_text AS writing,
+  SELECT n.id, s.seq, n.folder_id, label, excerpt, item_count, tags, plain_text AS writing,
     concat_ws(char(10),
       (SELECT group_concat(title, char(10)) FROM checklists WHERE note_id = n.id),
-      (SELECT group_concat(text, char(10)) FROM checklist_lines WHERE note_id = n.id)
+      (SELECT group_concat(coalesce((SELECT label FROM notes WHERE id = linked_note_id), text), char(10))
+        FROM checklist_lines WHERE note_id = n.id)
     ) AS checklist_text,
     (SELECT json_group_array(json_object(
         'name', f.name, 'type', f.type, 'currency', v.currency,
@@ -51,6 +53,18 @@ export async function indexEditedNotes(sql, ids, {is_newest = true} = {}) {
         n.id, ${LIVE_FOLDER} FROM json_each(${ids}) CROSS JOIN notes n ON n.id = value`;
   }
   await indexNotes(sql, ids);
+}
+
+/** A checklist is found by the present name of each note that it links to. */
+export async function indexLinksTo(sql, before, after) {
+  if (labelOf(before) !== labelOf(after)) {
+    await inBatches(
+      idsOf(
+        await sql`SELECT note_id AS id FROM note_links WHERE target_id = ${after.id}`,
+      ),
+      ids => indexNotes(sql, ids),
+    );
+  }
 }
 
 /** Indexes the notes that are not yet, each in its place by `updated_at`. */

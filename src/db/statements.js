@@ -26,6 +26,7 @@ const BOOLEAN_COLUMNS = [
   'checked',
   'folded',
   'has_reminder',
+  'hides_ticked',
   'inline',
   'merges',
   'pinned',

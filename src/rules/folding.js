@@ -2,7 +2,10 @@ const NOT_ASCII = /[\u0080-\uffff]/;
 // Marks that people leave out when typing. Japanese voicing marks and Indic
 // vowel signs make a different letter, so they stay.
 const ACCENTS =
-  /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u1ab0-\u1aff\u1dc0-\u1dff\ufe00-\ufe0f\u00ad]/g;
+  /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u1ab0-\u1aff\u1dc0-\u1dff\ufe00-\ufe0f\u00ad\u0640\u200b-\u200f\u2060\ufeff]/g;
+// Normalising is quadratic in the length of a run of marks, and no word has this many.
+const STACKED_MARKS = /(\p{M}{30})\p{M}+/gu;
+
 const PLAIN_FORMS = {
   ß: 'ss',
   æ: 'ae',
@@ -22,6 +25,14 @@ const PLAIN_FORMS = {
   '”': '"',
   '„': '"',
   '‐': '-',
+  '‒': '-',
+  '–': '-',
+  '—': '-',
+  '−': '-',
+  // Persian keyboards have their own forms of two Arabic letters.
+  '\u06cc': '\u064a',
+  '\u0649': '\u064a',
+  '\u06a9': '\u0643',
 };
 const HAS_PLAIN_FORM = new RegExp(
   `[${Object.keys(PLAIN_FORMS).join('')}]`,
@@ -36,6 +47,7 @@ export function fold(text) {
     return text.toLowerCase();
   }
   return text
+    .replace(STACKED_MARKS, '$1')
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')

@@ -1,6 +1,7 @@
 import {newId} from '../utils/ids';
 
 import {newChecklist} from './checklists/lines';
+import {layOut, textOf} from './checklists/rows';
 import {INGREDIENTS} from './checklists/sources';
 import {cleanDocument} from './writing/clean';
 import {EMPTY_DOCUMENT, imagesIn, plainText} from './writing/document';
@@ -8,6 +9,7 @@ import {cut, isBlank, tidy} from './text';
 
 const LABEL_LENGTH = 120;
 const EXCERPT_LENGTH = 160;
+const ROWS_DESCRIBED = 60;
 
 export const startingChecklists = folder =>
   folder?.starts_with_ingredients ? [newChecklist(INGREDIENTS)] : [];
@@ -46,14 +48,20 @@ export const hasContent = note =>
 export function describeNote(note) {
   const writing = plainText(note.body);
   const text = isBlank(writing)
-    ? linesOf(note)
-        .map(line => line.text)
+    ? note.checklists
+        .flatMap(block =>
+          layOut(block).rows.slice(0, ROWS_DESCRIBED).map(textOf),
+        )
         .join('\n')
     : writing;
   const lines = cut(text.trimStart(), 0, 1000)
     .split('\n')
     .map(tidy)
     .filter(Boolean);
+  // A list keeps its name when more of its first item is added.
+  if (isBlank(writing) && isBlank(note.title) && lines.length > 0) {
+    lines[0] = tidy(linesOf(note).find(line => !isBlank(line.text)).text);
+  }
   const label =
     tidy(note.title) ||
     cut(

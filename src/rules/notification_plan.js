@@ -1,4 +1,4 @@
-import {byId} from '../utils/lists';
+import {byId, groupBy} from '../utils/lists';
 import {DAY} from './dates';
 import {nextOccurrence, occurrence, occurrencesAfter} from './repeats';
 
@@ -63,7 +63,13 @@ function isRunningLate({id}, reminders, now) {
 /** What to cancel and what to schedule, so that `pending` matches reminders. */
 export function planNotifications(reminders, pending, now, {limit, repeats}) {
   const late = pending.filter(it => isRunningLate(it, reminders, now));
-  const wanted = nearest(reminders, now, limit - late.length, repeats);
+  // Two reminders of one note at one moment make one notification.
+  const wanted = [
+    ...groupBy(
+      nearest(reminders, now, limit - late.length, repeats),
+      it => `${it.note_id} ${it.at} ${it.repeat}`,
+    ).values(),
+  ].map(([first]) => first);
   const [kept, held] = [byId([...late, ...wanted]), byId(pending)];
   return {
     cancel: pending.filter(({id}) => !kept.has(id)),

@@ -3,7 +3,7 @@ import {nameBefore} from './cards';
 import {fromCalendarDate, showDay, showMoment} from './dates';
 import {showValue, typeOf} from './field_types';
 import {linesOf} from './notes';
-import {placeValues, withValue} from './placing';
+import {liveValue, placeValues, withValue} from './placing';
 import {fromLocalTime} from './repeats';
 import {nameKey} from './text';
 import {counted, shortened} from './words';
@@ -36,23 +36,28 @@ export const withOfferedValues = (values, offers) =>
     values,
   );
 
-/** What a suggestion, and checklist `items`, have that the note does not. */
+/** What a suggestion has that the note does not. What the user has set by hand stands. */
 export function offersFor(
   note,
-  {folder, values, tags, reminder_at},
-  items,
+  {folder, values, tags, reminder_at, items},
+  accepted,
   context,
 ) {
+  const had =
+    linesOf(note).length > 0
+      ? [...linesOf(note), ...accepted.flatMap(it => it.items ?? [])]
+      : [];
   const newItems = items.filter(
-    item => !linesOf(note).some(line => line.text === item.text),
+    item => !had.some(line => line.text === item.text),
   );
+  const placed = placeValues(note.values, folder.fields);
+  const isFree = ({key, value}) =>
+    !liveValue(placed, value.field) ||
+    accepted.some(
+      it => it.key === key && withOfferedValues(placed, [it]) === placed,
+    );
   return [
-    ...valueOffers(
-      values,
-      placeValues(note.values, folder.fields),
-      folder.fields,
-      context,
-    ),
+    ...valueOffers(values, placed, folder.fields, context).filter(isFree),
     ...tags
       .filter(tag => !note.tags.some(it => nameKey(it) === nameKey(tag)))
       .map(tag => ({key: `#${tag}`, icon: 'hash', title: tag, tag})),

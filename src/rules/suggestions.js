@@ -109,11 +109,17 @@ export function suggestForFolders(text, folders, context) {
     .sort((a, b) => b.fit - a.fit);
 }
 
-/** Of `suggestForFolders`, the current folder's, unless another clearly fits better. */
-export function bestSuggestion(all, current) {
+/**
+ * Of `suggestForFolders`, the current folder's, unless another clearly fits better.
+ * Each of `tieBreakers` is a list of folder ids, to choose among equals.
+ */
+export function bestSuggestion(all, current, tieBreakers) {
   const own = all.find(it => it.folder.id === current.id);
-  const [best, second] = all;
-  return best.fit - own.fit >= CLEAR_FIT && best.fit - second.fit >= 1
-    ? best
-    : own;
+  const best = all.filter(
+    it => it.fit - own.fit >= CLEAR_FIT && all[0].fit - it.fit < 1,
+  );
+  const narrowed = tieBreakers.map(ids =>
+    best.filter(it => ids.includes(it.folder.id)),
+  );
+  return [best, ...narrowed].find(it => it.length === 1)?.[0] ?? own;
 }

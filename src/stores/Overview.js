@@ -32,6 +32,7 @@ export default Store.named('Overview')
     ),
 
     read: flow(function* (sql) {
+      yield self.root.reminders.readActive(sql);
       const parts = {
         recent: yield readRows(sql, idsOf(yield readLatest(sql, RECENT_NOTES))),
         titles: yield readLatestTitles(sql),

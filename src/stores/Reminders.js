@@ -82,12 +82,19 @@ export default Store.named('Reminders')
         return syncInTurn();
       },
 
+      readActive: flow(function* (sql) {
+        const active = yield readActiveReminders(
+          sql,
+          toLocalTime(self.now() - DAY),
+        );
+        self.active = isSame(active, self.active) ? self.active : active;
+        return active;
+      }),
+
       syncOnce: flow(function* () {
         clearTimeout(retryTimer);
         const now = self.now();
-        const reminders = yield self.root.library.read(sql =>
-          readActiveReminders(sql, toLocalTime(now - DAY)),
-        );
+        const reminders = yield self.root.library.read(self.readActive);
         const isPermitted = yield scheduler.hasPermission();
         const areToCome = reminders.some(
           it => nextOccurrence(it, now) !== null,
@@ -95,7 +102,7 @@ export default Store.named('Reminders')
         self.are_blocked = areToCome && !isPermitted;
         self.may_be_late = areToCome && !(yield scheduler.isPunctual());
         self.synced_at = now;
-        self.active = reminders;
+
         const {cancel, schedule} = planNotifications(
           isPermitted ? reminders : [],
           yield scheduler.pending(),

@@ -20,6 +20,9 @@ export default Store.named('Shortcuts').actions(self => {
     const link = readAppLink(url);
     yield when(() => jobs.running === 0);
     if (link.id && (yield library.read(sql => wasHandled(sql, link.id)))) {
+      if (!trusted) {
+        self.root.toasts.show({message: 'That link has already been answered'});
+      }
       return undefined;
     }
     diagnostics.record({name: 'shortcut_run'});

@@ -9,7 +9,11 @@ import {flow} from './flow';
 export default Store.named('Suggestions').actions(self => ({
   /** What a note's words could fill in each folder, the best fit first. */
   rankFolders: flow(function* (sql, note, folders, now) {
-    const text = `${note.title}\n${plainText(note.body).slice(0, 2 * CHARACTERS_READ)}`;
+    const writing = plainText(note.body).slice(0, 2 * CHARACTERS_READ);
+    // A title made from the line's own words says nothing new.
+    const text = note.title.split(' ').every(word => writing.includes(word))
+      ? writing
+      : `${note.title}\n${writing}`;
     const known = yield readKnownTexts(
       sql,
       folders.flatMap(it => it.fields),

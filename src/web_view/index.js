@@ -166,8 +166,14 @@ function select({start, end}) {
   const {doc, selection} = editor.state;
   // The nearest place that can hold the caret.
   const near = position =>
-    selection.constructor.near(doc.resolve(position), -1).to;
-  editor.commands.setTextSelection({from: near(from), to: near(to)});
+    [-1, 1]
+      .map(way =>
+        selection.constructor.findFrom(doc.resolve(position), way, true),
+      )
+      .find(Boolean)?.to;
+  if (near(from)) {
+    editor.commands.setTextSelection({from: near(from), to: near(to)});
+  }
 }
 
 window.sheaf = {

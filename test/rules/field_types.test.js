@@ -79,7 +79,7 @@ describe('money', () => {
     ['12.345', /EUR has 2/],
     ['¥1.5', /JPY has no/],
     ['12x', /amount/],
-    ['50 kr', /amount/],
+    ['50 kr', /which currency/],
     ['12€50', /amount/],
   ])('%j is refused, never rounded or guessed', (text, problem) =>
     expect(read('currency', text).problem).toMatch(problem),

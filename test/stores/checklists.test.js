@@ -136,7 +136,7 @@ describe('merging', () => {
       'milk 2',
       'salt [manual]',
       'eggs 3 [manual]',
-      '3 oz ham',
+      'ham 3 oz',
       'ham 5 g',
       'Deli',
       ' 2 oz ham',
@@ -166,7 +166,7 @@ describe('merging', () => {
     });
     list('tea');
     await link(id);
-    expect(rows()).toEqual(['tea', '2 eggs [Preheat]']);
+    expect(rows()).toEqual(['tea', 'eggs 2 [Preheat]']);
   });
 
   test('a changed recipe offers Update, which unticks only what rose; a deleted one leaves its lines', async () => {
@@ -182,7 +182,7 @@ describe('merging', () => {
     await note.refreshLinks();
     expect([note.isOutOfDate(block().sources[0]), rows()[1]]).toEqual([
       true,
-      'x 2 eggs [X]',
+      'x eggs 2 [X]',
     ]);
     await link(id);
     await phone.store.trash.deleteNotes([id]);

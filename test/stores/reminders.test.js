@@ -1,5 +1,9 @@
 import {DAY, MINUTE} from '../../src/rules/dates';
-import {toLocalTime} from '../../src/rules/repeats';
+import {
+  occurrencesAfter,
+  showReminder,
+  toLocalTime,
+} from '../../src/rules/repeats';
 import {ANDROID, IOS} from '../stand_ins/memory_scheduler';
 import {launchedPhone} from '../support/phone';
 import {
@@ -154,3 +158,38 @@ test.each([ANDROID, IOS])(
     expect(await pending()).toEqual(from(0));
   },
 );
+
+test('a repeat may start at a time that has passed, once, and not in the year 9999', async () => {
+  const own = await launchedPhone();
+  const note = own.store.notes.create();
+  const daily = {local_at: '2027-01-08T08:00', repeat: 'daily'};
+  await note.setReminder(daily);
+  await note.setReminder(daily);
+  expect(note.reminders.map(it => showReminder(it, own.store.now()))).toEqual([
+    'Tomorrow, 08:00 · Daily',
+  ]);
+  await expect(
+    note.setReminder({local_at: '9999-12-01T09:00', repeat: 'monthly'}),
+  ).rejects.toThrow('100 years');
+  expect(
+    occurrencesAfter(
+      {local_at: '9999-12-01T09:00', repeat: 'monthly'},
+      own.store.now(),
+      50,
+    ),
+  ).toHaveLength(1);
+});
+
+test('a reminder that comes due without permission stays missed', async () => {
+  const own = await launchedPhone();
+  own.scheduler.is_permitted = false;
+  await own.store.notes
+    .create()
+    .setReminder({local_at: '2027-01-09T08:00', repeat: 'none'});
+  own.passTime(3 * DAY);
+  own.scheduler.is_permitted = true;
+  await own.launch();
+  await own.store.reminders.sync();
+  await own.store.reminders.sync();
+  expect(own.store.overview.upcoming).toMatchObject([{day: 'Missed'}]);
+});

@@ -7,7 +7,7 @@ import FindMark from '../notes/find_mark';
 import NoteInput from '../notes/note_input';
 import MoreMenu from '../parts/more_menu';
 import Txt from '../parts/txt';
-import {addNoteLink} from './linking';
+import {addLinkedIngredients, addNoteLink} from './linking';
 
 export default memo(function ChecklistHeader({
   note,
@@ -19,6 +19,12 @@ export default memo(function ChecklistHeader({
 }) {
   const styles = useStyles();
   const actions = [
+    !merges &&
+      total > 0 && {
+        title: 'Add linked ingredients',
+        symbol: 'link',
+        run: () => addLinkedIngredients(note, blockId),
+      },
     {
       title: 'Link to a note',
       symbol: 'doc.text',

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {memo} from 'react';
-import {Text, View} from 'react-native';
+import {Pressable, Text, View} from 'react-native';
 import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import {FONTS, TOUCH} from '../../theme/tokens';
@@ -60,7 +60,17 @@ const NoteLink = observer(({note, line, style}) => {
   );
 });
 
-function Words({note, line, name, amount, label, isTyped, typingAt, style}) {
+function Words({
+  note,
+  line,
+  name,
+  amount,
+  label,
+  isTyped,
+  ticksAnywhere,
+  typingAt,
+  style,
+}) {
   const styles = useStyles();
   if (isTyped) {
     return (
@@ -70,16 +80,32 @@ function Words({note, line, name, amount, label, isTyped, typingAt, style}) {
   if (line.linked_note_id) {
     return <NoteLink note={note} line={line} style={style} />;
   }
+  const open = () => showDetails(note, line);
+  // The tick box and the button beside it say the same to a screen reader.
   return (
-    <Touchable onPress={() => showDetails(note, line)} style={styles.words}>
-      <Txt style={style}>
-        {name}
-        {amount !== '' && <Text style={styles.strong}>{` ${amount}`}</Text>}
-      </Txt>
-      <Txt face="tiny" color="soft" lines={2}>
-        {label}
-      </Txt>
-    </Touchable>
+    <>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={ticksAnywhere ? () => note.toggleRow(line.id) : open}
+        onLongPress={open}
+        style={styles.words}>
+        <Txt style={style}>
+          {name}
+          {amount !== '' && <Text style={styles.strong}>{` ${amount}`}</Text>}
+        </Txt>
+        {label !== '' && (
+          <Txt face="tiny" color="soft">
+            {label}
+          </Txt>
+        )}
+      </Pressable>
+      <FieldButton
+        label={`Options for ${name} ${amount}`.trim()}
+        icon="more"
+        onPress={open}
+      />
+    </>
   );
 }
 

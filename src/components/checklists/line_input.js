@@ -3,7 +3,6 @@ import {Platform, StyleSheet} from 'react-native';
 import NoteInput from '../notes/note_input';
 
 const MOMENT_MS = 150;
-const AT_START = {start: 0, end: 0};
 
 /** Returns a function that says whether `value` has only just changed. */
 function useJustChanged(value) {
@@ -56,11 +55,12 @@ export default function LineInput({note, line, typingAt, style}) {
     if (
       event.nativeEvent.key === 'Backspace' &&
       hasCursor() &&
-      note.rowOf(line.id).row.line.text === '' &&
+      (note.rowOf(line.id).row.line.text === '' ||
+        (event.target.selectionEnd ?? selection.current?.end) === 0) &&
       !isEcho
     ) {
       event.preventDefault();
-      note.removeRow(line.id);
+      note.joinUp(line.id);
     }
   }
 
@@ -76,7 +76,13 @@ export default function LineInput({note, line, typingAt, style}) {
         editedAt.current = Date.now();
         note.typeLine(line.id, text);
       }}
-      initialSelection={isTyping && note.types_at_start && AT_START}
+      initialSelection={
+        isTyping &&
+        note.typing_caret !== null && {
+          start: note.typing_caret,
+          end: note.typing_caret,
+        }
+      }
       onSelect={range => (selection.current = range)}
       submitBehavior="submit"
       onSubmitEditing={breakLine}

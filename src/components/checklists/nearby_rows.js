@@ -2,7 +2,11 @@ import {reaction} from 'mobx';
 import {observer} from 'mobx-react';
 import {useCallback, useContext, useEffect, useRef, useState} from 'react';
 import {View, useWindowDimensions} from 'react-native';
-import {sourceLabel, wordsOf} from '../../rules/checklists/rows';
+import {
+  linesBeyondTotal,
+  sourceLabel,
+  wordsOf,
+} from '../../rules/checklists/rows';
 import {idsOf} from '../../utils/lists';
 import {ScrollAreaContext} from '../parts/scroll_area';
 import ChecklistRow, {ROW_HEIGHT} from './checklist_row';
@@ -35,6 +39,7 @@ export default observer(function NearbyRows({note, rows, sources}) {
     [area, trackScroll],
   );
 
+  const isEditing = rows.some(row => row.id === note.typing_line_id);
   const drawn = [];
   let top = 0;
   let gap = 0;
@@ -61,10 +66,13 @@ export default observer(function NearbyRows({note, rows, sources}) {
         line={row.line}
         name={name}
         amount={amount}
-        label={sourceLabel(row, sources)}
+        label={[...linesBeyondTotal(row), sourceLabel(row, sources)]
+          .filter(Boolean)
+          .join('\n')}
+        ticksAnywhere={row.merges}
         checked={row.checked}
         progress={row.is_group ? `${row.ticked}/${row.total}` : null}
-        isTyped={row.is_typed}
+        isTyped={row.is_typed && (isEditing || row.is_group || !row.merges)}
         typingAt={isTyping ? rows.indexOf(row) : null}
         gapAbove={gap}
         partIds={idsOf(row.parts).join(' ')}

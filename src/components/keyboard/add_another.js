@@ -7,8 +7,10 @@ export default observer(function AddAnother({note, screen}) {
   const navigation = useNavigation();
   const {notes} = note.root;
 
-  async function addAnother() {
-    if ((await note.saveWithInitialText()) && navigation.isFocused()) {
+  // It does not wait for the save, or the next keys would go into this note.
+  function addAnother() {
+    note.saveWithInitialText();
+    if (note.status !== 'failed' && navigation.isFocused()) {
       const next = notes.create(note.folder);
       navigation.replace(screen, {id: next.id, start: 'title', expanded: true});
       notes.closeOnceShared(next);

@@ -44,17 +44,17 @@ const ChecklistToolbar = ({note}) => (
         />
       ))}
       <Tool
+        label="Turn into a note"
+        icon="note"
+        onPress={() => note.turnIntoNote(note.typing_line_id)}
+      />
+      <Tool
         label="Delete item"
         icon="trash"
         onPress={() => note.removeRow(note.typing_line_id)}
       />
-      <Tool
-        label="Done"
-        icon="check"
-        color="accent"
-        onPress={Keyboard.dismiss}
-      />
     </ScrollingTools>
+    <Tool label="Done" icon="check" color="accent" onPress={Keyboard.dismiss} />
   </Toolbar>
 );
 

@@ -52,6 +52,7 @@ export {default as link} from 'lucide-react-native/icons/link';
 export {default as linked} from 'lucide-react-native/icons/link-2';
 export {default as lock} from 'lucide-react-native/icons/lock';
 export {default as mic} from 'lucide-react-native/icons/mic';
+export {default as minus} from 'lucide-react-native/icons/minus';
 export {default as more} from 'lucide-react-native/icons/ellipsis';
 export {default as move} from 'lucide-react-native/icons/folder-input';
 export {default as music} from 'lucide-react-native/icons/music';

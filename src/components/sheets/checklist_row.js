@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {MANUAL, textOf} from '../../rules/checklists/rows';
+import {MANUAL, wordsOf} from '../../rules/checklists/rows';
 import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
 import {TOUCH} from '../../theme/tokens';
@@ -61,9 +61,7 @@ export default function ChecklistRowSheet({note, lineId}) {
     </View>
   );
   return (
-    <Sheet
-      title={row.parts.length > 1 ? row.line.name : textOf(row)}
-      footer={footer}>
+    <Sheet title={wordsOf(row)[0]} footer={footer}>
       <View style={layout.stack}>
         {!row.line.linked_note_id && (
           <Parts
@@ -73,6 +71,12 @@ export default function ChecklistRowSheet({note, lineId}) {
           />
         )}
         <View style={layout.wrap}>
+          {row.is_typed && (
+            <Chip
+              title="Turn into a note"
+              onPress={() => close(() => note.turnIntoNote(lineId))}
+            />
+          )}
           {ROW_MOVES.map(({direction, label}) => (
             <Chip
               key={direction}

@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {useEffect, useState} from 'react';
 import {counted, dotted} from '../../rules/words';
 import Search from '../../stores/models/Search';
-import {chunk, idsOf, without} from '../../utils/lists';
+import {chunk, idsOf, withItem, without} from '../../utils/lists';
 import {useStore} from '../app_context';
 import useModel from '../hooks/use_model';
 import Button from '../parts/button';
@@ -11,6 +11,7 @@ import {GroupItem, Row} from '../parts/group';
 import {SearchInput} from '../parts/input';
 import TickBox from '../parts/tick_box';
 import {FolderTile, NoMatches} from './choose';
+import {confirm} from './questions';
 import Sheet, {useCloseSheet} from './sheet';
 
 /** Answers with notes: one, or with `picksRecipes`, any that have a checklist. */
@@ -19,9 +20,9 @@ export default observer(function NotePickerSheet({
   picksRecipes = false,
   hiddenIds = [],
 }) {
-  const {folders} = useStore();
+  const {folders, notes: openNotes, toasts} = useStore();
   const close = useCloseSheet();
-  const search = useModel(Search, {lists_all: true, has_items: picksRecipes});
+  const search = useModel(Search, {lists_all: true, has_list: picksRecipes});
   const [picked, setPicked] = useState([]);
   useEffect(() => {
     search.refresh();
@@ -32,6 +33,28 @@ export default observer(function NotePickerSheet({
     .flatMap(page => page.sort((a, b) => leads(b) - leads(a)))
     .filter(note => !hiddenIds.includes(note.id));
 
+  const hasOnlyBullets = note => picksRecipes && note.item_count === 0;
+
+  async function pick(note) {
+    const question = {
+      title: `Make a checklist in ${note.label}?`,
+      message:
+        'Only a checklist can be linked, and this note has bullets. Its bulleted lists would become checklists.',
+      action: 'Make a checklist',
+    };
+    const canLink =
+      !hasOnlyBullets(note) ||
+      ((await confirm(question, {nested: true})) &&
+        (await toasts.attempt('The note was not changed', () =>
+          openNotes
+            .edit(note.id, it => it.makeBulletsChecklists())
+            .then(search.refresh),
+        )));
+    if (canLink) {
+      setPicked(others => withItem(others, note));
+    }
+  }
+
   function renderItem({item: note, index}) {
     const folder = folders.get(note.folder_id);
     const isPicked = idsOf(picked).includes(note.id);
@@ -40,14 +63,19 @@ export default observer(function NotePickerSheet({
       'aria-checked': isPicked,
       trailing: <TickBox checked={isPicked} />,
       onPress: () =>
-        setPicked(isPicked ? without(picked, note.id) : [...picked, note]),
+        isPicked ? setPicked(without(picked, note.id)) : pick(note),
     };
     return (
       <GroupItem index={index} count={notes.length}>
         <Row
           leading={<FolderTile folder={folder} />}
           title={note.label}
-          detail={dotted(folder.name, note.excerpt)}
+          detail={dotted(
+            folder.name,
+            hasOnlyBullets(note)
+              ? 'Has bullets, not a checklist'
+              : note.excerpt,
+          )}
           detailLines={1}
           onPress={() => close([note])}
           {...asOneOfMany}

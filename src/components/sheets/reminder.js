@@ -45,8 +45,16 @@ export default function ReminderSheet({reminder}) {
     setPicking(null);
   }
 
-  // Left as it was, a monthly reminder keeps the day that it started on.
-  const save = () => close(reminder && form === first ? undefined : form);
+  function save() {
+    // A monthly reminder keeps the day that it started on, even from a shorter month.
+    const keepsDay =
+      form.repeat === reminder?.repeat && first.local_at.startsWith(date);
+    close(
+      keepsDay
+        ? {...form, local_at: reminder.local_at.replace(/T.*/, `T${time}`)}
+        : form,
+    );
+  }
   const footer = (
     <View style={layout.row}>
       {reminder && (

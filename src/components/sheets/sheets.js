@@ -11,6 +11,7 @@ import MoveSheet from './move';
 import NotePickerSheet from './note_picker';
 import NotePreviewSheet from './note_preview';
 import PromptSheet from './prompt';
+import RecipeSheet from './recipe';
 import ReminderSheet from './reminder';
 import RestoreSheet from './restore';
 import SortSheet from './sort';
@@ -29,6 +30,7 @@ const SHEETS = {
   'note-picker': NotePickerSheet,
   'note-preview': NotePreviewSheet,
   prompt: PromptSheet,
+  recipe: RecipeSheet,
   reminder: ReminderSheet,
   restore: RestoreSheet,
   sort: SortSheet,

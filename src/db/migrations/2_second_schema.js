@@ -45,6 +45,10 @@ export default [
 
   "ALTER TABLE folders ADD saved_views TEXT NOT NULL DEFAULT '[]'",
   'CREATE INDEX notes_by_creation ON notes (folder_id, deleted_at, pinned, created_at, id)',
+  'ALTER TABLE checklists ADD hides_ticked INTEGER NOT NULL DEFAULT 0',
+  'ALTER TABLE notes ADD has_bullets INTEGER NOT NULL DEFAULT 0',
+  'CREATE INDEX notes_with_lists ON notes (id) WHERE item_count + has_bullets > 0',
+  'CREATE INDEX links_by_target ON note_links (target_id)',
   refreshDerivedColumns,
   reindexAllNotes,
 ];

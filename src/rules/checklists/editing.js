@@ -11,6 +11,7 @@ import {
   hasChildren,
   mergeKeyOf,
   newLine,
+  purchaseOf,
   withText,
 } from './lines';
 import {layOut, rowWith} from './rows';
@@ -34,37 +35,57 @@ const replaceLines = (block, start, end, lines) => ({
 const deepened = (lines, levels) =>
   lines.map(line => ({...line, depth: line.depth + levels}));
 
+function withSoundNesting(block) {
+  let deepest = 0;
+  const lines = block.lines.map(line => {
+    const depth = Math.min(line.depth, deepest);
+    deepest = depth + 1;
+    return depth === line.depth ? line : {...line, depth};
+  });
+  return {...block, lines};
+}
+
 export const appendLines = (block, lines) => ({
   ...block,
   lines: [...block.lines, ...lines],
 });
 
-function retyped(block, line, text) {
+/** It goes by the line as it was when typing began, not by each keystroke since. */
+function retyped(block, line, text, origin = line) {
   const next = withText(line, text);
+  if (!block.merges || !origin.checked) {
+    return next;
+  }
+  const [was, is] = [origin, next].map(purchaseOf);
   const needsMore =
-    block.merges &&
-    line.checked &&
-    next.quantity !== null &&
-    (mergeKeyOf(next) === mergeKeyOf(line)
-      ? amountRose([line], [next])
-      : next.quantity !== line.quantity || next.unit !== line.unit);
-  return needsMore ? {...next, checked: false} : next;
+    is.quantity !== null &&
+    (mergeKeyOf(next) === mergeKeyOf(origin)
+      ? amountRose([origin], [next])
+      : is.quantity !== was.quantity || is.unit !== was.unit);
+  return {...next, checked: !needsMore};
 }
 
-/** The items in a pasted list, without their bullets or blank lines. */
-const pastedItems = texts =>
-  texts
+/** The items in a pasted list, each with its `depth`, and no bullets or blank lines. */
+export function pastedItems(texts) {
+  let indents = [];
+  return texts
     .filter(text => !isBlank(text))
-    .map(text => ({
-      text: text.replace(LIST_MARKER, '').trimEnd(),
-      ...(/x/i.test(text.match(LIST_MARKER)[1] ?? '') && {checked: true}),
-    }));
+    .map(text => {
+      const indent = text.match(/^\s*/)[0].replaceAll('\t', '    ').length;
+      indents = [...indents.filter(it => it < indent - 1), indent];
+      return {
+        text: text.replace(LIST_MARKER, '').trimEnd(),
+        depth: Math.min(indents.length - 1, MAX_DEPTH),
+        ...(/x/i.test(text.match(LIST_MARKER)[1] ?? '') && {checked: true}),
+      };
+    });
+}
 
 /**
  * Sets a line's text. Each line break in it starts a new line, whether it came
  * from Return or a paste. Gives the checklist and the id of the line to type in.
  */
-export function typeInLine(block, id, typed) {
+export function typeInLine(block, id, typed, origin) {
   const index = indexOf(block, id);
   const line = block.lines[index];
   const texts = splitLines(typed);
@@ -84,12 +105,17 @@ export function typeInLine(block, id, typed) {
   const opensOntoChildren = hasChildren(block.lines, index) && !line.folded;
   const at = opensOntoChildren ? index + 1 : branchEnd(block.lines, index);
   const depth = line.depth + (opensOntoChildren ? 1 : 0);
-  const added = rest.map(item => newLine(item.text, {...item, depth}));
+  const added = rest.map(item =>
+    newLine(item.text, {
+      ...item,
+      depth: Math.min(depth + (item.depth ?? 0), MAX_DEPTH),
+    }),
+  );
   const edited = replaceLines(block, index, index + 1, [
-    {...retyped(block, line, first.text), ...first},
+    {...retyped(block, line, first.text, origin), ...first, depth: line.depth},
   ]);
   return added.length > 0
-    ? [replaceLines(edited, at, at, added), added.at(-1).id]
+    ? [withSoundNesting(replaceLines(edited, at, at, added)), added.at(-1).id]
     : [edited, id];
 }
 
@@ -99,7 +125,17 @@ export function tickLines(block, ids, checked) {
     const index = indexOf(block, id);
     return idsOf(block.lines.slice(index, branchEnd(block.lines, index)));
   });
-  return changeLines(block, covered, {checked});
+  // A group's own tick shows again if its children go.
+  const above = checked
+    ? []
+    : block.lines.filter(
+        (line, at) =>
+          line.checked &&
+          block.lines
+            .slice(at, branchEnd(block.lines, at))
+            .some(it => ids.includes(it.id)),
+      );
+  return changeLines(block, [...covered, ...idsOf(above)], {checked});
 }
 
 export const untickAll = block =>
@@ -146,13 +182,22 @@ export function withLinesBack(block, before, ids) {
       lines.splice(at++, 0, line);
     }
   }
-  let deepest = 0;
-  const nested = lines.map(line => {
-    const depth = Math.min(line.depth, deepest);
-    deepest = depth + 1;
-    return {...line, depth};
-  });
-  return {...block, lines: nested};
+  return withSoundNesting({...block, lines});
+}
+
+/** Adds a line's text to the end of another, and removes it. */
+export function joinLines(block, aboveId, id) {
+  const [above, line] = [aboveId, id].map(
+    it => block.lines[indexOf(block, it)],
+  );
+  return removeLines(
+    changeLines(
+      block,
+      [aboveId],
+      retyped(block, above, above.text + line.text),
+    ),
+    [id],
+  );
 }
 
 /**

@@ -2,7 +2,8 @@
 // its children, and make it a nested checklist.
 import {newId} from '../../utils/ids';
 import {memoised} from '../../utils/memo';
-import {mergeKey, parseItem, sumAmounts} from '../ingredients';
+import {parseItem, sumAmounts} from '../ingredients';
+import {purchaseKey, readPurchase} from '../purchases';
 
 export const MAX_DEPTH = 2;
 
@@ -10,6 +11,7 @@ export const newChecklist = (title = '') => ({
   id: newId(),
   title,
   merges: false,
+  hides_ticked: false,
   sources: [],
   lines: [],
 });
@@ -44,11 +46,14 @@ export const isWellNested = lines =>
       depth <= Math.min(MAX_DEPTH, (lines[index - 1]?.depth ?? -1) + 1),
   );
 
-/** `mergeKey`, worked out once for each state of a line. */
+/** Read from the text, once for each state of a line. */
+export const purchaseOf = memoised(line => readPurchase(line.text));
+
 export const mergeKeyOf = memoised(line =>
-  line.linked_note_id ? null : mergeKey(line),
+  line.linked_note_id ? null : purchaseKey(purchaseOf(line)),
 );
 
 /** Whether lines of one merge key now add up to more than they did. */
 export const amountRose = (before, after) =>
-  sumAmounts(after).quantity > sumAmounts(before).quantity;
+  sumAmounts(after.map(purchaseOf)).quantity >
+  sumAmounts(before.map(purchaseOf)).quantity;

@@ -3,7 +3,8 @@
 import {sum} from '../../utils/lists';
 import {formatAmount, sumAmounts} from '../ingredients';
 import {isBlank} from '../text';
-import {hasChildren, mergeKeyOf} from './lines';
+import {dotted} from '../words';
+import {hasChildren, mergeKeyOf, purchaseOf} from './lines';
 
 /**
  * Gives `{rows, total, ticked}`. A row has its first `line`, all the `parts`
@@ -11,7 +12,10 @@ import {hasChildren, mergeKeyOf} from './lines';
  * It `is_typed` if it is one line of the user's own, and so can be edited in place.
  * The line being typed in stays apart, so it cannot vanish under the cursor.
  */
-export function layOut({lines, merges}, typingId = null) {
+export function layOut(
+  {lines, merges, sources, hides_ticked},
+  typingId = null,
+) {
   const top = {total: 0, ticked: 0};
   const path = [];
   const rows = [];
@@ -30,6 +34,8 @@ export function layOut({lines, merges}, typingId = null) {
       line,
       parts: [line],
       parent,
+      merges,
+      sources,
       is_group: isGroup,
       is_typed: !line.linked_note_id && !line.source_note_id,
       is_hidden: !!(parent.is_hidden || parent.line?.folded),
@@ -53,6 +59,7 @@ export function layOut({lines, merges}, typingId = null) {
     } else {
       row.checked = row.ticked === row.total;
     }
+    row.is_hidden ||= !!hides_ticked && row.checked && row.id !== typingId;
     row.parent.total += row.total;
     row.parent.ticked += row.ticked;
   }
@@ -70,27 +77,67 @@ export function progressOf(checklists) {
   };
 }
 
-/** A row's words, as `[name, amount]`. A single line reads as it was typed. */
-export function wordsOf({parts}) {
-  const [first] = parts;
-  if (parts.length === 1) {
-    const amount = formatAmount(first);
-    return amount && first.text.endsWith(` ${amount}`)
-      ? [first.text.slice(0, -amount.length - 1), amount]
-      : [first.text, ''];
-  }
-  // "1 egg" and "2 eggs" read best under the name of the larger.
-  const largest = parts.reduce((a, b) => (b.quantity > a.quantity ? b : a));
-  return [(first.unit ? first : largest).name, formatAmount(sumAmounts(parts))];
+const scaleOf = (line, sources) =>
+  sources.find(it => it.note_id === line.source_note_id)?.scale ?? 1;
+
+function scaledPurchase(line, sources) {
+  const purchase = purchaseOf(line);
+  return {
+    ...purchase,
+    quantity: purchase.quantity && purchase.quantity * scaleOf(line, sources),
+  };
 }
 
-export const textOf = row => wordsOf(row).filter(Boolean).join(' ');
+const readsAsTyped = ({line, parts, merges, sources, is_group}) =>
+  parts.length === 1 &&
+  (is_group ||
+    !!line.linked_note_id ||
+    (!merges && scaleOf(line, sources) === 1) ||
+    purchaseOf(line).quantity === null);
+
+/** A row's words, as `[name, amount]`. A line that merges with nothing keeps its unit. */
+export function wordsOf(row) {
+  if (readsAsTyped(row)) {
+    return [row.line.text, ''];
+  }
+  const parts = row.parts.map(line => scaledPurchase(line, row.sources));
+  const [first] = parts;
+  // "1 egg" and "2 eggs" read best under the name of the larger.
+  const largest = parts.reduce((a, b) => (b.quantity > a.quantity ? b : a));
+  return [
+    (first.unit ? first : largest).name,
+    formatAmount(parts.length > 1 ? sumAmounts(parts) : first),
+  ];
+}
+
+/** The lines with an amount that the row's total leaves out, to be shown under it. */
+export const linesBeyondTotal = row =>
+  (readsAsTyped(row) ? [] : row.parts)
+    .filter(line => purchaseOf(line).has_more)
+    .map(line =>
+      dotted(line.text, showScale({scale: scaleOf(line, row.sources)})),
+    );
+
+/** "for 6", "×2", or nothing. */
+export function showScale({scale = 1, servings}) {
+  const rounded = number => Number(number.toFixed(2));
+  return servings
+    ? `for ${rounded(servings * scale)}`
+    : scale === 1
+      ? ''
+      : `×${rounded(scale)}`;
+}
+
+export const textOf = row =>
+  [...wordsOf(row), ...linesBeyondTotal(row).map(text => `(${text})`)]
+    .filter(Boolean)
+    .join(' ');
 
 export const MANUAL = 'manual';
 
-/** "Pancakes, Focaccia, manual", or nothing for a line that stands alone. */
+/** "Pancakes, Focaccia, manual", or nothing for a lone line in a list with no recipes. */
 export function sourceLabel({parts}, sources) {
-  if (parts.length === 1 && !parts[0].source_note_id) {
+  if (parts.length === 1 && sources.length === 0) {
     return '';
   }
   return [...sources, {note_id: null, title: MANUAL}]

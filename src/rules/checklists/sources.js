@@ -1,8 +1,15 @@
 // A source is a recipe whose lines were copied into a checklist.
 import {groupBy, idsOf, spliced, unique} from '../../utils/lists';
-import {isBlank, nameKey} from '../text';
+import {fold} from '../folding';
+import {isBlank} from '../text';
 import {removeLines, withLinesBack} from './editing';
-import {amountRose, hasChildren, mergeKeyOf, newLine} from './lines';
+import {
+  amountRose,
+  hasChildren,
+  mergeKeyOf,
+  newLine,
+  purchaseOf,
+} from './lines';
 
 export const INGREDIENTS = 'Ingredients';
 
@@ -18,9 +25,7 @@ export function ingredientsOf({checklists}) {
         .filter(text => !isBlank(text)),
     );
   const named = itemsIn(
-    checklists.filter(
-      block => nameKey(block.title.replace(':', '')) === nameKey(INGREDIENTS),
-    ),
+    checklists.filter(block => fold(block.title).includes('ingredient')),
   );
   return named.length > 0 ? named : itemsIn(checklists);
 }
@@ -46,11 +51,19 @@ export function withSourceBack(block, before, noteId) {
 }
 
 /** Fresh copies stay ticked where the old ones were and no more is needed. */
-function carryTicks(oldLines, freshLines) {
+function carryTicks(block, oldLines, freshLines) {
   const before = groupBy(oldLines, mergeKeyOf);
+  const inList = groupBy(
+    block.lines.filter(line => line.depth === 0),
+    mergeKeyOf,
+  );
   const after = groupBy(freshLines, mergeKeyOf);
   return freshLines.map(line => {
-    const old = before.get(mergeKeyOf(line));
+    const old =
+      before.get(mergeKeyOf(line)) ??
+      (purchaseOf(line).quantity === null
+        ? inList.get(mergeKeyOf(line))
+        : null);
     const stillDone =
       old?.every(part => part.checked) &&
       !amountRose(old, after.get(mergeKeyOf(line)));
@@ -58,7 +71,36 @@ function carryTicks(oldLines, freshLines) {
   });
 }
 
-/** Links `{note_id, title, texts}`, or brings an existing link up to date. */
+/** "For 6" stays for 6 when the recipe's own servings change. */
+const scaleAfter = ({scale = 1, servings}, source) =>
+  servings && source.servings ? (scale * servings) / source.servings : scale;
+
+/** Ticked lines of which more is now needed become unticked. */
+export function scaleSource(block, noteId, scale) {
+  const rises =
+    scale > (block.sources.find(it => it.note_id === noteId).scale ?? 1);
+  return {
+    ...block,
+    sources: block.sources.map(it =>
+      it.note_id === noteId ? {...it, scale} : it,
+    ),
+    lines: block.lines.map(line =>
+      rises && line.source_note_id === noteId && purchaseOf(line).quantity
+        ? {...line, checked: false}
+        : line,
+    ),
+  };
+}
+
+export const servingsOf = ({values}) =>
+  values.find(
+    it =>
+      it.type === 'number' &&
+      it.data > 0 &&
+      /^(serv(ings?|es)|portions)$/i.test(it.name),
+  )?.data ?? null;
+
+/** Links `{note_id, title, texts, servings}`, or brings an existing link up to date. */
 export function linkSource(block, source) {
   const stale = linesFrom(block, source.note_id);
   const at = block.sources.findIndex(old => old.note_id === source.note_id);
@@ -66,6 +108,7 @@ export function linkSource(block, source) {
     block.sources[at]?.texts.includes(text) &&
     !stale.some(line => line.text === text);
   const fresh = carryTicks(
+    block,
     stale,
     source.texts
       .filter(text => !wasDeleted(text))
@@ -88,7 +131,13 @@ export function linkSource(block, source) {
     sources:
       at < 0
         ? [...block.sources, source]
-        : spliced(block.sources, at, at + 1, [source]),
+        : spliced(block.sources, at, at + 1, [
+            {
+              ...block.sources[at],
+              ...source,
+              scale: scaleAfter(block.sources[at], source),
+            },
+          ]),
   };
 }
 

@@ -45,16 +45,21 @@ const line = v.strictObject({
   source_note_id: v.nullable(id),
 });
 
+const positive = v.pipe(v.number(), v.finite(), v.gtValue(0));
+
 const source = v.strictObject({
   note_id: id,
   title: v.string(),
   texts: v.array(v.string()),
+  scale: v.optional(positive),
+  servings: v.nullish(positive),
 });
 
 const checklist = v.strictObject({
   id,
   title: limited(v.string(), 'title'),
   merges: v.boolean(),
+  hides_ticked: v.optional(v.boolean()),
   sources: v.array(source),
   lines: v.pipe(distinct(line), v.check(isWellNested)),
 });

@@ -2,6 +2,7 @@ import {en} from 'chrono-node';
 import {toCalendarDate} from '../dates';
 import {toLocalTime} from '../repeats';
 import {fieldFor, fieldNear} from './field_words';
+import {TAKEN} from './line';
 
 const DEFAULT_TIME = '09:00';
 const MAY_HAVE_ONE =
@@ -18,6 +19,15 @@ const TELLS_OF_THE_PAST =
 
 export const isMonthFirst = locale => /^en(-(US|PH|CA))?$/.test(locale);
 
+// The library would read the price in "3.40 today" as a time, and misplace "evening 26 Jan".
+const MISLEADING =
+  /(?<![\d.]|\bat )\d+\.\d\d(?![.\d])|(evening|night)(?= \d+\w* [a-z]{3})/gi;
+
+const forLibrary = text =>
+  text
+    .replace(/(?<=\d)\.(?=\d\d ?[ap]m)/gi, ':')
+    .replace(MISLEADING, it => TAKEN.repeat(it.length));
+
 let last = {};
 
 /** Every folder asks about much the same text. */
@@ -27,7 +37,7 @@ export function parseDates(text, {now, locale}, forwardDate = false) {
     last = {
       key,
       found: (isMonthFirst(locale) ? en.casual : en.GB).parse(
-        text.replace(/(?<=\d)\.(?=\d\d ?[ap]m)/gi, ':'),
+        forLibrary(text),
         new Date(now),
         {
           forwardDate,
@@ -79,7 +89,7 @@ function isMeant(line, {text, index, start}, isNamed) {
     return isLedUpTo;
   }
   return (
-    !/weekend|weekday|^\d+[.-]\d+[.-]\d\d?$/i.test(text) &&
+    !/weekend|weekday|^\d\d?[.-]\d+[.-]\d\d?$/i.test(text) &&
     !isPartOfName(text, before, after)
   );
 }
@@ -90,7 +100,10 @@ const hasTime = ({text, start}) =>
 function reminderFor(found) {
   const moment = found.start.date();
   // Nobody means "at 5" in the morning without saying so.
-  if (/\bat [1-6]$/i.test(found.text)) {
+  if (
+    /(\bat [1-6]\b|(^| )[1-6]:\d\d)/i.test(found.text) &&
+    !/\d ?a\.?m|morning/i.test(found.text)
+  ) {
     moment.setHours((moment.getHours() % 12) + 12);
   }
   return hasTime(found)
@@ -135,6 +148,7 @@ export function readDates(line) {
     }
     const looksBack =
       field ||
+      /\p{Sc}/u.test(line.text) ||
       /last|ago|yesterday|today/i.test(found.text) ||
       TELLS_OF_THE_PAST.test(
         line.text

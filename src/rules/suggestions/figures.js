@@ -10,14 +10,21 @@ const CODE = '[A-Z]{3}|gbp|eur|usd|chf|jpy';
 
 const pattern = source => new RegExp(`${STARTS}(?:${source})`, 'gu');
 
+const SPACED = String.raw`\d{1,3}(?: \d{3})+(?:[.,]\d\d)?`;
+const NO_MAGNITUDE = '(?! (?:thousand|grand|[mb]illion))';
+
 const MONEY = [
-  pattern(String.raw`-?[A-Z]{0,2}\p{Sc} ?-?${NUMBER}${ENDS}`),
   pattern(
-    String.raw`-?${NUMBER} ?(?:\p{Sc}|${CODE}|kr|zł|Kč|euros?|quid|dollars?)(?!\p{L})`,
+    String.raw`-?[A-Z]{0,2}\p{Sc} ?-?${NUMBER}${ENDS}${NO_MAGNITUDE}(?! \d{3}[.,]\d)`,
+  ),
+  pattern(
+    String.raw`-?(?:${SPACED}|${NUMBER}) ?(?:\p{Sc}|${CODE}|kr|zł|Kč|euros?|quid|dollars?)(?!\p{L})`,
   ),
   pattern(String.raw`(?:${CODE}|Rs\.?|Rp|RM) ?-?${NUMBER}${ENDS}`),
+  pattern(String.raw`\d\dp(?![\p{L}.])`),
 ];
 const SPOKEN_SIGNS = [
+  [/^(\d\d)p$/, '£0.$1'],
   [/euros?/, '€'],
   [/quid/, '£'],
   [/dollars?/, '$'],
@@ -31,7 +38,7 @@ const NUMBERS_SOMETHING =
   /\b(room|flat|version|v|model|chapter|section|page|platform|gate|no|at|by|python|ios|size|lens)\.? $/i;
 
 const RATING =
-  /(?<![\d.,/])(?:([1-5])(?: ?\/ ?5(?![\d/])| out of 5\b)(?: stars?\b)?|([1-5]|\b(?:one|two|three|four|five))(?:[ -]?stars?\b(?! hotel| anise)| ?[*★⭐](?! ?\d)))|((?:[★⭐]\ufe0f?)+)☆*/giu;
+  /(?<![\d.,/]|\b(?:on|by|due|until) )(?:([1-5])(?: ?\/ ?5(?![\d/])| out of 5\b)(?: stars?\b)?|([1-5]|\b(?:one|two|three|four|five))(?:[ -]?stars?\b(?! hotel| anise)| ?[*★⭐](?! ?\d)))|((?:[★⭐]\ufe0f?){2,}|★(?=☆))☆*/giu;
 const RATING_WORDS = ['one', 'two', 'three', 'four', 'five'];
 
 const BESIDE_WORDS = pattern(String.raw`-?${NUMBER}(?![\d]|[.,/:-]\d)`);

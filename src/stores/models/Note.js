@@ -121,7 +121,12 @@ export default types
           throw new Refusal(problem);
         }
         const reminder = {id: newId(), local_at, repeat};
-        const reminders = [...without(self.reminders, replacedId), reminder];
+        const reminders = [
+          ...without(self.reminders, replacedId).filter(
+            it => it.local_at !== local_at || it.repeat !== repeat,
+          ),
+          reminder,
+        ];
         self.change({reminders}, {is_edit: false});
         yield self.save();
         yield self.root.reminders.askPermission();

@@ -2,6 +2,7 @@ import {types} from 'mobx-state-tree';
 import {
   appendLines,
   foldLine,
+  joinLines,
   removeLines,
   shiftRow,
   tickLines,
@@ -9,12 +10,14 @@ import {
   untickAll,
   withLinesBack,
 } from '../../rules/checklists/editing';
+import {bulletsToChecklists} from '../../rules/checklists/from_writing';
 import {newChecklist, newLine} from '../../rules/checklists/lines';
 import {layOut, rowWith} from '../../rules/checklists/rows';
 import {checkLimit} from '../../rules/limits';
 import {isBlankChecklist, linesOf} from '../../rules/notes';
 import {characterCount, isBlank, oneLine} from '../../rules/text';
-import {idsOf, spliced, withItem, without} from '../../utils/lists';
+import {counted} from '../../rules/words';
+import {byId, idsOf, spliced, withItem, without} from '../../utils/lists';
 
 /** The checklists of an open note. */
 export default types
@@ -22,8 +25,8 @@ export default types
   .volatile(() => ({
     /** The line that has the cursor, or should take it. */
     typing_line_id: null,
-    /** After Return splits a line, the cursor goes before the text that moved down. */
-    types_at_start: false,
+    /** Where the cursor goes in that line, after a split or a join. Null for its end. */
+    typing_caret: null,
   }))
   .views(self => ({
     checklist: id => self.checklists.find(block => block.id === id),
@@ -41,6 +44,9 @@ export default types
   }))
   .actions(self => {
     const refusable = edit => self.root.toasts.unlessRefused(edit);
+
+    /** The line being typed in: as it was at first, and after the last keystroke. */
+    let typed = {};
 
     function addAndType(block, lines) {
       refusable(() => {
@@ -106,7 +112,7 @@ export default types
 
       startTyping(lineId) {
         if (self.checklistWith(lineId)) {
-          self.types_at_start = false;
+          self.typing_caret = null;
           self.typing_line_id = lineId;
         }
       },
@@ -156,10 +162,12 @@ export default types
               ? self.shiftRow(lineId, 'out')
               : self.stopTyping(lineId);
           }
-          const [block, nextId] = typeInLine(before, lineId, text);
+          const origin = typed.last === line ? typed.origin : line;
+          const [block, nextId] = typeInLine(before, lineId, text, origin);
+          typed = {origin, last: byId(block.lines).get(lineId)};
           self.putChecklist(block);
           self.typing_line_id = nextId;
-          self.types_at_start = text.replace('\n', '') === line.text;
+          self.typing_caret = text.replace('\n', '') === line.text ? 0 : null;
         }),
 
       /** Edits a part of a merged row, from outside the list. */
@@ -211,6 +219,59 @@ export default types
             withLinesBack(block, before, ids),
           );
         }
+      },
+
+      /** Backspace at the start of a line. */
+      joinUp: lineId =>
+        refusable(() => {
+          const {rows, row} = self.rowOf(lineId);
+          const above = rows
+            .slice(0, rows.indexOf(row))
+            .findLast(it => !it.is_hidden);
+          if (row.line.text === '') {
+            self.removeRow(lineId);
+          } else if (above?.is_typed) {
+            checkLimit(
+              'short_text',
+              characterCount(above.line.text + row.line.text),
+            );
+            self.asOneStep(() =>
+              self.putChecklist(
+                joinLines(self.checklistWith(lineId), above.id, lineId),
+              ),
+            );
+            self.requestFocus({input: above.id, caret: above.line.text.length});
+          }
+        }),
+
+      setHidesTicked: (blockId, hides_ticked) =>
+        self.putChecklist(
+          {...self.checklist(blockId), hides_ticked},
+          {is_edit: false},
+        ),
+
+      clearTicked(blockId) {
+        const before = self.checklist(blockId);
+        const {rows, ticked} = layOut(before);
+        const ids = idsOf(
+          rows.filter(row => row.checked).flatMap(row => row.parts),
+        );
+        self.typing_line_id = null;
+        putWithUndo(
+          `Cleared ${counted(ticked, 'item')}`,
+          removeLines(before, ids),
+          block => withLinesBack(block, before, ids),
+        );
+      },
+
+      makeBulletsChecklists() {
+        const parts = bulletsToChecklists(self);
+        checkLimit('checklist_lines', linesOf(parts).length);
+        linesOf(parts).forEach(line =>
+          checkLimit('short_text', characterCount(line.text)),
+        );
+        self.asOneStep(() => self.change(parts));
+        self.reloadWriting();
       },
 
       uncheckAll(blockId) {

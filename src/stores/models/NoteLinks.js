@@ -7,12 +7,16 @@ import {
   ingredientsOf,
   linkSource,
   linkedNoteIds,
+  scaleSource,
+  servingsOf,
   unlinkSource,
   withLinkLabels,
   withSourceBack,
 } from '../../rules/checklists/sources';
+import {checkLimit} from '../../rules/limits';
 import {labelOf} from '../../rules/notes';
 import {Refusal} from '../../rules/refusal';
+import {characterCount, isBlank, tidy} from '../../rules/text';
 import {isSame} from '../../utils/compare';
 import {byId, withItem} from '../../utils/lists';
 import {attempt, flow} from '../flow';
@@ -21,6 +25,7 @@ const asSource = note => ({
   note_id: note.id,
   title: labelOf(note),
   texts: ingredientsOf(note),
+  servings: servingsOf(note),
 });
 
 /** The links from an open note's checklists to other notes and to recipes. */
@@ -126,6 +131,34 @@ export default types
         link(blockId, noteIds, (block, note) =>
           linkSource(block, asSource(note)),
         ),
+
+      scaleRecipe: (blockId, noteId, scale) =>
+        self.asOneStep(() =>
+          self.putChecklist(
+            scaleSource(self.checklist(blockId), noteId, scale),
+          ),
+        ),
+
+      /** The item becomes the title of a new note in this folder, and links to it. */
+      turnIntoNote: attempt(self, 'No note was made', function* (lineId) {
+        const {notes} = self.root;
+        const {line} = self.rowOf(lineId).row;
+        if (isBlank(line.text)) {
+          throw new Refusal('Type the item first.');
+        }
+        checkLimit('title', characterCount(line.text));
+        const made = notes.create(self.folder);
+        made.setTitle(tidy(line.text));
+        const block = self.checklistWith(lineId);
+        self.typing_line_id = null;
+        self.asOneStep(() =>
+          self.putChecklist({
+            ...block,
+            lines: withItem(block.lines, {...line, linked_note_id: made.id}),
+          }),
+        );
+        yield notes.close(made);
+      }),
 
       unlinkRecipe(blockId, {note_id, title}) {
         const before = self.checklist(blockId);

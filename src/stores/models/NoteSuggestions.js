@@ -1,7 +1,9 @@
 import {types} from 'mobx-state-tree';
+import {findNotesCalled} from '../../db/note_rows';
 import {appendLines} from '../../rules/checklists/editing';
 import {newChecklist, newLine} from '../../rules/checklists/lines';
 import {checkLimit} from '../../rules/limits';
+import {linesOf} from '../../rules/notes';
 import {offersFor, withOfferedValues} from '../../rules/offers';
 import {bestSuggestion, itemsIn} from '../../rules/suggestions';
 import {characterCount, isBlank} from '../../rules/text';
@@ -14,15 +16,19 @@ import {attempt, flow} from '../flow';
 /** What an open note's words could fill in. Nothing changes without a tap. */
 export default types
   .model('NoteSuggestions', {is_folder_chosen: false})
-  .volatile(() => ({found: null}))
+  .volatile(() => ({
+    found: null,
+    /** The offers taken so far, the latest last. */
+    accepted: [],
+  }))
   .views(self => ({
     /** `{folder, is_elsewhere, offers}`, or null if there is nothing to offer. */
     get suggestion() {
       if (!self.found) {
         return null;
       }
-      const {folder, items} = self.found;
-      const offers = offersFor(self, self.found, items, {
+      const {folder} = self.found;
+      const offers = offersFor(self, self.found, self.accepted, {
         now: self.now(),
         locale: self.root.locale,
       });
@@ -34,6 +40,11 @@ export default types
   .actions(self => {
     function apply(offers, takesAll) {
       const {folder, title} = self.found;
+      const lines = offers.flatMap(it => it.items ?? []);
+      checkLimit('checklist_lines', linesOf(self).length + lines.length);
+      lines.forEach(line =>
+        checkLimit('short_text', characterCount(line.text)),
+      );
       if (
         folder.id !== self.folder.id &&
         (takesAll || offers.some(it => it.value))
@@ -47,9 +58,7 @@ export default types
           self.addTags(tag);
         } else if (items) {
           const block = self.checklists.at(-1) ?? newChecklist();
-          items.forEach(item =>
-            checkLimit('short_text', characterCount(item.text)),
-          );
+
           self.putChecklist(
             appendLines(
               block,
@@ -59,12 +68,18 @@ export default types
         } else if (reminder_at) {
           self.change({
             reminders: [
-              ...self.reminders,
+              ...self.reminders.filter(
+                it =>
+                  !self.accepted.some(
+                    earlier => earlier.reminder_at === it.local_at,
+                  ),
+              ),
               {id: newId(), local_at: reminder_at, repeat: 'none'},
             ],
           });
         }
       }
+      self.accepted = [...self.accepted, ...offers];
       if (takesAll && isBlank(self.title)) {
         self.setTitle(title);
       }
@@ -84,8 +99,14 @@ export default types
         const ranked = yield library.read(sql =>
           suggestions.rankFolders(sql, self, [own, ...others], self.now()),
         );
+        const namesakes = yield library.read(sql =>
+          findNotesCalled(sql, ranked[0].title),
+        );
+        const tieBreakers = [namesakes, self.root.overview.recent].map(rows =>
+          rows.map(it => it.folder_id),
+        );
         self.found = {
-          ...bestSuggestion(ranked, own),
+          ...bestSuggestion(ranked, own, tieBreakers),
           items: itemsIn(plainText(self.body)),
         };
       }),

@@ -1,5 +1,9 @@
 import {types} from 'mobx-state-tree';
-import {checkLimit} from '../../rules/limits';
+import {appendLines, pastedItems} from '../../rules/checklists/editing';
+import {newLine} from '../../rules/checklists/lines';
+import {checkLimit, pastLimit} from '../../rules/limits';
+import {isBlankChecklist} from '../../rules/notes';
+import {splitLines} from '../../rules/text';
 import {
   appendText,
   plainText,
@@ -68,11 +72,26 @@ export default types
         self.writing_selection = selection;
       },
 
-      append: (text, linkId) =>
+      /** Text joins the list that the note ends in, if it does, and otherwise the writing. */
+      append(text, linkId) {
+        const list = self.checklists.at(-1);
+        const options = {link_ids: [linkId]};
+        const items = pastedItems(splitLines(text));
+        const isForList =
+          list &&
+          !isBlankChecklist(list) &&
+          !items.some(it => pastLimit('short_text', it.text.length));
         self.asOneStep(() =>
-          self.replaceWriting(appendText(self.body, text), {
-            link_ids: [linkId],
-          }),
-        ),
+          isForList
+            ? self.putChecklist(
+                appendLines(
+                  list,
+                  items.map(it => newLine(it.text, it)),
+                ),
+                options,
+              )
+            : self.replaceWriting(appendText(self.body, text), options),
+        );
+      },
     };
   });

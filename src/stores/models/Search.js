@@ -15,7 +15,7 @@ const FILTERS = [
   'tag',
   'has_reminder',
   'has_unchecked',
-  'has_items',
+  'has_list',
 ];
 
 export default Pages.named('Search')
@@ -25,7 +25,7 @@ export default Pages.named('Search')
     tag: types.maybeNull(types.string),
     has_reminder: false,
     has_unchecked: false,
-    has_items: false,
+    has_list: false,
     /** For pickers: with nothing asked, list the latest notes. */
     lists_all: false,
     is_answered: false,
