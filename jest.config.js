@@ -1,5 +1,6 @@
 const ES_MODULES = [
   '@exodus/bytes',
+  '@noble/hashes',
   'character-entities',
   'country-to-currency',
   'decode-named-character-reference',

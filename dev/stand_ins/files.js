@@ -1,4 +1,6 @@
 import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
+import {md5} from '@noble/hashes/legacy.js';
+import {bytesToHex} from '@noble/hashes/utils.js';
 import {textToBase64} from '../../src/utils/base64';
 
 /**
@@ -42,6 +44,11 @@ export default function createFiles(disk, home) {
     readText: path => readText(path),
     readAscii: readText,
     readBase64: async path => toBase64(await disk.read(path)),
+    readBytes: async (...range) =>
+      fromBase64(toBase64(await disk.read(...range))),
+    appendBase64: (path, base64) =>
+      disk.write(path, fromBase64(base64), {append: true}),
+    md5: async path => bytesToHex(md5(new Uint8Array(await disk.read(path)))),
     uriOf: async path => URL.createObjectURL(new Blob([await disk.read(path)])),
     sha256: disk.sha256,
     freeSpace: disk.freeSpace,

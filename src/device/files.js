@@ -1,4 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs';
+import {fromBase64} from '@exodus/bytes/base64.js';
 import {textToBase64} from '../utils/base64';
 import {toFileUri} from './paths';
 
@@ -39,6 +40,10 @@ export default {
   readAscii: async (path, position, length) =>
     length > 0 ? atob(await fs.read(path, length, position, 'base64')) : '',
   readBase64: path => fs.readFile(path, 'base64'),
+  readBytes: async (path, position, length) =>
+    fromBase64(await fs.read(path, length, position, 'base64')),
+  appendBase64: (path, base64) => fs.appendFile(path, base64, 'base64'),
+  md5: path => fs.hash(path, 'md5'),
   uriOf: async path => toFileUri(path),
   sha256: path => fs.hash(path, 'sha256'),
   freeSpace: async () => (await fs.getFSInfo()).freeSpace,

@@ -72,3 +72,10 @@ export async function gatherFiles(files, opened, fileNames, report = noop) {
   }
   return {lost, store};
 }
+
+/** `paths` says, by stored name, where each attachment's file is now. */
+export async function storeFiles(files, attachments, paths) {
+  for (const {file_name} of attachments) {
+    await storeFile(files, paths.get(file_name), file_name);
+  }
+}

@@ -8,6 +8,7 @@ export const backupsDir = files => `${files.documents_dir}/backups`;
 export const setAsideDir = files => `${files.documents_dir}/set-aside`;
 export const scratchDir = files => `${files.cache_dir}/scratch`;
 export const openedDir = files => `${files.cache_dir}/opened`;
+export const importDir = files => `${files.cache_dir}/import`;
 export const exportsDir = files => `${files.cache_dir}/exports`;
 
 export const listIfPresent = async (files, dir) =>

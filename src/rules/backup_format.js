@@ -17,8 +17,10 @@ export const FORMAT = {app: 'sheaf', format_version: FORMAT_VERSION};
 export class DamagedBackup extends Refusal {}
 
 export const notABackup = () => new Refusal('This file is not a Sheaf backup.');
+export class ImportableFile extends Refusal {}
+
 export const anExport = () =>
-  new Refusal(
+  new ImportableFile(
     'This is an export, not a backup. A backup is made with Save a copy.',
   );
 export const damaged = (why, cause) =>

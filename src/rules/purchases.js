@@ -28,39 +28,59 @@ const SIZE =
   /(\d[\d.,]*[ -]?(?:fl oz|\p{L}+))\.?\)? (?:tin|can|jar|pack|bag|bottle|carton|tub|box)|\((\d[\d.,]* ?\p{L}+) each\)/iu;
 const PACKS = words('can jar pack bag bottle carton tub box');
 
-const TINNED =
-  /\b(tinned|canned)\b|(?<=\d.*|^a )\b(tin|can)s?\b(?! (foil|opener))|^(tin|can)s? of\b/i;
+const TINNED = /\b(tinned|canned|tins?|cans?)\b/;
+const AMOUNT_IN_TINS = /\d ?(g|ml|oz)? (tin|can)s?\b/;
+const PULSES = /bean|chickpea|lentil/i;
 const DRINK = /\b(beer|cider|coke|cola|lager|soda|tonic)\b/i;
-const MEAT =
-  /\b(beef|chicken|ham|lamb|meat|mutton|pork|steak|turkey|veal|venison)\b/i;
+
 const SOLD_SO = words(
   'candied condensed cooked crystallised desiccated evaporated flaked powdered roasted',
 );
-const CUTS_OF_MEAT = words('cubed diced minced');
+/** Cuts that the shop makes, for the foods that are sold so. */
+const CUTS = [
+  [
+    /\b(beef|chicken|ham|lamb|meat|mutton|pork|steak|turkey|veal|venison)\b/i,
+    words('cubed diced minced'),
+  ],
+  [/\b(almonds?|bread|ham)\b/i, words('sliced slivered')],
+];
+const CUT_BEFORE_NAME =
+  /\b(chopped|crushed|diced)(?= tomatoes)|\bcrushed(?= chill?i)/;
 const CUTS_IN_TINS = words('chopped crushed diced peeled sliced');
 const SOLE_ASIDE = /[,(] ?([a-z]+)(?: only)?(?=[,)]|$)/g;
 const PARTS = words('leaves pods seeds stalks sticks');
-const ALTERNATIVE = /\b(or(?! \d)|for|such as|like|if|with|plus)\b.*/;
+const ALTERNATIVE = /\b(for|such as|like|if|with|plus)\b.*/;
 
 const countFigures = text => text.match(FIGURE)?.length ?? 0;
 
 /** The item's name, with the words from its line that say which product is meant. */
 function productName(line, item) {
   const text = line.toLowerCase().replace(ALTERNATIVE, '');
+  const asides = [...text.matchAll(SOLE_ASIDE)].map(match => match[1]);
+  // Further on, a word that is not an aside by itself is the cook's: "washed and dried".
+  const before = text.slice(
+    0,
+    Math.max(0, text.indexOf(item.name.toLowerCase().split(' ').at(-1))),
+  );
+  const said = [before, ...asides].join(' ');
+  const isInTins =
+    TINNED.test(said) ||
+    AMOUNT_IN_TINS.test(text) ||
+    (PULSES.test(item.name) &&
+      text.includes('drained') &&
+      !/soak|dried/.test(text));
   const isTinned =
-    TINNED.test(text) &&
-    !DRINK.test(item.name) &&
-    !/\b(tin|can)s?\b/i.test(item.name);
+    isInTins && !DRINK.test(item.name) && !/\b(tin|can)s?\b/i.test(item.name);
   const name = isTinned
     ? item.name.replace(/\b(tinned|canned) /i, '')
     : item.name;
   const isNew = word => !name.toLowerCase().includes(word);
-  const asides = [...text.matchAll(SOLE_ASIDE)].map(match => match[1]);
   const saysWhich = word =>
     SOLD_SO.has(word) ||
     (KINDS.has(word) && !/^(whole|ground)$/.test(word)) ||
     (isTinned && CUTS_IN_TINS.has(word)) ||
-    (MEAT.test(name) && CUTS_OF_MEAT.has(word)) ||
+    CUTS.some(([food, cuts]) => food.test(name) && cuts.has(word)) ||
+    (MEASURES.has(item.unit) && word === text.match(CUT_BEFORE_NAME)?.[0]) ||
     (asides.includes(word) &&
       /..ed$/.test(word) &&
       !PREPARATIONS.has(word) &&
@@ -69,7 +89,7 @@ function productName(line, item) {
   return tidy(
     [
       isTinned ? 'tinned' : '',
-      ...unique(text.match(/[a-z-]+/g)).filter(
+      ...unique(said.match(/[a-z-]+/g)).filter(
         word => saysWhich(word) && isNew(word) && !/tinned|canned/.test(word),
       ),
       name,
@@ -114,6 +134,10 @@ export const purchaseKey = purchase =>
 /** `{quantity, unit, name}`. It `has_more` if the line gives an amount that is not in there. */
 export function readPurchase(line) {
   const text = tidy(line);
+  const asWritten = {quantity: null, unit: null, name: text, has_more: true};
+  if (/\d \w+ each .* and /i.test(text)) {
+    return asWritten;
+  }
   const [first, ...further] = text.split(FURTHER_AMOUNT);
   const main = readPart(first);
   if (further.length === 0) {
@@ -127,11 +151,15 @@ export function readPurchase(line) {
   const isMoreOfIt = it =>
     it.quantity !== null &&
     purchaseKey({...it, name: it.name || main.name}) === purchaseKey(main);
+  const whole = readPart(text);
+  if (countFigures(whole.name) > 0 && !others.every(isMoreOfIt)) {
+    return asWritten;
+  }
   return main.name && others.every(isMoreOfIt)
     ? {
         ...main,
         ...sumAmounts([main, ...others]),
         has_more: [main, ...others].some(it => it.has_more),
       }
-    : {...readPart(text), has_more: true};
+    : {...whole, has_more: true};
 }

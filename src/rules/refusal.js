@@ -1,6 +1,9 @@
 /** An error whose message is written for the person using the app. */
 export class Refusal extends Error {}
 
+/** The user stopped long work. */
+export class Cancelled extends Refusal {}
+
 const FULL_DISK = /ENOSPC|no space|disk is full|out of space|enough space/i;
 
 export const NO_SPACE = 'There is not enough space on this phone.';

@@ -13,15 +13,14 @@ import {
 } from './suggestions/figures';
 import createLine, {spanOf} from './suggestions/line';
 import {readKnownPhrases, readLabelled} from './suggestions/phrases';
-import {withTags} from './tags';
+import {HASHTAG, withTags} from './tags';
 import {cut} from './text';
 
 export const CHARACTERS_READ = 1000;
 /** A date or a link alone says nothing about the folder. */
 export const LIKELY_FIT = 1;
 const CLEAR_FIT = 2.5;
-const TAG =
-  /(?<=^|[\s(])#(?!(?=\w*\d)[a-f\d]{6}\b|(?:fff|ffffff)\b)(\p{L}(?:[\p{L}\p{M}\d_/-]*[\p{L}\p{M}\d])?)/giu;
+
 const ITEM = /^[ \t]*(?:[-*] )?\[([ x]?)\] *([^\s(].*)$/gim;
 
 function readAddresses(line) {
@@ -38,7 +37,7 @@ function readAddresses(line) {
 }
 
 function readTags(line) {
-  for (const match of line.rest.matchAll(TAG)) {
+  for (const match of line.rest.matchAll(HASHTAG)) {
     if (
       match[1].length <= limitOf('name') &&
       line.tags.length < limitOf('tags')

@@ -15,3 +15,10 @@ export function withTags(tags, typed) {
   }
   return all.size > size ? [...all.values()] : tags;
 }
+
+/** A tag within text. "C#", "#1" and a colour such as "#ff8800" are none. */
+export const HASHTAG =
+  /(?<=^|[\s(])#(?!(?=\w*\d)[a-f\d]{6}\b|(?:fff|ffffff)\b)(\p{L}(?:[\p{L}\p{M}\d_/-]*[\p{L}\p{M}\d])?)/giu;
+
+export const hashtagsIn = text =>
+  [...text.matchAll(HASHTAG)].map(match => match[1]);

@@ -1,11 +1,18 @@
 import {types} from 'mobx-state-tree';
+import {Cancelled} from '../rules/refusal';
 import {noop} from '../utils/tasks';
 import Store from './Store';
 import {flow} from './flow';
 
 /** Long work, and its progress on screen. */
 export default Store.named('Jobs')
-  .props({title: types.maybeNull(types.string), fraction: 0, running: 0})
+  .props({
+    title: types.maybeNull(types.string),
+    fraction: 0,
+    running: 0,
+    can_cancel: false,
+    is_cancelled: false,
+  })
   .actions(self => ({
     /**
      * Runs `work(report)` as the only user of the app's files. It shows progress
@@ -15,6 +22,28 @@ export default Store.named('Jobs')
       self.showProgress(title, report =>
         self.root.locks.take('files', () => work(report)),
       ),
+
+    /** As `run`, with a Cancel button. Once that is tapped, `report` throws. */
+    runCancellable: flow(function* (title, work) {
+      self.can_cancel = true;
+      try {
+        return yield self.run(title, report =>
+          work(fraction => {
+            if (self.is_cancelled) {
+              throw new Cancelled();
+            }
+            report(fraction);
+          }),
+        );
+      } finally {
+        self.can_cancel = false;
+        self.is_cancelled = false;
+      }
+    }),
+
+    cancel() {
+      self.is_cancelled = self.can_cancel;
+    },
 
     showProgress: flow(function* (title, work) {
       if (!title) {

@@ -4,7 +4,7 @@ import {gatherFiles} from '../files/attachments';
 import {addSnapshot, backupPath} from '../files/backups';
 import {openBackup} from '../files/open_backup';
 import {discard} from '../files/paths';
-import {anExport} from '../rules/backup_format';
+import {ImportableFile, anExport} from '../rules/backup_format';
 import {DAMAGED_DATABASE, Refusal, causeOf} from '../rules/refusal';
 import {counted} from '../rules/words';
 import {pick} from '../utils/lists';
@@ -149,21 +149,28 @@ export default Store.named('Restores').actions(self => {
   return {
     fromBackup,
 
-    fromFile: attempt(self, FAILED, function* (confirm) {
-      for (const {path, name, error} of yield pickers.pickFiles({
-        multiple: false,
-      })) {
-        if (error) {
+    fromFile: attempt(self, FAILED, function* (confirm, importInstead) {
+      const [file] = yield pickers.pickFiles({multiple: false});
+      if (file?.error) {
+        throw file.error;
+      }
+      let isOffered = false;
+      try {
+        if (/\.(md|[ct]sv|enex)$/i.test(file?.name)) {
+          throw anExport();
+        }
+        yield file && restore({path: file.path, is_archive: true}, confirm);
+      } catch (error) {
+        isOffered = error instanceof ImportableFile && !!importInstead;
+        if (!isOffered) {
           throw error;
         }
-        try {
-          if (/\.(md|csv)$/i.test(name)) {
-            throw anExport();
-          }
-          yield restore({path, is_archive: true}, confirm);
-        } finally {
-          yield discard(self.services, path);
-        }
+        self.root.toasts.show({
+          message: 'This is an export, not a backup',
+          action: {label: 'Import it', run: () => importInstead([file])},
+        });
+      } finally {
+        yield file && !isOffered && discard(self.services, file.path);
       }
     }),
 

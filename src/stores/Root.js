@@ -7,6 +7,7 @@ import BulkEdits from './BulkEdits';
 import Diagnostics from './Diagnostics';
 import Exports from './Exports';
 import Folders from './Folders';
+import Imports from './Imports';
 import Jobs from './Jobs';
 import Library from './Library';
 import Locks from './Locks';
@@ -39,6 +40,7 @@ const Root = Store.named('Root')
     diagnostics: child(Diagnostics),
     exports: child(Exports),
     folders: child(Folders),
+    imports: child(Imports),
     jobs: child(Jobs),
     library: child(Library),
     locks: child(Locks),

@@ -3,7 +3,7 @@ import {dropUnusedFields} from '../db/fields';
 import {forgetHandledLinks} from '../db/handled_links';
 import {forgetMoves} from '../db/moves';
 import {recordVisit} from '../db/trash';
-import {discard, exportsDir, openedDir} from '../files/paths';
+import {discard, exportsDir, importDir, openedDir} from '../files/paths';
 import {
   deleteAttachments,
   findUnusedFiles,
@@ -90,7 +90,7 @@ export default Store.named('Upkeep').actions(self => {
   return {
     /** Other apps may read these late, so they stay until the next launch. */
     clearSharedFiles: () =>
-      [exportsDir(files), openedDir(files)].forEach(dir =>
+      [exportsDir(files), importDir(files), openedDir(files)].forEach(dir =>
         discard(self.services, dir),
       ),
 

@@ -115,6 +115,27 @@ export default {
     await user.sees('Photo');
   },
 
+  async 'Importing a Latin-1 table, Markdown and an Evernote notebook'(
+    user,
+    phone,
+  ) {
+    phone.picked = [
+      file(
+        'menu.csv',
+        'Plat;Prix\nCrème brûlée à la française;4,50 EUR\nThé glacé très léger;2,10 EUR',
+      ),
+      file('Idea.md', '---\nyear: 2020\n---\n- [x] done'),
+      file(
+        'old.enex',
+        '<en-export><note><title>Lease</title><resource><data>JVBERg==</data><mime>application/pdf</mime></resource></note></en-export>',
+      ),
+    ];
+    await user.tap('Import', 'Import 4 notes');
+    await user.sees('Imported 4 notes', 'Thé glacé très léger', '€4.50');
+    await user.tap('Recent: Lease', 'Open Attachment.pdf');
+    expect(String((await lastSent(phone, 1)).content)).toBe('%PDF');
+  },
+
   async 'Sharing a note, and a full disk'(user, phone) {
     await quickNote(user, 'Crème 🍮');
     await user.tap(/^Inbox/, /^Crème/);

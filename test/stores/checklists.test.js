@@ -139,7 +139,7 @@ describe('merging', () => {
       'ham 3 oz',
       'ham 5 g',
       'Deli',
-      ' 2 oz ham',
+      ' ham 2 oz',
     ]);
   });
 
@@ -166,7 +166,7 @@ describe('merging', () => {
     });
     list('tea');
     await link(id);
-    expect(rows()).toEqual(['tea', 'eggs 2 [Preheat]']);
+    expect(rows()).toEqual(['tea [manual]', 'eggs 2 [Preheat]']);
   });
 
   test('a changed recipe offers Update, which unticks only what rose; a deleted one leaves its lines', async () => {
@@ -188,7 +188,7 @@ describe('merging', () => {
     await phone.store.trash.deleteNotes([id]);
     await phone.store.trash.empty();
     note.rewordLine(line('flour 100 g'), 'flour 50 g');
-    expect(rows()).toEqual(['x flour 250 g [X, manual]', '3 eggs [X]']);
+    expect(rows()).toEqual(['x flour 250 g [X, manual]', 'eggs 3 [X]']);
     note.rewordLine(line('flour 50 g'), 'flour 1 kg');
     expect(rows()[0]).toBe('flour 1200 g [X, manual]');
   });
@@ -367,14 +367,14 @@ test('Update leaves a deleted line out until it changes, and Undo then does not 
   note.removeRow(note.checklists[0].lines[1].id);
   await editNote(phone, recipeId, {items: ['salt']});
   await update();
-  expect(rowsOf(note.checklists[0])).toEqual(['tea', 'salt [X]']);
+  expect(rowsOf(note.checklists[0])).toEqual(['tea [manual]', 'salt [X]']);
   await editNote(phone, recipeId, other =>
     other.typeLine(other.checklists[0].lines[0].id, 'flour 300 g'),
   );
   await update();
   await undo(phone);
   expect(rowsOf(note.checklists[0])).toEqual([
-    'tea',
+    'tea [manual]',
     'salt [X]',
     'flour 300 g [X]',
   ]);

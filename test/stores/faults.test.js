@@ -9,6 +9,7 @@ import {
   editNote,
   fieldCalled,
   fill,
+  importFiles,
   listedBackups,
   makeFolder,
   restoreFile,
@@ -51,6 +52,12 @@ async function populate() {
 }
 
 const OPERATIONS = {
+  Import: phone =>
+    importFiles(phone, {
+      'a.csv': 'Title,Pages\nEmma,3\nDune,4\nUlysses,?',
+      'b.enex':
+        '<en-export><note><title>B</title><created>20200101T000000Z</created><resource><data>JVBERg==</data><mime>application/pdf</mime></resource></note></en-export>',
+    }),
   Save: (phone, {ids}) =>
     editNote(phone, ids[0], {
       title: 'New',

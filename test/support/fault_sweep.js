@@ -9,7 +9,9 @@ import {createPhone} from './phone';
 import {everything, listedBackups, storedFiles} from './use';
 
 const UUID = /[a-f\d]{8}(-[a-f\d]{4}){3}-[a-f\d]{12}/g;
+const IMPORT_SUFFIX = /(?<="[a-f\d]{20}-\d{6})-[a-f\d]{8}/g;
 const WRITES = {
+  'files.appendBase64': 0,
   'files.copy': 1,
   'files.writeText': 0,
   'files.appendText': 0,
@@ -121,10 +123,9 @@ export default async function sweepFaults(template, operation) {
       'SELECT note_id, folder_id, folded_text FROM search_notes JOIN search_texts USING (seq)',
     );
     const counts = phone.store.folders.all.map(folder => folder.note_count);
-    return JSON.stringify([await everything(phone), indexed, counts]).replace(
-      UUID,
-      id => (known.has(id) ? id : 'new'),
-    );
+    return JSON.stringify([await everything(phone), indexed, counts])
+      .replace(UUID, id => (known.has(id) ? id : 'new'))
+      .replace(IMPORT_SUFFIX, '');
   };
   const earlierBackups = fs.readdirSync(`${template.home}/documents/backups`);
   const clean = await copyOf(template);

@@ -213,3 +213,12 @@ export async function elapse(ms) {
   await jest.advanceTimersByTimeAsync(ms);
   await new Promise(setImmediate);
 }
+
+/** Imports `{name: content}`, with the preview as it comes. */
+export async function importFiles(phone, files, options) {
+  const {imports} = phone.store;
+  Object.entries(files).forEach(([name, content]) =>
+    phone.offer(name, content),
+  );
+  return (await imports.read(await imports.pick(), options)) && imports.run();
+}

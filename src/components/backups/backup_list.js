@@ -3,8 +3,7 @@ import {showMoment} from '../../rules/dates';
 import {counted, dotted, fileSize} from '../../rules/words';
 import {useStore} from '../app_context';
 import {Group, Row} from '../parts/group';
-import {chooseAction, confirm} from '../sheets/questions';
-import {confirmRestore} from './use_backup_actions';
+import {chooseAction, confirm, confirmRestore} from '../sheets/questions';
 
 const KINDS = {
   automatic: 'Daily',

@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {DAMAGED_DATABASE, FOLDER_UNREACHABLE} from '../../rules/refusal';
 import {useStore} from '../app_context';
-import {chooseAction} from '../sheets/questions';
-import {openSheet} from '../sheets/queue';
-
-export const confirmRestore = summary => openSheet('restore', summary);
+import useImport from '../import/use_import.js';
+import {chooseAction, confirmRestore} from '../sheets/questions';
 
 /** What Home, Settings and Recovery offer to do about backups, each `{title, onPress}`. */
 export default function useBackupActions() {
@@ -12,12 +10,15 @@ export default function useBackupActions() {
     archives,
     backup_folder,
     backups,
+    library,
     restores,
     services,
     settings,
     toasts,
   } = useStore();
   const {navigate, push} = useNavigation();
+
+  const {preview} = useImport();
 
   const showFolder = ({token, name}) => push('FolderBackups', {token, name});
 
@@ -27,7 +28,8 @@ export default function useBackupActions() {
       return folder && showFolder(folder);
     });
 
-  const restoreFromFile = () => restores.fromFile(confirmRestore);
+  const restoreFromFile = () =>
+    restores.fromFile(confirmRestore, library.status === 'ready' && preview);
 
   const restore = () =>
     chooseAction('Restore', 'From a copy that was made outside Sheaf.', [

@@ -8,6 +8,7 @@ import FolderRow from '../cells/folder_row';
 import RecentNotes from '../home/recent_notes.js';
 import UpcomingCard from '../home/upcoming_card.js';
 import useScreens from '../hooks/use_screens';
+import useImport from '../import/use_import.js';
 import Button, {TextButton} from '../parts/button';
 import EmptyState from '../parts/empty_state';
 import {SectionLabel} from '../parts/group';
@@ -18,6 +19,7 @@ export default observer(function FolderList() {
   const {navigate} = useNavigation();
   const screens = useScreens();
   const {restore} = useBackupActions();
+  const importing = useImport();
   const defaultId = folders.default?.id;
 
   if (folders.all.length === 0) {
@@ -35,7 +37,10 @@ export default observer(function FolderList() {
           kind="plain"
           onPress={() => navigate('FolderEditor', {template: 'book'})}
         />
-        <TextButton title="Restore" onPress={restore} />
+        <View style={styles.others}>
+          <TextButton title="Import" onPress={importing.start} />
+          <TextButton title="Restore" onPress={restore} />
+        </View>
       </EmptyState>
     );
   }
@@ -66,6 +71,7 @@ export default observer(function FolderList() {
 });
 
 const styles = StyleSheet.create({
+  others: {flexDirection: 'row', justifyContent: 'center', gap: MARGIN},
   label: {paddingHorizontal: MARGIN},
   list: {paddingBottom: FLOATING_CLEARANCE},
 });

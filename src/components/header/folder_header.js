@@ -6,6 +6,7 @@ import layout from '../../theme/layout';
 import {useTone} from '../../theme/theme';
 import {useStore} from '../app_context';
 import {saveView} from '../folders/view_heading';
+import useImport from '../import/use_import.js';
 import {IconButton, TextButton} from '../parts/button';
 import Icon from '../parts/icon';
 import MoreMenu from '../parts/more_menu';
@@ -46,6 +47,7 @@ function FolderMenu({list, folder}) {
   const view = list.saved_view;
   const {exports, saved_views, trash} = useStore();
   const {navigate, push} = useNavigation();
+  const importing = useImport(folder);
   const actions = [
     {
       title: 'Edit folder',
@@ -57,6 +59,7 @@ function FolderMenu({list, folder}) {
       symbol: 'magnifyingglass',
       run: () => push('Search', {folder_id: folder.id}),
     },
+    {title: 'Import', symbol: 'square.and.arrow.down', run: importing.start},
     {
       title: 'Export as Markdown',
       symbol: 'square.and.arrow.up',

@@ -26,6 +26,7 @@ export {default as clear} from 'lucide-react-native/icons/circle-x';
 export {default as clock} from 'lucide-react-native/icons/clock';
 export {default as close} from 'lucide-react-native/icons/x';
 export {default as down} from 'lucide-react-native/icons/chevron-down';
+export {default as download} from 'lucide-react-native/icons/download';
 export {default as dumbbell} from 'lucide-react-native/icons/dumbbell';
 export {default as expand} from 'lucide-react-native/icons/maximize-2';
 export {default as file} from 'lucide-react-native/icons/file';

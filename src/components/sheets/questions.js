@@ -40,3 +40,5 @@ export async function chooseAction(title, subtitle, options) {
   });
   await action?.();
 }
+
+export const confirmRestore = summary => openSheet('restore', summary);

@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import layout from '../../theme/layout';
 import Button, {IconButton} from '../parts/button';
@@ -15,9 +16,9 @@ export default observer(function RecipeSheet({note, blockId, noteId}) {
   const {
     title,
     servings,
-    scale = 1,
+    scale: saved = 1,
   } = note.checklist(blockId)?.sources.find(it => it.note_id === noteId) ?? {};
-  const setScale = next => note.scaleRecipe(blockId, noteId, next);
+  const [scale, setScale] = useState(saved);
   const people = Math.round(servings * scale);
   const footer = (
     <View style={layout.row}>
@@ -52,7 +53,11 @@ export default observer(function RecipeSheet({note, blockId, noteId}) {
     <Sheet
       title={title}
       subtitle="Only this list changes, never the recipe."
-      footer={footer}>
+      footer={footer}
+      // Only the final number counts, so a step too far unticks nothing.
+      onBeforeClose={() =>
+        scale !== saved && note.scaleRecipe(blockId, noteId, scale)
+      }>
       {servings ? (
         <Group>
           <Row

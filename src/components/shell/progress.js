@@ -14,6 +14,7 @@ import {useStore} from '../app_context';
 import useDelay from '../hooks/use_delay';
 import useAnnouncement from '../hooks/use_announcement';
 import useBottomInset from '../hooks/use_bottom_inset';
+import Button from '../parts/button';
 import Txt from '../parts/txt';
 
 const ProgressSheet = observer(({jobs}) => {
@@ -50,6 +51,14 @@ const ProgressSheet = observer(({jobs}) => {
             style={styles.track}>
             <View style={[styles.done, {width: `${percent}%`}]} />
           </View>
+          {jobs.can_cancel && (
+            <Button
+              title="Cancel"
+              kind="plain"
+              disabled={jobs.is_cancelled}
+              onPress={jobs.cancel}
+            />
+          )}
         </View>
       )}
     </View>

@@ -16,7 +16,7 @@ import {
 } from './lines';
 import {layOut, rowWith} from './rows';
 
-const LIST_MARKER = /^\s*(?:[-*•◦]\s+)?(?:\[([ xX])\]\s+)?/;
+const LIST_MARKER = /^\s*(?:(?:[-*•◦]|\d\d?[.)])\s+)?(?:\[([ xX])\]\s+)?/;
 
 const indexOf = (block, id) => block.lines.findIndex(line => line.id === id);
 
@@ -108,7 +108,10 @@ export function typeInLine(block, id, typed, origin) {
   const added = rest.map(item =>
     newLine(item.text, {
       ...item,
-      depth: Math.min(depth + (item.depth ?? 0), MAX_DEPTH),
+      depth: Math.min(
+        Math.max(depth, line.depth + (item.depth ?? 0)),
+        MAX_DEPTH,
+      ),
     }),
   );
   const edited = replaceLines(block, index, index + 1, [

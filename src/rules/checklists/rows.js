@@ -93,7 +93,8 @@ const readsAsTyped = ({line, parts, merges, sources, is_group}) =>
   (is_group ||
     !!line.linked_note_id ||
     (!merges && scaleOf(line, sources) === 1) ||
-    purchaseOf(line).quantity === null);
+    (purchaseOf(line).quantity === null &&
+      (!purchaseOf(line).has_more || scaleOf(line, sources) === 1)));
 
 /** A row's words, as `[name, amount]`. A line that merges with nothing keeps its unit. */
 export function wordsOf(row) {

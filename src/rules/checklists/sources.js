@@ -15,17 +15,19 @@ export const INGREDIENTS = 'Ingredients';
 
 /** The lines that linking a note copies: its Ingredients, else all its items. */
 export function ingredientsOf({checklists}) {
-  const itemsIn = blocks =>
+  const itemsIn = (blocks, withLinks) =>
     blocks.flatMap(({lines}) =>
       lines
         .filter(
-          (line, index) => !line.linked_note_id && !hasChildren(lines, index),
+          (line, index) =>
+            (withLinks || !line.linked_note_id) && !hasChildren(lines, index),
         )
         .map(line => line.text)
         .filter(text => !isBlank(text)),
     );
   const named = itemsIn(
     checklists.filter(block => fold(block.title).includes('ingredient')),
+    true,
   );
   return named.length > 0 ? named : itemsIn(checklists);
 }
@@ -75,22 +77,42 @@ function carryTicks(block, oldLines, freshLines) {
 const scaleAfter = ({scale = 1, servings}, source) =>
   servings && source.servings ? (scale * servings) / source.servings : scale;
 
-/** Ticked lines of which more is now needed become unticked. */
+/** A line of which more is now needed becomes unticked, or comes back if it was cleared. */
 export function scaleSource(block, noteId, scale) {
-  const rises =
-    scale > (block.sources.find(it => it.note_id === noteId).scale ?? 1);
+  const source = block.sources.find(it => it.note_id === noteId);
+  const rises = scale > (source.scale ?? 1);
+  const cleared = (rises ? (source.cleared ?? []) : [])
+    .filter(
+      text =>
+        source.texts.includes(text) &&
+        !linesFrom(block, noteId).some(line => line.text === text),
+    )
+    .map(text => newLine(text, {source_note_id: noteId}))
+    .filter(line => purchaseOf(line).quantity);
   return {
     ...block,
-    sources: block.sources.map(it =>
-      it.note_id === noteId ? {...it, scale} : it,
-    ),
-    lines: block.lines.map(line =>
+    sources: block.sources.map(it => (it === source ? {...it, scale} : it)),
+    lines: [...block.lines, ...cleared].map(line =>
       rises && line.source_note_id === noteId && purchaseOf(line).quantity
         ? {...line, checked: false}
         : line,
     ),
   };
 }
+
+/** Removes lines that have been bought. Their recipes remember them. */
+export const clearLines = (block, ids) => ({
+  ...removeLines(block, ids),
+  sources: block.sources.map(source => ({
+    ...source,
+    cleared: unique([
+      ...(source.cleared ?? []),
+      ...linesFrom(block, source.note_id)
+        .filter(line => ids.includes(line.id))
+        .map(line => line.text),
+    ]),
+  })),
+});
 
 export const servingsOf = ({values}) =>
   values.find(
@@ -168,9 +190,15 @@ export function cutLinks(checklists, noteIds) {
 export function withLinkLabels(block, targets) {
   const renamed = (item, key, noteId) =>
     targets.has(noteId) ? {...item, [key]: targets.get(noteId).label} : item;
+  const withServings = source => {
+    const servings = source.servings ?? targets.get(source.note_id)?.servings;
+    return servings ? {...source, servings} : source;
+  };
   return {
     ...block,
-    sources: block.sources.map(it => renamed(it, 'title', it.note_id)),
+    sources: block.sources.map(it =>
+      withServings(renamed(it, 'title', it.note_id)),
+    ),
     lines: block.lines.map(it => renamed(it, 'text', it.linked_note_id)),
   };
 }

@@ -51,6 +51,7 @@ const source = v.strictObject({
   note_id: id,
   title: v.string(),
   texts: v.array(v.string()),
+  cleared: v.optional(v.array(v.string())),
   scale: v.optional(positive),
   servings: v.nullish(positive),
 });

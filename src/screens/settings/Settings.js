@@ -4,6 +4,7 @@ import {version} from '../../../package.json';
 import {useStore} from '../../components/app_context';
 import useBackupActions from '../../components/backups/use_backup_actions';
 import {useLibraryQuery} from '../../components/hooks/use_async';
+import useImport from '../../components/import/use_import.js';
 import {
   Group,
   Row,
@@ -25,6 +26,7 @@ export default observer(function SettingsScreen({navigation}) {
   const store = useStore();
   const {archives, backups, folders, settings, trash} = store;
   const {restoreFromFile} = useBackupActions();
+  const importing = useImport();
   const latest = backups.all?.find(it =>
     ['automatic', 'manual'].includes(it.kind),
   );
@@ -77,6 +79,7 @@ export default observer(function SettingsScreen({navigation}) {
             title="Restore from file"
             onPress={restoreFromFile}
           />
+          <Row icon="download" title="Import" onPress={importing.start} />
           <Row
             icon="share"
             title="Export"

@@ -18,6 +18,7 @@ import BackupScreen from '../settings/Backup';
 import BackupsScreen from '../settings/Backups';
 import ErrorLogScreen from '../settings/ErrorLog';
 import FolderBackupsScreen from '../settings/FolderBackups';
+import ImportScreen from '../settings/Import';
 import PrivacyScreen from '../settings/Privacy';
 import RecoveryScreen from '../settings/Recovery';
 import SettingsScreen from '../settings/Settings';
@@ -42,7 +43,7 @@ const EVERY_SCREEN = {
 // refuse to show the app's sheets.
 const RISING = {animation: 'slide_from_bottom', animationDuration: 250};
 
-const FOLDER_EDITOR = {...RISING, ...headerWith({left: <CloseButton />})};
+const CLOSABLE = {...RISING, ...headerWith({left: <CloseButton />})};
 const NO_HEADER = {headerShown: false};
 const QUICK_NOTE = {...RISING, ...NO_HEADER};
 
@@ -69,7 +70,7 @@ export default function MainStack({isReadable}) {
           <Stack.Screen
             name="FolderEditor"
             component={FolderEditorScreen}
-            options={FOLDER_EDITOR}
+            options={CLOSABLE}
           />
           <Stack.Screen
             name="QuickNote"
@@ -98,6 +99,11 @@ export default function MainStack({isReadable}) {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Backups" component={BackupsScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen
+            name="Import"
+            component={ImportScreen}
+            options={CLOSABLE}
+          />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Screen name="Trash" component={TrashScreen} />
         </>

@@ -13,6 +13,7 @@ import {
 import {bulletsToChecklists} from '../../rules/checklists/from_writing';
 import {newChecklist, newLine} from '../../rules/checklists/lines';
 import {layOut, rowWith} from '../../rules/checklists/rows';
+import {clearLines} from '../../rules/checklists/sources';
 import {checkLimit} from '../../rules/limits';
 import {isBlankChecklist, linesOf} from '../../rules/notes';
 import {characterCount, isBlank, oneLine} from '../../rules/text';
@@ -259,7 +260,7 @@ export default types
         self.typing_line_id = null;
         putWithUndo(
           `Cleared ${counted(ticked, 'item')}`,
-          removeLines(before, ids),
+          clearLines(before, ids),
           block => withLinesBack(block, before, ids),
         );
       },

@@ -18,7 +18,7 @@ import {labelOf} from '../../rules/notes';
 import {Refusal} from '../../rules/refusal';
 import {characterCount, isBlank, tidy} from '../../rules/text';
 import {isSame} from '../../utils/compare';
-import {byId, withItem} from '../../utils/lists';
+import {byId, pick, withItem} from '../../utils/lists';
 import {attempt, flow} from '../flow';
 
 const asSource = note => ({
@@ -45,12 +45,13 @@ export default types
       return target?.deleted_at ? 'trashed' : 'live';
     },
 
-    isOutOfDate({note_id, texts}) {
-      const current = self.link_targets?.get(note_id)?.texts;
+    isOutOfDate({note_id, texts, servings}) {
+      const current = self.link_targets?.get(note_id);
       return (
         self.linkState(note_id) === 'live' &&
-        !!current &&
-        !isSame(current, texts)
+        !!current?.texts &&
+        (!isSame(current.texts, texts) ||
+          (!!servings && servings !== current.servings))
       );
     },
   }))
@@ -104,8 +105,11 @@ export default types
             sourceIds.filter(id => found.has(id)),
           ),
         );
-        recipes.forEach(
-          recipe => (found.get(recipe.id).texts = ingredientsOf(recipe)),
+        recipes.forEach(recipe =>
+          Object.assign(
+            found.get(recipe.id),
+            pick(asSource(recipe), ['texts', 'servings']),
+          ),
         );
         const targets = new Map(ids.map(id => [id, found.get(id) ?? null]));
         if (!isSame(targets, self.link_targets)) {

@@ -10,8 +10,8 @@ export const TREE =
   'content://com.android.externalstorage.documents/tree/primary%3AOutside';
 export const BOOKMARK = 'Ym9va21hcms=';
 
-const sha256 = path =>
-  createHash('sha256').update(fs.readFileSync(path)).digest('hex');
+const hashOf = (path, algorithm) =>
+  createHash(algorithm).update(fs.readFileSync(path)).digest('hex');
 
 function stat(path) {
   const stats = fs.statSync(path);
@@ -60,7 +60,7 @@ function fileSystem(phone) {
           position,
           length === 0 && phone.is_ios ? undefined : position + length,
         ),
-    hash: async (path, algorithm) => ({sha256})[algorithm](path),
+    hash: async (path, algorithm) => hashOf(path, algorithm),
     getFSInfo: async () => ({freeSpace: 2 ** 34}),
   };
 }
@@ -88,7 +88,7 @@ function documentTree(phone) {
     cp: async (from, to) => fs.copyFileSync(pathOf(from), pathOf(to)),
     readFile: async (uri, encoding) => fs.readFileSync(pathOf(uri), encoding),
     hash: async (uri, algorithm) =>
-      ({'SHA-256': sha256})[algorithm](pathOf(uri)),
+      hashOf(pathOf(uri), {'SHA-256': 'sha256'}[algorithm]),
     unlink: async uri => fs.rmSync(pathOf(uri), {recursive: true}),
   };
 }

@@ -20,6 +20,14 @@ export const fileOf = (name, content) => ({
   buffer: Buffer.from(content),
 });
 
+export const BOOKS_CSV = fileOf(
+  'library.csv',
+  `Title,Author,My Rating,Shelf,Review,Date Read,Owned
+Middlemarch,George Eliot,5,read,Nobody in it is a villain,03/04/2026,
+Walden,Henry David Thoreau,3,read,,11/02/2026,
+Kokoro,Natsume Sōseki,4,to-read,,,`,
+);
+
 /** The name of a folder's row on the home screen. */
 export const folderOf = (name, notes) =>
   new RegExp(`^${name.replace(/[()]/g, '\\$&')}, .*, ${notes} notes?$`);

@@ -1,0 +1,229 @@
+// Tells each file's format, and hands it to its reader.
+import {BATCH_SIZE} from '../../db/batches';
+import {splitExtension} from '../../rules/file_names';
+import {isKeepNote, readKeepNote} from '../../rules/import/keep';
+import {readMarkdown} from '../../rules/import/markdown';
+import {
+  hasNotionId,
+  pairPages,
+  readRowPage,
+  withoutNotionId,
+} from '../../rules/import/notion';
+import {looksLikeTable, readTable} from '../../rules/import/table';
+import {shortened} from '../../rules/words';
+import {documentFromText} from '../../rules/writing/document';
+import {groupBy} from '../../utils/lists';
+import readEnex from './enex';
+import {createFinder, readWithFiles} from './linked_files';
+import {readTextOf} from './sources';
+
+const BY_EXTENSION = {
+  '.csv': 'table',
+  '.tsv': 'table',
+  '.md': 'markdown',
+  '.markdown': 'markdown',
+  '.txt': 'text',
+  '.json': 'keep',
+  '.enex': 'enex',
+};
+const HOLDS_ATTACHMENTS = /^(attachments|_resources|assets)$/;
+const BUNDLE = /\.textbundle$/;
+const APP_FILE = /^(index\.html|archive_browser\.html|info\.json)$/;
+const NOT_A_NOTE = 'It is not a note, and no note links to it.';
+
+const stemOf = entry => splitExtension(entry.name)[0];
+const dirOf = entry => entry.dirs.join('/');
+
+function formatOf({name, dirs, start}) {
+  const named = BY_EXTENSION[splitExtension(name)[1]];
+  if (start === undefined) {
+    return HOLDS_ATTACHMENTS.test(dirs.at(-1)) || APP_FILE.test(name)
+      ? null
+      : named;
+  }
+  if (
+    /^\W*(<\?xml|<!DOCTYPE en-|<en-export)/.test(start) &&
+    start.includes('en-export')
+  ) {
+    return 'enex';
+  }
+  if (/^\W*\{\s*"/.test(start)) {
+    return 'keep';
+  }
+  const isBinary =
+    start.includes('\0\0') ||
+    /^(%PDF|\xFF\xD8|GIF8|\s*<(!doctype html|html))/i.test(start);
+  return isBinary
+    ? null
+    : ['table', 'markdown'].includes(named)
+      ? named
+      : 'text';
+}
+
+function groupOf({dirs, source}) {
+  const home = dirs.filter(dir => !BUNDLE.test(dir));
+  return {
+    key: home.join('/'),
+    name: withoutNotionId(home.at(-1) ?? 'Imported').replace(
+      /^Export-[a-f\d-]{36}.*/,
+      'Notion',
+    ),
+    source,
+    likely_mark: '.',
+  };
+}
+
+async function addMarkdown(run, entry, text) {
+  const name = BUNDLE.test(entry.dirs.at(-1))
+    ? entry.dirs.at(-1).replace(BUNDLE, '')
+    : withoutNotionId(stemOf(entry));
+  const {folder, ...draft} = await run.readLinked(entry, files =>
+    readMarkdown(text, name, files),
+  );
+  await run.add(
+    {...groupOf(entry), ...(folder && {key: folder, name: folder})},
+    entry,
+    draft,
+  );
+}
+
+async function addTable(run, entry, text) {
+  const {names, rows, title_rows, separator} = readTable(text);
+  const group = {
+    key: entry.path,
+    name: withoutNotionId(stemOf(entry)),
+    source: entry.source,
+    needs_title: true,
+    title_column: entry.pages && names[0],
+    likely_mark: {';': ',', ',': '.'}[separator],
+  };
+  title_rows.forEach(row =>
+    run.leaveOut(shortened(row, 80), 'It stands above the table.'),
+  );
+  const pages = [];
+  for (const page of entry.pages ?? []) {
+    pages.push({
+      entry: page,
+      ...readRowPage(await readTextOf(run.services.files, page), names),
+    });
+  }
+  for (const [at, {cells, page}] of (pages.length > 0
+    ? pairPages(rows, pages)
+    : rows.map(row => ({cells: row}))
+  ).entries()) {
+    const content =
+      page &&
+      (await run.readLinked(page.entry, files =>
+        readMarkdown(page.rest, cells[0], files),
+      ));
+    await run.add(group, entry, {
+      ...content,
+      cells: names.map((name, column) => [name, cells[column] ?? '']),
+    });
+    if (at % BATCH_SIZE === 0) {
+      run.report(at / rows.length);
+    }
+  }
+}
+
+const READERS = {
+  table: addTable,
+  markdown: addMarkdown,
+  text(run, entry, text) {
+    if (entry.start && looksLikeTable(text)) {
+      return addTable(run, entry, text);
+    }
+    return /^(---\r?\n|# )|\n- \[[ x]\] /.test(text)
+      ? addMarkdown(run, entry, text)
+      : run.add(groupOf(entry), entry, {
+          title: stemOf(entry),
+          body: documentFromText(text.trimEnd()),
+        });
+  },
+  async keep(run, entry, text) {
+    const json = JSON.parse(text);
+    entry.is_note = isKeepNote(json);
+    if (entry.is_note) {
+      run.keep_dirs.add(dirOf(entry));
+      await run.add(
+        {key: 'keep', name: 'Google Keep', source: entry.source},
+        entry,
+        await run.readLinked(entry, files => readKeepNote(json, files)),
+      );
+    }
+  },
+};
+
+/** A Notion database takes the pages of its rows, and its fuller CSV file stands for both. */
+function claimNotionPages(entries) {
+  const byDir = groupBy(entries, dirOf);
+  for (const table of entries.filter(
+    it => it.format === 'table' && hasNotionId(stemOf(it)),
+  )) {
+    const stem = stemOf(table).replace(/_all$/, '');
+    if (
+      byDir
+        .get(dirOf(table))
+        .some(it => it !== table && it.name === `${stem}_all.csv`)
+    ) {
+      table.format = null;
+    } else {
+      const home = [stem, withoutNotionId(stem)]
+        .map(name => byDir.get([...table.dirs, name].join('/')))
+        .find(Boolean);
+      table.pages = (home ?? []).filter(it => it.format === 'markdown');
+      table.pages.forEach(page => (page.format = null));
+    }
+  }
+}
+
+export default async function readEntries(staging, entries, report) {
+  const find = createFinder(entries);
+  const run = {
+    ...staging,
+    keep_dirs: new Set(),
+    readLinked: (entry, read) =>
+      readWithFiles(run, reference => find(entry.dirs, reference), read),
+  };
+  // Takeout has a copy of each note as HTML, and its labels as text.
+  const isKeepExtra = entry =>
+    entry.dirs.length > 0 &&
+    run.keep_dirs.has(dirOf(entry)) &&
+    /\.(html|txt)$/.test(entry.name);
+  entries.forEach(entry =>
+    Object.assign(entry, {format: formatOf(entry), is_note: !!formatOf(entry)}),
+  );
+  claimNotionPages(entries);
+
+  const readable = entries
+    .filter(it => it.format)
+    .sort((a, b) => (b.format === 'keep') - (a.format === 'keep'));
+  for (const [at, entry] of readable.entries()) {
+    run.report = fraction => report((at + fraction) / readable.length);
+    run.report(0);
+    await run.unlessOdd(entry.name, async () => {
+      if (entry.format === 'enex') {
+        await readEnex(run, entry, {
+          key: entry.path,
+          name: stemOf(entry),
+          source: entry.source,
+        });
+      } else if (!isKeepExtra(entry)) {
+        await READERS[entry.format](
+          run,
+          entry,
+          await readTextOf(run.services.files, entry),
+        );
+      }
+    });
+  }
+  entries
+    .filter(
+      it =>
+        !it.is_note &&
+        !it.is_used &&
+        !isKeepExtra(it) &&
+        !APP_FILE.test(it.name),
+    )
+    .forEach(it => run.leaveOut(it.name, NOT_A_NOTE));
+}

@@ -1,0 +1,113 @@
+// Reads one cell of text as another app or a spreadsheet wrote it.
+import {en} from 'chrono-node';
+import {parseISO} from 'date-fns/parseISO';
+import {toCalendarDate} from '../dates';
+import {readValue} from '../field_types';
+import {nameKey} from '../text';
+
+const NUMERIC_DATE =
+  /^(\d{1,4})([-/.]) ?(\d\d?)\2 ?(\d{1,4})\.?(?:(?:T|,? )(\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?([ap]m)? ?(Z|UTC|[+-]\d\d:?\d\d)?)?$/i;
+const MONTH_NAME =
+  /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\b.*\d\d/i;
+const KEPT_AS_TEXT = /^="(.*)"$/s;
+const ANSWERS = {
+  Yes: /^(y|yes|true|ja|oui|sí|x|✓|✔|checked)$/i,
+  No: /^(n|no|false|nein|non|unchecked)$/i,
+};
+
+export const isKeptAsText = cell => KEPT_AS_TEXT.test(cell);
+
+/** Without the marks that stop a spreadsheet from reading it as a number or a formula. */
+export const plainCell = cell =>
+  cell
+    .trim()
+    .replace(KEPT_AS_TEXT, '$1')
+    .replace(/^'(?=\s*[=+\-@＝＋－＠])/, '');
+
+/** 'day' or 'month' if only that can come first, 'either' if both can, and otherwise null. */
+export function dayOrderOf(text) {
+  const [, first, , second] = text.match(NUMERIC_DATE) ?? [];
+  if (!first || first.length > 2 || Number(first) === Number(second)) {
+    return null;
+  }
+  return (first > 12 && 'day') || (second > 12 && 'month') || 'either';
+}
+
+function readWordedDate(text) {
+  const [found] =
+    text.length < 50 && MONTH_NAME.test(text) ? en.GB.parse(text) : [];
+  const isWhole =
+    found?.text.length >= text.length - 1 &&
+    ['day', 'year'].every(part => found.start.isCertain(part));
+  return isWhole
+    ? {date: toCalendarDate(found.date()), moment: found.date().getTime()}
+    : null;
+}
+
+/** `{date, moment}`, or null. */
+export function readDate(text, order) {
+  const [
+    ,
+    a,
+    ,
+    b,
+    c,
+    hours = '12',
+    minutes = '00',
+    seconds = '00',
+    half,
+    zone = '',
+  ] = text.match(NUMERIC_DATE) ?? [];
+  if (!a) {
+    return readWordedDate(text);
+  }
+  const [year, month, day] =
+    a.length > 2 ? [a, b, c] : order === 'month' ? [c, a, b] : [c, b, a];
+  const two = number => String(number).padStart(2, '0');
+  const century = year.length === 2 ? (year < 70 ? '20' : '19') : '';
+  const date = `${century}${year}-${two(month)}-${two(day)}`;
+  const hour = half ? (hours % 12) + (/p/i.test(half) ? 12 : 0) : hours;
+  const moment = parseISO(
+    `${date}T${two(hour)}:${minutes}:${seconds}${zone.replace(/utc/i, 'Z')}`,
+  ).getTime();
+  return date.length === 10 && !Number.isNaN(moment) ? {date, moment} : null;
+}
+
+/** The decimal mark that a number proves, 'either' for "1.000", and otherwise null. */
+export function decimalMarkOf(text) {
+  const [, whole, mark, fraction] =
+    text.match(/([\d.,' ]*)([.,])(\d+)\D*$/) ?? [];
+  if (!mark) {
+    return null;
+  }
+  if (whole.includes(mark)) {
+    return mark === '.' ? ',' : '.';
+  }
+  return fraction.length === 3 && /^ *[1-9]\d{0,2}$/.test(whole)
+    ? 'either'
+    : mark;
+}
+
+/** For each type, a cell as a person would type it there. Blank is no value. */
+const AS_TYPED = {
+  date: (text, {order}) => readDate(text, order)?.date,
+  rating: text =>
+    /^[★⭐☆\ufe0f]+$/.test(text)
+      ? String(text.match(/[★⭐]/g)?.length ?? '')
+      : text.replace(/^0([.,]0+)?$| ?\/ ?5$/, ''),
+  boolean: text =>
+    Object.keys(ANSWERS).find(answer => ANSWERS[answer].test(text)) ??
+    {1: 'Yes', 0: 'No'}[Number(text)],
+  choice: (text, {options}) =>
+    options.includes(text)
+      ? text
+      : options.find(it => nameKey(it) === nameKey(text)),
+};
+
+/** As `readValue`. `field` also has the column's decimal `mark` and day `order`. */
+export function readCell(field, text, locale) {
+  const typed = AS_TYPED[field.type] ? AS_TYPED[field.type](text, field) : text;
+  return typed === undefined
+    ? {problem: 'It does not fit'}
+    : readValue(field, typed, locale);
+}
