@@ -74,7 +74,8 @@ export default {
       await goBack(user);
     }
     await listNote(user, 'Shopping', 'flour 100 g\nmilk 1 cup\nmilk 2');
-    await user.tap('Add linked ingredients', /^X/, /^Y/);
+    await user.menu('Checklist options', 'Add linked ingredients');
+    await user.tap(/^X/, /^Y/);
     await user.leaveBy('Link 2 recipes');
     await user.sees('flour 600 g', 'X, Y, manual', 'milk 1 cup', 'milk 2');
     await user.tap('Remove Y');

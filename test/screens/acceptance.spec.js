@@ -102,7 +102,7 @@ const CHECKS = {
     }
     await startNote(app, 'Shopping');
     await addChecklist(app, 'flour 100 g');
-    await app.tap('Add linked ingredients');
+    await app.menu('Checklist options', 'Add linked ingredients');
     await app.find('checkbox', /^X/).click();
     await app.find('checkbox', /^Y/).click();
     await app.answer('Link 2 recipes');

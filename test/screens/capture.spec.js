@@ -184,8 +184,8 @@ test('the folder chip changes the folder for this note only', async ({app}) => {
 });
 
 const TOOLS = {
-  async Formatting(app) {
-    await app.tap('Formatting', 'Bold');
+  async Expand(app) {
+    await app.tap('Expand', 'Bold');
     await expect(app.editor).toBeFocused();
     await app.keyboard.type('loudly');
     await expect(app.editor.getByRole('strong')).toHaveText('loudly');
@@ -195,8 +195,8 @@ const TOOLS = {
     await app.keyboard.type('Stamps');
     await expect(app.find('checkbox', 'Stamps')).toBeVisible();
   },
-  async 'Add photo'(app) {
-    await app.chooseFiles('Add photo', PHOTO);
+  async 'Take photo'(app) {
+    await app.chooseFiles('Take photo', PHOTO);
     await seesPhoto(app);
   },
   async 'Add tag'(app) {

@@ -113,7 +113,8 @@ test('a changed recipe offers Update, and a row that grows is unticked', async (
 }) => {
   await app.tap(/^Saturday shop/);
   await app.find('checkbox', 'flour 600 g').click();
-  await app.tap('Pancakes');
+  await app.tap(/^Pancakes/);
+  await app.answer('Open recipe');
   await expect(app.find('checkbox', 'flour 200 g')).not.toBeChecked();
   await app.box('Item').first().fill('flour 250 g');
   await app.tap('Back');

@@ -40,8 +40,7 @@ test('each of the eight field types is entered and cleared', async ({app}) => {
   await app.pickMoment('date', '2024-02-29');
   await app.find('radio', '4 stars').click();
   await app.find('radio', 'No').click();
-  await app.chooser('Size').click();
-  await app.pick('Large');
+  await app.find('radio', 'Large').click();
 
   await reopen(app);
   for (const [name, text] of Object.entries(STORED)) {
@@ -51,17 +50,14 @@ test('each of the eight field types is entered and cleared', async ({app}) => {
   await expect(app.chooser('Bought')).toHaveText('29 Feb 2024');
   await app.tap('Clear Bought');
   await app.find('radio', 'No', {checked: true}).click();
-  await expect(app.chooser('Size')).toHaveText('Large');
-  await app.chooser('Size').click();
-  await app.pick('Clear');
+  await app.find('radio', 'Large', {checked: true}).click();
 
   await reopen(app);
   for (const name of Object.keys(STORED)) {
     await expect(app.box(name)).toHaveValue('');
   }
-  await expect(app.chooser('Bought')).toHaveText('Add');
+  await app.sees('Today', 'Yesterday');
   await expect(app.find('radio', undefined, {checked: true})).toHaveCount(0);
-  await expect(app.chooser('Size')).toHaveText('Choose');
 });
 
 test('input that turns invalid leaves the earlier value, and the rest saves', async ({

@@ -75,7 +75,7 @@ test('all notes export as a zip, a file to a note, with their attachments', asyn
   );
   const files = unzipSync(buffer);
   expect(Object.keys(files).filter(path => path.endsWith('.md'))).toHaveLength(
-    42,
+    51,
   );
   const [, image] = strFromU8(files['Inbox/Weekend in the hills.md']).match(
     /!\[.*\]\((.+)\)/,

@@ -42,7 +42,7 @@ test('renaming a folder, a field and an option keeps the values', async ({
   await expect(app.find('heading', 'Novels')).toBeVisible();
   await app.tap(/^Middlemarch/);
   await expect(app.box('Writer')).toHaveValue('George Eliot');
-  await expect(app.chooser('Status')).toHaveText('Read');
+  await expect(app.find('radio', 'Read')).toBeChecked();
 });
 
 test('a field takes only a compatible type, after saying what that changes', async ({
@@ -86,8 +86,7 @@ test('the values of a removed field or option are retained', async ({app}) => {
   );
   await expect(app.find('group', 'Retained fields')).toContainText('Finished');
   await expect(app.box('Author')).toBeHidden();
-  await app.chooser('Status').click();
-  await expect(app.find('menuitemcheckbox')).toHaveText([
+  await expect(app.find('radiogroup', 'Status').getByRole('radio')).toHaveText([
     'Reading',
     'To read',
     'Lent',
@@ -129,7 +128,7 @@ test('a dragged field stays where it was dropped', async ({app, page}) => {
   ]);
   await app.tap('Save');
   await expect(app.button(/^Middlemarch/)).toContainText(
-    'Finished·George Eliot',
+    'Finished · George Eliot',
   );
   await app.reload();
   await editBooks(app);

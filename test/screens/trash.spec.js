@@ -48,7 +48,7 @@ test('a deleted folder is one item, and returns beside a namesake', async ({
 }) => {
   await app.tap(/^Inbox/);
   await app.menu('More', 'Delete folder');
-  await expect(app.button(/^Books/)).toContainText('Quick notes land here');
+  await expect(app.button(/^Expenses/)).toContainText('Quick notes land here');
   await createFolder(app, 'Inbox');
   await app.tap('Back', 'Settings', /^Trash/);
   await expect(app.find('group', 'Inbox')).toContainText('Folder with 7 notes');

@@ -376,3 +376,37 @@ test('export then import gives the same notes from Markdown, and the same values
     ),
     {numRuns: 12},
   ));
+
+test.each([
+  [
+    'a.md',
+    'It’s a plain line of English, with nothing else that is odd in the whole of it.',
+    'a',
+    /^It’s/,
+  ],
+  ['a.md', 'Note[^1]\n\n[^1]: Grandma', 'a', /Grandma/],
+  [
+    'a.tsv',
+    'Title\tN\n"Weird Al" Yankovic\t1',
+    '"Weird Al" Yankovic | N: 1',
+    /^$/,
+  ],
+  ['a.csv', 'Title;N\nWeb 2.0;1.000', 'Web 2.0 | N: 1000', /^$/],
+  ['a.csv', 'Title,Paid,Currency\nA,$12.00,CAD', 'A | Paid: 12.00 CAD', /^$/],
+  [
+    'a.csv',
+    'Date;Libellé;Payé\n3 février 2026;Café;VRAI',
+    'Café | Date: 2026-02-03 | Payé: true',
+    /^$/,
+  ],
+  [
+    'a.csv',
+    'Title,Review\nA,<div>Very <strong>good</strong></div>',
+    'A',
+    /^Very good$/,
+  ],
+])('%s holding %j is read right', async (name, content, row, writing) => {
+  await importFiles(phone, {[name]: content});
+  expect(await table()).toEqual([row]);
+  expect(plainText((await notesOn())[0].body)).toMatch(writing);
+});

@@ -114,7 +114,7 @@ async function addTable(run, entry, text) {
     const content =
       page &&
       (await run.readLinked(page.entry, files =>
-        readMarkdown(page.rest, cells[0], files),
+        readMarkdown(page.rest, '', files),
       ));
     await run.add(group, entry, {
       ...content,

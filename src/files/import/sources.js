@@ -1,16 +1,17 @@
 // The files of an import. An entry is `{path, name, bytes, dirs, source}`, where `dirs`
 // leads to it from the picked file called `source`.
 import {legacyHookDecode} from '@exodus/bytes/encoding.js';
-import {detect} from 'chardet';
+import {analyse} from 'chardet';
 import {splitExtension} from '../../rules/file_names';
 import {checkLimit} from '../../rules/limits';
-import {NO_SPACE, Refusal} from '../../rules/refusal';
+import {NO_SPACE, Refusal, causeOf} from '../../rules/refusal';
 import {newId} from '../../utils/ids';
 import {importDir} from '../paths';
 
 const BYTES_EXAMINED = 16 * 1024;
 const MOST_NESTED_ZIPS = 2;
-const HIDDEN = /^(\.|__MACOSX$|Thumbs\.db$|desktop\.ini$)/;
+const HIDDEN =
+  /^(\._.*|\.(DS_Store|git\w*|obsidian|trash)|__MACOSX|Thumbs\.db|desktop\.ini)$/;
 const IN_A_WORKBOOK = /^(workbook\.(xml|bin)|content\.xml|Document\.iwa)$/;
 
 export const SAVE_AS_CSV =
@@ -21,11 +22,14 @@ export async function readTextOf(files, {path, bytes}) {
   const content = await files.readBytes(path, 0, bytes);
   // Plain ASCII says nothing about the encoding, and detecting is slow.
   const from = Math.max(0, content.findIndex(byte => byte > 127) - 1024);
-  return legacyHookDecode(
-    content,
-    detect(content.subarray(from - (from % 2), from + BYTES_EXAMINED)) ??
-      'utf-8',
+  const guesses = analyse(
+    content.subarray(from - (from % 2), from + BYTES_EXAMINED),
   );
+  // chardet is 80% sure of valid UTF-8 with few accents, and may be surer that it is English.
+  const guess =
+    guesses.find(it => it.name === 'UTF-8' && it.confidence >= 80) ??
+    guesses[0];
+  return legacyHookDecode(content, guess?.name);
 }
 
 /** A file's first bytes, one to a character. */
@@ -60,17 +64,17 @@ async function unzipped(services, archive, dirs, zipsLeft) {
   const {files, zip} = services;
   const dir = `${importDir(files)}/${newId()}`;
   await files.makeDir(dir);
-  const size = await zip
-    .unpackedSize(archive)
-    .catch(cause =>
-      Promise.reject(
-        new Refusal('This zip is damaged, or has a password.', {cause}),
-      ),
+  const refuse = cause =>
+    Promise.reject(
+      causeOf(cause)
+        ? cause
+        : new Refusal('This zip is damaged, or has a password.', {cause}),
     );
+  const size = await zip.unpackedSize(archive).catch(refuse);
   if (size > (await files.freeSpace())) {
     throw new Refusal(NO_SPACE);
   }
-  await zip.unpack(archive, dir);
+  await zip.unpack(archive, dir).catch(refuse);
   const entries = await walk(files, dir, dirs, []);
   if (
     entries.some(it => IN_A_WORKBOOK.test(it.name)) &&

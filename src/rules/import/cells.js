@@ -1,5 +1,5 @@
 // Reads one cell of text as another app or a spreadsheet wrote it.
-import {en} from 'chrono-node';
+import {de, en, es, fr, nl} from 'chrono-node';
 import {parseISO} from 'date-fns/parseISO';
 import {toCalendarDate} from '../dates';
 import {readValue} from '../field_types';
@@ -7,12 +7,11 @@ import {nameKey} from '../text';
 
 const NUMERIC_DATE =
   /^(\d{1,4})([-/.]) ?(\d\d?)\2 ?(\d{1,4})\.?(?:(?:T|,? )(\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?([ap]m)? ?(Z|UTC|[+-]\d\d:?\d\d)?)?$/i;
-const MONTH_NAME =
-  /(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\b.*\d\d/i;
+const MAY_BE_WORDED = /^(?=.*\p{L}{3})(?=.*\d\D+\d\d).{8,50}$/u;
 const KEPT_AS_TEXT = /^="(.*)"$/s;
 const ANSWERS = {
-  Yes: /^(y|yes|true|ja|oui|sí|x|✓|✔|checked)$/i,
-  No: /^(n|no|false|nein|non|unchecked)$/i,
+  Yes: /^(y|yes|true|ja|oui|vrai|wahr|sí|x|✓|✔|checked)$/i,
+  No: /^(n|no|false|nein|non|faux|falsch|unchecked)$/i,
 };
 
 export const isKeptAsText = cell => KEPT_AS_TEXT.test(cell);
@@ -34,12 +33,14 @@ export function dayOrderOf(text) {
 }
 
 function readWordedDate(text) {
-  const [found] =
-    text.length < 50 && MONTH_NAME.test(text) ? en.GB.parse(text) : [];
-  const isWhole =
-    found?.text.length >= text.length - 1 &&
-    ['day', 'year'].every(part => found.start.isCertain(part));
-  return isWhole
+  const spaced = text.replace(/(?<=\p{L})\.?-|-(?=\p{L})/gu, ' ');
+  const isWhole = it =>
+    it?.text.length >= spaced.length - 1 &&
+    !it.end &&
+    ['day', 'year'].every(part => it.start.isCertain(part));
+  let found;
+  const readsIn = language => isWhole((found = language.parse(spaced)[0]));
+  return MAY_BE_WORDED.test(text) && [en.GB, fr, de, es, nl].some(readsIn)
     ? {date: toCalendarDate(found.date()), moment: found.date().getTime()}
     : null;
 }

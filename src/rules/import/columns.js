@@ -48,10 +48,13 @@ const NAMED = {
 };
 const TITLES = [
   /^(title|titel|titre|t[ií]tulo)$/i,
-  /^(name|subject|task|item|product|book|film|movie)$/i,
+  /^(name|subject|task|item|book|film|movie)$/i,
   /title$/i,
-  /^(description|payee|merchant|details)$/i,
+  /^product$/i,
+  /^(description|payee|merchant|libellé)$/i,
 ];
+const A_FIGURE =
+  /^([-+( \p{Sc}]|[A-Z]{3}|kr)*\d{0,15}([.,'\s]\d{3})*([.,]\d+)?([-)\s\p{Sc}]|[A-Z]{3}|kr)*$/u;
 const NO_VALUE = /^(-+|–|—|\?|n\/?a|none|null|\{\{.*)$/i;
 
 const isCurrency = text =>
@@ -117,7 +120,11 @@ function roleOf({name, counts, filled, is_long, is_text}, settings, locale) {
   if (named(['tags', 'retained'])) {
     return named(['tags', 'retained']);
   }
-  if (mostly(reads('date'))) {
+  // Ruling out a worded date is slow, so a few texts are asked first.
+  if (
+    tried.slice(0, MOST_OPTIONS).some(reads('date')) &&
+    mostly(reads('date'))
+  ) {
     return named(['created', 'updated']) ?? 'date';
   }
   if (!is_text && !NAMED.code.test(name)) {
@@ -176,10 +183,15 @@ function chooseTitle(columns) {
     NAMED.code.test(it.name)
       ? 0
       : it.distinct * (it.role === 'writing' ? 0.7 : 1);
+  const named = TITLES.flatMap(title =>
+    columns.filter(it => title.test(it.name)),
+  );
   const best = Math.max(...wordy.map(worth));
   return (
-    TITLES.map(title => columns.find(it => title.test(it.name))).find(
-      Boolean,
+    named.find(
+      (it, at) =>
+        TITLES[0].test(it.name) ||
+        !named.slice(at).some(other => other.distinct >= 2 * it.distinct),
     ) ?? wordy.find(it => worth(it) >= 0.9 * best)
   );
 }
@@ -189,7 +201,8 @@ function pairCurrencies(columns) {
   const codes = columns.filter(it => it.holds_currencies);
   for (const code of codes) {
     const at = columns.indexOf(code);
-    const isAmount = it => it?.role === 'number';
+    const isAmount = it =>
+      !!FIELD_TYPES[it?.role]?.has_total && !it.has_own_currency;
     const beside = [columns[at - 1], columns[at + 1]].filter(isAmount);
     const named = (
       codes.length === 1 && !/. currency$/i.test(code.name)
@@ -217,9 +230,7 @@ export function inferColumns(
   const votes = used.map(({counts}) => ({
     order: vote([...counts.keys()], dayOrderOf),
     mark: vote(
-      [...counts.keys()].filter(it =>
-        /^\D{0,5}\d{0,15}([.,' ]\d{3})*([.,]\d+)?\D{0,5}$/.test(it),
-      ),
+      [...counts.keys()].filter(it => A_FIGURE.test(it)),
       decimalMarkOf,
     ),
   }));
@@ -258,6 +269,9 @@ export function inferColumns(
       distinct: texts.length,
       has_own_currency: !!currencyNamedIn(column.name, locale),
       has_times: texts.some(it => /\d:\d\d/.test(it)),
+      is_id:
+        /(\b|_)id$/i.test(column.name) ||
+        texts.every(it => /^[a-z]+_?\d{4}\w*$/i.test(it)),
       holds_currencies: texts.every(isCurrency),
       doubts: {
         order: !proven('order') && votes[at].order.in_doubt,

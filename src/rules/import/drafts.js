@@ -44,32 +44,35 @@ export function draftProblem({body, checklists = [], cells = [], title = ''}) {
 export function planFields(columns, existing) {
   const nameFor = numberRepeats(existing.map(it => it.name));
   const added = [];
-  const planned = ownColumns(columns).map(column => {
-    let field = existing.find(
-      it =>
-        it.type === column.role && nameKey(it.name) === nameKey(column.name),
-    );
-    if (
-      !field &&
-      FIELD_TYPES[column.role] &&
-      existing.length + added.length < limitOf('fields')
-    ) {
-      field = shapeField({
+  // Cards show the first two fields, so ids go last.
+  const planned = ownColumns(columns)
+    .sort((a, b) => a.is_id - b.is_id)
+    .map(column => {
+      let field = existing.find(
+        it =>
+          it.type === column.role && nameKey(it.name) === nameKey(column.name),
+      );
+      if (
+        !field &&
+        FIELD_TYPES[column.role] &&
+        existing.length + added.length < limitOf('fields')
+      ) {
+        field = shapeField({
+          ...column,
+          name: nameFor(shortName(column.name)),
+          type: column.role,
+        });
+        added.push(field);
+      }
+      return {
         ...column,
-        name: nameFor(shortName(column.name)),
-        type: column.role,
-      });
-      added.push(field);
-    }
-    return {
-      ...column,
-      field: field && {
-        ...field,
-        ...pick(column, ['mark', 'order']),
-        currency: column.has_own_currency ? column.currency : field.currency,
-      },
-    };
-  });
+        field: field && {
+          ...field,
+          ...pick(column, ['mark', 'order']),
+          currency: column.has_own_currency ? column.currency : field.currency,
+        },
+      };
+    });
   return {columns: planned, added};
 }
 
@@ -84,6 +87,16 @@ const tagsFrom = texts =>
       nameKey,
     ).values(),
   ].map(([first]) => first);
+
+const withoutMarkup = text =>
+  text
+    .replace(/<br ?\/?>|<\/(div|p)>(?=<)/gi, '\n')
+    .replace(
+      /<\/(div|p|b|i|em|strong)>/i.test(text)
+        ? /<\/?(div|p|b|i|em|strong)>/gi
+        : '',
+      '',
+    );
 
 const isMoment = moment => moment > 0 && moment < Date.UTC(9000, 0);
 
@@ -137,12 +150,9 @@ export function createNoteMaker(folderId, columns, {now, locale}) {
       if (role === 'title') {
         details.title = text;
       } else if (role === 'writing') {
-        texts.push(
-          (hasSeveralTexts ? `${name}: ` : '') +
-            text.replace(/<br ?\/?>/gi, '\n'),
-        );
+        texts.push((hasSeveralTexts ? `${name}: ` : '') + withoutMarkup(text));
       } else if (role === 'tags') {
-        tags.push(...text.split(/[,;|\n]| (?=#)/));
+        tags.push(...text.split(/[,;|\n]|:::| (?=#)/));
       } else if (isMoment(moment)) {
         details[`${role}_at`] = moment;
       } else if (role === 'retained') {

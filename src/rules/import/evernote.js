@@ -1,6 +1,7 @@
 import {parseISO} from 'date-fns/parseISO';
 import {Parser} from 'htmlparser2';
 import {newChecklist, newLine} from '../checklists/lines';
+import {showCalendarDate, toCalendarDate} from '../dates';
 import {toLocalTime} from '../repeats';
 import {tidy} from '../text';
 import {contentFromHtml} from './html';
@@ -56,9 +57,14 @@ export function readEnexNote(note, files, now) {
   const lines = (note.task ?? [])
     .sort((a, b) => (weightOf(a) > weightOf(b)) - (weightOf(a) < weightOf(b)))
     .map(task =>
-      newLine(tidy(task.title?.[0] ?? ''), {
-        checked: task.taskStatus?.[0] === 'completed',
-      }),
+      newLine(
+        tidy(
+          `${task.title?.[0] ?? ''} ${momentOf(task.dueDate) ? `(due ${showCalendarDate(toCalendarDate(momentOf(task.dueDate)))})` : ''}`,
+        ),
+        {
+          checked: task.taskStatus?.[0] === 'completed',
+        },
+      ),
     );
   const due =
     !momentOf(note['reminder-done-time']) && momentOf(note['reminder-time']);
@@ -72,7 +78,14 @@ export function readEnexNote(note, files, now) {
         : checklists,
     tags: note.tag,
     cells: source ? [['Source', source]] : [],
-    reminders: due > now ? [{local_at: toLocalTime(due), repeat: 'none'}] : [],
+    reminders: [
+      due,
+      ...(note.task ?? [])
+        .filter(task => task.taskStatus?.[0] !== 'completed')
+        .map(task => momentOf(task.reminderDate)),
+    ]
+      .filter(at => at > now)
+      .map(at => ({local_at: toLocalTime(at), repeat: 'none'})),
     created_at: momentOf(note.created),
     updated_at: momentOf(note.updated),
   };

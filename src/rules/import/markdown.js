@@ -16,6 +16,9 @@ import {contentFromHtml} from './html';
 const HEADER = /^---[ \t]*\n(?:([^]*?)\n)??(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 const WIKI_LINK = /!?\[\[([^\]|#\n]+)[^\]\n]*\]\]/g;
 const OWN_ATTACHMENTS = /\n## Attachments\n\n((?:- .*\n)+)$/;
+const BEAR_TAG = /(?<=^|\s)#\p{L}[\p{L}\d /-]{0,50}\p{L}{2}#(?=\s|$)/gu;
+// It would be read as the address of a link, and not shown.
+const FOOTNOTE = /^\[\^[^\]]+\]:/gm;
 const BLANK = '&nbsp;';
 
 function createRenderer() {
@@ -159,15 +162,23 @@ export function readMarkdown(text, name, files) {
   }
 
   const [first, heading = ''] = header.rest.match(/^\s*# +(.*)\n?/) ?? [];
-  const isTitle = !!first && letters(heading).startsWith(letters(name));
+  // A file's name may be its title cut short.
+  const given = header.yaml?.get('title');
+  const isTitle =
+    !!first &&
+    (given
+      ? heading === given
+      : !!letters(name) && letters(heading).startsWith(letters(name)));
   const source = header.rest
     .slice(isTitle ? first.length : 0)
+    .replace(FOOTNOTE, '\\$&')
     .replace(WIKI_LINK, (link, target) =>
       files.has(target) || /\.(png|jpe?g|gif|webp|pdf)$/i.test(target)
         ? `${link.startsWith('!') ? '!' : ''}[${target}](<${target}>)`
         : link,
     );
   const {body, checklists} = contentFromHtml(renderer.render(source), files);
+  const prose = source.replace(/```[^]*?```|`.*?`|\]\(.*?\)/g, '');
   const unlinked = (link, target) => {
     if (files.has(target)) {
       files.attach(target);
@@ -183,7 +194,10 @@ export function readMarkdown(text, name, files) {
       ),
     },
     checklists,
-    tags: hashtagsIn(source.replace(/```[^]*?```|`.*?`|\]\(.*?\)/g, '')),
+    tags: [
+      ...(prose.match(BEAR_TAG) ?? []).map(tag => tag.slice(1, -1)),
+      ...hashtagsIn(prose.replace(BEAR_TAG, '')),
+    ],
     cells: header.cells.map(([key, cell]) => [
       key,
       cell.replace(WIKI_LINK, unlinked),

@@ -43,16 +43,25 @@ const isData = cell =>
   /^[-+(]?\p{Sc}? ?\d[\d.,' ]*\)? ?\p{Sc}?$/u.test(cell.trim());
 const isYear = cell => /^(19|20)\d\d$/.test(cell);
 
+/** A cell such as `"Weird Al" Yankovic` is not a quoted one. Tabs and bars are seldom quoted. */
+const withStrayQuotesEscaped = (text, separator) =>
+  /[\t|]/.test(separator)
+    ? text.replace(
+        /(?<=^|[\t|])"[^"\t|\n]+" *[^"\s|][^\t|\n]*/gm,
+        cell => `"${cell.replaceAll('"', '""')}"`,
+      )
+    : text;
+
 /** `{names, rows, title_rows, separator}` */
 export function readTable(source) {
   const text = source.replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
   const {separator} = measure(text);
   const {data, errors} = parse(
-    text,
+    withStrayQuotesEscaped(text, separator),
     separator,
     limitOf('import_notes') + ROWS_EXAMINED,
   );
-  const unclosed = errors.find(it => it.code === 'MissingQuotes');
+  const unclosed = errors.find(it => it.type === 'Quotes');
   if (unclosed) {
     throw new Refusal(
       `A quotation mark in row ${unclosed.row + 1} is never closed.`,

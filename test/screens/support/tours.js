@@ -92,7 +92,7 @@ export default {
     await app.answer('Close');
     await app.tap('Back', 'Back', 'Back', /^Shopping/, /^Saturday/, 'Add item');
     await look('Checklist');
-    for (const sheet of [/^flour 600/, 'Add linked ingredients']) {
+    for (const sheet of ['Options for flour 600 g', 'Add linked ingredients']) {
       await app.tap(sheet);
       await look(`Sheet of ${sheet}`);
       await app.answer('Close');
