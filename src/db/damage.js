@@ -27,7 +27,7 @@ export async function repairNotes(sql, found, now) {
   )) {
     await updateNotes(
       sql,
-      {...withCleanBody(salvageNote(note)), updated_at: now},
+      [{...withCleanBody(salvageNote(note)), updated_at: now}],
       CONTENT_PARTS,
       now,
     );

@@ -1,12 +1,15 @@
 import {checkRecords} from '../rules/schemas/records';
 import {groupBy} from '../utils/lists';
-import {oneOf, upsertRows} from './statements';
+import {clause, oneOf, readMany, upsertRows} from './statements';
 
 /** The live fields of each of these folders, in order. */
 export async function readFieldsByFolder(sql, folderIds) {
-  const rows = await sql`
-    SELECT id, folder_id, name, type, options, currency FROM fields
-    WHERE folder_id IN ${oneOf(folderIds)} AND NOT archived ORDER BY sort_index`;
+  const rows = await readMany(
+    sql,
+    ['id', 'folder_id', 'name', 'type', 'options', 'currency'],
+    clause`SELECT * FROM fields
+    WHERE folder_id IN ${oneOf(folderIds)} AND NOT archived ORDER BY sort_index`,
+  );
   return groupBy(
     rows,
     row => row.folder_id,

@@ -149,8 +149,13 @@ async function withIndexesRebuilt(sql, work) {
 }
 
 /** Replaces the library with the records that `readBatches` hands to its callback. */
-export const replaceAllRecords = (sql, readBatches, now, report = noop) =>
-  withTrigramsRebuilt(sql, async () => {
+export async function replaceAllRecords(sql, readBatches, now, report = noop) {
+  const supplyNotes = addBatch =>
+    readBatches((records, fraction) => {
+      report(0.7 * fraction);
+      return writeRecords(sql, records, now, addBatch);
+    });
+  async function replace() {
     for (const table of [
       'move_batches',
       'notes',
@@ -160,18 +165,14 @@ export const replaceAllRecords = (sql, readBatches, now, report = noop) =>
     ]) {
       await sql`DELETE FROM ${raw(table)}`;
     }
-    const supplyNotes = addBatch =>
-      withIndexesRebuilt(sql, () =>
-        readBatches((records, fraction) => {
-          report(0.7 * fraction);
-          return writeRecords(sql, records, now, addBatch);
-        }),
-      );
     await addNotes(sql, supplyNotes, now, {
       report: fraction => report(0.7 + 0.2 * fraction),
       from_backup: true,
     });
-  });
+  }
+  // In this order, the indexes fill the pages that building the trigrams has freed.
+  await withIndexesRebuilt(sql, () => withTrigramsRebuilt(sql, replace));
+}
 
 export async function countNotesChangedSince(sql, moment) {
   const [{count}] = await sql`

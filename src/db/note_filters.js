@@ -24,7 +24,7 @@ export const HAS_LIST = filter(
 
 export const HAS_UNCHECKED = filter(
   'notes',
-  raw('item_count > 0 AND ticked_count < item_count'),
+  raw('item_count + has_bullets > 0 AND ticked_count < item_count'),
   'id',
 );
 

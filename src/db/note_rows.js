@@ -3,17 +3,34 @@ import {naturalKey} from '../rules/folding';
 import {tidy} from '../rules/text';
 import {byId} from '../utils/lists';
 import {HAS_REMINDER, passing} from './note_filters';
-import {oneOf} from './statements';
+import {clause, oneOf, readMany} from './statements';
 import {withValues} from './values';
+
+const ROW = [
+  'id',
+  'folder_id',
+  'label',
+  'excerpt',
+  'tags',
+  'pinned',
+  'created_at',
+  'updated_at',
+  'item_count',
+  'ticked_count',
+  'has_reminder',
+  'photo',
+];
 
 /** Rows in the order of `ids`. */
 export async function readRows(sql, ids) {
   const rows = byId(
-    await sql`
-      SELECT n.id, folder_id, label, excerpt, tags, pinned, created_at, updated_at, item_count,
-        ticked_count, ${passing([HAS_REMINDER], 'n.id')} AS has_reminder,
+    await readMany(
+      sql,
+      ROW,
+      clause`SELECT *, ${passing([HAS_REMINDER], 'n.id')} AS has_reminder,
         (SELECT file_name FROM attachments WHERE note_id = n.id AND inline) AS photo
       FROM notes n WHERE n.id IN ${oneOf(ids)}`,
+    ),
   );
   return withValues(sql, ids.map(id => rows.get(id)).filter(Boolean));
 }

@@ -43,7 +43,7 @@ export async function saveNote(sql, note, {parts, is_edit, sitting}, now) {
   let next = {...stored, ...pick(note, changed)};
   if (changed.includes('values') || changed.includes('folder_id')) {
     next = await withCurrentFolder(sql, next, now);
-    changed.push('values');
+    changed.push('values', 'folder_id');
   }
   const hasNewContent = changed.some(part => CONTENT_PARTS.includes(part));
   if (hasNewContent && is_edit) {

@@ -3,8 +3,8 @@ import {checkFitsInBackup} from '../rules/backup_format';
 import {hasBullets} from '../rules/checklists/from_writing';
 import {progressOf} from '../rules/checklists/rows';
 import {linkedNoteIds} from '../rules/checklists/sources';
+import {PART_PROPERTIES} from '../rules/schemas/note';
 import {withCleanBody} from '../rules/writing/clean';
-import {plainText} from '../rules/writing/document';
 import {fold, naturalKey} from '../rules/folding';
 import {checkLimit} from '../rules/limits';
 import {describeNote, linesOf} from '../rules/notes';
@@ -17,7 +17,14 @@ import {
 import {groupBy, idsOf, pick} from '../utils/lists';
 import {inBatches} from './batches';
 import {indexNewNotes} from './search_index';
-import {insertRows, oneOf, raw, upsertRows} from './statements';
+import {
+  clause,
+  insertRows,
+  oneOf,
+  raw,
+  readMany,
+  upsertRows,
+} from './statements';
 import {valueRow, withValues} from './values';
 
 const inOrder = items =>
@@ -25,7 +32,7 @@ const inOrder = items =>
 
 /** For each part of a note, its tables and the rows that it puts in them. */
 const PART_TABLES = {
-  body: {note_bodies: body => [{body, plain_text: plainText(body)}]},
+  body: {note_bodies: body => [{body}]},
   tags: {note_tags: tags => tags.map(tag => ({tag, tag_key: fold(tag)}))},
   values: {field_values: values => values.map(valueRow)},
   attachments: {attachments: inOrder},
@@ -114,7 +121,15 @@ export async function addNotes(
 }
 
 async function writeParts(sql, notes, parts, now) {
-  await upsertRows(sql, 'notes', notes.map(noteRow));
+  // Setting a column rewrites its indexes, even if it has not changed.
+  const fixed = [
+    'folder_id',
+    'pinned',
+    'created_at',
+    'deleted_at',
+    'trashed_with_folder',
+  ].filter(it => !parts.includes(it));
+  await upsertRows(sql, 'notes', notes.map(noteRow), 'id', fixed);
   for (const {table, rowsFor} of tablesOf(parts)) {
     await sql`DELETE FROM ${raw(table)} WHERE note_id IN ${oneOf(idsOf(notes))}`;
     await insertRows(
@@ -143,16 +158,27 @@ export async function refreshDerivedColumns(sql, report) {
   );
 }
 
+const PART_COLUMNS = {
+  attachments: PART_PROPERTIES.attachment,
+  checklists: PART_PROPERTIES.checklist.filter(key => key !== 'lines'),
+  checklist_lines: ['checklist_id', ...PART_PROPERTIES.line],
+  reminders: PART_PROPERTIES.reminder,
+};
+
 async function readPart(sql, table, ids) {
   const rows =
     ids.length === 0
       ? []
-      : await sql`SELECT * FROM ${raw(table)}
-    WHERE note_id IN ${oneOf(ids)} ORDER BY note_id, sort_index`;
+      : await readMany(
+          sql,
+          ['note_id', ...PART_COLUMNS[table]],
+          clause`SELECT * FROM ${raw(table)}
+    WHERE note_id IN ${oneOf(ids)} ORDER BY note_id, sort_index`,
+        );
   const byNote = groupBy(
     rows,
     row => row.note_id,
-    ({note_id, sort_index, ...item}) => item,
+    ({note_id, ...item}) => item,
   );
   return note => byNote.get(note.id) ?? [];
 }
@@ -162,13 +188,17 @@ export async function readNotes(sql, ids) {
   if (ids.length === 0) {
     return [];
   }
-  const rows = await sql`
-    SELECT ${raw(COLUMNS.join())}, body,
+  const rows = await readMany(
+    sql,
+    [...COLUMNS, 'body', 'has_parts'],
+    clause`
+    SELECT *,
       EXISTS (SELECT 1 FROM checklists WHERE note_id = notes.id) OR
       EXISTS (SELECT 1 FROM attachments WHERE note_id = notes.id) OR
       EXISTS (SELECT 1 FROM reminders WHERE note_id = notes.id) AS has_parts
     FROM notes CROSS JOIN note_bodies ON note_id = id
-    WHERE id IN ${oneOf(ids)} ORDER BY id`;
+    WHERE id IN ${oneOf(ids)} ORDER BY id`,
+  );
   // Most notes have none of these, and each query is a trip to another thread.
   const found = idsOf(rows.filter(row => row.has_parts));
   const blocksOf = await readPart(sql, 'checklists', found);
@@ -188,7 +218,7 @@ export async function readNotes(sql, ids) {
         lines: lines.get(block.id) ?? [],
       })),
       attachments: attachmentsOf(note),
-      reminders: remindersOf(note).map(({state, ...reminder}) => reminder),
+      reminders: remindersOf(note),
     };
   });
 }

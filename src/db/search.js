@@ -18,13 +18,21 @@ const SMALL_FRACTION = 0.02;
 
 const sizeOf = folders => sum(folders.map(folder => folder.note_count));
 
-/** Where to find the notes worth reading, newest first: `{from, seq, where}`. */
+/** Where to find the notes worth reading, newest first: `{from, where, order, earlierThan, also}`. */
 async function chooseSource(sql, search, {table, words, folders}) {
-  const notes = {from: raw('search_notes s'), seq: raw('s.seq')};
+  const notes = {
+    from: raw('search_notes s'),
+    earlierThan: seq => clause`s.seq < CAST(${seq} AS INTEGER)`,
+    order: raw('s.seq DESC'),
+  };
   const inFolders = oneOf(idsOf(folders));
-  if (search.candidates) {
+  const candidates = search.earlier?.[table] ?? search.candidates;
+  if (candidates?.length === 0) {
+    return null;
+  }
+  if (candidates) {
     const where = clause`s.seq IN (
-      SELECT seq FROM search_notes WHERE note_id IN ${oneOf(search.candidates)})`;
+      SELECT seq FROM search_notes WHERE note_id IN ${oneOf(candidates)})`;
     return {...notes, where};
   }
   if (sizeOf(folders) < SMALL_FRACTION * sizeOf(search.all_folders)) {
@@ -33,16 +41,22 @@ async function chooseSource(sql, search, {table, words, folders}) {
     return {...notes, where};
   }
   const query = search.has_trigrams && (await trigramQuery(sql, table, words));
+  const backlog = search.has_backlog && {
+    ...notes,
+    where: raw('s.seq IN search_backlog'),
+  };
   if (query === NOWHERE) {
-    return null;
+    return backlog;
   }
   if (query) {
     return {
+      also: backlog,
       proven: words.filter(isProvenByTrigrams),
       from: raw(
-        `${table}_grams g CROSS JOIN search_notes s ON s.seq = g.rowid`,
+        `${table}_grams g CROSS JOIN search_notes s ON s.seq = -g.rowid`,
       ),
-      seq: raw('g.rowid'),
+      earlierThan: seq => clause`g.rowid > -CAST(${seq} AS INTEGER)`,
+      order: raw('g.rowid'),
       where: clause`${raw(`${table}_grams`)} MATCH ${query}`,
     };
   }
@@ -53,24 +67,20 @@ async function chooseSource(sql, search, {table, words, folders}) {
 }
 
 /** Notes of `folders` whose text in `table` holds `words`, newest first. */
-async function scan(sql, search, pass, before, limit) {
-  const source = await chooseSource(sql, search, pass);
-  if (!source) {
-    return [];
-  }
+function scan(sql, search, {source, ...pass}, before, limit) {
   const toRead = pass.words.filter(word => !source.proven?.includes(word));
   return sql`
     SELECT s.seq, s.note_id AS id FROM ${source.from}
     ${raw(toRead.length > 0 ? `CROSS JOIN ${pass.table} t ON t.seq = s.seq` : '')}
     WHERE ${allOf(
       source.where,
-      clause`${source.seq} < CAST(${before} AS INTEGER)`,
+      source.earlierThan(before),
       clause`+s.folder_id IN ${oneOf(idsOf(pass.folders))}`,
       passing(search.filters, 's.note_id'),
       toRead.map(word => holds('t.folded_text', word)),
       pass.except,
     )}
-    ORDER BY ${source.seq} DESC LIMIT ${limit}`;
+    ORDER BY ${source.order} LIMIT ${limit}`;
 }
 
 /**
@@ -120,16 +130,35 @@ export async function readSearchPage(sql, request, cursor, limit) {
   while (rank < ranks.length && found.length < limit) {
     const hits = [];
     for (const pass of ranks[rank]) {
-      hits.push(
-        ...(await scan(sql, search, pass, before, limit - found.length)),
-      );
+      const chosen = await chooseSource(sql, search, pass);
+      for (const source of [chosen, chosen?.also].filter(Boolean)) {
+        hits.push(
+          ...(await scan(
+            sql,
+            search,
+            {...pass, source},
+            before,
+            limit - found.length,
+          )),
+        );
+      }
     }
     found = [...found, ...hits.sort((a, b) => b.seq - a.seq)].slice(0, limit);
     [rank, before] =
       found.length < limit ? [rank + 1, NEWEST] : [rank, found.at(-1).seq];
   }
+  const ids = idsOf(found);
   return {
-    ids: idsOf(found),
+    ids,
+    // For each table that was read to its end, the only notes that a longer query can find.
+    narrowed:
+      !cursor &&
+      words.length > 0 &&
+      Object.fromEntries(
+        ['search_titles', 'search_texts']
+          .slice(0, rank)
+          .map(table => [table, ids]),
+      ),
     cursor: found.length === limit ? {rank, before} : null,
   };
 }

@@ -2,22 +2,34 @@
 import {labelOf} from '../rules/notes';
 import {indexEntry} from '../rules/search';
 import {SEQUENCE_GAP, planSequenceNumbers} from '../rules/sequence_numbers';
+import {plainText} from '../rules/writing/document';
 import {idsOf} from '../utils/lists';
 import {BATCH_SIZE, inBatches, inPages} from './batches';
-import {insertRows, oneOf, raw} from './statements';
+import {decodeRows, insertRows, oneOf, raw} from './statements';
 import {withTrigramsRebuilt} from './trigrams';
 
 const LIVE_FOLDER = raw('iif(n.deleted_at IS NULL, n.folder_id, NULL)');
 
+/** Most results never show their writing, so it is decoded on demand. */
+function withLazyWriting({unread_body: body, ...note}) {
+  let writing;
+  return {
+    ...note,
+    writing: () => (writing ??= plainText(decodeRows([{body}])[0].body)),
+  };
+}
+
 /** What search needs of each note. */
-export const readSearchable = (sql, ids) => sql`
-  SELECT n.id, s.seq, n.folder_id, label, excerpt, item_count, tags, plain_text AS writing,
+export const readSearchable = async (sql, ids) =>
+  (
+    await sql`
+  SELECT n.id, s.seq, n.folder_id, label, excerpt, item_count, tags, body AS unread_body,
     concat_ws(char(10),
       (SELECT group_concat(title, char(10)) FROM checklists WHERE note_id = n.id),
       (SELECT group_concat(coalesce((SELECT label FROM notes WHERE id = linked_note_id), text), char(10))
         FROM checklist_lines WHERE note_id = n.id)
     ) AS checklist_text,
-    (SELECT json_group_array(json_object(
+    (SELECT '' || json_group_array(json_object(
         'name', f.name, 'type', f.type, 'currency', v.currency,
         'data', coalesce(value_text, value_number, value_date)))
       FROM field_values v CROSS JOIN fields f ON f.id = v.field_id WHERE v.note_id = n.id
@@ -25,10 +37,11 @@ export const readSearchable = (sql, ids) => sql`
   FROM notes n
     CROSS JOIN note_bodies b ON b.note_id = n.id
     CROSS JOIN search_notes s ON s.note_id = n.id
-  WHERE n.id IN ${oneOf(ids)}`;
+  WHERE n.id IN ${oneOf(ids)}`
+  ).map(withLazyWriting);
 
 /** Folds the text of these notes again, leaving their place in the order. */
-export async function indexNotes(sql, ids) {
+export async function indexNotes(sql, ids, {are_new = false} = {}) {
   const notes = (await readSearchable(sql, ids)).sort((a, b) => a.seq - b.seq);
   const entries = notes.map(indexEntry);
   const seqs = notes.map(note => note.seq);
@@ -36,7 +49,9 @@ export async function indexNotes(sql, ids) {
     ['search_titles', 'title'],
     ['search_texts', 'text'],
   ]) {
-    await sql`DELETE FROM ${raw(table)} WHERE seq IN ${oneOf(seqs)}`;
+    if (!are_new) {
+      await sql`DELETE FROM ${raw(table)} WHERE seq IN ${oneOf(seqs)}`;
+    }
     await insertRows(
       sql,
       table,
@@ -52,7 +67,7 @@ export async function indexEditedNotes(sql, ids, {is_newest = true} = {}) {
       SELECT (SELECT coalesce(max(seq), 0) FROM search_notes) + ${raw(SEQUENCE_GAP)} * (key + 1),
         n.id, ${LIVE_FOLDER} FROM json_each(${ids}) CROSS JOIN notes n ON n.id = value`;
   }
-  await indexNotes(sql, ids);
+  await indexNotes(sql, ids, {are_new: is_newest});
 }
 
 /** A checklist is found by the present name of each note that it links to. */
@@ -89,7 +104,7 @@ export async function indexNewNotes(sql, report) {
     last => sql`SELECT rowid AS position, id FROM numbered
       WHERE rowid > ${last?.position ?? 0} ORDER BY rowid LIMIT ${BATCH_SIZE}`,
     async page => {
-      await indexNotes(sql, idsOf(page));
+      await indexNotes(sql, idsOf(page), {are_new: true});
       report?.(page.at(-1).position / count);
     },
   );

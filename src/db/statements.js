@@ -21,6 +21,10 @@ const JSON_COLUMNS = {
   undelivered_reminders: none,
   values: none,
 };
+// A third of a cup needs all 17 digits.
+const AS_JSON = {
+  quantity: 'iif(quantity IS NULL, NULL, json(quote(quantity)))',
+};
 const BOOLEAN_COLUMNS = [
   'archived',
   'checked',
@@ -108,6 +112,19 @@ export const allOf = (...conditions) =>
 /** A list of any length, for the right-hand side of IN. */
 export const oneOf = values => clause`(SELECT value FROM json_each(${values}))`;
 
+/**
+ * The rows of `query` with these columns, passed as one JSON text. That is several
+ * times quicker than passing each cell by itself. JSON keeps 15 digits of a number.
+ */
+export async function readMany(sql, columns, query) {
+  const pairs = columns.map(
+    name => `'${name}', ${AS_JSON[name] ?? `"${name}"`}`,
+  );
+  const [{json}] =
+    await sql`SELECT json_group_array(json_object(${raw(pairs.join())})) AS json FROM (${query})`;
+  return decodeRows(JSON.parse(json));
+}
+
 export const assignments = changes =>
   joined(
     Object.entries(changes).map(
@@ -129,9 +146,11 @@ export async function insertRows(sql, table, rows, onConflict = '') {
   }
 }
 
-/** Inserts rows, or updates those whose `key` is already there. */
-export function upsertRows(sql, table, rows, key = 'id') {
-  const others = Object.keys(rows[0] ?? {}).filter(column => column !== key);
+/** Inserts rows, or updates those whose `key` is already there, apart from the `fixed` columns. */
+export function upsertRows(sql, table, rows, key = 'id', fixed = []) {
+  const others = Object.keys(rows[0] ?? {}).filter(
+    column => column !== key && !fixed.includes(column),
+  );
   const updates = others.map(column => `${column} = excluded.${column}`);
   return insertRows(
     sql,

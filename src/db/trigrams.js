@@ -1,11 +1,12 @@
 // An FTS5 index of trigrams over each table of folded text. It only speeds a
 // search, so the app works the same where SQLite was built without it.
+// A saved text first joins a backlog, so that typing does not pay for indexing.
+// Its rowid is the negated `seq`, since FTS5 is much quicker forwards than backwards.
 import {unique} from '../utils/lists';
 import {clause, raw} from './statements';
 
 const TABLES = ['search_titles', 'search_texts'];
-const LONGEST_WHOLE = 8;
-const END = 5;
+const MOST_TRIGRAMS = 8;
 const MOST_COMPLETIONS = 200;
 const SAMPLE = 100;
 const COMMON_IN_SAMPLE = 3;
@@ -26,21 +27,23 @@ const optimising = table =>
 
 const creation = table => [
   ...removal(table),
+  'DELETE FROM search_backlog',
   `DROP TABLE IF EXISTS ${table}_terms`,
   `DROP TABLE IF EXISTS ${table}_grams`,
   `CREATE VIRTUAL TABLE ${table}_grams USING fts5(x, content='',
-    contentless_delete=1, tokenize='trigram case_sensitive 1')`,
+    contentless_delete=1, detail=none, tokenize='trigram case_sensitive 1')`,
   `CREATE VIRTUAL TABLE ${table}_terms USING fts5vocab(${table}_grams, row)`,
   // One merge at the end is far less work than merging all along the way.
   ...merging(table, {automerge: 0, crisismerge: 500}),
-  `INSERT INTO ${table}_grams (rowid, x) SELECT seq, folded_text FROM ${table}`,
+  `INSERT INTO ${table}_grams (rowid, x) SELECT -seq, folded_text FROM ${table}`,
   optimising(table),
   ...merging(table, {automerge: 4, crisismerge: 16}),
   `CREATE TRIGGER ${table}_added AFTER INSERT ON ${table} BEGIN
-    INSERT INTO ${table}_grams (rowid, x) VALUES (new.seq, new.folded_text);
+    INSERT OR IGNORE INTO search_backlog VALUES (new.seq);
   END`,
-  `CREATE TRIGGER ${table}_removed AFTER DELETE ON ${table} BEGIN
-    DELETE FROM ${table}_grams WHERE rowid = old.seq;
+  `CREATE TRIGGER ${table}_removed AFTER DELETE ON ${table}
+    WHEN old.seq NOT IN search_backlog BEGIN
+    DELETE FROM ${table}_grams WHERE rowid = -old.seq;
   END`,
 ];
 
@@ -75,6 +78,16 @@ export async function withTrigramsRebuilt(sql, work) {
   }
 }
 
+export async function indexBacklog(sql) {
+  const [waiting] = await sql`SELECT 1 FROM search_backlog LIMIT 1`;
+  if (waiting && (await readState(sql)).in_use) {
+    await run(sql, table => [
+      `INSERT INTO ${table}_grams (rowid, x) SELECT -seq, folded_text FROM ${table} WHERE seq IN search_backlog`,
+    ]);
+    await sql`DELETE FROM search_backlog`;
+  }
+}
+
 /** The condition that a column of folded text holds a word, letter for letter. */
 export const holds = (column, word) =>
   clause`${raw(column)} GLOB ${`*${word.replace(/[*?[]/g, '[$&]')}*`}`;
@@ -95,9 +108,8 @@ async function completionsOf(sql, table, word) {
   return rows.length < MOST_COMPLETIONS ? rows.map(row => row.term) : null;
 }
 
-/** Whether the index is asked for all of this word, so the text need not be read. */
-export const isProvenByTrigrams = word =>
-  [...word].length >= 3 && [...word].length <= LONGEST_WHOLE;
+/** The index does not know where its trigrams are, so it proves only a word that is one. */
+export const isProvenByTrigrams = word => [...word].length === 3;
 
 export const NOWHERE = Symbol('no text holds these words');
 
@@ -107,12 +119,16 @@ export async function trigramQuery(sql, table, words) {
   for (const word of words) {
     const letters = [...word];
     if (letters.length >= 3) {
-      // Each trigram costs a walk of the index, and a word's ends narrow enough.
-      const parts =
-        letters.length > LONGEST_WHOLE
-          ? [letters.slice(0, END), letters.slice(-END)]
-          : [letters];
-      terms.push(...parts.map(part => quoted(part.join(''))));
+      // Each trigram costs a walk of the index, and a few narrow enough.
+      const all = letters
+        .slice(2)
+        .map((last, at) => letters[at] + letters[at + 1] + last);
+      const step = Math.ceil(all.length / MOST_TRIGRAMS);
+      terms.push(
+        ...all
+          .filter((it, at) => at % step === 0 || at === all.length - 1)
+          .map(quoted),
+      );
       continue;
     }
     const completions = await completionsOf(sql, table, word);

@@ -4,18 +4,31 @@ import {checkChanges} from '../rules/schemas/records';
 import {newId} from '../utils/ids';
 import {byId, groupBy, idsOf} from '../utils/lists';
 import {readFields, writeFields} from './fields';
-import {insertRows, oneOf} from './statements';
+import {clause, insertRows, oneOf, readMany} from './statements';
 
 /** Gives each of the notes its `values`, with their field's name and type. */
 export async function withValues(sql, notes) {
   if (notes.length === 0) {
     return [];
   }
-  const rows = await sql`
+  const rows = await readMany(
+    sql,
+    [
+      'note_id',
+      'id',
+      'field_id',
+      'name',
+      'type',
+      'currency',
+      'retained',
+      'data',
+    ],
+    clause`
     SELECT v.note_id, v.id, v.field_id, f.name, f.type, v.currency, v.retained,
       coalesce(v.value_text, v.value_number, v.value_date) AS data
     FROM field_values v CROSS JOIN fields f ON f.id = v.field_id
-    WHERE v.note_id IN ${oneOf(idsOf(notes))} ORDER BY v.note_id, v.id`;
+    WHERE v.note_id IN ${oneOf(idsOf(notes))} ORDER BY v.note_id, v.id`,
+  );
   const values = groupBy(
     rows,
     row => row.note_id,

@@ -23,27 +23,27 @@ const spellingsOf = (value, locale) =>
 
 /**
  * Every text that search reads besides the title, with the name of its place.
- * A searchable note is `{label, excerpt, tags, values, checklist_text, writing}`.
+ * A searchable note is `{label, excerpt, tags, values, checklist_text, writing()}`.
  */
-const placesIn = (note, locale) => [
-  ...note.values.map(value => ({
-    place: value.name,
-    text: spellingsOf(value, locale).join('\n'),
-  })),
-  {place: 'Tag', text: note.tags.map(tag => `#${tag}`).join(' ')},
-  {place: 'Checklist', text: note.checklist_text},
-  {place: null, text: note.writing},
-];
+function* placesIn(note, locale) {
+  for (const value of note.values) {
+    yield {place: value.name, text: spellingsOf(value, locale).join('\n')};
+  }
+  yield {place: 'Tag', text: note.tags.map(tag => `#${tag}`).join(' ')};
+  yield {place: 'Checklist', text: note.checklist_text};
+  yield {place: null, text: note.writing()};
+}
 
 /**
- * The folded title and text to index. Two line ends close each, so that every
+ * The folded title and text to index. No word that is searched for holds a space,
+ * so each is needed only once. Two line ends close each, so that every
  * character starts a trigram.
  */
 export function indexEntry(note) {
-  const texts = placesIn(note, 'en').map(({text}) => text);
+  const texts = [...placesIn(note, 'en')].map(({text}) => text);
   return {
     title: `${fold(note.label)}\n\n`,
-    text: `${[note.label, ...texts].map(fold).join('\n')}\n\n`,
+    text: `${unique([note.label, ...texts].map(fold).join(' ').split(/\s+/)).join(' ')}\n\n`,
   };
 }
 

@@ -3,6 +3,7 @@ import {readFolders} from '../db/folders';
 import {readNotes} from '../db/notes';
 import {openDatabase} from '../db/open';
 import {countChange, readSettings} from '../db/settings';
+import {indexBacklog} from '../db/trigrams';
 import {openLibrary} from '../files/library';
 import {withLibrarySetAside} from '../files/set_aside';
 import {Refusal, UNSAVED_NOTE, causeOf} from '../rules/refusal';
@@ -21,6 +22,8 @@ export default Store.named('Library')
     /** Why it is unreadable, in words for the user. */
     cause: types.maybeNull(types.string),
     has_trigrams: false,
+    /** Whether any text may be missing from the index of trigrams. */
+    has_backlog: true,
     /** Rises with each change, so that lists know to read again. */
     revision: 0,
   })
@@ -28,9 +31,13 @@ export default Store.named('Library')
     const {log} = self.services;
     let db = null;
 
-    const readState = flow(function* (sql, openNotes = []) {
+    const readState = flow(function* (
+      sql,
+      openNotes = [],
+      keepsFolders = false,
+    ) {
       return {
-        folders: yield readFolders(sql),
+        folders: keepsFolders ? self.root.folders.all : yield readFolders(sql),
         settings: yield readSettings(sql),
         openNotes,
         records: yield readNotes(sql, idsOf(openNotes)),
@@ -43,7 +50,7 @@ export default Store.named('Library')
       self.root.notes.applyStored(openNotes, records);
     }
 
-    function commit(job, {scope, irreversible}) {
+    function commit(job, {scope, irreversible, keeps_folders}) {
       const {locks, notes} = self.root;
       const transaction = flow(function* (sql) {
         const unsaved = scope || irreversible ? [] : idsOf(notes.failing);
@@ -55,7 +62,11 @@ export default Store.named('Library')
         if (!isSame(before, yield readNotes(sql, unsaved))) {
           throw new Refusal(UNSAVED_NOTE);
         }
-        return {result, state: yield readState(sql, scope ? [] : notes.stored)};
+        self.setHasBacklog(true);
+        return {
+          result,
+          state: yield readState(sql, scope ? [] : notes.stored, keeps_folders),
+        };
       });
       return locks.take('connection', transaction, db.write);
     }
@@ -69,6 +80,7 @@ export default Store.named('Library')
       }
       applyState(state);
       self.revision += 1;
+      upkeep.indexSoon();
       if (irreversible) {
         undo.withdrawAll();
         upkeep.sweepSoon();
@@ -120,6 +132,15 @@ export default Store.named('Library')
 
       connect,
 
+      setHasBacklog(hasAny) {
+        self.has_backlog = hasAny;
+      },
+
+      indexBacklog: () =>
+        self.root.locks.take('writes', () =>
+          db.write(indexBacklog).then(() => self.setHasBacklog(false)),
+        ),
+
       /** Runs `job(sql)`, which must not write. */
       read: flow(function* (job) {
         requireReady();
@@ -135,6 +156,7 @@ export default Store.named('Library')
        * - `irreversible` withdraws every Undo and sweeps unused files.
        * - `scope` leaves open notes alone: 'note' for a note's own save, and
        *   'phone' for records that are in no backup.
+       * - `keeps_folders` says that no folder, or its count, can have changed.
        */
       change: flow(function* (job, options = {}) {
         const {jobs, locks, notes} = self.root;

@@ -126,6 +126,7 @@ export default Store.named('Notes')
           return;
         }
         self.opened.delete(note.id);
+        self.root.upkeep.indexSoon();
         note.reportInvalidInput();
         if (isBlank() && note.is_stored) {
           yield library

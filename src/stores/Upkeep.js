@@ -28,6 +28,7 @@ export default Store.named('Upkeep').actions(self => {
   const {files, links, log, system} = self.services;
   let soonTimer = null;
   let hourlyTimer = null;
+  let indexTimer = null;
   let lastRunAt = 0;
 
   let stops = [];
@@ -121,6 +122,17 @@ export default Store.named('Upkeep').actions(self => {
 
     checkClock: () => self.root.library.change(recordVisit, {scope: 'phone'}),
 
+    /** It waits until no note is open, since that one would only be saved again. */
+    indexSoon() {
+      clearTimeout(indexTimer);
+      indexTimer = setTimeout(
+        () =>
+          self.root.notes.all.length === 0 &&
+          self.root.library.indexBacklog().catch(log.recorder('Indexing')),
+        IDLE_AFTER_MS,
+      );
+    },
+
     sweepSoon: () => setTimeout(self.sweep, IDLE_AFTER_MS),
 
     sweep: flow(function* () {
@@ -152,6 +164,7 @@ export default Store.named('Upkeep').actions(self => {
         self.sweep,
         backup_folder.sync,
         repairs.checkFilesDaily,
+        library.indexBacklog,
       ]) {
         if (mayWait) {
           yield activity.whenIdle();

@@ -18,7 +18,7 @@ test('15 books with author, rating and status take at most 60 taps', async ({
     await app.tap(number < 15 ? 'Add another' : 'Back');
   }
   expect(await taps()).toBeLessThanOrEqual(60);
-  await app.find('checkbox', 'Summary').click();
+  await app.tap('Summary');
   await app.chooser('Group by').click();
   await app.pick('Author');
   await app.tap('Proust, 15 notes');

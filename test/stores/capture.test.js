@@ -148,7 +148,7 @@ describe('saving', () => {
       fill(note, {text: 'x'.repeat(keys)});
       await jest.advanceTimersByTimeAsync(100);
       const [{saved}] = phone.sqlite.query(
-        'SELECT total(length(plain_text)) AS saved FROM note_bodies',
+        "SELECT total(length(body ->> '$.content[0].content[0].text')) AS saved FROM note_bodies",
       );
       expect(keys - saved).toBeLessThanOrEqual(20);
     }

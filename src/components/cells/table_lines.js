@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
 import Animated from 'react-native-reanimated';
-import {typeOf} from '../../rules/field_types';
 import {liveValue} from '../../rules/placing';
 import {sortChoices} from '../../rules/sorting';
 import layout from '../../theme/layout';
@@ -20,6 +19,12 @@ export const ROW_HEIGHT = 46;
 export const CELL_PADDING = 12;
 const MOST_TOTALS = 2;
 
+const inCell = draw => (field, style) => (
+  <View key={field.id} style={style}>
+    {draw(field)}
+  </View>
+);
+
 /** One line of the table. Its first cell stays put as the rest scroll under it. */
 function Line({table, ground, first, cellFor}) {
   const styles = useStyles();
@@ -37,17 +42,7 @@ function Line({table, ground, first, cellFor}) {
         ]}>
         {first}
       </Animated.View>
-      {table.fields.map(field => (
-        <View
-          key={field.id}
-          style={[
-            styles.cell,
-            typeOf(field).has_total && styles.figures,
-            {width: table.widthOf(field)},
-          ]}>
-          {cellFor(field)}
-        </View>
-      ))}
+      {table.fields.map((field, at) => cellFor(field, table.cellStyles[at]))}
     </View>
   );
 }
@@ -55,7 +50,7 @@ function Line({table, ground, first, cellFor}) {
 export function Headings({table, list, folder}) {
   const styles = useStyles();
   const {ink, card} = useTone(folder.color);
-  const choices = sortChoices(folder);
+  const choices = sortChoices({...folder, fields: table.fields});
   const heading = ({id}) => {
     const {name, is_current, next_descending} = choices.find(
       it => it.id === id,
@@ -88,7 +83,7 @@ export function Headings({table, list, folder}) {
       table={table}
       ground={card}
       first={heading({id: 'title'})}
-      cellFor={heading}
+      cellFor={inCell(heading)}
     />
   );
 }
@@ -114,9 +109,18 @@ export const NoteLine = observer(({table, list, row}) => {
         table={table}
         ground={colors.background}
         first={first}
-        cellFor={field => (
-          <FieldValue value={liveValue(row.values, field)} face="small" />
-        )}
+        cellFor={(field, style) =>
+          liveValue(row.values, field) ? (
+            <FieldValue
+              key={field.id}
+              value={liveValue(row.values, field)}
+              face="small"
+              style={style}
+            />
+          ) : (
+            <View key={field.id} style={style} />
+          )
+        }
       />
     </NoteTarget>
   );
@@ -155,7 +159,7 @@ export const Totals = observer(({table, list}) => {
         table={table}
         ground={colors.well}
         first={first}
-        cellFor={totalsOf}
+        cellFor={inCell(totalsOf)}
       />
     )
   );
@@ -164,11 +168,13 @@ export const Totals = observer(({table, list}) => {
 const useStyles = themed(colors => ({
   line: {
     flexDirection: 'row',
+    alignItems: 'center',
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
   first: {
     zIndex: 1,
+    alignSelf: 'stretch',
 
     flexDirection: 'row',
     alignItems: 'center',
@@ -178,8 +184,7 @@ const useStyles = themed(colors => ({
     borderEndWidth: 1,
     borderEndColor: colors.line,
   },
-  cell: {justifyContent: 'center', paddingHorizontal: CELL_PADDING},
-  figures: {alignItems: 'flex-end'},
+
   sums: {
     alignItems: 'flex-end',
     justifyContent: 'center',

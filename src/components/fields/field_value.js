@@ -13,7 +13,7 @@ export default function FieldValue({value, ...text}) {
   const {Shown} = FIELD_INPUTS[value.type];
 
   return Shown ? (
-    <Shown value={value} />
+    <Shown value={value} style={text.style} />
   ) : (
     <Txt lines={1} style={layout.shrink} {...text}>
       {showValue(value, locale)}

@@ -12,13 +12,14 @@ const Star = ({isLit}) => (
 );
 
 /** Letters of the font, as a list would be slow to draw five icons on each row. */
-export function StarRating({value}) {
+export function StarRating({value, style}) {
   return (
     <Txt
       role="img"
       aria-label={`${value.data} of 5 stars`}
       face="small"
-      color="star">
+      color="star"
+      style={style}>
       {'★'.repeat(value.data)}
       <Txt face="small" color="track">
         {'☆'.repeat(STARS.length - value.data)}

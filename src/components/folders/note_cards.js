@@ -24,7 +24,6 @@ function withLabels(rows) {
 
 export default observer(function NoteCards({
   list,
-  folder,
   heading = <ViewHeading list={list} />,
 }) {
   return (
@@ -40,7 +39,9 @@ export default observer(function NoteCards({
           <NoteCard
             list={list}
             row={item}
-            folder={folder ?? list.root.folders.get(item.folder_id) ?? INBOX}
+            folder={
+              list.card_folder ?? list.root.folders.get(item.folder_id) ?? INBOX
+            }
           />
         )
       }

@@ -1,5 +1,13 @@
+import {reaction} from 'mobx';
 import {observer} from 'mobx-react';
-import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {useEffect, useMemo, useRef} from 'react';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useAnimatedStyle,
@@ -10,6 +18,7 @@ import {liveValues} from '../../rules/placing';
 import layout from '../../theme/layout';
 import {useTone} from '../../theme/theme';
 import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
+import {sum} from '../../utils/lists';
 import {
   CELL_PADDING,
   Headings,
@@ -19,8 +28,7 @@ import {
 } from '../cells/table_lines';
 import {FIELD_INPUTS} from '../fields/field_inputs';
 import Icon from '../parts/icon';
-import PagedList from '../parts/paged_list';
-import ViewHeading from './view_heading.js';
+import ViewHeading from './view_heading';
 
 const TITLE_WIDTH = 136;
 const DIGIT_WIDTH = 9.5;
@@ -53,48 +61,90 @@ function columnWidth({rows, totals, root}, field) {
   );
 }
 
-export default observer(function NoteTable({list, folder}) {
+/** The table's measures. They keep their identity, so that its lines are not drawn again. */
+function useTable(list, scrolled) {
   const {fontScale, width: windowWidth} = useWindowDimensions();
+  const stickyStyle = useAnimatedStyle(
+    () => ({transform: [{translateX: scrolled.value}]}),
+    [scrolled],
+  );
+  const {fields} = list.card_folder;
+  const measured = fields.map(field => columnWidth(list, field)).join();
+  return useMemo(() => {
+    const scale = Math.max(1, fontScale);
+    const titleWidth = Math.min(TITLE_WIDTH * scale, windowWidth / 2);
+    const widths = measured.split(',').map(it => it * scale);
+    const endOf = index => titleWidth + sum(widths.slice(0, index + 1));
+    return {
+      fields,
+      titleWidth,
+      stickyStyle,
+      rowHeight: ROW_HEIGHT * scale,
+      width: endOf(fields.length),
+      cellStyles: fields.map((field, at) => ({
+        width: widths[at],
+        paddingHorizontal: CELL_PADDING,
+        ...(typeOf(field).has_total && {
+          alignItems: 'flex-end',
+          textAlign: 'right',
+        }),
+      })),
+      /** The field whose column is under a point of the screen. */
+      fieldAt: x =>
+        x > titleWidth &&
+        fields.find((field, at) => endOf(at) - scrolled.value > x),
+    };
+  }, [fields, measured, fontScale, windowWidth, stickyStyle, scrolled]);
+}
+
+/** Its lines are of one height, so they need no measuring. */
+const Lines = observer(({list, table}) => {
+  const scroller = useRef(null);
+  const {height} = useWindowDimensions();
+  const {rowHeight} = table;
+  useEffect(
+    () =>
+      reaction(
+        () => list.restarts,
+        () => scroller.current?.scrollToOffset({offset: 0, animated: false}),
+      ),
+    [list],
+  );
+  return (
+    <FlatList
+      ref={scroller}
+      data={list.rows}
+      style={styles.lines}
+      initialNumToRender={Math.ceil((0.65 * height) / rowHeight)}
+      windowSize={3}
+      getItemLayout={(rows, index) => ({
+        index,
+        length: rowHeight,
+        offset: index * rowHeight,
+      })}
+      onEndReached={() => list.loadMore()}
+      onEndReachedThreshold={1}
+      renderItem={({item}) => <NoteLine table={table} list={list} row={item} />}
+    />
+  );
+});
+
+export default observer(function NoteTable({list, folder}) {
+  const {width} = useWindowDimensions();
+  const {ink, card} = useTone(folder.color);
   const scrolled = useSharedValue(0);
+  const table = useTable(list, scrolled);
   const onScroll = useAnimatedScrollHandler(
     event => {
       scrolled.value = event.contentOffset.x;
     },
     [scrolled],
   );
-  const stickyStyle = useAnimatedStyle(
-    () => ({transform: [{translateX: scrolled.value}]}),
-    [scrolled],
-  );
-  const scale = Math.max(1, fontScale);
-  const widths = new Map(
-    folder.fields.map(field => [field, columnWidth(list, field)]),
-  );
-  const table = {
-    fields: folder.fields,
-    rowHeight: ROW_HEIGHT * scale,
-    titleWidth: Math.min(TITLE_WIDTH * scale, windowWidth / 2),
-    widthOf: field => widths.get(field) * scale,
-    stickyStyle,
-    /** The field whose column is under a point of the screen. */
-    fieldAt(x) {
-      let end = table.titleWidth - scrolled.value;
-      return (
-        x > table.titleWidth &&
-        folder.fields.find(field => (end += table.widthOf(field)) > x)
-      );
-    },
-  };
-  const width = folder.fields.reduce(
-    (all, field) => all + table.widthOf(field),
-    table.titleWidth,
-  );
-  const hidden = width - windowWidth;
+  const hidden = table.width - width;
   const hintStyle = useAnimatedStyle(
     () => ({opacity: scrolled.value < hidden - CELL_PADDING ? 1 : 0}),
     [scrolled, hidden],
   );
-  const {ink, card} = useTone(folder.color);
   return (
     <>
       {(list.conditions.length > 0 || !!list.summary) && (
@@ -109,21 +159,9 @@ export default observer(function NoteTable({list, folder}) {
           onScroll={onScroll}
           scrollEventThrottle={16}
           style={!list.is_selecting && styles.clearOfButton}>
-          <View style={{width: Math.max(width, windowWidth)}}>
+          <View style={{width: Math.max(table.width, width)}}>
             <Headings table={table} list={list} folder={folder} />
-            <View
-              style={[
-                layout.shrink,
-                {flexBasis: list.rows.length * table.rowHeight},
-              ]}>
-              <PagedList
-                pages={list}
-                data={list.rows}
-                renderItem={({item}) => (
-                  <NoteLine table={table} list={list} row={item} />
-                )}
-              />
-            </View>
+            <Lines table={table} list={list} />
             <Totals table={table} list={list} />
           </View>
         </Animated.ScrollView>
@@ -146,6 +184,7 @@ export default observer(function NoteTable({list, folder}) {
 const styles = StyleSheet.create({
   heading: {flexGrow: 0, maxHeight: '40%'},
   inset: {paddingHorizontal: MARGIN, paddingTop: 12},
+  lines: {flexGrow: 0},
   hint: {
     position: 'absolute',
     end: 0,

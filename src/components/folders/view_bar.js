@@ -47,8 +47,8 @@ export default observer(function ViewBar({list, folder}) {
       </View>
       {fields.length > 0 && (
         <Chip
-          role="checkbox"
           label="Summary"
+          aria-expanded={!!list.summary_settings}
           icon="chart"
           selected={!!list.summary_settings}
           onPress={() => list.setSummary(list.summary_settings ? null : {})}

@@ -6,6 +6,9 @@ import {View} from 'react-native';
 // A new first row should push the others down, and not arrive out of sight.
 const KEEP_AT_TOP = {disabled: true};
 
+// Each batch costs a layout, and the library's own are of two rows.
+const FIRST_SCREEN = {initialDrawBatchSize: 10};
+
 // FlashList throws if it hears of a row's size after the list has grown shorter.
 function cellWithin(count) {
   return function Cell({index, onLayout, ...props}) {
@@ -40,6 +43,8 @@ export default function PagedList({pages, ...props}) {
       getItemType={item => item.kind}
       onEndReached={() => pages.loadMore()}
       onEndReachedThreshold={1.5}
+      overrideProps={FIRST_SCREEN}
+      drawDistance={120}
       maintainVisibleContentPosition={KEEP_AT_TOP}
       keyboardShouldPersistTaps="handled"
       {...props}

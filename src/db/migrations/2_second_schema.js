@@ -44,11 +44,17 @@ export default [
   BEGIN SELECT RAISE(ABORT, 'A folder in Trash is in use'); END`,
 
   "ALTER TABLE folders ADD saved_views TEXT NOT NULL DEFAULT '[]'",
-  'CREATE INDEX notes_by_creation ON notes (folder_id, deleted_at, pinned, created_at, id)',
+  'CREATE INDEX notes_by_creation ON notes (folder_id, deleted_at, pinned, created_at)',
   'ALTER TABLE checklists ADD hides_ticked INTEGER NOT NULL DEFAULT 0',
   'ALTER TABLE notes ADD has_bullets INTEGER NOT NULL DEFAULT 0',
-  'CREATE INDEX notes_with_lists ON notes (id) WHERE item_count + has_bullets > 0',
+  'DROP INDEX notes_with_items',
+  'CREATE INDEX notes_with_lists ON notes (item_count, ticked_count) WHERE item_count + has_bullets > 0',
   'CREATE INDEX links_by_target ON note_links (target_id)',
+  'ALTER TABLE note_bodies DROP plain_text',
+  'DROP INDEX notes_by_label',
+  'CREATE INDEX notes_by_label ON notes (folder_id, deleted_at, pinned, label_key)',
+  // The texts that the index of trigrams does not have yet.
+  'CREATE TABLE search_backlog (seq INTEGER PRIMARY KEY) STRICT',
   refreshDerivedColumns,
   reindexAllNotes,
 ];

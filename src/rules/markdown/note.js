@@ -1,14 +1,24 @@
 import {formatISO} from 'date-fns/formatISO';
 import {stringify} from 'yaml';
+import {memoised} from '../../utils/memo';
 import {layOut, sourceLabel, textOf} from '../checklists/rows';
 import {typeOf} from '../field_types';
 import {labelOf} from '../notes';
 import {plainDecimal} from '../numbers';
 import {liveValues} from '../placing';
 import {isBlank, numberRepeats} from '../text';
-import {inParagraph, literal, serialise, writingToMarkdown} from './writing';
+import {
+  NEEDS_NO_ESCAPE,
+  inParagraph,
+  literal,
+  serialise,
+  writingToMarkdown,
+} from './writing';
 
-const escaped = text => serialise([inParagraph([literal(text.trim())])]);
+const escaped = text =>
+  NEEDS_NO_ESCAPE.test(text)
+    ? text
+    : serialise([inParagraph([literal(text.trim())])]);
 
 // YAML 1.1 gives a meaning to a bare `no`, `=` or `<<`, and none to `1e-7`.
 const FOR_OLDER_PARSERS = {
@@ -28,6 +38,40 @@ const FOR_OLDER_PARSERS = {
       }),
     })),
 };
+
+const PLAIN_IN_YAML =
+  /^(?!(y|n|yes|no|on|off|true|false|null)$|e\d)\p{L}([\p{L}\d ]*[\p{L}\d])?$|^\d+\.\d+ [A-Z]{3}$/iu;
+const TIMESTAMP = /^\d{4}-\d\d-\d\d(T[\d:+Z-]+)?$/;
+
+/** The library is slow, so it is asked only about what may need its care. */
+function headerEntry([key, value]) {
+  const isText = typeof value === 'string';
+  if (
+    PLAIN_IN_YAML.test(key) &&
+    (isText
+      ? PLAIN_IN_YAML.test(value) || TIMESTAMP.test(value)
+      : Number.isSafeInteger(value))
+  ) {
+    return `${key}: ${isText && TIMESTAMP.test(value) ? `"${value}"` : value}\n`;
+  }
+  return stringify(new Map([[key, value]]), FOR_OLDER_PARSERS);
+}
+
+const OWN_KEYS = [
+  'title',
+  'retained',
+  'folder',
+  'tags',
+  'pinned',
+  'reminders',
+  'created',
+  'updated',
+];
+
+const keysOfFields = memoised(fields => {
+  const numbered = numberRepeats(OWN_KEYS);
+  return new Map(fields.map(({name}) => [name, numbered(name)]));
+});
 
 function header(note, folder) {
   const entries = (values, nameFor) =>
@@ -49,14 +93,14 @@ function header(note, folder) {
     ['created', formatISO(note.created_at)],
     ['updated', formatISO(note.updated_at)],
   ];
-  const fieldName = numberRepeats(['title', ...details.map(([key]) => key)]);
+  const fieldName = name => keysOfFields(folder.fields).get(name) ?? name;
   const all = new Map([
     ['title', labelOf(note)],
     ...entries(liveValues(note.values, folder.fields), fieldName),
     ...details.filter(([, detail]) => detail),
   ]);
 
-  return `---\n${stringify(all, FOR_OLDER_PARSERS)}---`;
+  return `---\n${[...all].map(headerEntry).join('')}---`;
 }
 
 function checklist(block) {

@@ -14,7 +14,11 @@ const WORD_AT_EACH_END = /^[\p{L}\p{N}](.*[\p{L}\p{N}])?$/u;
 const NO_SPACE_AT_EITHER_END = /^\S(.*\S)?$/;
 
 const markup = value => ({type: 'markup', value});
-export const literal = value => ({type: 'text', value});
+// Escaping is slow, and most text needs none.
+export const NEEDS_NO_ESCAPE = /^\p{L}([\p{L}\d ,.'’]*[\p{L}\d.])?$/u;
+
+export const literal = value =>
+  NEEDS_NO_ESCAPE.test(value) ? markup(value) : {type: 'text', value};
 export const inParagraph = children => ({type: 'paragraph', children});
 
 const BLANK_LINE = inParagraph([markup('&nbsp;')]);

@@ -133,3 +133,9 @@ export const NOTE = {
 
 export const CONTENT_PARTS = Object.keys(CONTENT);
 export const EDITABLE_PARTS = Object.keys(EDITABLE);
+
+export const PART_PROPERTIES = Object.fromEntries(
+  Object.entries({attachment, checklist, line, reminder}).map(
+    ([part, schema]) => [part, Object.keys(schema.entries)],
+  ),
+);

@@ -5,6 +5,7 @@ import {typeOf} from '../../rules/field_types';
 import {conditionsFrom, filtersAfter, narrowed} from '../../rules/filters';
 import {resolveSummary, summarise} from '../../rules/summaries';
 import {nameKey, tidy} from '../../rules/text';
+import {isSame} from '../../utils/compare';
 import {newId} from '../../utils/ids';
 import {pick} from '../../utils/lists';
 import {coalesced} from '../../utils/tasks';
@@ -31,7 +32,12 @@ export default types
     summary_settings: types.frozen(null),
     match_count: types.maybeNull(types.integer),
   })
-  .volatile(() => ({summary: null, totals: {}}))
+  .volatile(() => ({
+    summary: null,
+    totals: {},
+    /** What cards need of the folder. It changes with the rows, so they are drawn once. */
+    card_folder: null,
+  }))
   .views(self => ({
     get folder() {
       const folder = self.root.folders.get(self.folder_id);
@@ -86,6 +92,27 @@ export default types
         self.summary_settings = view?.summary ?? null;
       },
 
+      afterLoad() {
+        const next =
+          self.folder &&
+          pick(self.folder, ['id', 'name', 'color', 'fields', 'sort_by']);
+        self.card_folder = isSame(next, self.card_folder)
+          ? self.card_folder
+          : next;
+      },
+
+      readTotals: flow(function* (sql) {
+        const totals = {};
+        for (const field of self.folder.fields.filter(
+          it => typeOf(it).has_total,
+        )) {
+          totals[field.id] = (yield summed(sql, {
+            measure: {field},
+          })).figures.map(it => it.text);
+        }
+        self.totals = isSame(totals, self.totals) ? self.totals : totals;
+      }),
+
       summarise: coalesced(() =>
         self.root.library.read(self.readFigures).catch(self.fail),
       ),
@@ -106,15 +133,7 @@ export default types
           ...(yield summed(sql, plan)),
         };
         if (folder.view === 'table') {
-          const totals = {};
-          for (const field of folder.fields.filter(
-            it => typeOf(it).has_total,
-          )) {
-            totals[field.id] = (yield summed(sql, {
-              measure: {field},
-            })).figures.map(it => it.text);
-          }
-          self.totals = totals;
+          yield self.readTotals(sql);
         }
       }),
 
@@ -129,6 +148,7 @@ export default types
         chooseFilters(filters);
         if (
           !wasSummaryHidden &&
+          self.folder.view === 'cards' &&
           self.conditions.length > 0 &&
           self.folder.fields.some(it => typeOf(it).has_currency)
         ) {
@@ -163,17 +183,21 @@ export default types
 
       sortBy: flow(function* (sort_by, sort_descending) {
         const sort = {sort_by, sort_descending};
-        if (self.own_sort) {
-          self.own_sort = sort;
-        } else {
-          yield self.root.folders.saveViewOptions(self.folder_id, sort);
-        }
+        self.own_sort = sort;
         yield self.restart();
+        if (!self.view_id) {
+          yield self.root.folders.saveViewOptions(self.folder_id, sort);
+          self.own_sort = isSame(self.own_sort, sort) ? null : self.own_sort;
+        }
       }),
 
       showAs: flow(function* (view) {
-        yield self.root.folders.saveViewOptions(self.folder_id, {view});
-        yield self.summarise();
+        // Totals set the widths of columns, so they come first.
+        yield Promise.all([
+          view === 'table' &&
+            self.root.library.read(self.readTotals).catch(self.fail),
+          self.root.folders.saveViewOptions(self.folder_id, {view}),
+        ]);
       }),
 
       /** A view of the same name is replaced. */

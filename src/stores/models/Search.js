@@ -35,6 +35,8 @@ export default Pages.named('Search')
   .volatile(() => ({
     /** The words that `rows` answer, which may lag behind the query. */
     words: [],
+    /** What the last keystroke found: `{scope, words, narrowed}`. */
+    last: null,
   }))
   .actions(self => {
     let known = {revision: null, notes: new Map()};
@@ -90,13 +92,27 @@ export default Pages.named('Search')
       if (words.length === 0 && !self.has_filters && !self.lists_all) {
         return {rows: [], cursor: null, words, is_answered: false};
       }
+      const scope = JSON.stringify([
+        self.root.library.revision,
+        pick(self, FILTERS),
+      ]);
+      const isLonger =
+        self.last?.scope === scope &&
+        self.last.words.every(part => words.some(word => word.includes(part)));
       const request = {
+        earlier: isLonger && self.last.narrowed,
         ...pick(self, FILTERS),
         words,
         all_folders: self.root.folders.all,
-        has_trigrams: self.root.library.has_trigrams,
+        ...pick(self.root.library, ['has_trigrams', 'has_backlog']),
       };
-      const {ids, ...page} = yield readSearchPage(sql, request, cursor, limit);
+      const {ids, narrowed, ...page} = yield readSearchPage(
+        sql,
+        request,
+        cursor,
+        limit,
+      );
+      self.last = {scope, words, narrowed};
       return {
         ...page,
         rows: yield self.notesWith(sql, ids),
