@@ -22,7 +22,13 @@ async function fieldsOfLiveFolder(sql, id) {
  * Moves notes to a folder, which is made first if it `is_new`. `accepted` holds, by
  * note id, offers of values to fill in. Gives a batch id.
  */
-export async function moveNotes(sql, noteIds, folder, now, onProgress) {
+export async function moveNotes(
+  sql,
+  noteIds,
+  {folder, accepted},
+  now,
+  onProgress,
+) {
   const batch = {
     id: newId(),
     to_folder_id: folder.id,
@@ -41,7 +47,7 @@ export async function moveNotes(sql, noteIds, folder, now, onProgress) {
       id,
       values: withOfferedValues(
         placeValues(values, fields),
-        folder.accepted[id] ?? [],
+        accepted[id] ?? [],
       ),
     }));
     await takeVersions(sql, notes, 'move', now);

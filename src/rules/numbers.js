@@ -18,8 +18,14 @@ export function numberFormat(locale, options) {
   return formats.get(key);
 }
 
+const mayBeYear = number =>
+  Number.isInteger(number) && number > 1500 && number < 2100;
+
 export const showNumber = (number, locale) =>
-  numberFormat(locale, {maximumSignificantDigits: MAX_DIGITS}).format(number);
+  numberFormat(locale, {
+    maximumSignificantDigits: MAX_DIGITS,
+    ...(mayBeYear(number) && {useGrouping: false}),
+  }).format(number);
 
 // Unicode keeps each script's digits in a run from 0 to 9.
 function valueOfDigit(digit) {

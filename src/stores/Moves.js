@@ -38,7 +38,7 @@ export default Store.named('Moves').actions(self => ({
     const {diagnostics, library, undo} = self.root;
     const batchId = yield library.change(
       (sql, now, report) =>
-        moveNotes(sql, noteIds, {...folder, accepted}, now, report),
+        moveNotes(sql, noteIds, {folder, accepted}, now, report),
       {title: 'Moving notes'},
     );
     diagnostics.record({name: 'notes_moved', count: noteIds.length});

@@ -3,6 +3,7 @@
 // It starts empty and reports nothing until `load` has given it the note, so an
 // editor that failed to start can never blank one. Each change is sent as it
 // happens, as only the blocks that differ. The app keeps the history for Undo.
+import './known_warning';
 import {offsetAt, positionAt} from '../rules/writing/offsets';
 import drawMatches from './matches';
 import {post, shown} from './messages';

@@ -12,7 +12,7 @@ test('an expense takes three taps from Home, and is then a tap away', async ({
   await app.sees('Save in Expenses', 'Laynes');
   await app.tap('Use all', 'Done');
   expect(await taps()).toBe(3);
-  await app.tap('Recent: Tea');
+  await app.tap(/^Recent Expenses Tea/);
   await expect(app.box('Amount')).toHaveValue('2.80');
   await expect(app.box('Shop')).toHaveValue('Laynes');
   await expect(app.find('radio', 'Food')).toBeChecked();

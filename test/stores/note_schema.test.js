@@ -49,6 +49,9 @@ const OTHER_VALUES = {
   sha256: 'a'.repeat(64),
   local_at: '2031-01-01T09:00',
   repeat: 'weekly',
+  cleared: ['salt'],
+  scale: 2,
+  servings: 4,
   linked_note_id: 'other',
   source_note_id: 'other',
 };
@@ -56,9 +59,9 @@ const OTHER_VALUES = {
 const TIED =
   /^(id|folder_id|deleted_at|trashed_with_folder|values.0.(field_id|name|type))$|depth$/;
 const NOT_EXPORTED =
-  /(\.id|_id|versioned_at|folded|texts.0|mime_type|bytes|sha256|lines.0.(text|checked))$/;
+  /(\.id|_id|versioned_at|folded|hides_ticked|texts.0|cleared|servings|mime_type|bytes|sha256|lines.0.(quantity|unit|name|checked))$/;
 const NOT_COMPARED =
-  /(\.id|_id|folded|merges|sources.*|mime_type|bytes|sha256|inline|lines.0.(quantity|unit|name))$/;
+  /(\.id|_id|folded|hides_ticked|merges|sources.*|mime_type|bytes|sha256|inline|lines.0.(quantity|unit|name))$/;
 
 function withOtherValue(value, [key, ...rest], name) {
   if (key === undefined) {

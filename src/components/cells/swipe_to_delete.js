@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import {themed} from '../../theme/theme';
 import {CORNER} from '../../theme/tokens';
@@ -26,6 +26,7 @@ export default function SwipeToDelete({id, enabled, onDelete, children}) {
     <Swipeable
       ref={swipeable}
       enabled={enabled}
+      useNativeAnimations={Platform.OS !== 'web'}
       onSwipeableOpenStartDrag={() => setPulled(true)}
       rightThreshold={FAR_ENOUGH}
       // A swipe to the right stays the system's way back.

@@ -7,10 +7,10 @@ import layout from '../../theme/layout';
 import {useTone} from '../../theme/theme';
 import {CORNER, MARGIN} from '../../theme/tokens';
 import {useStore} from '../app_context';
+import {Marker} from '../cells/note_card';
 import ValueSummary from '../cells/value_summary';
 import useScreens from '../hooks/use_screens';
 import {SectionHeader} from '../parts/group';
-import Icon from '../parts/icon';
 import Touchable from '../parts/touchable';
 import Txt from '../parts/txt';
 
@@ -19,11 +19,10 @@ const RecentCard = memo(({row, folder}) => {
   const {ink, card} = useTone(folder.color);
   return (
     <Touchable
-      label={`Recent: ${row.label}`}
       onPress={() => screens.showNote(row.id)}
       style={[styles.card, {backgroundColor: card}]}>
       <View style={layout.tightRow}>
-        <Icon name={folder.icon} size={14} color={ink} />
+        <Marker label="Recent" name={folder.icon} color={ink} />
         <Txt face="tiny" color={ink} lines={1} style={layout.shrink}>
           {folder.name}
         </Txt>

@@ -3,8 +3,11 @@ import {openSheet} from '../sheets/queue';
 /** Asks where to, with a preview, then moves. Says whether the notes moved. */
 export async function moveNotes(store, noteIds, fromId) {
   const choices = await store.moves.prepare(noteIds, fromId);
-  const answer = await openSheet('move', {noteIds, ...choices});
-  return !!answer && store.moves.move(noteIds, ...answer);
+  let moving = null;
+  const onMove = (...choice) =>
+    (moving ??= store.moves.move(noteIds, ...choice));
+  await openSheet('move', {noteIds, ...choices, onMove});
+  return !!(await moving);
 }
 
 /** Menu actions on one note, which may be open or only a row. */

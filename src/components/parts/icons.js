@@ -34,7 +34,6 @@ export {default as film} from 'lucide-react-native/icons/film';
 export {default as filter} from 'lucide-react-native/icons/list-filter';
 export {default as folder} from 'lucide-react-native/icons/folder';
 export {default as folders} from 'lucide-react-native/icons/folders';
-export {default as formatting} from 'lucide-react-native/icons/a-large-small';
 export {default as forward} from 'lucide-react-native/icons/chevron-right';
 export {default as gift} from 'lucide-react-native/icons/gift';
 export {default as grip} from 'lucide-react-native/icons/grip-vertical';

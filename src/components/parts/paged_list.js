@@ -45,6 +45,7 @@ export default function PagedList({pages, ...props}) {
       onEndReachedThreshold={1.5}
       overrideProps={FIRST_SCREEN}
       drawDistance={120}
+
       maintainVisibleContentPosition={KEEP_AT_TOP}
       keyboardShouldPersistTaps="handled"
       {...props}

@@ -16,11 +16,12 @@ import {FolderTile} from './choose';
 import {useCheckedText} from './prompt';
 import Sheet, {useCloseSheet} from './sheet';
 
-/** Asks where to, shows what will become of each value, and answers `[folder, accepted]`. */
+/** Asks where to, shows what will become of each value, and calls `onMove(folder, accepted)`. */
 export default observer(function MoveSheet({
   noteIds,
   destinations,
   needsPreview,
+  onMove,
 }) {
   const store = useStore();
   const close = useCloseSheet();
@@ -28,9 +29,15 @@ export default observer(function MoveSheet({
   const title = `Move ${counted(noteIds.length, 'note')} to`;
   const back = () => setStep({});
 
+  // The move starts while the sheet is still closing.
+  function move(...choice) {
+    onMove(...choice);
+    close();
+  }
+
   function showPreview(destination, offers = []) {
     if (!needsPreview) {
-      close([destination, {[noteIds[0]]: offers}]);
+      move(destination, {[noteIds[0]]: offers});
       return;
     }
     const pages = store.spawn(MovePreview, {
@@ -55,7 +62,7 @@ export default observer(function MoveSheet({
         footer={
           <Button
             title="Confirm"
-            onPress={() => close([folder, preview.accepted])}
+            onPress={() => move(folder, preview.accepted)}
           />
         }
         list={{
@@ -99,7 +106,6 @@ export default observer(function MoveSheet({
         {destinations.map(({folder: other, offers}) => (
           <View key={other.id} style={layout.row}>
             <Row
-              label={other.name}
               leading={<FolderTile folder={other} />}
               title={other.name}
               detail={dotted(...offers.map(it => it.title))}

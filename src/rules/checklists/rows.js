@@ -136,9 +136,11 @@ export const textOf = row =>
 
 export const MANUAL = 'manual';
 
-/** "Pancakes, Focaccia, manual", or nothing for a lone line in a list with no recipes. */
-export function sourceLabel({parts}, sources) {
-  if (parts.length === 1 && sources.length === 0) {
+/** "Pancakes, Focaccia, manual", or nothing for a line that is not among a recipe's. */
+export function sourceLabel({parts, line, is_group}, sources) {
+  const isApart =
+    is_group || line.linked_note_id || (line.depth > 0 && !line.source_note_id);
+  if (parts.length === 1 && (sources.length === 0 || isApart)) {
     return '';
   }
   return [...sources, {note_id: null, title: MANUAL}]

@@ -52,19 +52,20 @@ export default observer(function SettingsScreen({navigation}) {
         <Group>
           <Row
             icon="shield"
-            label="Backup now"
+
             title="Backup now"
-            detail={
-              latest
-                ? `Last backup ${midSentence(showMoment(latest.created_at, store.now()))}, checked`
-                : 'No backup yet'
-            }
+
             trailing={false}
             onPress={() => archives.backUpNow()}
           />
           <Row
             icon="archive"
             title="Backups on this phone"
+            detail={
+              latest
+                ? `Last backup ${midSentence(showMoment(latest.created_at, store.now()))}, checked`
+                : 'No backup yet'
+            }
             value={
               backups.all?.length &&
               dotted(

@@ -118,7 +118,9 @@ export default function createRuntime(phone) {
       !message.includes('feature flag') &&
       phone.faults.push(message),
     nativePerformanceNow: () => performance.now(),
+    TextEncoder,
     atob,
+
     btoa,
     setTimeout: timerBy(setTimeout),
     setInterval: timerBy(setInterval),

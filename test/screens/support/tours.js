@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {BLOCKED, fileOf} from './steps';
+import {BLOCKED, BOOKS_CSV, fileOf} from './steps';
 
 /**
  * Between them, these visit every screen and sheet of the sample library, and
@@ -65,6 +65,39 @@ export default {
     await look('Search results');
   },
 
+  async 'capture, views and import'(app, look) {
+    for (const screen of ['All notes', /^Upcoming/]) {
+      await app.tap(screen);
+      await app.sees(/^(Pinned|Tomorrow)$/);
+      await look(`Screen of ${screen}`);
+      await app.tap('Back');
+    }
+    await app.tap('Quick note');
+    await app.keyboard.type('Tea £3.40 today food');
+    await app.sees('Use all');
+    await look('Suggestions');
+    await app.tap('Done', /^Inbox/, /^File Tea/);
+    await look('Filing');
+    await app.answer('Close');
+    await app.tap('Back', /^Food this month/);
+    await app.sees('By Shop');
+    await look('Saved view');
+    await app.tap('Select', 'Select all', 'Edit');
+    await app.answer('Set Date');
+    await app.sees('Yesterday');
+    await look('Setting a value');
+    await app.answer('Close');
+    await app.tap('Close', 'Back', 'Settings', /^How Sheaf/);
+    await look('Privacy');
+    await app.tap('Back');
+    await app.chooseFiles('Import', [BOOKS_CSV, fileOf('scan.pdf', '%PDF')]);
+    await app.sees('Columns');
+    await look('Import preview');
+    await app.tap('Import 3 notes');
+    await app.sees('Imported 3 notes');
+    await look('Import result');
+  },
+
   async notes(app, look) {
     await app.tap(/^Books/, /^Middlemarch/);
     await app.chooseFiles(
@@ -76,7 +109,11 @@ export default {
     await app.tap('Add tag');
     await look('Note');
     for (const sheet of ['Add reminder', 'Add link']) {
-      await app.editor.getByRole('heading').click();
+      await (
+        sheet === 'Add link'
+          ? app.editor.getByRole('heading')
+          : app.box('Title')
+      ).click();
       await app.tap(sheet);
       await look(`Sheet of ${sheet}`);
       await app.answer('Close');
@@ -92,7 +129,11 @@ export default {
     await app.answer('Close');
     await app.tap('Back', 'Back', 'Back', /^Shopping/, /^Saturday/, 'Add item');
     await look('Checklist');
-    for (const sheet of ['Options for flour 600 g', 'Add linked ingredients']) {
+    for (const sheet of [
+      /^Pancakes/,
+      'Options for flour 600 g',
+      'Add linked ingredients',
+    ]) {
       await app.tap(sheet);
       await look(`Sheet of ${sheet}`);
       await app.answer('Close');
