@@ -28,7 +28,10 @@ function segmentsOf(folder, notes) {
   const byNote = {from: notes ?? NOTES, id: 'n.id', key: 'n.updated_at'};
   if (!field) {
     const key = NOTE_KEYS[folder.sort_by] ?? byNote.key;
-    return [{...byNote, key, descending}];
+    // The indexes of titles and creation times end in the rowid, which is shorter than the id.
+    return [
+      {...byNote, key, descending, ...(key !== byNote.key && {tie: 'n.rowid'})},
+    ];
   }
   const byValue = where => ({
     from: notes
@@ -66,16 +69,17 @@ function segmentsOf(folder, notes) {
 
 function readSegment(
   sql,
-  {from, where, id, key, descending},
+  {from, where, id, key, tie = id, descending},
   within,
   last,
   limit,
 ) {
   const [beyond, direction] = descending ? ['<', 'DESC'] : ['>', 'ASC'];
-  const columns = [...new Set([key, id])];
-  const position = key === id ? last?.id : clause`(${last?.key}, ${last?.id})`;
+  const columns = [...new Set([key, tie])];
+  const position =
+    key === tie ? last?.tie : clause`(${last?.key}, ${last?.tie})`;
   return sql`
-    SELECT ${raw(id)} AS id, ${raw(key)} AS key FROM ${from}
+    SELECT ${raw(id)} AS id, ${raw(key)} AS key, ${raw(tie)} AS tie FROM ${from}
     WHERE ${allOf(within, where, last && clause`${raw(`(${columns}) ${beyond}`)} ${position}`)}
     ORDER BY ${raw(columns.map(column => `${column} ${direction}`).join())}
     LIMIT ${limit}`;

@@ -4,6 +4,7 @@ import {indexEntry} from '../rules/search';
 import {SEQUENCE_GAP, planSequenceNumbers} from '../rules/sequence_numbers';
 import {plainText} from '../rules/writing/document';
 import {idsOf} from '../utils/lists';
+import {memoised} from '../utils/memo';
 import {BATCH_SIZE, inBatches, inPages} from './batches';
 import {decodeRows, insertRows, oneOf, raw} from './statements';
 import {withTrigramsRebuilt} from './trigrams';
@@ -11,12 +12,12 @@ import {withTrigramsRebuilt} from './trigrams';
 const LIVE_FOLDER = raw('iif(n.deleted_at IS NULL, n.folder_id, NULL)');
 
 /** Most results never show their writing, so it is decoded on demand. */
-function withLazyWriting({unread_body: body, ...note}) {
-  let writing;
-  return {
-    ...note,
-    writing: () => (writing ??= plainText(decodeRows([{body}])[0].body)),
-  };
+const decodeWriting = memoised(note =>
+  plainText(decodeRows([{body: note.unread_body}])[0].body),
+);
+
+function writing() {
+  return decodeWriting(this);
 }
 
 /** What search needs of each note. */
@@ -38,20 +39,19 @@ export const readSearchable = async (sql, ids) =>
     CROSS JOIN note_bodies b ON b.note_id = n.id
     CROSS JOIN search_notes s ON s.note_id = n.id
   WHERE n.id IN ${oneOf(ids)}`
-  ).map(withLazyWriting);
+  ).map(note => ({...note, writing}));
 
 /** Folds the text of these notes again, leaving their place in the order. */
 export async function indexNotes(sql, ids, {are_new = false} = {}) {
   const notes = (await readSearchable(sql, ids)).sort((a, b) => a.seq - b.seq);
   const entries = notes.map(indexEntry);
   const seqs = notes.map(note => note.seq);
-  for (const [table, part] of [
-    ['search_titles', 'title'],
-    ['search_texts', 'text'],
-  ]) {
-    if (!are_new) {
-      await sql`DELETE FROM ${raw(table)} WHERE seq IN ${oneOf(seqs)}`;
-    }
+  const tables = Object.entries({search_titles: 'title', search_texts: 'text'});
+  // Both go before either comes back, or the trigrams of the second would stay behind.
+  for (const [table] of are_new ? [] : tables) {
+    await sql`DELETE FROM ${raw(table)} WHERE seq IN ${oneOf(seqs)}`;
+  }
+  for (const [table, part] of tables) {
     await insertRows(
       sql,
       table,

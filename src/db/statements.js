@@ -65,7 +65,10 @@ function encode(value) {
 
 function parse(column, json) {
   try {
-    return JSON.parse(json);
+    const value = JSON.parse(json);
+    return column === 'body' && !Array.isArray(value?.content)
+      ? salvageWriting(json)
+      : value;
   } catch (error) {
     if (error.name !== 'SyntaxError') {
       throw error;

@@ -32,7 +32,6 @@ export default Store.named('Overview')
     ),
 
     read: flow(function* (sql) {
-      yield self.root.reminders.readActive(sql);
       const parts = {
         recent: yield readRows(sql, idsOf(yield readLatest(sql, RECENT_NOTES))),
         titles: yield readLatestTitles(sql),
@@ -45,5 +44,9 @@ export default Store.named('Overview')
           Object.keys(parts).filter(key => !isSame(parts[key], self[key])),
         ),
       );
+      // From its first sync on, that store keeps these up to date itself.
+      if (self.root.reminders.synced_at === 0) {
+        yield self.root.reminders.readActive(sql);
+      }
     }),
   }));

@@ -107,3 +107,16 @@ describe.each(VERSIONS)('format %s', version => {
     });
   });
 });
+
+test('the upgrade rebuilds damaged writing from the plain copy that format 1 kept', async () => {
+  const phone = createPhone();
+  const text = 'C:\\new "one"\n\nlast';
+  phone.sqlite.load(gunzipSync(read('1', 'database.sqlite.gz')));
+  await phone.sqlite.open();
+  const [{note_id}] = phone.sqlite.query(
+    "UPDATE note_bodies SET body = '{\"ty', plain_text = ? RETURNING note_id",
+    text,
+  );
+  await phone.launch();
+  expect(await storedText(phone, note_id)).toBe(text);
+});

@@ -121,7 +121,7 @@ const CHECKS = {
     await app.tap('Add item');
     await app.keyboard.type('milk 1 cup\nmilk 2');
     await app.tap('Done');
-    await expect(app.find('toolbar', 'Writing tools')).toBeVisible();
+    await expect(app.find('toolbar', 'Note tools')).toBeVisible();
     await expect(app.find('checkbox', 'milk 1 cup')).toBeVisible();
     await expect(app.find('checkbox', 'milk 2')).toBeVisible();
     await app.tap('Back', 'Back');

@@ -140,7 +140,7 @@ test('a note is read in Trash, deleted for good, then read in a backup and broug
   await backUp(app);
   await app.tap(/^Books/, /^Middlemarch/, 'Delete note');
   await expect(app.find('heading', 'Books')).toBeVisible();
-  await app.tap('Back', 'Settings', /^Trash/, 'Read Middlemarch');
+  await app.tap('Back', 'Settings', /^Trash/, /^Middlemarch/);
   await app.sees('George Eliot');
   await app.answer('Close');
   await app.tap('Empty');

@@ -21,7 +21,7 @@ test('15 books with author, rating and status take at most 60 taps', async ({
   await app.tap('Summary');
   await app.chooser('Group by').click();
   await app.pick('Author');
-  await app.tap('Proust, 15 notes');
+  await app.tap('Proust 15 notes');
   await expect(app.button('Author: Proust')).toBeVisible();
 });
 
@@ -33,9 +33,9 @@ test('last month’s total for a category takes three taps, and none once saved'
   await app.tap('Filter');
   await app.find('checkbox', 'Last month').click();
   await app.answer('Show 5 notes');
-  await expect(app.button('Food, £104.55')).toBeVisible();
+  await expect(app.button('Food 2 £104.55')).toBeVisible();
   expect(await taps()).toBe(3);
-  await app.tap('Food, £104.55', 'Save view');
+  await app.tap('Food 2 £104.55', 'Save view');
   await app.answer('Save');
   await app.sees('Last month, Food is on Home, under its folder');
   await app.reload();

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {describeMatch} from '../../src/rules/search';
 import Search from '../../src/stores/models/Search';
 import {idsOf} from '../../src/utils/lists';
-import {createPhone} from '../support/phone';
+import {createPhone, launchedPhone} from '../support/phone';
 import {referenceSearch} from '../support/reference_search';
 import {WORDS, populatedPhone, someSteps, take} from '../support/random_use';
 import {
@@ -10,6 +10,7 @@ import {
   everything,
   labelsOf,
   makeFolder,
+  readToEnd,
   removeField,
   restoreFile,
   savedCopy,
@@ -221,6 +222,37 @@ test('after random use, and as FTS5 comes and goes, results equal a plain readin
         await compare();
       }
     }),
+    {numRuns: 15},
+  );
+});
+
+test('typing a query letter by letter finds the same, whatever is still in the backlog', () => {
+  const words = fc.string({unit: fc.constantFrom(...'abc '), maxLength: 9});
+  return fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(words, words, fc.boolean()), {
+        minLength: 4,
+        maxLength: 9,
+      }),
+      words,
+      async (notes, query) => {
+        const own = await launchedPhone();
+        const folder = await makeFolder(own, 'Zoo');
+        for (const [title, text, isIndexed] of notes) {
+          await writeNote(own, folder, {title: `x ${title}`, text});
+          await (isIndexed && own.store.library.indexBacklog());
+        }
+        const typing = await search(own, {});
+        for (let end = 1; end <= query.trim().length; end++) {
+          const typed = query.trim().slice(0, end);
+          await typing.setQuery(typed);
+          const expected = notes.filter(([title, text]) =>
+            typed.split(' ').every(word => `${title} ${text}`.includes(word)),
+          );
+          expect((await readToEnd(typing)).rows).toHaveLength(expected.length);
+        }
+      },
+    ),
     {numRuns: 15},
   );
 });

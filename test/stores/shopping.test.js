@@ -153,6 +153,7 @@ describe('a list', () => {
   test('is found by the new name of a note made from its item', async () => {
     await list.turnIntoNote(lineAt(1));
     await list.save();
+    await phone.store.library.indexBacklog();
     await editNote(phone, list.checklists[0].lines[1].linked_note_id, {
       title: 'Maldon',
     });
@@ -160,6 +161,7 @@ describe('a list', () => {
       'Maldon',
       'rice 200 g',
     ]);
+    expect((await search(phone, {query: 'sal'})).rows).toEqual([]);
   });
 
   test('links every list of ingredients, once bullets have been made checklists', async () => {

@@ -80,7 +80,6 @@ export default function TrashItem({item}) {
               }>{`${counted(days, 'day')} left`}</Txt>
           </Text>
         }
-        label={`Read ${item.name}`}
         trailing={false}
         onPress={() => store.toasts.attempt('It could not be read', preview)}
         style={layout.fill}

@@ -48,10 +48,7 @@ function Bar({group, ink, showsCount, onPress}) {
   const styles = useStyles();
   const figures = group.figures.map(it => it.text);
   return (
-    <Touchable
-      label={[group.name, ...figures].join(', ')}
-      onPress={onPress}
-      style={styles.group}>
+    <Touchable onPress={onPress} style={styles.group}>
       <View style={[layout.row, styles.apart]}>
         <Txt lines={2} style={layout.shrink}>
           {group.name}

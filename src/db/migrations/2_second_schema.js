@@ -50,6 +50,12 @@ export default [
   'DROP INDEX notes_with_items',
   'CREATE INDEX notes_with_lists ON notes (item_count, ticked_count) WHERE item_count + has_bullets > 0',
   'CREATE INDEX links_by_target ON note_links (target_id)',
+  // Before the plain copy of the writing goes, it takes the place of any that is damaged.
+  `UPDATE note_bodies SET body = json_object('type', 'doc', 'content', (
+    SELECT json_group_array(json(iif(value = '', '{"type":"paragraph"}',
+      json_object('type', 'paragraph', 'content', json_array(json_object('type', 'text', 'text', value))))))
+    FROM json_each('[' || replace(json_quote(replace(plain_text, char(10), char(65535))), char(65535), '","') || ']')))
+  WHERE NOT json_valid(body) OR body NOT GLOB '{"type":"doc","content":[[]*'`,
   'ALTER TABLE note_bodies DROP plain_text',
   'DROP INDEX notes_by_label',
   'CREATE INDEX notes_by_label ON notes (folder_id, deleted_at, pinned, label_key)',

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useLayoutEffect, useRef} from 'react';
+import {useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import Checklists from '../../components/checklists/checklists';
 import QuickNoteHeader from '../../components/header/quick_note_header';
@@ -21,8 +21,12 @@ const AcceptedTags = observer(
   ({note}) => note.tags.length > 0 && <Tags note={note} />,
 );
 
+const AcceptedItems = observer(
+  ({note}) =>
+    note.accepted.some(offer => offer.items) && <Checklists note={note} />,
+);
+
 function QuickNoteScreen({note}) {
-  useLayoutEffect(() => note.dropBlankLines, [note]);
   const writing = useRef(null);
   const focusWriting = () => writing.current?.focus();
   return (
@@ -45,7 +49,7 @@ function QuickNoteScreen({note}) {
         </Deferred>
         <PlainWriting note={note} ref={writing} style={styles.writing} />
         <Deferred>
-          <Checklists note={note} />
+          <AcceptedItems note={note} />
         </Deferred>
       </ScrollArea>
     </Screen>

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {version} from '../../../package.json';
 import {useStore} from '../../components/app_context';
 import useBackupActions from '../../components/backups/use_backup_actions';
@@ -50,22 +50,25 @@ export default observer(function SettingsScreen({navigation}) {
         <SectionLabel title="Your data" />
         <BackupCard />
         <Group>
-          <Row
-            icon="shield"
+          <View>
+            <Row
+              icon="shield"
 
-            title="Backup now"
+              title="Backup now"
 
-            trailing={false}
-            onPress={() => archives.backUpNow()}
-          />
+              trailing={false}
+              onPress={() => archives.backUpNow()}
+            />
+            <Txt face="small" color="soft" style={styles.lastBackup}>
+              {latest
+                ? `Last backup ${midSentence(showMoment(latest.created_at, store.now()))}, checked`
+                : 'No backup yet'}
+            </Txt>
+          </View>
           <Row
             icon="archive"
             title="Backups on this phone"
-            detail={
-              latest
-                ? `Last backup ${midSentence(showMoment(latest.created_at, store.now()))}, checked`
-                : 'No backup yet'
-            }
+
             value={
               backups.all?.length &&
               dotted(
@@ -142,6 +145,13 @@ export default observer(function SettingsScreen({navigation}) {
 });
 
 const styles = StyleSheet.create({
+  // Outside the button, so that its name stays short.
+  lastBackup: {
+    marginTop: -13,
+    marginBottom: 9,
+    marginStart: 30,
+    pointerEvents: 'none',
+  },
   smallPrint: {marginTop: 8},
   version: {marginTop: 24},
 });

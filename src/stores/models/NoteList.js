@@ -185,8 +185,10 @@ export default types
         const sort = {sort_by, sort_descending};
         self.own_sort = sort;
         yield self.restart();
-        if (!self.view_id) {
-          yield self.root.folders.saveViewOptions(self.folder_id, sort);
+        if (
+          !self.view_id &&
+          (yield self.root.folders.saveViewOptions(self.folder_id, sort))
+        ) {
           self.own_sort = isSame(self.own_sort, sort) ? null : self.own_sort;
         }
       }),

@@ -46,6 +46,7 @@ export default {
     await app.sees('11 selected');
     await look('Select mode');
     await app.tap('Move');
+    await app.sees('Move 11 notes to');
     await look('Move');
     await app.tap(/^Recipes/);
     await app.sees('Mapped');
@@ -77,6 +78,7 @@ export default {
     await app.sees('Use all');
     await look('Suggestions');
     await app.tap('Done', /^Inbox/, /^File Tea/);
+    await app.sees('Move 1 note to');
     await look('Filing');
     await app.answer('Close');
     await app.tap('Back', /^Food this month/);
@@ -118,6 +120,7 @@ export default {
       await look(`Sheet of ${sheet}`);
       await app.answer('Close');
     }
+    await app.box('Title').click();
     await app.tap('History');
     await app.sees(/^Before a move/);
     await look('History');
@@ -150,7 +153,7 @@ export default {
     await app.tap(/^Trash/);
     await app.sees('Soda bread');
     await look('Trash');
-    await app.tap('Read Soda bread');
+    await app.tap(/^Soda bread/);
     await app.sees('Servings');
     await look('Note in Trash');
     await app.answer('Close');
