@@ -103,3 +103,6 @@ export const FOLDER_COLORS = {
 export const FOLDER_ICONS = `book folder chef receipt people plane inbox basket
   notebook house heart briefcase school music film camera gift dumbbell car leaf
   paw wine wrench idea place wallet pill star calendar checklist`.split(/\s+/);
+
+/** Under these, a screen leaves out what it can do without. */
+export const SMALL_PHONE = {width: 360, height: 680};

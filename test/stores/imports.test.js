@@ -391,6 +391,12 @@ test.each([
     '"Weird Al" Yankovic | N: 1',
     /^$/,
   ],
+  [
+    'a.csv',
+    'Title,Date,N\nA,46115,1.2345E+03\nTotal,,1234.5',
+    'A | Date: 2026-04-03 | N: 1234.5',
+    /^$/,
+  ],
   ['a.csv', 'Title;N\nWeb 2.0;1.000', 'Web 2.0 | N: 1000', /^$/],
   ['a.csv', 'Title,Paid,Currency\nA,$12.00,CAD', 'A | Paid: 12.00 CAD', /^$/],
   [

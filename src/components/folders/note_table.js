@@ -17,7 +17,7 @@ import {showValue, typeOf} from '../../rules/field_types';
 import {liveValues} from '../../rules/placing';
 import layout from '../../theme/layout';
 import {useTone} from '../../theme/theme';
-import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
+import {FLOATING_CLEARANCE, MARGIN, SMALL_PHONE} from '../../theme/tokens';
 import {sum} from '../../utils/lists';
 import {
   CELL_PADDING,
@@ -130,7 +130,8 @@ const Lines = observer(({list, table}) => {
 });
 
 export default observer(function NoteTable({list, folder}) {
-  const {width} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
+  const isSummaryAlone = !!list.summary && height < SMALL_PHONE.height;
   const {ink, card} = useTone(folder.color);
   const scrolled = useSharedValue(0);
   const table = useTable(list, scrolled);
@@ -148,11 +149,13 @@ export default observer(function NoteTable({list, folder}) {
   return (
     <>
       {(list.conditions.length > 0 || !!list.summary) && (
-        <ScrollView style={styles.heading} contentContainerStyle={styles.inset}>
+        <ScrollView
+          style={!isSummaryAlone && styles.heading}
+          contentContainerStyle={styles.inset}>
           <ViewHeading list={list} />
         </ScrollView>
       )}
-      <View style={layout.fill}>
+      <View style={isSummaryAlone ? styles.hidden : layout.fill}>
         <Animated.ScrollView
           horizontal
           bounces={false}
@@ -185,6 +188,7 @@ const styles = StyleSheet.create({
   heading: {flexGrow: 0, maxHeight: '40%'},
   inset: {paddingHorizontal: MARGIN, paddingTop: 12},
   lines: {flexGrow: 0},
+  hidden: {display: 'none'},
   hint: {
     position: 'absolute',
     end: 0,

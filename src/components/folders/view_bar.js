@@ -19,22 +19,42 @@ export default observer(function ViewBar({list, folder}) {
   const [otherView, otherTitle] =
     folder.view === 'table' ? ['cards', 'Cards'] : ['table', 'Table'];
   return (
-    <View style={[layout.row, styles.bar]}>
-      <View style={[layout.wrap, styles.chips]}>
-        <Chip
-          label={`Sort: ${sort.name}`}
-          title={sort.name}
-          icon={folder.sort_descending ? 'sort_descending' : 'sort_ascending'}
-          onPress={() => openSheet('sort', {list})}
-        />
+    <View style={styles.bar}>
+      <View style={layout.tightRow}>
+        <View style={[layout.tightRow, layout.fill]}>
+          <Chip
+            label={`Sort: ${sort.name}`}
+            title={sort.name}
+            icon={folder.sort_descending ? 'sort_descending' : 'sort_ascending'}
+            onPress={() => openSheet('sort', {list})}
+          />
+          {fields.length > 0 && (
+            <Chip
+              label="Filter"
+              title={filtered.length === 0 && 'Filter'}
+              icon="filter"
+              onPress={() => openSheet('filter', {list})}
+            />
+          )}
+        </View>
         {fields.length > 0 && (
           <Chip
-            label="Filter"
-            title={filtered.length === 0 && 'Filter'}
-            icon="filter"
-            onPress={() => openSheet('filter', {list})}
+            label="Summary"
+            aria-expanded={!!list.summary_settings}
+            icon="chart"
+            selected={!!list.summary_settings}
+            onPress={() => list.setSummary(list.summary_settings ? null : {})}
           />
         )}
+        {(fields.length > 0 || folder.view === 'table') && (
+          <Chip
+            label={otherTitle}
+            icon={otherView}
+            onPress={() => list.showAs(otherView)}
+          />
+        )}
+      </View>
+      <View style={layout.wrap}>
         {filtered.map(field => (
           <Chip
             key={field.id}
@@ -45,34 +65,15 @@ export default observer(function ViewBar({list, folder}) {
           />
         ))}
       </View>
-      {fields.length > 0 && (
-        <Chip
-          label="Summary"
-          aria-expanded={!!list.summary_settings}
-          icon="chart"
-          selected={!!list.summary_settings}
-          onPress={() => list.setSummary(list.summary_settings ? null : {})}
-        />
-      )}
-      {(fields.length > 0 || folder.view === 'table') && (
-        <Chip
-          label={otherTitle}
-          icon={otherView}
-          onPress={() => list.showAs(otherView)}
-        />
-      )}
     </View>
   );
 });
 
 const useStyles = themed(colors => ({
   bar: {
-    gap: 4,
-    alignItems: 'flex-start',
     paddingHorizontal: MARGIN,
     paddingBottom: 4,
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  chips: {flex: 1, columnGap: 4},
 }));

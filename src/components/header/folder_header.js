@@ -4,6 +4,7 @@ import {View, useWindowDimensions} from 'react-native';
 import {thousands} from '../../rules/words';
 import layout from '../../theme/layout';
 import {useTone} from '../../theme/theme';
+import {SMALL_PHONE} from '../../theme/tokens';
 import {useStore} from '../app_context';
 import {saveView} from '../folders/view_heading';
 import useImport from '../import/use_import.js';
@@ -19,7 +20,8 @@ const BUTTONS_WIDTH = 190;
 
 const FolderTitle = observer(({list, folder}) => {
   const {ink} = useTone(folder.color);
-  const maxWidth = useWindowDimensions().width - BUTTONS_WIDTH;
+  const {width} = useWindowDimensions();
+  const maxWidth = width - BUTTONS_WIDTH;
   const count = [list.match_count, folder.note_count].filter(it => it !== null);
   return (
     <View style={[layout.row, {maxWidth}]}>
@@ -37,7 +39,10 @@ const FolderTitle = observer(({list, folder}) => {
         color="soft"
         maxFontSizeMultiplier={1.4}
         style={layout.rigid}>
-        {count.map(thousands).join(' of ')}
+        {count
+          .slice(0, width < SMALL_PHONE.width ? 1 : 2)
+          .map(thousands)
+          .join(' of ')}
       </Txt>
     </View>
   );

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react';
-import {Keyboard} from 'react-native';
+import {Keyboard, useWindowDimensions} from 'react-native';
+import {SMALL_PHONE} from '../../theme/tokens';
 import {idsOf} from '../../utils/lists';
 import {ROW_MOVES} from '../checklists/row_moves';
 import AddAnother from './add_another.js';
@@ -60,7 +61,10 @@ const ChecklistToolbar = ({note}) => (
 
 const FieldToolbar = ({note, editor}) => (
   <Toolbar label="Field tools">
-    <UndoTools note={note} />
+    <UndoTools
+      note={note}
+      hasRedo={useWindowDimensions().width >= SMALL_PHONE.width}
+    />
     <ScrollingTools>
       <Tool
         label="Previous field"

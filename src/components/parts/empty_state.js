@@ -6,14 +6,11 @@ import {
   useWindowDimensions,
 } from 'react-native';
 import {useTheme} from '../../theme/theme';
-import {FLOATING_CLEARANCE} from '../../theme/tokens';
+import {FLOATING_CLEARANCE, SMALL_PHONE} from '../../theme/tokens';
 import useDelay from '../hooks/use_delay';
 import Button from './button';
 import Tile from './tile';
 import Txt from './txt';
-
-// Below this height, the picture would push the buttons under the floating one.
-const SHORT_SCREEN = 680;
 
 /** What a screen shows in place of its content. Children are its buttons. */
 export default function EmptyState({
@@ -23,7 +20,7 @@ export default function EmptyState({
   message,
   children,
 }) {
-  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const isShort = useWindowDimensions().height < SMALL_PHONE.height;
   return (
     <ScrollView
       contentContainerStyle={[styles.content, isShort && styles.compact]}

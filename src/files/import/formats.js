@@ -88,7 +88,7 @@ async function addMarkdown(run, entry, text) {
 }
 
 async function addTable(run, entry, text) {
-  const {names, rows, title_rows, separator} = readTable(text);
+  const {names, rows, outer_rows, separator} = readTable(text);
   const group = {
     key: entry.path,
     name: withoutNotionId(stemOf(entry)),
@@ -97,8 +97,11 @@ async function addTable(run, entry, text) {
     title_column: entry.pages && names[0],
     likely_mark: {';': ',', ',': '.'}[separator],
   };
-  title_rows.forEach(row =>
-    run.leaveOut(shortened(row, 80), 'It stands above the table.'),
+  outer_rows.forEach(row =>
+    run.leaveOut(
+      shortened(row, 80),
+      'It is a heading or a total, not a row of the table.',
+    ),
   );
   const pages = [];
   for (const page of entry.pages ?? []) {

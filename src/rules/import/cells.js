@@ -3,11 +3,14 @@ import {de, en, es, fr, nl} from 'chrono-node';
 import {parseISO} from 'date-fns/parseISO';
 import {toCalendarDate} from '../dates';
 import {readValue} from '../field_types';
+import {plainDecimal} from '../numbers';
 import {nameKey} from '../text';
 
 const NUMERIC_DATE =
   /^(\d{1,4})([-/.]) ?(\d\d?)\2 ?(\d{1,4})\.?(?:(?:T|,? )(\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?([ap]m)? ?(Z|UTC|[+-]\d\d:?\d\d)?)?$/i;
 const MAY_BE_WORDED = /^(?=.*\p{L}{3})(?=.*\d\D+\d\d).{8,50}$/u;
+// Spreadsheets count days from 30 December 1899.
+const SERIAL_DATE = /^[2-5]\d{4}([.,]\d+)?$/;
 const KEPT_AS_TEXT = /^="(.*)"$/s;
 const ANSWERS = {
   Yes: /^(y|yes|true|ja|oui|vrai|wahr|sí|x|✓|✔|checked)$/i,
@@ -91,7 +94,15 @@ export function decimalMarkOf(text) {
 
 /** For each type, a cell as a person would type it there. Blank is no value. */
 const AS_TYPED = {
-  date: (text, {order}) => readDate(text, order)?.date,
+  // A larger exponent is an id that a spreadsheet has already spoilt.
+  number: (text, {mark}) =>
+    /^-?\d([.,]\d+)?e[+-]?0?\d$/i.test(text)
+      ? plainDecimal(Number(text.replace(',', '.'))).replace('.', mark)
+      : text,
+  date: (text, {order, name}) =>
+    /date|datum/i.test(name) && SERIAL_DATE.test(text)
+      ? toCalendarDate(new Date(1899, 11, 30 + parseInt(text, 10)))
+      : readDate(text, order)?.date,
   rating: text =>
     /^[★⭐☆\ufe0f]+$/.test(text)
       ? String(text.match(/[★⭐]/g)?.length ?? '')

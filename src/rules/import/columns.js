@@ -114,7 +114,7 @@ function roleOf({name, counts, filled, is_long, is_text}, settings, locale) {
     return passing.length > tried.length / 2 || rows(passing) > rows(tried) / 2;
   };
   const reads = type => text =>
-    !readCell({...settings, type}, text, locale).problem;
+    !readCell({...settings, name, type}, text, locale).problem;
   const named = roles => roles.find(role => NAMED[role].test(name));
 
   if (named(['tags', 'retained'])) {

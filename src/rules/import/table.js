@@ -52,9 +52,11 @@ const withStrayQuotesEscaped = (text, separator) =>
       )
     : text;
 
-/** `{names, rows, title_rows, separator}` */
+/** `{names, rows, outer_rows, separator}` */
 export function readTable(source) {
-  const text = source.replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
+  const text = source
+    .replace(/\r\n?/g, '\n')
+    .replace(/^(sep=.|```\w*)\n|\n```\s*$/gi, '');
   const {separator} = measure(text);
   const {data, errors} = parse(
     withStrayQuotesEscaped(text, separator),
@@ -78,6 +80,11 @@ export function readTable(source) {
     (cell, at) => isData(cell) && (!isYear(cell) || isYear(second[at])),
   );
   const numbered = numberRepeats();
+  const last = filledIn(data.at(-1) ?? []);
+  const hasTotal =
+    /^((grand |sub)?totals?|summe?|gesamt):?$/i.test(last[0]?.trim()) &&
+    last.length < filledIn(first).length;
+  const end = data.length - Number(hasTotal);
   return {
     separator,
     names: Array.from({length: width}, (_, at) =>
@@ -85,9 +92,9 @@ export function readTable(source) {
         (hasHeader && tidy(plainCell(first[at] ?? ''))) || `Column ${at + 1}`,
       ),
     ),
-    rows: data.slice(start + Number(hasHeader)),
-    title_rows: data
-      .slice(0, Math.max(0, start))
-      .map(row => tidy(row.join(' '))),
+    rows: data.slice(start + Number(hasHeader), end),
+    outer_rows: [...data.slice(0, Math.max(0, start)), ...data.slice(end)].map(
+      row => tidy(row.join(' ')),
+    ),
   };
 }

@@ -194,6 +194,9 @@ export default types
       }),
 
       showAs: flow(function* (view) {
+        if (view === 'table') {
+          self.summary_settings = self.summary = null;
+        }
         // Totals set the widths of columns, so they come first.
         yield Promise.all([
           view === 'table' &&
