@@ -4,7 +4,7 @@ import {inputTexts} from './note_inputs';
 import {textEdit} from './text';
 
 /** The `input` that differs between two sets of parts, with its `textEdit`. */
-export function locateChange(before, after, locale) {
+function locateChange(before, after, locale) {
   const [earlier, later] = [before, after].map(parts =>
     inputTexts(parts, locale),
   );

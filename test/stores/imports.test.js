@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {strToU8, zipSync} from 'fflate';
 import Papa from 'papaparse';
 import {toCalendarDate} from '../../src/rules/dates';
-import {questionsAbout} from '../../src/rules/import/columns';
+import {questionsAbout} from '../../src/rules/import/questions';
 import {plainText} from '../../src/rules/writing/document';
 import {launchedPhone} from '../support/phone';
 import {

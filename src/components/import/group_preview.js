@@ -2,11 +2,8 @@ import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {FIELD_TYPES} from '../../rules/field_types';
-import {
-  NOTE_ROLES,
-  ownColumns,
-  questionsAbout,
-} from '../../rules/import/columns';
+import {NOTE_ROLES, ownColumns} from '../../rules/import/columns';
+import {questionsAbout} from '../../rules/import/questions';
 import {nameProblem} from '../../rules/names';
 import {counted, quotedList} from '../../rules/words';
 import layout from '../../theme/layout';

@@ -14,7 +14,7 @@ const HIDDEN =
   /^(\._.*|\.(DS_Store|git\w*|obsidian|trash)|__MACOSX|Thumbs\.db|desktop\.ini)$/;
 const IN_A_WORKBOOK = /^(workbook\.(xml|bin)|content\.xml|Document\.iwa)$/;
 
-export const SAVE_AS_CSV =
+const SAVE_AS_CSV =
   'Sheaf cannot read a workbook. In your spreadsheet app, save it as CSV, and import that.';
 
 export async function readTextOf(files, {path, bytes}) {
@@ -33,7 +33,7 @@ export async function readTextOf(files, {path, bytes}) {
 }
 
 /** A file's first bytes, one to a character. */
-export const startOf = async (files, {path, bytes}) =>
+const startOf = async (files, {path, bytes}) =>
   String.fromCharCode(
     ...(await files.readBytes(path, 0, Math.min(bytes, 2048))),
   );
