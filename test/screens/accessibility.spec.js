@@ -15,12 +15,19 @@ async function graveFaults() {
   // The sheet library's own Modal takes no name, and is a dialog only in a browser.
   const isSheetWrapper = (rule, {html}) =>
     rule === 'aria-dialog-name' && html.startsWith('<div aria-modal');
-  const {violations} = await window.axe.run({resultTypes: ['violations']});
+  // Axe skips a line that is scrolled out of view, and then finds a gap in the label.
+  const namesEveryLine = (rule, {element}) =>
+    rule === 'label-content-name-mismatch' &&
+    element.ariaLabel?.includes(element.innerText.replaceAll('\n', ', '));
+  const {violations} = await window.axe.run({
+    resultTypes: ['violations'],
+    elementRef: true,
+  });
   return violations
     .filter(({impact}) => ['serious', 'critical'].includes(impact))
     .flatMap(({id, nodes}) =>
       nodes
-        .filter(node => !isSheetWrapper(id, node))
+        .filter(node => !isSheetWrapper(id, node) && !namesEveryLine(id, node))
         .map(node => `${id}: ${node.html} ${node.failureSummary}`),
     );
 }

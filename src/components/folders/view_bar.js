@@ -29,12 +29,15 @@ export default observer(function ViewBar({list, folder}) {
             onPress={() => openSheet('sort', {list})}
           />
           {fields.length > 0 && (
-            <Chip
-              label="Filter"
-              title={filtered.length === 0 && 'Filter'}
-              icon="filter"
-              onPress={() => openSheet('filter', {list})}
-            />
+            // Keeps its width, so that a long sort name is what gets cut.
+            <View>
+              <Chip
+                label="Filter"
+                title={filtered.length === 0 && 'Filter'}
+                icon="filter"
+                onPress={() => openSheet('filter', {list})}
+              />
+            </View>
           )}
         </View>
         {fields.length > 0 && (

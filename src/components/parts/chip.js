@@ -74,7 +74,7 @@ export function ChipScroller({children}) {
 }
 
 const styles = StyleSheet.create({
-  chip: {flexDirection: 'row', flexShrink: 1, maxWidth: 280},
+  chip: {flexDirection: 'row', flexShrink: 1, minWidth: TOUCH, maxWidth: 280},
   // The pill is smaller than the area that answers a touch.
   pill: {
     position: 'absolute',
