@@ -1,13 +1,21 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import layout from '../../theme/layout';
 import {TOUCH} from '../../theme/tokens';
 import Txt from '../parts/txt';
 
+const NAME_WIDTH = 80;
+
 /** A field's name, with its input or its value beside it. */
 export function NamedLine({name, children}) {
+  const {fontScale} = useWindowDimensions();
+  const minWidth = NAME_WIDTH * Math.min(fontScale, 1.5);
   return (
     <View style={styles.line}>
-      <Txt face="small" color="soft" lines={3} style={styles.name}>
+      <Txt
+        face="small"
+        color="soft"
+        lines={3}
+        style={[styles.name, {minWidth}]}>
         {name}
       </Txt>
       <View style={layout.fill}>{children}</View>
@@ -23,7 +31,6 @@ const styles = StyleSheet.create({
   line: {flexDirection: 'row', gap: 8},
   name: {
     width: '26%',
-    minWidth: 80,
     alignSelf: 'flex-start',
     marginVertical: 12,
   },

@@ -15,6 +15,7 @@ export default function TopBar({title, face, children}) {
       <Txt
         role="heading"
         face={face}
+        lines={1}
         maxFontSizeMultiplier={1.4}
         style={layout.fill}>
         {title}
