@@ -73,11 +73,7 @@ export async function writeValues(sql, notes) {
  * fields as they are now. `lost_fields` must be stored for those whose own
  * field has gone or changed type.
  */
-export async function placeHeldValues(sql, held, folderId, options) {
-  const known = byId(
-    await sql`SELECT id, folder_id, name, type FROM fields
-      WHERE id IN ${oneOf(held.map(value => value.field_id))}`,
-  );
+function placeAmong({known, fields, folderId}, held, options) {
   const standIns = [];
   const current = held.map(value => {
     const {name, type, currency} = value;
@@ -99,10 +95,25 @@ export async function placeHeldValues(sql, held, folderId, options) {
     });
     return {...value, field_id: standIns.at(-1).id};
   });
-  const values = placeValues(current, await readFields(sql, folderId), options);
+  const values = placeValues(current, fields, options);
   const isUsed = field => values.some(value => value.field_id === field.id);
   return {values, lost_fields: standIns.filter(isUsed)};
 }
+
+/** Places each of several lists of values, reading the fields once. */
+export async function placeEachHeld(sql, lists, folderId, options) {
+  const known = byId(
+    await sql`SELECT id, folder_id, name, type FROM fields
+      WHERE id IN ${oneOf(lists.flat().map(value => value.field_id))}`,
+  );
+  const fields = await readFields(sql, folderId);
+  return lists.map(held =>
+    placeAmong({known, fields, folderId}, held, options),
+  );
+}
+
+export const placeHeldValues = async (sql, held, folderId, options) =>
+  (await placeEachHeld(sql, [held], folderId, options))[0];
 
 /** As `placeHeldValues`, and makes sure that every value's field exists. */
 export async function placeAndStoreFields(sql, held, folderId, options) {
