@@ -4,6 +4,8 @@ test('a crash in one screen shows a way back', async ({app, page, faults}) => {
   await app.open();
   // Formats are kept once made, and making the sample library has made them.
   await app.reload();
+  // Home must have made its own format, for pounds, before they break.
+  await expect(page.getByText('£3.40').first()).toBeAttached();
   // Prices are drawn with a number format, so this breaks Purchases alone.
   await page.evaluate(() => {
     Intl.NumberFormat = new Proxy(Intl.NumberFormat, {
