@@ -103,6 +103,16 @@ function forwardHistory(event, name) {
   return !!name;
 }
 
+// On a busy phone, a cut can come before the editor has heard of the selection.
+// The browser would then do the cutting, and leave pictures off the clipboard.
+for (const type of ['cut', 'copy']) {
+  document.addEventListener(
+    type,
+    () => document.dispatchEvent(new Event('selectionchange')),
+    true,
+  );
+}
+
 // While reading, a tap follows a link. While writing, it places the caret.
 // It never selects a picture, which the next keystroke would then replace.
 function onMouseDown(event) {
