@@ -15,19 +15,12 @@ async function graveFaults() {
   // The sheet library's own Modal takes no name, and is a dialog only in a browser.
   const isSheetWrapper = (rule, {html}) =>
     rule === 'aria-dialog-name' && html.startsWith('<div aria-modal');
-  // Axe skips a line that is scrolled out of view, and then finds a gap in the label.
-  const namesEveryLine = (rule, {element}) =>
-    rule === 'label-content-name-mismatch' &&
-    element.ariaLabel?.includes(element.innerText.replaceAll('\n', ', '));
-  const {violations} = await window.axe.run({
-    resultTypes: ['violations'],
-    elementRef: true,
-  });
+  const {violations} = await window.axe.run({resultTypes: ['violations']});
   return violations
     .filter(({impact}) => ['serious', 'critical'].includes(impact))
     .flatMap(({id, nodes}) =>
       nodes
-        .filter(node => !isSheetWrapper(id, node) && !namesEveryLine(id, node))
+        .filter(node => !isSheetWrapper(id, node))
         .map(node => `${id}: ${node.html} ${node.failureSummary}`),
     );
 }
@@ -82,6 +75,10 @@ for (const [part, tour] of Object.entries(TOURS)) {
     page,
   }) => {
     test.slow();
+    if (part.startsWith('home')) {
+      // Axe misreads a row that is partly out of view, so all of Home must fit.
+      await page.setViewportSize({width: 390, height: 1300});
+    }
     // In every frame, so that the editor's page is checked too.
     await page.addInitScript(axe.source);
     await app.open();
