@@ -1,4 +1,4 @@
-import {readNote} from '../src/db/notes';
+import {readNote} from '../src/db/note_reads';
 import {plainText} from '../src/rules/writing/document';
 import {loadLargeLibrary} from './library/large';
 

@@ -1,5 +1,5 @@
 // Builds library records from short descriptions.
-import {replaceAllRecords} from '../../src/db/library_records';
+import {replaceAllRecords} from '../../src/db/library_restore';
 import {newChecklist, newLine} from '../../src/rules/checklists/lines';
 import {readValue} from '../../src/rules/field_types';
 import {newNote} from '../../src/rules/notes';
@@ -122,6 +122,7 @@ export const versionFrom = (note, at, changes, reason = 'edit') => ({
 /** Replaces the library with the records that `readBatches` hands to its callback. */
 export const loadRecords = (store, readBatches, report) =>
   store.library.change(
-    (sql, now) => replaceAllRecords(sql, readBatches, now, report),
+    (sql, now) =>
+      replaceAllRecords(sql, {readRecords: readBatches}, now, report),
     {irreversible: true},
   );

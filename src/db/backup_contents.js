@@ -3,7 +3,7 @@ import {salvageNote} from '../rules/salvage';
 import {isValid, propertiesOf} from '../rules/schemas/records';
 import {byId, groupBy, idsOf} from '../utils/lists';
 import {readFolders} from './folders';
-import {readNotes} from './notes';
+import {readNotes} from './note_reads';
 import {allOf, clause, oneOf, raw} from './statements';
 import {holds} from './trigrams';
 

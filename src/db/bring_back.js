@@ -5,7 +5,8 @@ import {newId} from '../utils/ids';
 import {pick} from '../utils/lists';
 import {createFolder, readLiveFolders} from './folders';
 import {fittedToLibrary, restoreVersion} from './note_saves';
-import {addNotes, readNote} from './notes';
+import {readNote} from './note_reads';
+import {addNotes} from './notes';
 import {restoreFolder, restoreNotes, trashNotes} from './trash';
 import {addVersions} from './versions';
 

@@ -1,9 +1,9 @@
 import {isSame} from '../utils/compare';
 import {byId, idsOf} from '../utils/lists';
 import {inBatches} from './batches';
-import {readNotes, updateNotes} from './notes';
-import {indexEditedNotes, indexNewNotes} from './search_index';
-import {oneOf} from './statements';
+import {readNotes} from './note_reads';
+import {updateNotes} from './notes';
+import {indexAsNewest, indexByDate} from './search_index';
 import {placeAndStoreFields} from './values';
 import {takeVersions} from './versions';
 
@@ -24,7 +24,7 @@ export async function editInBulk(sql, ids, {part, apply, recall}, now, report) {
         versioned_at: now,
       }));
       await updateNotes(sql, changed, [part], now);
-      await indexEditedNotes(sql, idsOf(notes));
+      await indexAsNewest(sql, changed);
       edited.push(
         ...notes.map((note, at) => ({
           id: note.id,
@@ -39,30 +39,28 @@ export async function editInBulk(sql, ids, {part, apply, recall}, now, report) {
 }
 
 /** Later edits stay. A note that has none gets its date back too. */
-export async function undoBulkEdit(sql, {part, revert}, {edited, at}, report) {
-  await inBatches(
-    edited,
-    async some => {
-      const earlier = byId(some);
-      const notes = await readNotes(sql, idsOf(some));
-      for (const note of notes) {
-        const {states, updated_at} = earlier.get(note.id);
-        const known = note.values.map(it => it.field_id);
-        note[part] = revert(note, ...states);
-        note.updated_at = note.updated_at === at ? updated_at : note.updated_at;
-        if (note.values.some(it => !known.includes(it.field_id))) {
-          note.values = await placeAndStoreFields(
-            sql,
-            note.values,
-            note.folder_id,
-            {revive: false},
-          );
-        }
+export function undoBulkEdit(sql, {part, revert}, {edited, at}, report) {
+  async function undoSome(some, index) {
+    const earlier = byId(some);
+    const notes = await readNotes(sql, idsOf(some));
+    for (const note of notes) {
+      const {states, updated_at} = earlier.get(note.id);
+      const known = note.values.map(it => it.field_id);
+      note[part] = revert(note, ...states);
+      note.updated_at = note.updated_at === at ? updated_at : note.updated_at;
+      if (note.values.some(it => !known.includes(it.field_id))) {
+        note.values = await placeAndStoreFields(
+          sql,
+          note.values,
+          note.folder_id,
+          {revive: false},
+        );
       }
-      await updateNotes(sql, notes, [part], at);
-      await sql`DELETE FROM search_notes WHERE note_id IN ${oneOf(idsOf(notes))}`;
-    },
-    report,
+    }
+    await updateNotes(sql, notes, [part], at);
+    await index(notes);
+  }
+  return indexByDate(sql, index =>
+    inBatches(edited, some => undoSome(some, index), report),
   );
-  await indexNewNotes(sql);
 }

@@ -2,8 +2,10 @@ import {withCleanBody} from '../rules/writing/clean';
 import {salvageNote} from '../rules/salvage';
 import {CONTENT_PARTS} from '../rules/schemas/note';
 import {idsOf} from '../utils/lists';
-import {readNotes, updateNotes} from './notes';
-import {indexEditedNotes} from './search_index';
+import {isSoundJson} from './columns';
+import {readNotes} from './note_reads';
+import {updateNotes} from './notes';
+import {indexAsNewest} from './search_index';
 import {raw} from './statements';
 
 const DAMAGED_VERSIONS = raw('versions WHERE NOT json_valid(content)');
@@ -12,7 +14,7 @@ const DAMAGED_VERSIONS = raw('versions WHERE NOT json_valid(content)');
 export const findDamagedNotes = sql => sql`
   SELECT id, label, min(is_history) AS is_history FROM (
     SELECT note_id, 0 AS is_history FROM note_bodies
-      WHERE NOT json_valid(body) OR body NOT GLOB '{"type":"doc","content":[[]*'
+      WHERE NOT ${raw(isSoundJson('body'))}
     UNION ALL SELECT id, 0 FROM notes WHERE NOT json_valid(tags)
     UNION ALL SELECT note_id, 0 FROM checklists WHERE NOT json_valid(sources)
     UNION ALL SELECT note_id, 1 FROM ${DAMAGED_VERSIONS}
@@ -25,12 +27,8 @@ export async function repairNotes(sql, found, now) {
     sql,
     idsOf(found.filter(it => !it.is_history)),
   )) {
-    await updateNotes(
-      sql,
-      [{...withCleanBody(salvageNote(note)), updated_at: now}],
-      CONTENT_PARTS,
-      now,
-    );
-    await indexEditedNotes(sql, [note.id]);
+    const repaired = [{...withCleanBody(salvageNote(note)), updated_at: now}];
+    await updateNotes(sql, repaired, CONTENT_PARTS, now);
+    await indexAsNewest(sql, repaired);
   }
 }

@@ -1,14 +1,24 @@
 import {checkRecords} from '../rules/schemas/records';
 import {groupBy} from '../utils/lists';
+import {jsonObject} from './columns';
 import {clause, oneOf, readMany, upsertRows} from './statements';
+
+const FIELD = jsonObject([
+  'id',
+  'folder_id',
+  'name',
+  'type',
+  'options',
+  'currency',
+]);
 
 /** The live fields of each of these folders, in order. */
 export async function readFieldsByFolder(sql, folderIds) {
   const rows = await readMany(
     sql,
-    ['id', 'folder_id', 'name', 'type', 'options', 'currency'],
-    clause`SELECT * FROM fields
-    WHERE folder_id IN ${oneOf(folderIds)} AND NOT archived ORDER BY sort_index`,
+    FIELD,
+    clause`(SELECT * FROM fields
+    WHERE folder_id IN ${oneOf(folderIds)} AND NOT archived ORDER BY sort_index)`,
   );
   return groupBy(
     rows,

@@ -12,7 +12,7 @@ import {byId, idsOf, pick} from '../utils/lists';
 import {inBatches} from './batches';
 import {readFields, writeFields} from './fields';
 import {checkedDetails, readFolders, updateFolder} from './folders';
-import {indexNotes} from './search_index';
+import {indexAgain} from './search_index';
 import {oneOf} from './statements';
 import {readNoteValues, writeValues} from './values';
 
@@ -167,11 +167,7 @@ export async function saveFolderEdit(sql, folder, now, report, options = {}) {
   );
   await writeFields(sql, folder.id, folder.fields);
   await sql`UPDATE fields SET archived = 1 WHERE folder_id = ${folder.id} AND id NOT IN ${oneOf(kept)}`;
-  await inBatches(
-    reworded,
-    ids => indexNotes(sql, ids),
-    fraction => report(0.5 + fraction / 2),
-  );
+  await indexAgain(sql, reworded, fraction => report(0.5 + fraction / 2));
   return {
     folder: {...before, fields: reversedEdit(before.fields, folder.fields)},
     made_field_ids: [...kept, ...idsOf(plan.archived)],

@@ -26,7 +26,6 @@ export async function importDrafts(
   sql,
   {groups, readDrafts, beforeAdding, locale},
   now,
-  report,
 ) {
   const done = {
     note_ids: [],
@@ -73,7 +72,7 @@ export async function importDrafts(
       done.note_ids.push(...idsOf(notes));
       done.count += notes.filter(note => note.deleted_at === null).length;
     });
-  await addNotes(sql, supply, now, {report});
+  await addNotes(sql, supply, now);
   makers.forEach(({archived}) =>
     done.made_field_ids.push(...idsOf([...archived.values()])),
   );

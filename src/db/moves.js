@@ -6,7 +6,7 @@ import {byId, groupBy, idsOf} from '../utils/lists';
 import {BATCH_SIZE, inBatches, inPages} from './batches';
 import {readFields} from './fields';
 import {createFolder, isLiveFolder, reassignDefault} from './folders';
-import {readNotes} from './notes';
+import {readNotes} from './note_reads';
 import {insertRows, oneOf} from './statements';
 import {readNoteValues, writeValues} from './values';
 import {takeVersions} from './versions';

@@ -1,3 +1,4 @@
+import {linkedNoteIds, withLinkLabels} from '../rules/checklists/sources';
 import {byId, idsOf} from '../utils/lists';
 import {oneOf} from './statements';
 
@@ -21,3 +22,15 @@ export const readLinkTargets = async (sql, ids) =>
   byId(
     await sql`SELECT id, label, folder_id, deleted_at FROM notes WHERE id IN ${oneOf(ids)}`,
   );
+
+export async function withCurrentLinkLabels(sql, notes) {
+  const ids = linkedNoteIds(notes.flatMap(note => note.checklists));
+  if (ids.length === 0) {
+    return notes;
+  }
+  const targets = await readLinkTargets(sql, ids);
+  return notes.map(note => ({
+    ...note,
+    checklists: note.checklists.map(block => withLinkLabels(block, targets)),
+  }));
+}

@@ -2,37 +2,38 @@
 import {naturalKey} from '../rules/folding';
 import {tidy} from '../rules/text';
 import {byId} from '../utils/lists';
+import {jsonObject} from './columns';
 import {HAS_REMINDER, passing} from './note_filters';
 import {clause, oneOf, readMany} from './statements';
-import {withValues} from './values';
+import {VALUES} from './values';
 
-const ROW = [
-  'id',
-  'folder_id',
-  'label',
-  'excerpt',
-  'tags',
-  'pinned',
-  'created_at',
-  'updated_at',
-  'item_count',
-  'ticked_count',
-  'has_reminder',
-  'photo',
-];
+const ROW = jsonObject(
+  [
+    'id',
+    'folder_id',
+    'label',
+    'excerpt',
+    'tags',
+    'pinned',
+    'created_at',
+    'updated_at',
+    'item_count',
+    'ticked_count',
+  ],
+  {
+    has_reminder: passing([HAS_REMINDER], 'n.id').text,
+    photo:
+      '(SELECT file_name FROM attachments WHERE note_id = n.id AND inline)',
+    values: VALUES,
+  },
+);
 
 /** Rows in the order of `ids`. */
 export async function readRows(sql, ids) {
   const rows = byId(
-    await readMany(
-      sql,
-      ROW,
-      clause`SELECT *, ${passing([HAS_REMINDER], 'n.id')} AS has_reminder,
-        (SELECT file_name FROM attachments WHERE note_id = n.id AND inline) AS photo
-      FROM notes n WHERE n.id IN ${oneOf(ids)}`,
-    ),
+    await readMany(sql, ROW, clause`notes n WHERE n.id IN ${oneOf(ids)}`),
   );
-  return withValues(sql, ids.map(id => rows.get(id)).filter(Boolean));
+  return ids.map(id => rows.get(id)).filter(Boolean);
 }
 
 /** Live notes called `name`, as search folds it, newest first. */

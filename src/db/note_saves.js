@@ -4,8 +4,9 @@ import {isSame} from '../utils/compare';
 import {pick} from '../utils/lists';
 import {adoptInbox, ensureDefaultFolder, isLiveFolder} from './folders';
 import {targetsLeadingTo} from './note_links';
-import {insertNotes, readNote, updateNotes} from './notes';
-import {indexEditedNotes, indexLinksTo} from './search_index';
+import {readNote} from './note_reads';
+import {checkNotes, insertCheckedNotes, updateNotes} from './notes';
+import {indexAsNewest, indexInPlace, indexLinksTo} from './search_index';
 import {trashNotes} from './trash';
 import {placeAndStoreFields} from './values';
 import {listVersions, takeVersions, takeVersionsBefore} from './versions';
@@ -25,8 +26,8 @@ async function withCurrentFolder(sql, note, now) {
 
 /**
  * Saves the named parts of an open note. Without `is_edit`, as for a pin, neither
- * its date nor its history changes. Gives the `note` as stored, and the `sitting`
- * to be handed back at the next save.
+ * its date nor its history changes. Gives the `note` as stored, the `sitting` to be
+ * handed back at the next save, and whether it `keeps_folders` as they were.
  */
 export async function saveNote(sql, note, {parts, is_edit, sitting}, now) {
   const stored = await readNote(sql, note.id);
@@ -34,10 +35,12 @@ export async function saveNote(sql, note, {parts, is_edit, sitting}, now) {
     const live = {...note, deleted_at: null, trashed_with_folder: false};
     const fresh = await withCurrentFolder(sql, live, now);
     const times = {created_at: now, updated_at: now, versioned_at: now};
-    await insertNotes(sql, [{...fresh, ...times}], now);
-    await indexEditedNotes(sql, [note.id]);
+    const added = [{...fresh, ...times}];
+    checkNotes(added);
+    await insertCheckedNotes(sql, added, now);
+    await indexAsNewest(sql, added);
     await adoptInbox(sql, fresh.folder_id);
-    return {note: fresh, sitting};
+    return {note: fresh, sitting, keeps_folders: false};
   }
   const changed = parts.filter(part => !isSame(stored[part], note[part]));
   let next = {...stored, ...pick(note, changed)};
@@ -54,10 +57,14 @@ export async function saveNote(sql, note, {parts, is_edit, sitting}, now) {
   }
   await updateNotes(sql, [next], [...new Set(changed)], now);
   if (hasNewContent) {
-    await indexEditedNotes(sql, [note.id], {is_newest: is_edit});
+    await (is_edit ? indexAsNewest : indexInPlace)(sql, [next]);
     await indexLinksTo(sql, stored, next);
   }
-  return {note: next, sitting};
+  return {
+    note: next,
+    sitting,
+    keeps_folders: next.folder_id === stored.folder_id,
+  };
 }
 
 /** Drops a new note that was left blank. If it has a history, Trash keeps it. */
@@ -95,7 +102,7 @@ export async function restoreVersion(sql, noteId, content, now) {
     versioned_at: now,
   });
   await updateNotes(sql, [restored], CONTENT_PARTS, now);
-  await indexEditedNotes(sql, [noteId]);
+  await indexAsNewest(sql, [restored]);
   await indexLinksTo(sql, stored, restored);
   return pick(stored, CONTENT_PARTS);
 }

@@ -1,9 +1,8 @@
-// Reads and writes whole notes, across the tables that hold their parts.
+// Writes whole notes, across the tables that hold their parts.
 import {checkFitsInBackup} from '../rules/backup_format';
 import {hasBullets} from '../rules/checklists/from_writing';
 import {progressOf} from '../rules/checklists/rows';
 import {linkedNoteIds} from '../rules/checklists/sources';
-import {PART_PROPERTIES} from '../rules/schemas/note';
 import {withCleanBody} from '../rules/writing/clean';
 import {fold, naturalKey} from '../rules/folding';
 import {checkLimit} from '../rules/limits';
@@ -14,18 +13,12 @@ import {
   checkRecords,
   propertiesOf,
 } from '../rules/schemas/records';
-import {groupBy, idsOf, pick} from '../utils/lists';
+import {idsOf, pick} from '../utils/lists';
 import {inBatches} from './batches';
-import {indexNewNotes} from './search_index';
-import {
-  clause,
-  insertRows,
-  oneOf,
-  raw,
-  readMany,
-  upsertRows,
-} from './statements';
-import {valueRow, withValues} from './values';
+import {readNotes} from './note_reads';
+import {emptyIndex, indexByDate} from './search_index';
+import {insertRows, oneOf, raw, updateRows} from './statements';
+import {valueRow} from './values';
 
 const inOrder = items =>
   items.map((item, sort_index) => ({...item, sort_index}));
@@ -85,9 +78,12 @@ const tablesOf = parts =>
     })),
   );
 
-export async function insertNotes(sql, notes, now) {
+export function checkNotes(notes) {
   checkRecords('note', notes);
   notes.forEach(checkFitsInBackup);
+}
+
+export async function insertCheckedNotes(sql, notes, now) {
   await insertRows(sql, 'notes', notes.map(noteRow));
   for (const {table, rowsFor} of tablesOf(Object.keys(PART_TABLES))) {
     await insertRows(
@@ -102,34 +98,45 @@ export async function insertNotes(sql, notes, now) {
  * Adds the finished notes that `readBatches` hands to its callback, a few at a time.
  * They keep their dates, and search ranks them by those.
  */
-export async function addNotes(
+export const addNotes = (
   sql,
   readBatches,
   now,
-  {report, from_backup} = {},
-) {
-  await readBatches(notes => {
-    // An Undo can take a note past this limit, and its backup must still restore.
-    if (!from_backup) {
-      notes.forEach(note =>
-        checkLimit('checklist_lines', linesOf(note).length),
-      );
-    }
-    return insertNotes(sql, notes.map(withCleanBody), now);
-  });
-  await indexNewNotes(sql, report);
-}
+  {from_backup, are_checked} = {},
+) =>
+  indexByDate(sql, index =>
+    readBatches(async given => {
+      // An Undo can take a note past this limit, and its backup must still restore.
+      if (!from_backup) {
+        given.forEach(note =>
+          checkLimit('checklist_lines', linesOf(note).length),
+        );
+      }
+      const notes = given.map(withCleanBody);
+      if (!are_checked) {
+        checkNotes(notes);
+      }
+      await insertCheckedNotes(sql, notes, now);
+      await index(notes);
+    }),
+  );
+
+// Setting a column rewrites its indexes, even if it has not changed.
+const SELDOM_CHANGED = [
+  'folder_id',
+  'pinned',
+  'created_at',
+  'deleted_at',
+  'trashed_with_folder',
+];
 
 async function writeParts(sql, notes, parts, now) {
-  // Setting a column rewrites its indexes, even if it has not changed.
-  const fixed = [
-    'folder_id',
-    'pinned',
-    'created_at',
-    'deleted_at',
-    'trashed_with_folder',
-  ].filter(it => !parts.includes(it));
-  await upsertRows(sql, 'notes', notes.map(noteRow), 'id', fixed);
+  await updateRows(
+    sql,
+    'notes',
+    notes.map(noteRow),
+    SELDOM_CHANGED.filter(it => !parts.includes(it)),
+  );
   for (const {table, rowsFor} of tablesOf(parts)) {
     await sql`DELETE FROM ${raw(table)} WHERE note_id IN ${oneOf(idsOf(notes))}`;
     await insertRows(
@@ -149,78 +156,19 @@ export function updateNotes(sql, notes, parts, now) {
   return writeParts(sql, notes, parts, now);
 }
 
-/** Works out labels, excerpts and sort keys again. */
-export async function refreshDerivedColumns(sql, report) {
-  await inBatches(
-    idsOf(await sql`SELECT id FROM notes`),
-    async ids => writeParts(sql, await readNotes(sql, ids), ['values', 'tags']),
-    report,
+/** Works out labels, excerpts, sort keys and the search index again. */
+export async function refreshDerived(sql, report) {
+  const all = idsOf(await sql`SELECT id FROM notes`);
+  await emptyIndex(sql);
+  await indexByDate(sql, index =>
+    inBatches(
+      all,
+      async ids => {
+        const notes = await readNotes(sql, ids);
+        await writeParts(sql, notes, ['values', 'tags']);
+        await index(notes);
+      },
+      report,
+    ),
   );
 }
-
-const PART_COLUMNS = {
-  attachments: PART_PROPERTIES.attachment,
-  checklists: PART_PROPERTIES.checklist.filter(key => key !== 'lines'),
-  checklist_lines: ['checklist_id', ...PART_PROPERTIES.line],
-  reminders: PART_PROPERTIES.reminder,
-};
-
-async function readPart(sql, table, ids) {
-  const rows =
-    ids.length === 0
-      ? []
-      : await readMany(
-          sql,
-          ['note_id', ...PART_COLUMNS[table]],
-          clause`SELECT * FROM ${raw(table)}
-    WHERE note_id IN ${oneOf(ids)} ORDER BY note_id, sort_index`,
-        );
-  const byNote = groupBy(
-    rows,
-    row => row.note_id,
-    ({note_id, ...item}) => item,
-  );
-  return note => byNote.get(note.id) ?? [];
-}
-
-/** Whole notes, in order of id. */
-export async function readNotes(sql, ids) {
-  if (ids.length === 0) {
-    return [];
-  }
-  const rows = await readMany(
-    sql,
-    [...COLUMNS, 'body', 'has_parts'],
-    clause`
-    SELECT *,
-      EXISTS (SELECT 1 FROM checklists WHERE note_id = notes.id) OR
-      EXISTS (SELECT 1 FROM attachments WHERE note_id = notes.id) OR
-      EXISTS (SELECT 1 FROM reminders WHERE note_id = notes.id) AS has_parts
-    FROM notes CROSS JOIN note_bodies ON note_id = id
-    WHERE id IN ${oneOf(ids)} ORDER BY id`,
-  );
-  // Most notes have none of these, and each query is a trip to another thread.
-  const found = idsOf(rows.filter(row => row.has_parts));
-  const blocksOf = await readPart(sql, 'checklists', found);
-  const lineRowsOf = await readPart(sql, 'checklist_lines', found);
-  const attachmentsOf = await readPart(sql, 'attachments', found);
-  const remindersOf = await readPart(sql, 'reminders', found);
-  return (await withValues(sql, rows)).map(({has_parts, ...note}) => {
-    const lines = groupBy(
-      lineRowsOf(note),
-      line => line.checklist_id,
-      ({checklist_id, ...line}) => line,
-    );
-    return {
-      ...note,
-      checklists: blocksOf(note).map(block => ({
-        ...block,
-        lines: lines.get(block.id) ?? [],
-      })),
-      attachments: attachmentsOf(note),
-      reminders: remindersOf(note),
-    };
-  });
-}
-
-export const readNote = async (sql, id) => (await readNotes(sql, [id]))[0];

@@ -28,3 +28,10 @@ export const readDatesAfter = (sql, date) => sql`
     AND v.sort_key <= coalesce((SELECT sort_key FROM field_values WHERE field_id = f.id AND retained = 0
       AND sort_key > ${date} ORDER BY sort_key LIMIT 1 OFFSET ${2 * MOST_DATES}), '9999-12-31')
   ORDER BY date LIMIT ${MOST_DATES}`;
+
+export async function countNotesChangedSince(sql, moment) {
+  const [{count}] = await sql`
+    SELECT count(*) AS count FROM folders f CROSS JOIN notes n ON n.folder_id = f.id
+    WHERE n.deleted_at IS NULL AND n.pinned IN (0, 1) AND n.updated_at > ${moment}`;
+  return count;
+}

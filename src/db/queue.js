@@ -1,5 +1,6 @@
 import {createTaskQueue} from '../utils/tasks';
-import {clause, decodeRows} from './statements';
+import {decodeRows} from './columns';
+import {clause} from './statements';
 
 /**
  * The one way in to a connection. Jobs run in turn, so a read never sees half

@@ -24,6 +24,8 @@ const TABLES = [
   'versions',
 ];
 
+const MAIN = raw('main');
+
 let attachedCount = 0;
 
 async function withAttached(sql, path, work) {
@@ -58,11 +60,22 @@ async function isSound(sql, copied) {
   }
   return (
     copied.bodies === copied.notes + copied.trashed_notes &&
-    isSame(copied, await readCounts(sql, raw('main')))
+    isSame(copied, await readCounts(sql, MAIN))
   );
 }
 
-/** Copies the library to a new file. Gives its `counts`, and whether it `is_sound`. */
+const COUNTS = ['folders', 'notes', 'trashed_notes', 'versions'];
+
+/** The library's `counts`, and whether it `is_sound`, going by a copy of it or by itself. */
+export async function examine(sql, schema = MAIN) {
+  const counts = await readCounts(sql, schema);
+  const is_sound = await isSound(sql, counts).catch(error =>
+    isDamage(error) ? false : Promise.reject(error),
+  );
+  return {counts: pick(counts, COUNTS), is_sound};
+}
+
+/** Copies the library to a new file. Gives what `examine` does. */
 export const writeSnapshot = (sql, path) =>
   withAttached(sql, path, async schema => {
     await sql`PRAGMA ${schema}.journal_mode = MEMORY`;
@@ -72,14 +85,7 @@ export const writeSnapshot = (sql, path) =>
     if (!isOk(await sql`PRAGMA ${schema}.quick_check`)) {
       throw new Error('The snapshot did not pass its check');
     }
-    const counts = await readCounts(sql, schema);
-    const is_sound = await isSound(sql, counts).catch(error =>
-      isDamage(error) ? false : Promise.reject(error),
-    );
-    return {
-      counts: pick(counts, ['folders', 'notes', 'trashed_notes', 'versions']),
-      is_sound,
-    };
+    return examine(sql, schema);
   });
 
 /** Gives a temporary database once `fill(sql)` has filled it. Closing it deletes it. */

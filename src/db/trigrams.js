@@ -1,11 +1,12 @@
 // An FTS5 index of trigrams over each table of folded text. It only speeds a
 // search, so the app works the same where SQLite was built without it.
-// A saved text first joins a backlog, so that typing does not pay for indexing.
+// A text first joins a backlog, so that no save, import or restore waits for indexing.
 // Its rowid is the negated `seq`, since FTS5 is much quicker forwards than backwards.
 import {unique} from '../utils/lists';
 import {clause, raw} from './statements';
 
 const TABLES = ['search_titles', 'search_texts'];
+const INDEXED_AT_ONCE = 250;
 const MOST_TRIGRAMS = 8;
 const MOST_COMPLETIONS = 200;
 const SAMPLE = 100;
@@ -14,30 +15,20 @@ const COMMON_IN_SAMPLE = 3;
 const removal = table => [
   `DROP TRIGGER IF EXISTS ${table}_added`,
   `DROP TRIGGER IF EXISTS ${table}_removed`,
+  'DELETE FROM search_backlog',
 ];
-
-const merging = (table, settings) =>
-  Object.entries(settings).map(
-    ([name, value]) =>
-      `INSERT INTO ${table}_grams (${table}_grams, rank) VALUES ('${name}', ${value})`,
-  );
 
 const optimising = table =>
   `INSERT INTO ${table}_grams (${table}_grams) VALUES ('optimize')`;
 
 const creation = table => [
   ...removal(table),
-  'DELETE FROM search_backlog',
   `DROP TABLE IF EXISTS ${table}_terms`,
   `DROP TABLE IF EXISTS ${table}_grams`,
   `CREATE VIRTUAL TABLE ${table}_grams USING fts5(x, content='',
     contentless_delete=1, detail=none, tokenize='trigram case_sensitive 1')`,
   `CREATE VIRTUAL TABLE ${table}_terms USING fts5vocab(${table}_grams, row)`,
-  // One merge at the end is far less work than merging all along the way.
-  ...merging(table, {automerge: 0, crisismerge: 500}),
-  `INSERT INTO ${table}_grams (rowid, x) SELECT -seq, folded_text FROM ${table}`,
-  optimising(table),
-  ...merging(table, {automerge: 4, crisismerge: 16}),
+  'INSERT INTO search_backlog SELECT seq FROM search_notes',
   `CREATE TRIGGER ${table}_added AFTER INSERT ON ${table} BEGIN
     INSERT OR IGNORE INTO search_backlog VALUES (new.seq);
   END`,
@@ -69,7 +60,7 @@ export async function prepareTrigrams(db) {
   return !!available;
 }
 
-/** For replacing everything: building the index once is quicker than updating it. */
+/** For emptying the tables: starting the index again is quicker than deleting from it. */
 export async function withTrigramsRebuilt(sql, work) {
   await run(sql, removal);
   await work();
@@ -78,14 +69,21 @@ export async function withTrigramsRebuilt(sql, work) {
   }
 }
 
-export async function indexBacklog(sql) {
-  const [waiting] = await sql`SELECT 1 FROM search_backlog LIMIT 1`;
-  if (waiting && (await readState(sql)).in_use) {
-    await run(sql, table => [
-      `INSERT INTO ${table}_grams (rowid, x) SELECT -seq, folded_text FROM ${table} WHERE seq IN search_backlog`,
-    ]);
-    await sql`DELETE FROM search_backlog`;
+export const hasBacklog = async sql =>
+  (await sql`SELECT 1 FROM search_backlog LIMIT 1`).length > 0;
+
+/** Indexes the newest part of the backlog, and says whether any remains. */
+export async function indexSomeBacklog(sql) {
+  const some = raw(
+    `(SELECT seq FROM search_backlog ORDER BY seq DESC LIMIT ${INDEXED_AT_ONCE})`,
+  );
+  for (const table of TABLES) {
+    // FTS5 writes a new segment whenever a rowid is lower than the last.
+    await sql`INSERT INTO ${raw(`${table}_grams`)} (rowid, x)
+      SELECT -seq, folded_text FROM ${raw(table)} WHERE seq IN ${some} ORDER BY seq DESC`;
   }
+  await sql`DELETE FROM search_backlog WHERE seq IN ${some}`;
+  return hasBacklog(sql);
 }
 
 /** The condition that a column of folded text holds a word, letter for letter. */

@@ -2,47 +2,26 @@ import {typeOf} from '../rules/field_types';
 import {placeValues} from '../rules/placing';
 import {checkChanges} from '../rules/schemas/records';
 import {newId} from '../utils/ids';
-import {byId, groupBy, idsOf} from '../utils/lists';
+import {byId, idsOf} from '../utils/lists';
+import {jsonObject} from './columns';
 import {readFields, writeFields} from './fields';
-import {clause, insertRows, oneOf, readMany} from './statements';
+import {insertRows, oneOf, raw} from './statements';
 
-/** Gives each of the notes its `values`, with their field's name and type. */
-export async function withValues(sql, notes) {
-  if (notes.length === 0) {
-    return [];
-  }
-  const rows = await readMany(
-    sql,
-    [
-      'note_id',
-      'id',
-      'field_id',
-      'name',
-      'type',
-      'currency',
-      'retained',
-      'data',
-    ],
-    clause`
-    SELECT v.note_id, v.id, v.field_id, f.name, f.type, v.currency, v.retained,
-      coalesce(v.value_text, v.value_number, v.value_date) AS data
-    FROM field_values v CROSS JOIN fields f ON f.id = v.field_id
-    WHERE v.note_id IN ${oneOf(idsOf(notes))} ORDER BY v.note_id, v.id`,
-  );
-  const values = groupBy(
-    rows,
-    row => row.note_id,
-    ({note_id, ...value}) => value,
-  );
-  return notes.map(note => ({...note, values: values.get(note.id) ?? []}));
-}
+/** SQL for the `values` of a note `n`, each with its field's name and type. */
+export const VALUES = `(
+  SELECT json_group_array(${jsonObject(
+    ['field_id', 'name', 'type', 'retained'],
+    {
+      id: 'v.id',
+      currency: 'v.currency',
+      data: 'coalesce(value_text, value_number, value_date)',
+    },
+  )} ORDER BY v.id)
+  FROM field_values v CROSS JOIN fields f ON f.id = field_id WHERE v.note_id = n.id)`;
 
 /** `{id, folder_id, values}` for each note. */
-export const readNoteValues = async (sql, ids) =>
-  withValues(
-    sql,
-    await sql`SELECT id, folder_id FROM notes WHERE id IN ${oneOf(ids)}`,
-  );
+export const readNoteValues = (sql, ids) =>
+  sql`SELECT id, folder_id, ${raw(VALUES)} AS "values" FROM notes n WHERE id IN ${oneOf(ids)}`;
 
 export const valueRow = value => ({
   id: value.id,

@@ -14,53 +14,52 @@ import {
 import {newId} from '../utils/ids';
 import {idsOf, pick, unique, without} from '../utils/lists';
 import {BATCH_SIZE, inPages} from './batches';
-import {insertRows, oneOf, upsertRows} from './statements';
+import {insertRows, oneOf, raw, upsertRows} from './statements';
 
 async function insertVersions(sql, versions) {
-  const [{last}] =
-    await sql`SELECT coalesce(max(seq), 0) AS last FROM versions`;
-  const rows = versions.map((version, index) => ({
-    seq: last + index + 1,
-    ...version,
-  }));
-  await insertRows(sql, 'versions', rows);
-  await insertRows(
-    sql,
-    'version_files',
-    rows.flatMap(({seq, content}) =>
-      content.attachments.map(({file_name}) => ({version_seq: seq, file_name})),
-    ),
-  );
+  await insertRows(sql, 'versions', versions);
+  if (versions.some(it => it.content.attachments.length > 0)) {
+    const [{first}] =
+      await sql`SELECT max(seq) + 1 - ${versions.length} AS first FROM versions`;
+    await insertRows(
+      sql,
+      'version_files',
+      versions.flatMap(({content}, at) =>
+        content.attachments.map(({file_name}) => ({
+          version_seq: first + at,
+          file_name,
+        })),
+      ),
+    );
+  }
 }
 
 /** Adds versions from outside the database, oldest first. */
-export function addVersions(sql, versions) {
-  checkRecords('version', versions);
+export function addVersions(sql, versions, {are_checked} = {}) {
+  if (!are_checked) {
+    checkRecords('version', versions);
+  }
   return insertVersions(
     sql,
     versions.map(it => ({...it, content: withCleanBody(it.content)})),
   );
 }
 
-/** Keeps each of these stored notes as it is now. */
+/** Keeps each of these stored notes as it is now, and gives the new versions. */
 export async function takeVersions(sql, notes, reason, now) {
-  const ids = oneOf(idsOf(notes));
-  await insertVersions(
-    sql,
-    notes.filter(hasContent).map(note => ({
-      id: newId(),
-      note_id: note.id,
-      reason,
-      written_at: note.updated_at,
-      created_at: now,
-      content: pick(note, CONTENT_PARTS),
-    })),
-  );
-  await sql`DELETE FROM versions WHERE seq IN (
-    SELECT seq FROM (
-      SELECT seq, row_number() OVER (PARTITION BY note_id ORDER BY seq DESC) AS age
-      FROM versions WHERE note_id IN ${ids}
-    ) WHERE age > ${VERSIONS_KEPT})`;
+  const versions = notes.filter(hasContent).map(note => ({
+    id: newId(),
+    note_id: note.id,
+    reason,
+    written_at: note.updated_at,
+    created_at: now,
+    content: pick(note, CONTENT_PARTS),
+  }));
+  await insertVersions(sql, versions);
+  await sql`DELETE FROM versions WHERE note_id IN ${oneOf(idsOf(notes))} AND seq <= (
+    SELECT seq FROM versions v WHERE v.note_id = versions.note_id
+    ORDER BY seq DESC LIMIT 1 OFFSET ${raw(VERSIONS_KEPT)})`;
+  return versions;
 }
 
 async function isInHistory(sql, noteId, removal) {
@@ -96,8 +95,7 @@ export async function takeVersionsBefore(sql, stored, edited, sitting, now) {
         await sql`DELETE FROM versions WHERE note_id = ${stored.id} AND id = ${smallest.id}`;
         removals = without(removals, smallest.id);
       }
-      await takeVersions(sql, [earlier], 'removal', now);
-      const [{id}] = await listVersions(sql, stored.id);
+      const [{id}] = await takeVersions(sql, [earlier], 'removal', now);
       removals = [...removals, {id, size: removal.size}];
       took_any = true;
     }

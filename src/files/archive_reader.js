@@ -88,6 +88,7 @@ export async function openArchive(services, archive, dir, report) {
     attachments: audit.finish(),
     damaged_notes: [],
     readRecords,
+    are_checked: true,
     fetchFile: fileName => `${root}/attachments/${fileName}`,
   };
 }

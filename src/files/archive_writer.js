@@ -1,5 +1,4 @@
-import {createTally} from '../rules/backup_audit';
-import {FORMAT, damaged} from '../rules/backup_format';
+import {FORMAT, FailedCheck, damaged} from '../rules/backup_format';
 import {splitExtension} from '../rules/file_names';
 import {NO_SPACE, Refusal, causeOf} from '../rules/refusal';
 import {alteredFiles, openArchive} from './archive_reader';
@@ -8,20 +7,18 @@ import {writeDataFile} from './data_file';
 import {attachmentPath, withScratch} from './paths';
 
 /** Lays a backup out in an empty folder as its archive will be. */
-async function stage(files, backup, dir, report) {
-  const tally = createTally();
+async function stage(files, contents, dir, report) {
   await writeDataFile(files, `${dir}/data.json`, write =>
-    backup.readRecords((records, fraction) => {
+    contents.readLines((text, fraction) => {
       report(fraction);
-      records.forEach(tally.add);
-      return write(records);
+      return write(text);
     }),
   );
 
   const attachments = [];
   const missing = [];
   await files.makeDir(`${dir}/attachments`);
-  for (const file_name of Object.keys(tally.attachments)) {
+  for (const file_name of Object.keys(contents.attachments)) {
     if (await isIntact(files, file_name)) {
       await files.copy(
         attachmentPath(files, file_name),
@@ -35,8 +32,8 @@ async function stage(files, backup, dir, report) {
 
   const manifest = {
     ...FORMAT,
-    created_at: backup.created_at,
-    counts: {...tally.counts, attachments: attachments.length},
+    created_at: contents.created_at,
+    counts: {...contents.counts, attachments: attachments.length},
     data_sha256: await files.sha256(`${dir}/data.json`),
     attachments,
     missing_attachments: missing,
@@ -48,32 +45,29 @@ async function stage(files, backup, dir, report) {
   return manifest;
 }
 
-async function check(services, path, backup, manifest, report) {
+async function check(services, path, manifest, report) {
   await withScratch(services, async dir => {
     const opened = await openArchive(services, path, dir, report);
     const altered = await alteredFiles(services.files, opened);
-    if (
-      opened.counts.notes !== backup.counts.notes ||
-      altered.length > manifest.missing_attachments.length
-    ) {
+    if (altered.length > manifest.missing_attachments.length) {
       throw damaged('it is not whole');
     }
   }).catch(error => {
     throw error instanceof Refusal && causeOf(error) !== NO_SPACE
-      ? new Refusal('The new backup did not pass its check.', {cause: error})
+      ? new FailedCheck(error)
       : error;
   });
 }
 
-/** Writes an open backup as an archive, and checks that as a restore would. */
-export async function writeArchive(services, backup, path, report) {
+/** Writes an archive, and checks that as a restore would. */
+export async function writeArchive(services, contents, path, report) {
   const manifest = await withScratch(services, async dir => {
-    const staged = await stage(services.files, backup, dir, it =>
-      report(it * 0.6),
+    const staged = await stage(services.files, contents, dir, it =>
+      report(it * 0.4),
     );
     await services.zip.pack(dir, path);
     return staged;
   });
-  await check(services, path, backup, manifest, it => report(0.7 + it * 0.3));
+  await check(services, path, manifest, it => report(0.6 + it * 0.4));
   return manifest;
 }

@@ -1,21 +1,23 @@
 // data.json is a JSON array with one record to a line, handled a page at a time.
-import {damaged, readRecord, writeRecord} from '../rules/backup_format';
+import {
+  RECORD_SEPARATOR,
+  asAscii,
+  damaged,
+  readRecord,
+} from '../rules/backup_format';
 import {checkLimit} from '../rules/limits';
 
 const PAGE_BYTES = 256 * 1024;
 
-/** Writes the records that `readBatches` hands to its callback. */
-export async function writeDataFile(files, path, readBatches) {
+/** Writes the pages of lines that `readPages` hands to its callback. */
+export async function writeDataFile(files, path, readPages) {
   let separator = '\n';
   await files.writeText(path, '[');
-  await readBatches(async records => {
-    if (records.length === 0) {
-      return;
+  await readPages(async text => {
+    if (text) {
+      await files.appendText(path, separator + asAscii(text));
+      separator = RECORD_SEPARATOR;
     }
-    const lines = records.map(writeRecord);
-    lines.forEach(line => checkLimit('backup_record', line.length + 1));
-    await files.appendText(path, separator + lines.join(',\n'));
-    separator = ',\n';
   });
   await files.appendText(path, '\n]\n');
 }

@@ -1,9 +1,8 @@
 import {version} from '../../package.json';
 import {BATCH_SIZE, inBatches} from '../db/batches';
 import {readFolderPage, readMatchingIds} from '../db/folder_pages';
-import {readLinkTargets} from '../db/note_links';
-import {readNotes} from '../db/notes';
-import {linkedNoteIds, withLinkLabels} from '../rules/checklists/sources';
+import {withCurrentLinkLabels} from '../db/note_links';
+import {readNotes} from '../db/note_reads';
 import {csvHeader, csvRows} from '../rules/csv';
 import {errorReport} from '../rules/error_reports';
 import {safeFileName, splitExtension} from '../rules/file_names';
@@ -40,17 +39,8 @@ async function forEachPage(db, folder, work) {
   } while (cursor);
 }
 
-async function readForExport(sql, ids) {
-  const notes = await readNotes(sql, ids);
-  const targets = await readLinkTargets(
-    sql,
-    linkedNoteIds(notes.flatMap(note => note.checklists)),
-  );
-  return notes.map(note => ({
-    ...note,
-    checklists: note.checklists.map(block => withLinkLabels(block, targets)),
-  }));
-}
+const readForExport = async (sql, ids) =>
+  withCurrentLinkLabels(sql, await readNotes(sql, ids));
 
 /** Returns a function that writes notes into `dir`, each under a name of its own. */
 function markdownWriter(files, dir, folder, missing) {

@@ -1,4 +1,4 @@
-import {replaceAllRecords} from '../db/library_records';
+import {replaceAllRecords} from '../db/library_restore';
 import {migrate} from '../db/migrate';
 import {openTemporary} from '../db/snapshots';
 import {newId} from '../utils/ids';
@@ -25,6 +25,7 @@ function openByType(services, backup, dir, report) {
  * - `created_at` and `counts`;
  * - `attachments`, what to call each file in a message;
  * - `readRecords(onBatch)`, after which `damaged_notes` has the labels of any;
+ * - `are_checked`, if every record has already passed its schema;
  * - `fetchFile(fileName)`, the path of its own copy of a file, if it has one;
  * - `close()`, which must be called.
  */
@@ -52,12 +53,7 @@ export async function loadForReading(services, opened, report) {
   opened.db ??= await openTemporary(services, async sql => {
     await sql`BEGIN`;
     await migrate(sql, 0);
-    await replaceAllRecords(
-      sql,
-      opened.readRecords,
-      services.clock.now(),
-      report,
-    );
+    await replaceAllRecords(sql, opened, services.clock.now(), report);
     await sql`COMMIT`;
   });
 }

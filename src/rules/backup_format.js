@@ -16,6 +16,12 @@ export const FORMAT = {app: 'sheaf', format_version: FORMAT_VERSION};
 
 export class DamagedBackup extends Refusal {}
 
+export class FailedCheck extends Refusal {
+  constructor(cause) {
+    super('The new backup did not pass its check.', {cause});
+  }
+}
+
 export const notABackup = () => new Refusal('This file is not a Sheaf backup.');
 export class ImportableFile extends Refusal {}
 
@@ -91,16 +97,24 @@ export const readRecord = (json, format) =>
 export const checkBackupRecord = ([kind, record]) =>
   orDamaged(`a ${kind} record`, () => checkRecords(kind, [record]));
 
+export const RECORD_SEPARATOR = ',\n';
+
+const escapes = {};
 const escapeUnit = unit =>
-  `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  (escapes[unit] ??= `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+
+/** A backup's JSON is ASCII only, so that it can be read in pages cut at any byte. */
+export const asAscii = json => json.replace(/[\u007f-\uffff]/g, escapeUnit);
+
+export const writeRecords = records =>
+  records
+    .map(([kind, record]) => JSON.stringify({[kind]: record}))
+    .join(RECORD_SEPARATOR);
 
 /** Refuses a note that no backup could hold. An escape is six characters long. */
 export function checkFitsInBackup(note) {
-  if (pastLimit('backup_record', JSON.stringify(note).length * 6)) {
-    checkLimit('backup_record', writeRecord(['note', note]).length + 1024);
+  const json = JSON.stringify(note);
+  if (pastLimit('backup_record', json.length * 6)) {
+    checkLimit('backup_record', asAscii(json).length + 1024);
   }
 }
-
-/** ASCII only, so that the file can be read in pages cut at any byte. */
-export const writeRecord = ([kind, record]) =>
-  JSON.stringify({[kind]: record}).replace(/[\u007f-\uffff]/g, escapeUnit);

@@ -82,7 +82,7 @@ export function describeNote(note) {
   return {label, excerpt: cut(rest, 0, EXCERPT_LENGTH)};
 }
 
-export const labelOf = note => describeNote(note).label;
+export const labelOf = note => tidy(note.title) || describeNote(note).label;
 
 /** An open note as it is stored: images taken out of the writing are let go. */
 export function storedForm(note) {

@@ -1,7 +1,9 @@
 import {unique} from '../utils/lists';
 import {showValue, typeOf} from './field_types';
 import {fold, markWords} from './folding';
+import {labelOf} from './notes';
 import {cut} from './text';
+import {plainText} from './writing/document';
 
 const BEFORE_MATCH = 30;
 const AFTER_MATCH = 110;
@@ -16,8 +18,7 @@ export const queryWords = query =>
 
 const spellingsOf = (value, locale) =>
   unique([
-    showValue(value, locale),
-    showValue(value, 'en'),
+    ...unique([locale, 'en']).map(it => showValue(value, it)),
     ...typeOf(value).spellings(value),
   ]);
 
@@ -40,10 +41,21 @@ function* placesIn(note, locale) {
  * character starts a trigram.
  */
 export function indexEntry(note) {
-  const texts = [...placesIn(note, 'en')].map(({text}) => text);
+  const label = labelOf(note);
+  const places = placesIn(
+    {
+      ...note,
+      checklist_text: note.checklists
+        .flatMap(it => [it.title, ...it.lines.map(line => line.text)])
+        .join('\n'),
+      writing: () => plainText(note.body),
+    },
+    'en',
+  );
+  const texts = [label, ...Array.from(places, it => it.text)];
   return {
-    title: `${fold(note.label)}\n\n`,
-    text: `${unique([note.label, ...texts].map(fold).join(' ').split(/\s+/)).join(' ')}\n\n`,
+    title: `${fold(label)}\n\n`,
+    text: `${unique(texts.map(fold).join(' ').split(/\s+/)).join(' ')}\n\n`,
   };
 }
 

@@ -1,5 +1,8 @@
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g;
 
+// Anything but a single space.
+const UNTIDY_SPACE = /[\s\0]{2,}|[^\S ]|\0/g;
+
 /** Length as people count it, where an emoji is one character and not two. */
 export const characterCount = text =>
   text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
@@ -13,7 +16,7 @@ export const splitLines = text => text.split(/\r\n|[\n\r\u2028\u2029]/);
 // NUL counts as a space throughout, since SQLite cannot hold one in text.
 export const oneLine = text => splitLines(text).join(' ').replaceAll('\0', ' ');
 
-export const tidy = text => text.replace(/[\s\0]+/g, ' ').trim();
+export const tidy = text => text.replace(UNTIDY_SPACE, ' ').trim();
 
 export const isBlank = text => !/[^\s\0]/.test(text);
 

@@ -1,10 +1,12 @@
 import {alteredFiles} from '../files/archive_reader';
+import {contentsOfBackup, contentsOfLibrary} from '../files/archive_contents';
 import {writeArchive} from '../files/archive_writer';
 import {addArchive, backupPath} from '../files/backups';
 import {exportDamagedLibrary} from '../files/exports';
 import {openBackup} from '../files/open_backup';
-import {discard, newScratchPath} from '../files/paths';
+import {discard, newScratchPath, removeIfPresent} from '../files/paths';
 import {takeSnapshot} from '../files/snapshots';
+import {FailedCheck} from '../rules/backup_format';
 import {toCalendarDate} from '../rules/dates';
 import {counted, quotedList} from '../rules/words';
 import {unique} from '../utils/lists';
@@ -14,6 +16,9 @@ import {attempt, flow} from './flow';
 const NOT_BACKED_UP = 'Backup failed; your earlier backups are unchanged';
 const NOT_SAVED = 'The copy was not saved';
 
+const missingIn = (manifest, {attachments}) =>
+  manifest.missing_attachments.map(name => attachments[name]);
+
 /** Backup now and Save a copy, which each make one zip with everything in it. */
 export default Store.named('Archives').actions(self => {
   const {files, log, pickers} = self.services;
@@ -21,21 +26,34 @@ export default Store.named('Archives').actions(self => {
   const archiveOf = flow(function* (backup, path, report) {
     const opened = yield openBackup(self.services, backup);
     try {
-      const manifest = yield writeArchive(self.services, opened, path, report);
-      const missing = manifest.missing_attachments.map(
-        name => opened.attachments[name],
+      const manifest = yield writeArchive(
+        self.services,
+        contentsOfBackup(opened),
+        path,
+        report,
       );
-      return {manifest, missing, damaged_notes: [...opened.damaged_notes]};
+      return {
+        manifest,
+        missing: missingIn(manifest, opened),
+        damaged_notes: [...opened.damaged_notes],
+      };
     } finally {
       yield opened.close();
     }
   });
 
-  // Made from a snapshot, so that editing need not wait for it.
-  const archiveOfLibrary = flow(function* (scratch, path, report) {
-    const {library, notes, repairs} = self.root;
-    yield notes.saveAll();
-    const unsaved = notes.unsaved_warning;
+  const archiveAsStored = flow(function* (path, report) {
+    const contents = contentsOfLibrary(self.root.library, self.now());
+    const manifest = yield writeArchive(self.services, contents, path, report);
+    return {
+      manifest,
+      missing: missingIn(manifest, contents),
+      change_count: contents.change_count,
+    };
+  });
+
+  const archiveOfWhatIsSound = flow(function* (scratch, path, report) {
+    const {library, repairs} = self.root;
     yield files.makeDir(`${scratch}/snapshot`);
     const snapshot = yield takeSnapshot(
       files,
@@ -44,7 +62,6 @@ export default Store.named('Archives').actions(self => {
       self.now(),
     );
     yield repairs.repairNotes(snapshot);
-    yield repairs.repairFiles();
     const made = yield archiveOf({path: `${scratch}/snapshot`}, path, report);
     const damaged_notes = unique([
       ...made.damaged_notes,
@@ -53,9 +70,25 @@ export default Store.named('Archives').actions(self => {
     return {
       ...made,
       damaged_notes,
-      unsaved,
       change_count: snapshot.change_count,
     };
+  });
+
+  const archiveOfLibrary = flow(function* (scratch, path, report) {
+    const {notes, repairs} = self.root;
+    yield notes.saveAll();
+    const unsaved = notes.unsaved_warning;
+    yield repairs.repairFiles();
+    try {
+      return {...(yield archiveAsStored(path, report)), unsaved};
+    } catch (error) {
+      if (!(error instanceof FailedCheck)) {
+        throw error;
+      }
+      log.record('Backing up', error);
+      yield removeIfPresent(files, path);
+      return {...(yield archiveOfWhatIsSound(scratch, path, report)), unsaved};
+    }
   });
 
   function runInScratch(work) {

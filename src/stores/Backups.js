@@ -1,5 +1,5 @@
 import {types} from 'mobx-state-tree';
-import {countNotesChangedSince} from '../db/library_records';
+import {countNotesChangedSince} from '../db/overview';
 import {
   addSnapshot,
   backupPath,

@@ -172,7 +172,7 @@ export default Store.named('Imports')
           let done = 0;
           const readDrafts = work =>
             staged.readDrafts(drafts => {
-              report((0.7 * (done += drafts.length)) / staged.keys.length);
+              report((0.95 * (done += drafts.length)) / staged.keys.length);
               return work(drafts.filter(it => !skipped.has(it.key)));
             });
           const beforeAdding = notes =>
@@ -185,7 +185,6 @@ export default Store.named('Imports')
             sql,
             {groups, readDrafts, beforeAdding, locale},
             now,
-            fraction => report(0.7 + 0.3 * fraction),
           );
         };
         const prepare = () => addSnapshot(self.services, library, 'safety');

@@ -1,9 +1,9 @@
 import {types} from 'mobx-state-tree';
 import {readFolders} from '../db/folders';
-import {readNotes} from '../db/notes';
+import {readNotes} from '../db/note_reads';
 import {openDatabase} from '../db/open';
 import {countChange, readSettings} from '../db/settings';
-import {indexBacklog} from '../db/trigrams';
+import {hasBacklog, indexSomeBacklog} from '../db/trigrams';
 import {openLibrary} from '../files/library';
 import {withLibrarySetAside} from '../files/set_aside';
 import {Refusal, UNSAVED_NOTE, causeOf} from '../rules/refusal';
@@ -23,7 +23,7 @@ export default Store.named('Library')
     cause: types.maybeNull(types.string),
     has_trigrams: false,
     /** Whether any text may be missing from the index of trigrams. */
-    has_backlog: true,
+    has_backlog: false,
     /** Rises with each change, so that lists know to read again. */
     revision: 0,
   })
@@ -36,6 +36,8 @@ export default Store.named('Library')
       openNotes = [],
       keepsFolders = false,
     ) {
+      // Before the connection is free, so that no search can miss a text.
+      self.setHasBacklog(self.has_backlog || (yield hasBacklog(sql)));
       return {
         folders: keepsFolders ? self.root.folders.all : yield readFolders(sql),
         settings: yield readSettings(sql),
@@ -50,7 +52,7 @@ export default Store.named('Library')
       self.root.notes.applyStored(openNotes, records);
     }
 
-    function commit(job, {scope, irreversible, keeps_folders}) {
+    function commit(job, {scope, irreversible}) {
       const {locks, notes} = self.root;
       const transaction = flow(function* (sql) {
         const unsaved = scope || irreversible ? [] : idsOf(notes.failing);
@@ -62,10 +64,13 @@ export default Store.named('Library')
         if (!isSame(before, yield readNotes(sql, unsaved))) {
           throw new Refusal(UNSAVED_NOTE);
         }
-        self.setHasBacklog(true);
         return {
           result,
-          state: yield readState(sql, scope ? [] : notes.stored, keeps_folders),
+          state: yield readState(
+            sql,
+            scope ? [] : notes.stored,
+            scope === 'note' && result.keeps_folders,
+          ),
         };
       });
       return locks.take('connection', transaction, db.write);
@@ -136,10 +141,14 @@ export default Store.named('Library')
         self.has_backlog = hasAny;
       },
 
-      indexBacklog: () =>
-        self.root.locks.take('writes', () =>
-          db.write(indexBacklog).then(() => self.setHasBacklog(false)),
-        ),
+      /** A part to a transaction, so that nothing waits long. It stops unless `mayGoOn()`. */
+      indexBacklog: flow(function* (mayGoOn = () => true) {
+        const indexSome = () =>
+          db.write(indexSomeBacklog).then(self.setHasBacklog);
+        while (self.status === 'ready' && self.has_backlog && mayGoOn()) {
+          yield self.root.locks.take('writes', indexSome);
+        }
+      }),
 
       /** Runs `job(sql)`, which must not write. */
       read: flow(function* (job) {
@@ -156,7 +165,6 @@ export default Store.named('Library')
        * - `irreversible` withdraws every Undo and sweeps unused files.
        * - `scope` leaves open notes alone: 'note' for a note's own save, and
        *   'phone' for records that are in no backup.
-       * - `keeps_folders` says that no folder, or its count, can have changed.
        */
       change: flow(function* (job, options = {}) {
         const {jobs, locks, notes} = self.root;

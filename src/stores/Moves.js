@@ -1,5 +1,5 @@
 import {moveNotes, undoMove} from '../db/moves';
-import {readNotes} from '../db/notes';
+import {readNotes} from '../db/note_reads';
 import {haveValues} from '../db/values';
 import {LIKELY_FIT} from '../rules/suggestions';
 import {newFolder} from '../rules/templates';

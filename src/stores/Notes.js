@@ -1,6 +1,6 @@
 import {observable, when} from 'mobx';
 import {discardNote} from '../db/note_saves';
-import {readNote} from '../db/notes';
+import {readNote} from '../db/note_reads';
 import {attachmentPath} from '../files/paths';
 import {CONTENT_PARTS} from '../rules/schemas/note';
 import {documentFromText} from '../rules/writing/document';

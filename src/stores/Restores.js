@@ -1,4 +1,5 @@
-import {countNotesChangedSince, replaceAllRecords} from '../db/library_records';
+import {replaceAllRecords} from '../db/library_restore';
+import {countNotesChangedSince} from '../db/overview';
 import {updateSettings} from '../db/settings';
 import {gatherFiles} from '../files/attachments';
 import {addSnapshot, backupPath} from '../files/backups';
@@ -47,7 +48,7 @@ export default Store.named('Restores').actions(self => {
     const {library, settings} = self.root;
     const job = flow(function* (sql, now) {
       yield storeFiles();
-      yield replaceAllRecords(sql, opened.readRecords, now, report);
+      yield replaceAllRecords(sql, opened, now, report);
       yield updateSettings(sql, {
         ...pick(settings, OWN_CHOICES),
         ...NOT_BACKED_UP,

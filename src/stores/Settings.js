@@ -1,5 +1,6 @@
-import {applySnapshot, types} from 'mobx-state-tree';
+import {getSnapshot, types} from 'mobx-state-tree';
 import {updateSettings} from '../db/settings';
+import {isSame} from '../utils/compare';
 import Store from './Store';
 import {attempt} from './flow';
 
@@ -55,7 +56,14 @@ export default Store.named('Settings')
     },
   }))
   .actions(self => ({
-    applyStored: settings => applySnapshot(self, settings),
+    applyStored(settings) {
+      const known = getSnapshot(self);
+      for (const [name, value] of Object.entries(settings)) {
+        if (!isSame(value, known[name])) {
+          self[name] = value;
+        }
+      }
+    },
 
     /** For the settings that belong to this phone. */
     update: changes =>

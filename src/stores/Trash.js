@@ -1,5 +1,5 @@
 import {BATCH_SIZE} from '../db/batches';
-import {readNote} from '../db/notes';
+import {readNote} from '../db/note_reads';
 import {
   emptyLog,
   hasTrashFrom,

@@ -68,6 +68,10 @@ export default Store.named('Upkeep').actions(self => {
     }
   });
 
+  // An open note would only be saved again.
+  const indexWhileNoNoteIsOpen = () =>
+    self.root.library.indexBacklog(() => self.root.notes.all.length === 0);
+
   function beginVisit() {
     isOverdue = self.root.backups.isDue() || !self.root.settings.last_daily_on;
     runSoon();
@@ -122,13 +126,10 @@ export default Store.named('Upkeep').actions(self => {
 
     checkClock: () => self.root.library.change(recordVisit, {scope: 'phone'}),
 
-    /** It waits until no note is open, since that one would only be saved again. */
     indexSoon() {
       clearTimeout(indexTimer);
       indexTimer = setTimeout(
-        () =>
-          self.root.notes.all.length === 0 &&
-          self.root.library.indexBacklog().catch(log.recorder('Indexing')),
+        () => indexWhileNoNoteIsOpen().catch(log.recorder('Indexing')),
         IDLE_AFTER_MS,
       );
     },
@@ -164,7 +165,7 @@ export default Store.named('Upkeep').actions(self => {
         self.sweep,
         backup_folder.sync,
         repairs.checkFilesDaily,
-        library.indexBacklog,
+        indexWhileNoNoteIsOpen,
       ]) {
         if (mayWait) {
           yield activity.whenIdle();

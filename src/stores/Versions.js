@@ -1,5 +1,5 @@
 import {restoreVersion} from '../db/note_saves';
-import {readNote} from '../db/notes';
+import {readNote} from '../db/note_reads';
 import {placeEachHeld} from '../db/values';
 import {listVersions, readVersions} from '../db/versions';
 import {compareNotes, summariseChanges} from '../rules/differences';

@@ -2,7 +2,7 @@
 import {applyPatch} from 'mobx-state-tree';
 import fs from 'node:fs';
 import {readAllRecords} from '../../src/db/library_records';
-import {readNote} from '../../src/db/notes';
+import {readNote} from '../../src/db/note_reads';
 import {layOut, sourceLabel, textOf} from '../../src/rules/checklists/rows';
 import {documentFromText, plainText} from '../../src/rules/writing/document';
 import {typeOf} from '../../src/rules/field_types';

@@ -1,5 +1,4 @@
-import {refreshDerivedColumns} from '../notes';
-import {reindexAllNotes} from '../search_index';
+import {refreshDerived} from '../notes';
 
 const COUNT_REMINDER_CHANGE =
   'BEGIN UPDATE settings SET reminder_change_count = reminder_change_count + 1; END';
@@ -61,6 +60,5 @@ export default [
   'CREATE INDEX notes_by_label ON notes (folder_id, deleted_at, pinned, label_key)',
   // The texts that the index of trigrams does not have yet.
   'CREATE TABLE search_backlog (seq INTEGER PRIMARY KEY) STRICT',
-  refreshDerivedColumns,
-  reindexAllNotes,
+  refreshDerived,
 ];

@@ -1,6 +1,6 @@
 import {types} from 'mobx-state-tree';
 import {readRows} from '../../db/note_rows';
-import {readNotes} from '../../db/notes';
+import {readNotes} from '../../db/note_reads';
 import {liveValues, previewPlaces} from '../../rules/placing';
 import {idsOf, toggled} from '../../utils/lists';
 import {flow} from '../flow';

@@ -1,6 +1,6 @@
 import {types} from 'mobx-state-tree';
 import {readLinkTargets, targetsLeadingTo} from '../../db/note_links';
-import {readNotes} from '../../db/notes';
+import {readNotes} from '../../db/note_reads';
 import {appendLines} from '../../rules/checklists/editing';
 import {newLine} from '../../rules/checklists/lines';
 import {

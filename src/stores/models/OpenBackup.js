@@ -10,8 +10,8 @@ import {
 } from '../../db/backup_contents';
 import {BATCH_SIZE, inBatches} from '../../db/batches';
 import {bringBackNotes, undoBringBack} from '../../db/bring_back';
-import {readNote, readNotes} from '../../db/notes';
-import {indexNewNotes} from '../../db/search_index';
+import {readNote, readNotes} from '../../db/note_reads';
+import {indexMissingNotes} from '../../db/search_index';
 import {placeHeldValues} from '../../db/values';
 import {gatherFiles} from '../../files/attachments';
 import {loadForReading, openBackup} from '../../files/open_backup';
@@ -103,7 +103,7 @@ export default Pages.named('OpenBackup')
         const words = queryWords(self.query);
         if (words.length > 0 && !isIndexed) {
           yield jobs.run('Reading the backup', report =>
-            opened.db.write(sql => indexNewNotes(sql, report)),
+            opened.db.write(sql => indexMissingNotes(sql, report)),
           );
           isIndexed = true;
         }

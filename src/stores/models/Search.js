@@ -1,6 +1,6 @@
 import {types} from 'mobx-state-tree';
 import {readSearchPage} from '../../db/search';
-import {readSearchable} from '../../db/search_index';
+import {readSearchable} from '../../db/search_results';
 import {readAllTags} from '../../db/suggestions';
 import {checkLimit} from '../../rules/limits';
 import {queryWords, wordsBeyond} from '../../rules/search';
