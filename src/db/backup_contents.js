@@ -5,7 +5,7 @@ import {byId, groupBy, idsOf} from '../utils/lists';
 import {readFolders} from './folders';
 import {readNotes} from './note_reads';
 import {allOf, clause, oneOf, raw} from './statements';
-import {holds} from './trigrams';
+import {holds} from './fts_queries';
 
 const STATES = ['missing', 'different', 'same'];
 

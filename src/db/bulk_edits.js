@@ -3,7 +3,7 @@ import {byId, idsOf} from '../utils/lists';
 import {inBatches} from './batches';
 import {readNotes} from './note_reads';
 import {updateNotes} from './notes';
-import {indexAsNewest, indexByDate} from './search_index';
+import {foldStaleTexts, indexByDate, markNewest} from './search_index';
 import {placeAndStoreFields} from './values';
 import {takeVersions} from './versions';
 
@@ -24,7 +24,8 @@ export async function editInBulk(sql, ids, {part, apply, recall}, now, report) {
         versioned_at: now,
       }));
       await updateNotes(sql, changed, [part], now);
-      await indexAsNewest(sql, changed);
+      await markNewest(sql, idsOf(changed));
+      await foldStaleTexts(sql);
       edited.push(
         ...notes.map((note, at) => ({
           id: note.id,

@@ -5,7 +5,7 @@ import {idsOf} from '../utils/lists';
 import {isSoundJson} from './columns';
 import {readNotes} from './note_reads';
 import {updateNotes} from './notes';
-import {indexAsNewest} from './search_index';
+import {markNewest} from './search_index';
 import {raw} from './statements';
 
 const DAMAGED_VERSIONS = raw('versions WHERE NOT json_valid(content)');
@@ -29,6 +29,6 @@ export async function repairNotes(sql, found, now) {
   )) {
     const repaired = [{...withCleanBody(salvageNote(note)), updated_at: now}];
     await updateNotes(sql, repaired, CONTENT_PARTS, now);
-    await indexAsNewest(sql, repaired);
+    await markNewest(sql, [note.id]);
   }
 }

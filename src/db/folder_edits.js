@@ -12,7 +12,7 @@ import {byId, idsOf, pick} from '../utils/lists';
 import {inBatches} from './batches';
 import {readFields, writeFields} from './fields';
 import {checkedDetails, readFolders, updateFolder} from './folders';
-import {indexAgain} from './search_index';
+import {foldStaleTexts, markStale} from './search_index';
 import {oneOf} from './statements';
 import {readNoteValues, writeValues} from './values';
 
@@ -167,7 +167,11 @@ export async function saveFolderEdit(sql, folder, now, report, options = {}) {
   );
   await writeFields(sql, folder.id, folder.fields);
   await sql`UPDATE fields SET archived = 1 WHERE folder_id = ${folder.id} AND id NOT IN ${oneOf(kept)}`;
-  await indexAgain(sql, reworded, fraction => report(0.5 + fraction / 2));
+  await inBatches(
+    reworded,
+    ids => markStale(sql, ids).then(() => foldStaleTexts(sql)),
+    fraction => report(0.5 + fraction / 2),
+  );
   return {
     folder: {...before, fields: reversedEdit(before.fields, folder.fields)},
     made_field_ids: [...kept, ...idsOf(plan.archived)],

@@ -6,7 +6,7 @@ import {adoptInbox, ensureDefaultFolder, isLiveFolder} from './folders';
 import {targetsLeadingTo} from './note_links';
 import {readNote} from './note_reads';
 import {checkNotes, insertCheckedNotes, updateNotes} from './notes';
-import {indexAsNewest, indexInPlace, indexLinksTo} from './search_index';
+import {markLinksTo, markNewest, markStale} from './search_index';
 import {trashNotes} from './trash';
 import {placeAndStoreFields} from './values';
 import {listVersions, takeVersions, takeVersionsBefore} from './versions';
@@ -26,11 +26,17 @@ async function withCurrentFolder(sql, note, now) {
 
 /**
  * Saves the named parts of an open note. Without `is_edit`, as for a pin, neither
- * its date nor its history changes. Gives the `note` as stored, the `sitting` to be
+ * its date nor its history changes. `known` is the stored note, if that need not be
+ * read. Gives the `note` as stored, the `sitting` to be
  * handed back at the next save, and whether it `keeps_folders` as they were.
  */
-export async function saveNote(sql, note, {parts, is_edit, sitting}, now) {
-  const stored = await readNote(sql, note.id);
+export async function saveNote(
+  sql,
+  note,
+  {parts, is_edit, sitting, known},
+  now,
+) {
+  const stored = known ?? (await readNote(sql, note.id));
   if (!stored) {
     const live = {...note, deleted_at: null, trashed_with_folder: false};
     const fresh = await withCurrentFolder(sql, live, now);
@@ -38,9 +44,9 @@ export async function saveNote(sql, note, {parts, is_edit, sitting}, now) {
     const added = [{...fresh, ...times}];
     checkNotes(added);
     await insertCheckedNotes(sql, added, now);
-    await indexAsNewest(sql, added);
+    await markNewest(sql, [note.id]);
     await adoptInbox(sql, fresh.folder_id);
-    return {note: fresh, sitting, keeps_folders: false};
+    return {note: added[0], sitting, keeps_folders: false};
   }
   const changed = parts.filter(part => !isSame(stored[part], note[part]));
   let next = {...stored, ...pick(note, changed)};
@@ -57,8 +63,8 @@ export async function saveNote(sql, note, {parts, is_edit, sitting}, now) {
   }
   await updateNotes(sql, [next], [...new Set(changed)], now);
   if (hasNewContent) {
-    await (is_edit ? indexAsNewest : indexInPlace)(sql, [next]);
-    await indexLinksTo(sql, stored, next);
+    await (is_edit ? markNewest : markStale)(sql, [note.id]);
+    await markLinksTo(sql, stored, next);
   }
   return {
     note: next,
@@ -102,7 +108,7 @@ export async function restoreVersion(sql, noteId, content, now) {
     versioned_at: now,
   });
   await updateNotes(sql, [restored], CONTENT_PARTS, now);
-  await indexAsNewest(sql, [restored]);
-  await indexLinksTo(sql, stored, restored);
+  await markNewest(sql, [noteId]);
+  await markLinksTo(sql, stored, restored);
   return pick(stored, CONTENT_PARTS);
 }

@@ -1,7 +1,7 @@
 import {MIGRATIONS, migrate, readSchemaVersion} from './migrate';
 import {createQueue} from './queue';
 import {raw} from './statements';
-import {prepareTrigrams} from './trigrams';
+import {prepareFts} from './fts_tables';
 
 const PRAGMAS = [
   'journal_mode = WAL',
@@ -44,7 +44,7 @@ export async function openDatabase({sqlite, log}, whileUpgrading) {
             ),
           ));
     }
-    db.has_trigrams = await prepareTrigrams(db);
+    db.has_fts = await prepareFts(db);
     return db;
   } catch (error) {
     await db.close().catch(log.recorder('Closing the database'));

@@ -36,21 +36,25 @@ export function createQueue(connection, log) {
       return job(sql);
     });
 
+  async function transact(job, end) {
+    try {
+      mayBeInTransaction = true;
+      await sql`BEGIN IMMEDIATE`;
+      const result = await job(sql);
+      await end();
+      mayBeInTransaction = false;
+      return result;
+    } catch (error) {
+      await rollBack().catch(log.recorder('Rolling back'));
+      throw error;
+    }
+  }
+
   /** Runs a job as one transaction. */
-  const write = job =>
-    read(async () => {
-      try {
-        mayBeInTransaction = true;
-        await sql`BEGIN IMMEDIATE`;
-        const result = await job(sql);
-        await sql`COMMIT`;
-        mayBeInTransaction = false;
-        return result;
-      } catch (error) {
-        await rollBack().catch(log.recorder('Rolling back'));
-        throw error;
-      }
-    });
+  const write = job => read(() => transact(job, () => sql`COMMIT`));
+
+  /** Inside a read, runs a job that writes, and keeps none of its changes. */
+  sql.withoutKeeping = job => transact(job, rollBack);
 
   return {read, write, close: () => enqueue(() => connection.close())};
 }

@@ -1,5 +1,6 @@
 import {wordsBeyond} from '../rules/search';
 import {groupBy, idsOf, sum} from '../utils/lists';
+import {FTS_QUERIES, asQuery, holds, matchesNothing} from './fts_queries';
 import {
   HAS_LIST,
   HAS_REMINDER,
@@ -9,9 +10,10 @@ import {
   passing,
 } from './note_filters';
 
+import {foldStaleTexts, readArrears} from './search_index';
 import {allOf, clause, oneOf, raw} from './statements';
-import {NOWHERE, holds, isProvenByTrigrams, trigramQuery} from './trigrams';
 
+const TABLE_OF_RANK = ['search_titles', 'search_texts'];
 const NEWEST = Number.MAX_SAFE_INTEGER;
 // Reading a part of the library this small beats sifting the whole index.
 const SMALL_FRACTION = 0.02;
@@ -40,24 +42,25 @@ async function chooseSource(sql, search, {table, words, folders}) {
       SELECT seq FROM search_notes WHERE folder_id IN ${inFolders})`;
     return {...notes, where};
   }
-  const query = search.has_trigrams && (await trigramQuery(sql, table, words));
+  const {groups, proven} = search.has_fts
+    ? await FTS_QUERIES[table](sql, words, search.known_words)
+    : {groups: []};
   const backlog = search.has_backlog && {
     ...notes,
     where: raw('s.seq IN search_backlog'),
   };
-  if (query === NOWHERE) {
+  if (matchesNothing(groups)) {
     return backlog;
   }
-  if (query) {
+  if (groups.length > 0) {
     return {
       also: backlog,
-      proven: words.filter(isProvenByTrigrams),
-      from: raw(
-        `${table}_grams g CROSS JOIN search_notes s ON s.seq = -g.rowid`,
-      ),
+      proven,
+
+      from: raw(`${table}_fts g CROSS JOIN search_notes s ON s.seq = -g.rowid`),
       earlierThan: seq => clause`g.rowid > -CAST(${seq} AS INTEGER)`,
       order: raw('g.rowid'),
-      where: clause`${raw(`${table}_grams`)} MATCH ${query}`,
+      where: clause`${raw(`${table}_fts`)} MATCH ${asQuery(groups)}`,
     };
   }
   return {
@@ -108,8 +111,7 @@ function ranksFor(words, folders) {
   ];
 }
 
-/** A page of the `ids` of notes that hold every word and pass the filters. */
-export async function readSearchPage(sql, request, cursor, limit) {
+async function readPage(sql, request, cursor, limit) {
   const {words, all_folders, folder_id, tag} = request;
   const filters = [
     tag && hasTag(tag),
@@ -126,6 +128,9 @@ export async function readSearchPage(sql, request, cursor, limit) {
   const ranks = ranksFor(words, folders);
 
   let found = [];
+  let titleCount = 0;
+  // For each table that was read to its end, the only notes that a longer query can find.
+  const narrowed = {};
   let {rank, before} = cursor ?? {rank: 0, before: NEWEST};
   while (rank < ranks.length && found.length < limit) {
     const hits = [];
@@ -144,21 +149,40 @@ export async function readSearchPage(sql, request, cursor, limit) {
       }
     }
     found = [...found, ...hits.sort((a, b) => b.seq - a.seq)].slice(0, limit);
+    titleCount = rank === 0 ? found.length : titleCount;
+    if (found.length < limit && !cursor && words.length > 0) {
+      narrowed[TABLE_OF_RANK[rank]] = idsOf(found);
+    }
     [rank, before] =
       found.length < limit ? [rank + 1, NEWEST] : [rank, found.at(-1).seq];
   }
-  const ids = idsOf(found);
   return {
-    ids,
-    // For each table that was read to its end, the only notes that a longer query can find.
-    narrowed:
-      !cursor &&
-      words.length > 0 &&
-      Object.fromEntries(
-        ['search_titles', 'search_texts']
-          .slice(0, rank)
-          .map(table => [table, ids]),
-      ),
+    ids: idsOf(found),
+    narrowed,
+    are_all_by_title: found.length === titleCount,
     cursor: found.length === limit ? {rank, before} : null,
   };
+}
+
+/**
+ * A page of the `ids` of notes that hold every word and pass the filters. The request's
+ * `memory` is an object to hand in again for as long as the library has not changed.
+ */
+export async function readSearchPage(sql, {memory, ...request}, cursor, limit) {
+  const {has_stale, has_backlog} = memory.known_words
+    ? {}
+    : await readArrears(sql);
+  const isBehind = !!(has_stale || has_backlog);
+  const known_words = isBehind ? new Map() : (memory.known_words ??= new Map());
+  const read = () =>
+    readPage(
+      sql,
+      {...request, known_words, has_backlog: isBehind},
+      cursor,
+      limit,
+    );
+  // Nothing is stored, so that search is exact even when the disk is full.
+  return has_stale
+    ? sql.withoutKeeping(() => foldStaleTexts(sql).then(read))
+    : read();
 }

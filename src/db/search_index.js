@@ -1,4 +1,5 @@
-// Keeps the folded text that search reads in step with the stored notes.
+// Keeps the folded text that search reads in step with the stored notes. A change only
+// marks a note's `seq` as stale, so that typing does not pay for folding.
 import {labelOf} from '../rules/notes';
 import {indexEntry} from '../rules/search';
 import {SEQUENCE_GAP, planSequenceNumbers} from '../rules/sequence_numbers';
@@ -6,8 +7,8 @@ import {byId, idsOf} from '../utils/lists';
 import {inBatches} from './batches';
 import {withCurrentLinkLabels} from './note_links';
 import {readNotes} from './note_reads';
-import {insertRows, oneOf, raw} from './statements';
-import {withTrigramsRebuilt} from './trigrams';
+import {clause, insertRows, oneOf, raw} from './statements';
+import {indexNewestOfBacklog, withFtsRestarted} from './fts_tables';
 
 const LIVE_FOLDER = raw('iif(n.deleted_at IS NULL, n.folder_id, NULL)');
 const TABLES = Object.entries({search_titles: 'title', search_texts: 'text'});
@@ -18,74 +19,68 @@ const entriesOf = async (sql, notes) =>
     ...indexEntry(note),
   }));
 
-/** `places` has each note's `id` and `seq`. */
-async function insertTexts(sql, notes, places) {
-  const entries = byId(await entriesOf(sql, notes));
-  for (const [table, part] of TABLES) {
-    await insertRows(
-      sql,
-      table,
-      places.map(({id, seq}) => ({seq, folded_text: entries.get(id)[part]})),
+/** Replaces the stale texts with those that `insert()` adds. */
+async function replaceStale(sql, insert) {
+  for (const [table] of TABLES) {
+    await sql`DELETE FROM ${raw(table)} WHERE seq IN search_stale`;
+  }
+  await insert();
+  await sql`DELETE FROM search_stale`;
+}
+
+export async function foldStaleTexts(sql) {
+  const stale =
+    await sql`SELECT seq, note_id AS id FROM search_stale LEFT JOIN search_notes USING (seq)`;
+  async function foldSome(places) {
+    const entries = byId(
+      await entriesOf(sql, await readNotes(sql, idsOf(places))),
+    );
+    for (const [table, part] of TABLES) {
+      await insertRows(
+        sql,
+        table,
+        places.map(({id, seq}) => ({seq, folded_text: entries.get(id)[part]})),
+      );
+    }
+  }
+  if (stale.length > 0) {
+    await replaceStale(sql, () =>
+      inBatches(
+        stale.filter(it => it.id),
+        foldSome,
+      ),
     );
   }
 }
 
-/** Folds the text of these notes again, leaving their place in the order. */
-export async function indexInPlace(sql, notes) {
-  const places =
-    await sql`SELECT note_id AS id, seq FROM search_notes WHERE note_id IN ${oneOf(idsOf(notes))}`;
-  // Both go before either comes back, or the trigrams of the second would stay behind.
-  for (const [table] of TABLES) {
-    await sql`DELETE FROM ${raw(table)} WHERE seq IN ${oneOf(places.map(it => it.seq))}`;
-  }
-  await insertTexts(sql, notes, places);
-}
+const markAmong = (sql, ids) =>
+  sql`INSERT OR IGNORE INTO search_stale SELECT seq FROM search_notes WHERE note_id IN ${ids}`;
 
-export const indexAgain = (sql, ids, report) =>
-  inBatches(
-    ids,
-    async some => indexInPlace(sql, await readNotes(sql, some)),
-    report,
-  );
+/** These notes keep their place in the order. */
+export const markStale = (sql, ids) => markAmong(sql, oneOf(ids));
 
-export async function indexAsNewest(sql, notes) {
-  const ids = oneOf(idsOf(notes));
-  await sql`DELETE FROM search_notes WHERE note_id IN ${ids}`;
-  const [{last}] =
-    await sql`SELECT coalesce(max(seq), 0) AS last FROM search_notes`;
-  const places = notes.map(({id}, at) => ({
-    id,
-    seq: last + SEQUENCE_GAP * (at + 1),
-  }));
-  await insertRows(
-    sql,
-    'search_notes',
-    notes.map((note, at) => ({
-      seq: places[at].seq,
-      note_id: note.id,
-      folder_id: note.deleted_at === null ? note.folder_id : null,
-    })),
-  );
-  await insertTexts(sql, notes, places);
-}
+export const markNewest = (sql, ids) => sql`
+  INSERT INTO search_notes (seq, note_id, folder_id)
+  SELECT (SELECT coalesce(max(seq), 0) FROM search_notes) + ${raw(SEQUENCE_GAP)} * (key + 1),
+    n.id, ${LIVE_FOLDER} FROM json_each(${ids}) CROSS JOIN notes n WHERE n.id = value
+  ON CONFLICT (note_id) DO UPDATE SET seq = excluded.seq`;
 
 /** A checklist is found by the present name of each note that it links to. */
-const indexLinking = async (sql, targets) =>
-  indexAgain(
+const markLinking = (sql, targets) =>
+  markAmong(
     sql,
-    idsOf(
-      await sql`SELECT DISTINCT note_id AS id FROM note_links WHERE target_id IN ${targets}`,
-    ),
+    clause`(SELECT note_id FROM note_links WHERE target_id IN ${targets})`,
   );
 
-export async function indexLinksTo(sql, before, after) {
+export async function markLinksTo(sql, before, after) {
   if (labelOf(before) !== labelOf(after)) {
-    await indexLinking(sql, oneOf([after.id]));
+    await markLinking(sql, oneOf([after.id]));
   }
 }
 
 /** Gives the notes in `unranked` their places among the rest, by `updated_at`. */
 async function rankByDate(sql) {
+  await foldStaleTexts(sql);
   await sql`DELETE FROM search_notes WHERE note_id IN (SELECT id FROM unranked)`;
   await sql`CREATE TEMP TABLE by_date AS
     SELECT n.id, s.seq, ${LIVE_FOLDER} AS folder_id
@@ -104,9 +99,11 @@ async function rankByDate(sql) {
     CROSS JOIN search_titles a ON a.seq = old_seq CROSS JOIN search_texts b ON b.seq = old_seq`;
   await sql`DELETE FROM search_notes WHERE seq IN (SELECT old_seq FROM numbered)`;
   await sql`INSERT INTO search_notes (seq, note_id, folder_id) SELECT seq, id, folder_id FROM numbered`;
-  for (const [table, part] of TABLES) {
-    await sql`INSERT INTO ${raw(table)} SELECT seq, ${raw(part)} FROM numbered CROSS JOIN unranked USING (id)`;
-  }
+  await replaceStale(sql, async () => {
+    for (const [table, part] of TABLES) {
+      await sql`INSERT INTO ${raw(table)} SELECT seq, ${raw(part)} FROM numbered CROSS JOIN unranked USING (id)`;
+    }
+  });
   await sql`DROP TABLE by_date`;
   await sql`DROP TABLE numbered`;
 }
@@ -119,7 +116,8 @@ export async function indexByDate(sql, supply) {
     insertRows(sql, 'unranked', await entriesOf(sql, notes)),
   );
   await rankByDate(sql);
-  await indexLinking(sql, raw('(SELECT id FROM unranked)'));
+  await markLinking(sql, raw('(SELECT id FROM unranked)'));
+  await foldStaleTexts(sql);
   await sql`DROP TABLE unranked`;
 }
 
@@ -136,4 +134,26 @@ export async function indexMissingNotes(sql, report) {
 }
 
 export const emptyIndex = sql =>
-  withTrigramsRebuilt(sql, () => sql`DELETE FROM search_notes`);
+  withFtsRestarted(sql, async () => {
+    for (const table of ['notes', 'stale', 'titles', 'texts']) {
+      await sql`DELETE FROM ${raw(`search_${table}`)}`;
+    }
+  });
+
+export async function readArrears(sql) {
+  const [arrears] =
+    await sql`SELECT EXISTS (SELECT 1 FROM search_stale) AS has_stale,
+    EXISTS (SELECT 1 FROM search_backlog) AS has_backlog`;
+  return arrears;
+}
+
+export const isBehind = async sql =>
+  Object.values(await readArrears(sql)).some(Boolean);
+
+/** Does a small part of the indexing that is waiting. */
+export async function catchUp(sql) {
+  await foldStaleTexts(sql);
+  if ((await readArrears(sql)).has_backlog) {
+    await indexNewestOfBacklog(sql);
+  }
+}

@@ -1,7 +1,7 @@
 import {plainText} from '../rules/writing/document';
 import {memoised} from '../utils/memo';
-import {decodeJson} from './columns';
-import {oneOf} from './statements';
+import {decodeJson, jsonObject} from './columns';
+import {clause, oneOf, raw, readMany} from './statements';
 
 /** Most results never show their writing, so it is decoded on demand. */
 const decodeWriting = memoised(note =>
@@ -12,11 +12,17 @@ function writing() {
   return decodeWriting(this);
 }
 
-/** What search needs of each note. */
+const CARD = ['id', 'folder_id', 'label', 'excerpt', 'item_count'];
+
+/** A note that was found by its title shows no more than this. */
+export const readTitleMatches = (sql, ids) =>
+  readMany(sql, jsonObject(CARD), clause`notes WHERE id IN ${oneOf(ids)}`);
+
+/** The same, with every text that a snippet may come from. */
 export const readSearchable = async (sql, ids) =>
   (
     await sql`
-  SELECT n.id, s.seq, n.folder_id, label, excerpt, item_count, tags, body AS unread_body,
+  SELECT ${raw(CARD.join())}, tags, body AS unread_body,
     concat_ws(char(10),
       (SELECT group_concat(title, char(10)) FROM checklists WHERE note_id = n.id),
       (SELECT group_concat(coalesce((SELECT label FROM notes WHERE id = linked_note_id), text), char(10))
@@ -29,6 +35,5 @@ export const readSearchable = async (sql, ids) =>
     ) AS "values"
   FROM notes n
     CROSS JOIN note_bodies b ON b.note_id = n.id
-    CROSS JOIN search_notes s ON s.note_id = n.id
   WHERE n.id IN ${oneOf(ids)}`
   ).map(note => ({...note, writing}));

@@ -1,7 +1,6 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {isSameYear} from 'date-fns/isSameYear';
-import {isValid} from 'date-fns/isValid';
 import {parseISO} from 'date-fns/parseISO';
 
 export const MINUTE = 60 * 1000;
@@ -12,8 +11,10 @@ export const toCalendarDate = moment => format(moment, 'yyyy-MM-dd');
 
 export const fromCalendarDate = date => parseISO(`${date}T12:00`);
 
+// A day past the end of its month rolls over. In UTC, no day was ever skipped.
 export const isCalendarDate = text =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && isValid(fromCalendarDate(text));
+  /^\d{4}-\d\d-\d\d$/.test(text) &&
+  new Date(text).getUTCDate() === Number(text.slice(8));
 
 export const showCalendarDate = (date, month = 'MMM') =>
   format(fromCalendarDate(date), `d ${month} yyyy`);

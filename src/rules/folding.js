@@ -61,14 +61,18 @@ function foldWithOffsets(text) {
   let folded = '';
   let offset = 0;
   for (const piece of text.match(PLAIN_RUN_OR_LETTER) ?? []) {
-    const source = {piece, offset, at: folded.length};
+    pieces.push({piece, offset, at: folded.length});
     folded += fold(piece);
-    pieces.length = folded.length;
-    pieces.fill(source, source.at);
     offset += piece.length;
   }
+  // Matches come in order, so each search carries on from the last.
+  let current = 0;
   function spanAt(index) {
-    const {piece, offset: from, at} = pieces[index];
+    current = pieces[current].at > index ? 0 : current;
+    while (pieces[current + 1]?.at <= index) {
+      current += 1;
+    }
+    const {piece, offset: from, at} = pieces[current];
     return NOT_ASCII.test(piece)
       ? [from, from + piece.length]
       : [from + index - at, from + index - at + 1];
@@ -90,7 +94,8 @@ export function matchRanges(text, words) {
 }
 
 function rangesInLine(line, words) {
-  if (!words.some(word => fold(line).includes(word))) {
+  const whole = fold(line);
+  if (!words.some(word => whole.includes(word))) {
     return [];
   }
   const {folded, original} = foldWithOffsets(line);

@@ -1,4 +1,5 @@
 import {unique} from '../utils/lists';
+import {memoised} from '../utils/memo';
 import {showValue, typeOf} from './field_types';
 import {fold, markWords} from './folding';
 import {labelOf} from './notes';
@@ -7,7 +8,10 @@ import {plainText} from './writing/document';
 
 const BEFORE_MATCH = 30;
 const AFTER_MATCH = 110;
-const STRIDE = 1000;
+const STRIDE = 300;
+
+/** Ends what is indexed by trigram, so that every character starts one. */
+export const TRIGRAM_PADDING = '\n\n';
 
 export const queryWords = query =>
   unique(
@@ -22,50 +26,53 @@ const spellingsOf = (value, locale) =>
     ...typeOf(value).spellings(value),
   ]);
 
-/**
- * Every text that search reads besides the title, with the name of its place.
- * A searchable note is `{label, excerpt, tags, values, checklist_text, writing()}`.
- */
-function* placesIn(note, locale) {
-  for (const value of note.values) {
-    yield {place: value.name, text: spellingsOf(value, locale).join('\n')};
-  }
-  yield {place: 'Tag', text: note.tags.map(tag => `#${tag}`).join(' ')};
-  yield {place: 'Checklist', text: note.checklist_text};
-  yield {place: null, text: note.writing()};
-}
+/** The texts that search reads besides the title and the writing, each with its `place`. */
+const detailsOf = ({values, tags, checklist_text}, locale) => [
+  ...values.map(value => ({
+    place: value.name,
+    text: spellingsOf(value, locale).join('\n'),
+  })),
+  {place: 'Tag', text: tags.map(tag => `#${tag}`).join(' ')},
+  {place: 'Checklist', text: checklist_text},
+];
 
 /**
  * The folded title and text to index. No word that is searched for holds a space,
- * so each is needed only once. Two line ends close each, so that every
- * character starts a trigram.
+ * so each is needed only once.
  */
 export function indexEntry(note) {
   const label = labelOf(note);
-  const places = placesIn(
-    {
-      ...note,
-      checklist_text: note.checklists
-        .flatMap(it => [it.title, ...it.lines.map(line => line.text)])
-        .join('\n'),
-      writing: () => plainText(note.body),
-    },
-    'en',
-  );
-  const texts = [label, ...Array.from(places, it => it.text)];
+  const checklist_text = note.checklists
+    .flatMap(it => [it.title, ...it.lines.map(line => line.text)])
+    .join('\n');
+  const details = detailsOf({...note, checklist_text}, 'en');
+  const texts = [label, ...details.map(it => it.text), plainText(note.body)];
   return {
-    title: `${fold(label)}\n\n`,
-    text: `${unique(texts.map(fold).join(' ').split(/\s+/)).join(' ')}\n\n`,
+    title: fold(label) + TRIGRAM_PADDING,
+    text: unique(fold(texts.join(' ')).split(/\s+/)).join(' '),
   };
 }
 
 const countIn = (folded, words) =>
   words.filter(word => folded.includes(word)).length;
 
-/** The first line that holds a word, without folding more than it must. */
+/** Where a word stands with no accent on it, or else 0. That is found without folding. */
+function firstPlainMatch(text, words) {
+  const lowered = text.toLowerCase();
+  const places = words.map(word => lowered.indexOf(word)).filter(at => at >= 0);
+  return places.length > 0 && lowered.length === text.length
+    ? Math.min(...places)
+    : 0;
+}
+
+/** A line that holds a word, without folding more than it must. */
 function matchingLine(text, words) {
   const overlap = Math.max(...words.map(word => word.length)) * 2 + AFTER_MATCH;
-  for (let start = 0; start < text.length; start += STRIDE) {
+  for (
+    let start = firstPlainMatch(text, words);
+    start < text.length;
+    start += STRIDE
+  ) {
     const from = Math.max(0, start - 2 * BEFORE_MATCH);
     const stretch = cut(text, from, start + STRIDE + overlap);
     const index = fold(stretch)
@@ -102,17 +109,27 @@ function aroundMatch(line, words) {
   return kept;
 }
 
-/** How a found note is shown: its marked title, and a snippet with its place. */
+// Successive keystrokes describe the same notes.
+const foldedDetails = memoised((note, locale) =>
+  detailsOf(note, locale).map(it => ({...it, folded: fold(it.text)})),
+);
+
+/**
+ * How a found note is shown: its marked title, and a snippet with its place. The note
+ * is `{label, excerpt, tags, values, checklist_text, writing()}`.
+ */
 export function describeMatch(note, words, locale) {
   const title = markWords(note.label, words);
   const label = fold(note.label);
   const beyondTitle = words.filter(word => !label.includes(word));
   if (beyondTitle.length > 0) {
-    for (const {place, text} of placesIn(note, locale)) {
-      const line = matchingLine(text, beyondTitle);
-      if (line) {
-        return {title, place, snippet: aroundMatch(line, words)};
-      }
+    const {place = null, text = note.writing()} =
+      foldedDetails(note, locale).find(
+        it => countIn(it.folded, beyondTitle) > 0,
+      ) ?? {};
+    const line = matchingLine(text, beyondTitle);
+    if (line) {
+      return {title, place, snippet: aroundMatch(line, words)};
     }
   }
   return {title, place: null, snippet: markWords(note.excerpt, words)};

@@ -185,7 +185,11 @@ export default Store.named('Imports')
             sql,
             {groups, readDrafts, beforeAdding, locale},
             now,
-          );
+          ).then(added => {
+            // The last moment at which Cancel counts.
+            report(1);
+            return added;
+          });
         };
         const prepare = () => addSnapshot(self.services, library, 'safety');
         const done = yield unlessStopped('Importing', report =>

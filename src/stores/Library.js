@@ -2,8 +2,8 @@ import {types} from 'mobx-state-tree';
 import {readFolders} from '../db/folders';
 import {readNotes} from '../db/note_reads';
 import {openDatabase} from '../db/open';
+import {catchUp, foldStaleTexts, isBehind} from '../db/search_index';
 import {countChange, readSettings} from '../db/settings';
-import {hasBacklog, indexSomeBacklog} from '../db/trigrams';
 import {openLibrary} from '../files/library';
 import {withLibrarySetAside} from '../files/set_aside';
 import {Refusal, UNSAVED_NOTE, causeOf} from '../rules/refusal';
@@ -21,9 +21,9 @@ export default Store.named('Library')
     ),
     /** Why it is unreadable, in words for the user. */
     cause: types.maybeNull(types.string),
-    has_trigrams: false,
-    /** Whether any text may be missing from the index of trigrams. */
-    has_backlog: false,
+    has_fts: false,
+    /** Rises as each change begins. What was read at the same count is still current. */
+    changes_begun: 0,
     /** Rises with each change, so that lists know to read again. */
     revision: 0,
   })
@@ -36,8 +36,6 @@ export default Store.named('Library')
       openNotes = [],
       keepsFolders = false,
     ) {
-      // Before the connection is free, so that no search can miss a text.
-      self.setHasBacklog(self.has_backlog || (yield hasBacklog(sql)));
       return {
         folders: keepsFolders ? self.root.folders.all : yield readFolders(sql),
         settings: yield readSettings(sql),
@@ -55,13 +53,18 @@ export default Store.named('Library')
     function commit(job, {scope, irreversible}) {
       const {locks, notes} = self.root;
       const transaction = flow(function* (sql) {
+        self.countChangeBegun();
         const unsaved = scope || irreversible ? [] : idsOf(notes.failing);
-        const before = yield readNotes(sql, unsaved);
+        const readUnsaved = () => unsaved.length > 0 && readNotes(sql, unsaved);
+        const before = yield readUnsaved();
         if (scope !== 'phone') {
           yield countChange(sql, self.now());
         }
         const result = yield job(sql, self.now());
-        if (!isSame(before, yield readNotes(sql, unsaved))) {
+        if (!scope) {
+          yield foldStaleTexts(sql);
+        }
+        if (!isSame(before, yield readUnsaved())) {
           throw new Refusal(UNSAVED_NOTE);
         }
         return {
@@ -117,7 +120,7 @@ export default Store.named('Library')
         applyState(
           yield self.root.locks.take('connection', readState, db.read),
         );
-        self.has_trigrams = db.has_trigrams;
+        self.has_fts = db.has_fts;
         self.status = 'ready';
         self.root.upkeep.start();
         self.root.diagnostics.record({
@@ -137,16 +140,18 @@ export default Store.named('Library')
 
       connect,
 
-      setHasBacklog(hasAny) {
-        self.has_backlog = hasAny;
+      countChangeBegun() {
+        self.changes_begun += 1;
       },
 
       /** A part to a transaction, so that nothing waits long. It stops unless `mayGoOn()`. */
       indexBacklog: flow(function* (mayGoOn = () => true) {
-        const indexSome = () =>
-          db.write(indexSomeBacklog).then(self.setHasBacklog);
-        while (self.status === 'ready' && self.has_backlog && mayGoOn()) {
-          yield self.root.locks.take('writes', indexSome);
+        while (
+          self.status === 'ready' &&
+          mayGoOn() &&
+          (yield self.read(isBehind))
+        ) {
+          yield self.root.locks.take('writes', () => db.write(catchUp));
         }
       }),
 

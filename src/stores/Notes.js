@@ -57,9 +57,9 @@ export default Store.named('Notes')
       ].some(it => it.file_name === fileName),
   }))
   .actions(self => {
-    function add(record, props) {
+    function add(record, props, as_of) {
       const note = self.root.spawn(Note, {id: record.id, ...props});
-      note.load(record);
+      note.load(record, as_of);
       return note;
     }
 
@@ -74,6 +74,7 @@ export default Store.named('Notes')
         ),
 
       open: flow(function* (id) {
+        const as_of = self.root.library.changes_begun;
         const record =
           self.get(id) ??
           (yield self.root.library.read(sql => readNote(sql, id)));
@@ -82,7 +83,7 @@ export default Store.named('Notes')
             record ? 'It is in Trash.' : 'It has been deleted.',
           );
         }
-        return self.hold(self.get(id) ?? add(record, {is_stored: true}));
+        return self.hold(self.get(id) ?? add(record, {is_stored: true}, as_of));
       }),
 
       hold(note) {

@@ -16,7 +16,7 @@ import {
   trashFolder,
   trashNotes,
 } from '../db/trash';
-import {mergeTrigrams} from '../db/trigrams';
+import {forgetDeletedWords} from '../db/fts_tables';
 import {purgeCutoff} from '../rules/trash';
 import {counted, shortened} from '../rules/words';
 import {IDLE_AFTER_MS} from './Activity';
@@ -66,7 +66,7 @@ export default Store.named('Trash').actions(self => {
 
     mergeSearchIndex: () =>
       self.root.library
-        .change(mergeTrigrams, {scope: 'phone'})
+        .change(forgetDeletedWords, {scope: 'phone'})
         .then(overwriteDeleted, logFailure),
 
     deleteNotes: (ids, name = counted(ids.length, 'note')) =>

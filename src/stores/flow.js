@@ -1,17 +1,18 @@
 import {flow as strictFlow} from 'mobx-state-tree';
 
-const asPromise = ({done, value}) => ({
-  done,
-  value: done ? value : Promise.resolve(value),
-});
-
-/** MST's `flow` hangs if it is yielded a plain value. This one takes any, as `await` does. */
+/** MST's `flow` hangs if it is yielded a plain value. This one carries straight on with it. */
 export const flow = generator =>
   strictFlow((...args) => {
     const steps = generator(...args);
+    function untilWaiting(step) {
+      while (!step.done && typeof step.value?.then !== 'function') {
+        step = steps.next(step.value);
+      }
+      return step;
+    }
     return {
-      next: value => asPromise(steps.next(value)),
-      throw: error => asPromise(steps.throw(error)),
+      next: value => untilWaiting(steps.next(value)),
+      throw: error => untilWaiting(steps.throw(error)),
     };
   });
 

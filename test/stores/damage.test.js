@@ -9,6 +9,8 @@ import {
   fill,
   lastToast,
   listedBackups,
+  restoreFile,
+  savedCopy,
   storedFiles,
   storedText,
   undo,
@@ -49,8 +51,19 @@ describe.each([
       flipBitInJson(phone, table, column, id, at);
       expect(await phone.store.archives.backUpNow()).toBe(true);
       await phone.store.versions.list(id);
+      // Some flips leave valid JSON, and so nothing to log.
+      phone.errors = phone.errors.filter(it => !it.startsWith('Backing up'));
     },
   );
+
+  test('is named by Save a copy, which still holds its words', async () => {
+    flipBitInJson(phone, table, column, id);
+    const other = await launchedPhone();
+    expect(await restoreFile(other, await savedCopy(phone))).toBe(true);
+    expect(lastToast(phone).detail).toBe('Partly damaged: “Emma”.');
+    expect(await storedText(other, id)).toBe('One "line"\nAnother');
+    phone.expectErrors(/^Backing up/);
+  });
 
   test('is named, its words are kept, and the backups go on', async () => {
     flipBitInJson(phone, table, column, id);

@@ -31,7 +31,7 @@ describe.each([
   beforeEach(async () => {
     phone = createPhone();
     Object.assign(phone.sqlite, {has_fts5});
-    expect((await phone.launch()).library.has_trigrams).toBe(has_fts5);
+    expect((await phone.launch()).library.has_fts).toBe(has_fts5);
   });
 
   const titles = async request => labelsOf(await search(phone, request));

@@ -58,6 +58,23 @@ export default [
   'ALTER TABLE note_bodies DROP plain_text',
   'DROP INDEX notes_by_label',
   'CREATE INDEX notes_by_label ON notes (folder_id, deleted_at, pinned, label_key)',
+  // Folded text is brought up to date apart from its note: see search_index.js.
+  ...['search_titles', 'search_texts'].flatMap(table => [
+    `DROP TABLE ${table}`,
+    `CREATE TABLE ${table} (seq INTEGER PRIMARY KEY, folded_text TEXT NOT NULL) STRICT`,
+  ]),
+  'CREATE TABLE search_stale (seq INTEGER PRIMARY KEY) STRICT',
+  ...Object.entries({
+    added: ['INSERT', '(new.seq)'],
+    moved: ['UPDATE OF seq', '(old.seq), (new.seq)'],
+    removed: ['DELETE', '(old.seq)'],
+  }).map(
+    ([
+      name,
+      [event, seqs],
+    ]) => `CREATE TRIGGER search_note_${name} AFTER ${event} ON search_notes
+      BEGIN INSERT INTO search_stale VALUES ${seqs} ON CONFLICT DO NOTHING; END`,
+  ),
   // The texts that the index of trigrams does not have yet.
   'CREATE TABLE search_backlog (seq INTEGER PRIMARY KEY) STRICT',
   refreshDerived,

@@ -43,18 +43,27 @@ const PLAIN_IN_YAML =
   /^(?!(y|n|yes|no|on|off|true|false|null)$|e\d)\p{L}([\p{L}\d ]*[\p{L}\d])?$|^\d+\.\d+ [A-Z]{3}$/iu;
 const TIMESTAMP = /^\d{4}-\d\d-\d\d(T[\d:+Z-]+)?$/;
 
+const PLAIN_LINK = /^https?:\/\/[\p{L}\d./_-]+$/u;
+
+function plainYaml(value) {
+  if (typeof value !== 'string') {
+    return (
+      (typeof value === 'boolean' || Number.isSafeInteger(value)) &&
+      String(value)
+    );
+  }
+  return TIMESTAMP.test(value)
+    ? `"${value}"`
+    : (PLAIN_IN_YAML.test(value) || PLAIN_LINK.test(value)) && value;
+}
+
 /** The library is slow, so it is asked only about what may need its care. */
 function headerEntry([key, value]) {
-  const isText = typeof value === 'string';
-  if (
-    PLAIN_IN_YAML.test(key) &&
-    (isText
-      ? PLAIN_IN_YAML.test(value) || TIMESTAMP.test(value)
-      : Number.isSafeInteger(value))
-  ) {
-    return `${key}: ${isText && TIMESTAMP.test(value) ? `"${value}"` : value}\n`;
-  }
-  return stringify(new Map([[key, value]]), FOR_OLDER_PARSERS);
+  const isList = Array.isArray(value);
+  const items = (isList ? value : [value]).map(plainYaml);
+  return PLAIN_IN_YAML.test(key) && items.every(Boolean)
+    ? `${key}:${items.map(it => (isList ? '\n  - ' : ' ') + it).join('')}\n`
+    : stringify(new Map([[key, value]]), FOR_OLDER_PARSERS);
 }
 
 const OWN_KEYS = [

@@ -23,14 +23,16 @@ export const inParagraph = children => ({type: 'paragraph', children});
 
 const BLANK_LINE = inParagraph([markup('&nbsp;')]);
 
-export const serialise = children =>
+const LINE_BREAK = '  \n';
+
+const byLibrary = children =>
   toMarkdown(
     {type: 'root', children},
     {
       bullet: '-',
       listItemIndent: 'one',
       resourceLink: true,
-      handlers: {break: () => '  \n', markup: node => node.value},
+      handlers: {break: () => LINE_BREAK, markup: node => node.value},
       // These mean something to the common extensions: struck-out text and tables.
       unsafe: ['~', '|'].map(character => ({
         character,
@@ -38,6 +40,20 @@ export const serialise = children =>
       })),
     },
   ).replace(/\n$/, '');
+
+const isWrittenOut = ({type, children}) =>
+  type === 'paragraph' &&
+  children.every(it => it.type === 'markup' || it.type === 'break');
+
+/** The library is slow to start, and has nothing to add to paragraphs that need no escape. */
+export const serialise = nodes =>
+  nodes.every(isWrittenOut)
+    ? nodes
+        .map(({children}) =>
+          children.map(it => it.value ?? LINE_BREAK).join(''),
+        )
+        .join('\n\n')
+    : byLibrary(nodes);
 
 /** Markdown's own signs count only at the edge of a word. Elsewhere HTML's are sure. */
 function delimiters(type, run, before, after) {

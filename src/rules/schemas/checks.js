@@ -7,20 +7,26 @@ import {characterCount} from '../text';
 
 export const UNSAFE_NAME = 'a file name in it is not allowed';
 
-export const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
-export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-export const moment = v.pipe(count, v.maxValue(Date.UTC(9999, 0)));
+// A backup has millions of these, and one check is quicker than a pipe of several.
+const matching = pattern =>
+  v.custom(it => typeof it === 'string' && pattern.test(it));
+const countUpTo = most =>
+  v.custom(it => Number.isSafeInteger(it) && it >= 0 && it <= most);
+
+export const id = matching(/^[\w-]{1,64}$/);
+export const count = countUpTo(Infinity);
+export const moment = countUpTo(Date.UTC(9999, 0));
 // A NUL is dropped on the way into SQLite.
-export const name = v.pipe(v.string(), v.regex(/[^\0]/));
-export const sha256 = v.pipe(v.string(), v.regex(/^[a-f\d]{64}$/));
+export const name = matching(/[^\0]/);
+export const sha256 = matching(/^[a-f\d]{64}$/);
 export const fileName = v.custom(isStoredFileName, UNSAFE_NAME);
 export const fieldType = v.picklist(Object.keys(FIELD_TYPES));
-export const currency = v.nullable(v.pipe(v.string(), v.regex(/^[A-Z]{3}$/)));
+export const currency = v.nullable(matching(/^[A-Z]{3}$/));
 
 export const distinct = item =>
   v.pipe(
     v.array(item),
-    v.check(items => !hasRepeats(idsOf(items))),
+    v.check(items => items.length < 2 || !hasRepeats(idsOf(items))),
   );
 
 /** Throws the limit's own `Refusal` when `measure` is past it. */

@@ -25,7 +25,7 @@ const value = v.pipe(
     field_id: id,
     name,
     type: fieldType,
-    data: v.union([name, v.number()]),
+    data: v.custom(it => typeof it === 'number' || v.is(name, it)),
     currency,
     retained: v.boolean(),
   }),

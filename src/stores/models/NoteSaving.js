@@ -66,6 +66,8 @@ export default Store.named('NoteSaving')
     let pauseTimer = null;
     let deadlineTimer = null;
 
+    /** The stored `record`, `as_of` the library's `changes_begun`. */
+    let lastStored = null;
     let unsaved = {is_edit: false, link_ids: []};
     const saveInTurn = coalesced(() => self.saveOnce());
 
@@ -95,7 +97,8 @@ export default Store.named('NoteSaving')
     };
 
     return {
-      load(record) {
+      load(record, as_of) {
+        lastStored = {record, as_of};
         self.saved = pick(record, EDITABLE_PARTS);
         Object.assign(self, self.saved);
       },
@@ -194,14 +197,17 @@ export default Store.named('NoteSaving')
               });
             }
             yield markHandled(sql, saving.link_ids, now);
-            return yield saveNote(
-              sql,
-              {id: self.id, ...storedForm(parts)},
-              saving,
-              now,
-            );
+            const as_of = self.root.library.changes_begun;
+            const known =
+              lastStored.as_of === as_of - 1 ? lastStored.record : null;
+            const note = {id: self.id, ...storedForm(parts)};
+            return {
+              ...(yield saveNote(sql, note, {...saving, known}, now)),
+              as_of,
+            };
           });
           const result = yield self.root.library.change(job, {scope: 'note'});
+          lastStored = {record: result.note, as_of: result.as_of};
           self.sitting = result.sitting;
           self.saved = {...self.saved, ...pick(parts, saving.parts)};
           self.is_stored = true;

@@ -1,10 +1,11 @@
 import {types} from 'mobx-state-tree';
 import {readSearchPage} from '../../db/search';
-import {readSearchable} from '../../db/search_results';
+import {readSearchable, readTitleMatches} from '../../db/search_results';
 import {readAllTags} from '../../db/suggestions';
 import {checkLimit} from '../../rules/limits';
 import {queryWords, wordsBeyond} from '../../rules/search';
 import {characterCount} from '../../rules/text';
+import {isSame} from '../../utils/compare';
 import {chunk, groupBy, pick, runsOf} from '../../utils/lists';
 import {flow} from '../flow';
 import Pages from './Pages';
@@ -35,28 +36,7 @@ export default Pages.named('Search')
   .volatile(() => ({
     /** The words that `rows` answer, which may lag behind the query. */
     words: [],
-    /** What the last keystroke found: `{scope, words, narrowed}`. */
-    last: null,
   }))
-  .actions(self => {
-    let known = {revision: null, notes: new Map()};
-    return {
-      /** The next keystroke mostly finds the same notes, so they are not read twice. */
-      notesWith: flow(function* (sql, ids) {
-        const {revision} = self.root.library;
-        if (known.revision !== revision || known.notes.size > MOST_REMEMBERED) {
-          known = {revision, notes: new Map()};
-        }
-        const unread = ids.filter(id => !known.notes.has(id));
-        for (const note of unread.length > 0
-          ? yield readSearchable(sql, unread)
-          : []) {
-          known.notes.set(note.id, note);
-        }
-        return ids.map(id => known.notes.get(id));
-      }),
-    };
-  })
   .views(self => ({
     get has_filters() {
       return FILTERS.some(filter => self[filter]);
@@ -86,41 +66,59 @@ export default Pages.named('Search')
         .filter(group => group.folder);
     },
   }))
+  .actions(self => {
+    // The next keystroke mostly finds the same notes, so it starts from the `last`.
+    let memory = {};
+    return {
+      readPage: flow(function* (sql, cursor, limit) {
+        const {changes_begun: as_of, has_fts} = self.root.library;
+        const words = queryWords(self.query);
+        if (words.length === 0 && !self.has_filters && !self.lists_all) {
+          return {rows: [], cursor: null, words, is_answered: false};
+        }
+        if (memory.as_of !== as_of) {
+          memory = {as_of, notes: new Map()};
+        }
+        const {last, notes} = memory;
+        const filters = pick(self, FILTERS);
+        const isLonger =
+          isSame(last?.filters, filters) &&
+          last.words.every(part => words.some(word => word.includes(part)));
+        const request = {
+          ...filters,
+          words,
+          has_fts,
+          memory,
+          earlier: isLonger && last.narrowed,
+          all_folders: self.root.folders.all,
+        };
+        const {ids, narrowed, are_all_by_title, ...page} = yield readSearchPage(
+          sql,
+          request,
+          cursor,
+          limit,
+        );
+        memory.last = {filters, words, narrowed};
+        if (notes.size > MOST_REMEMBERED) {
+          notes.clear();
+        }
+        const unread = ids.filter(id =>
+          are_all_by_title ? !notes.has(id) : !notes.get(id)?.writing,
+        );
+        const read = are_all_by_title ? readTitleMatches : readSearchable;
+        for (const note of unread.length > 0 ? yield read(sql, unread) : []) {
+          notes.set(note.id, note);
+        }
+        return {
+          ...page,
+          rows: ids.map(id => notes.get(id)),
+          words,
+          is_answered: true,
+        };
+      }),
+    };
+  })
   .actions(self => ({
-    readPage: flow(function* (sql, cursor, limit) {
-      const words = queryWords(self.query);
-      if (words.length === 0 && !self.has_filters && !self.lists_all) {
-        return {rows: [], cursor: null, words, is_answered: false};
-      }
-      const scope = JSON.stringify([
-        self.root.library.revision,
-        pick(self, FILTERS),
-      ]);
-      const isLonger =
-        self.last?.scope === scope &&
-        self.last.words.every(part => words.some(word => word.includes(part)));
-      const request = {
-        earlier: isLonger && self.last.narrowed,
-        ...pick(self, FILTERS),
-        words,
-        all_folders: self.root.folders.all,
-        ...pick(self.root.library, ['has_trigrams', 'has_backlog']),
-      };
-      const {ids, narrowed, ...page} = yield readSearchPage(
-        sql,
-        request,
-        cursor,
-        limit,
-      );
-      self.last = {scope, words, narrowed};
-      return {
-        ...page,
-        rows: yield self.notesWith(sql, ids),
-        words,
-        is_answered: true,
-      };
-    }),
-
     allTags: () => self.root.library.read(readAllTags),
 
     afterLoad({words, is_answered}) {
