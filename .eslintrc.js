@@ -103,7 +103,7 @@ module.exports = {
           ...MISSING_PROPERTIES.map(it => ({...it, message: NOT_ON_A_PHONE})),
         ],
         'no-restricted-syntax': ['error', ...DROPPED_ERRORS],
-        'react-native/no-raw-text': ['error', {skip: ['Txt']}],
+        'react-native/no-raw-text': ['error', {skip: ['HeaderTitle', 'Txt']}],
       },
     },
     ...Object.entries(LAYERS).map(layerRules),

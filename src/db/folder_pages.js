@@ -99,12 +99,23 @@ export async function readFolderPage(sql, folder, conditions, cursor, limit) {
   );
   const found = [];
   let {segment, last} = cursor ?? FIRST;
-  while (segment < segments.length && found.length < limit) {
-    const current = segments[segment];
-    const within = clause`${inFolder(folder, conditions)} AND n.pinned = ${current.pinned}`;
-    found.push(
-      ...(await readSegment(sql, current, within, last, limit - found.length)),
+  const read = (current, after) =>
+    readSegment(
+      sql,
+      current,
+      clause`${inFolder(folder, conditions)} AND n.pinned = ${current.pinned}`,
+      after,
+      limit,
     );
+  // Pinned notes seldom fill a page, so the first of the rest are asked for at the same time.
+  const early = cursor
+    ? []
+    : await Promise.all(
+        segments.slice(0, segments.length / 2 + 1).map(it => read(it)),
+      );
+  while (segment < segments.length && found.length < limit) {
+    const rows = early[segment] ?? (await read(segments[segment], last));
+    found.push(...rows.slice(0, limit - found.length));
     [segment, last] =
       found.length < limit ? [segment + 1, null] : [segment, found.at(-1)];
   }

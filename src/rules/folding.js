@@ -41,9 +41,12 @@ const HAS_PLAIN_FORM = new RegExp(
 const PLAIN_RUN_OR_LETTER =
   /[ -~]+(?!\p{M})|[^][\p{M}\uff9e\uff9f\u1160-\u11ff]*/gu;
 
+/** Whether there may be more to `fold` than letter case. */
+export const needsFolding = text => NOT_ASCII.test(text);
+
 /** Text as search compares it: no case, no accents, straight quotes. */
 export function fold(text) {
-  if (!NOT_ASCII.test(text)) {
+  if (!needsFolding(text)) {
     return text.toLowerCase();
   }
   return text

@@ -1,7 +1,7 @@
 import {unique} from '../utils/lists';
 import {memoised} from '../utils/memo';
 import {showValue, typeOf} from './field_types';
-import {fold, markWords} from './folding';
+import {fold, markWords, needsFolding} from './folding';
 import {labelOf} from './notes';
 import {cut} from './text';
 import {plainText} from './writing/document';
@@ -47,9 +47,14 @@ export function indexEntry(note) {
     .join('\n');
   const details = detailsOf({...note, checklist_text}, 'en');
   const texts = [label, ...details.map(it => it.text), plainText(note.body)];
+  const words = unique(texts.join(' ').toLowerCase().split(/\s+/));
+  // Folding is slow, and most words need none.
+  const others = words.filter(needsFolding).join(' ');
   return {
     title: fold(label) + TRIGRAM_PADDING,
-    text: unique(fold(texts.join(' ')).split(/\s+/)).join(' '),
+    text: [...words.filter(word => !needsFolding(word)), fold(others)].join(
+      ' ',
+    ),
   };
 }
 

@@ -1,6 +1,5 @@
 import {observable, when} from 'mobx';
 import {discardNote} from '../db/note_saves';
-import {readNote} from '../db/note_reads';
 import {attachmentPath} from '../files/paths';
 import {CONTENT_PARTS} from '../rules/schemas/note';
 import {documentFromText} from '../rules/writing/document';
@@ -9,7 +8,6 @@ import {Refusal, UNSAVED_NOTE} from '../rules/refusal';
 import {quotedList} from '../rules/words';
 import {pick} from '../utils/lists';
 import {flow} from './flow';
-import Note from './models/Note';
 import Store from './Store';
 
 /**
@@ -57,8 +55,8 @@ export default Store.named('Notes')
       ].some(it => it.file_name === fileName),
   }))
   .actions(self => {
-    function add(record, props, as_of) {
-      const note = self.root.spawn(Note, {id: record.id, ...props});
+    function add(record, as_of) {
+      const note = self.root.prefetch.takeNoteModel();
       note.load(record, as_of);
       return note;
     }
@@ -67,23 +65,18 @@ export default Store.named('Notes')
       /** A new note is stored once it has something in it, and is edited or closed. */
       create: (folder = self.root.folders.default, text = '') =>
         self.hold(
-          add(
-            {...newNote(folder, self.now()), body: documentFromText(text)},
-            {is_new: true},
-          ),
+          add({...newNote(folder, self.now()), body: documentFromText(text)}),
         ),
 
       open: flow(function* (id) {
         const as_of = self.root.library.changes_begun;
-        const record =
-          self.get(id) ??
-          (yield self.root.library.read(sql => readNote(sql, id)));
+        const record = self.get(id) ?? (yield self.root.prefetch.takeNote(id));
         if (!record || record.deleted_at !== null) {
           throw new Refusal(
             record ? 'It is in Trash.' : 'It has been deleted.',
           );
         }
-        return self.hold(self.get(id) ?? add(record, {is_stored: true}, as_of));
+        return self.hold(self.get(id) ?? add(record, as_of));
       }),
 
       hold(note) {

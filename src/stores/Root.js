@@ -14,6 +14,7 @@ import Locks from './Locks';
 import Moves from './Moves';
 import Notes from './Notes';
 import Overview from './Overview';
+import Prefetch from './Prefetch';
 import Reminders from './Reminders';
 import Repairs from './Repairs';
 import Restores from './Restores';
@@ -47,6 +48,7 @@ const Root = Store.named('Root')
     moves: child(Moves),
     notes: child(Notes),
     overview: child(Overview),
+    prefetch: child(Prefetch),
     reminders: child(Reminders),
     repairs: child(Repairs),
     restores: child(Restores),

@@ -160,6 +160,10 @@ function connect() {
       handleScrollToSelection: () => true,
     },
   });
+  // At each keystroke, tentap's listeners work out a toolbar state that Sheaf never reads.
+  ['transaction', 'update', 'selectionUpdate'].forEach(name =>
+    editor.off(name),
+  );
   editor.on('transaction', ({transaction}) => {
     if (reported) {
       reportChange(!!transaction.getMeta('uiEvent'));

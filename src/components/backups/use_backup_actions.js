@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {DAMAGED_DATABASE, FOLDER_UNREACHABLE} from '../../rules/refusal';
 import {useStore} from '../app_context';
-import useImport from '../import/use_import.js';
+import useImport from '../import/use_import';
 import {chooseAction, confirmRestore} from '../sheets/questions';
 
 /** What Home, Settings and Recovery offer to do about backups, each `{title, onPress}`. */

@@ -1,27 +1,33 @@
+import {computed} from 'mobx';
 import {observer} from 'mobx-react';
-import {Fragment} from 'react';
+import {Fragment, useMemo} from 'react';
 import {View} from 'react-native';
 import {counted, thousands} from '../../rules/words';
 import {themed} from '../../theme/theme';
 import {MARGIN} from '../../theme/tokens';
 import {useStore} from '../app_context';
+import useScreens from '../hooks/use_screens';
 import {Row} from '../parts/group';
 import Tile from '../parts/tile';
-import SavedViewRow from './saved_view_row.js';
+import SavedViewRow from './saved_view_row';
 
-export default observer(function FolderRow({
-  folder,
-  isDefault,
-  isLifted,
-  ...props
-}) {
+export default observer(function FolderRow({id, isLifted, ...props}) {
   const styles = useStyles();
-  const {titles} = useStore().overview;
-  const detail = isDefault
-    ? 'Quick notes land here'
-    : folder.note_count > 0
-      ? (titles[folder.id] ?? ' ')
-      : 'No notes yet';
+  const {folders, overview} = useStore();
+  const screens = useScreens();
+  const folder = useMemo(
+    () => computed(() => folders.get(id)),
+    [folders, id],
+  ).get();
+  if (!folder) {
+    return null;
+  }
+  const detail =
+    id === folders.default?.id
+      ? 'Quick notes land here'
+      : folder.note_count > 0
+        ? (overview.titles[id] ?? ' ')
+        : 'No notes yet';
   return (
     <View style={[styles.frame, isLifted && styles.lifted]}>
       <Row
@@ -33,6 +39,7 @@ export default observer(function FolderRow({
         detailLines={1}
         value={thousands(folder.note_count)}
         style={styles.row}
+        {...screens.toFolder(id)}
         {...props}
       />
       <View style={styles.rule} />

@@ -1,172 +1,49 @@
 import {observer} from 'mobx-react';
-import {View, useWindowDimensions} from 'react-native';
-import {midSentence, showDay} from '../../rules/dates';
-import {typeOf} from '../../rules/field_types';
-import {shortened} from '../../rules/words';
-import layout from '../../theme/layout';
-import {themed, useTone} from '../../theme/theme';
-import {CORNER, TOUCH} from '../../theme/tokens';
+import {StyleSheet} from 'react-native';
 import {useStore} from '../app_context';
-import {moveNotes} from '../notes/note_actions.js';
+import {moveNotes} from '../notes/note_actions';
 import {IconButton} from '../parts/button';
-import Icon from '../parts/icon';
-import TickBox from '../parts/tick_box';
-import Txt from '../parts/txt';
-import {Thumbnail} from '../writing/picture';
+import CardFace, {canFile} from './card_face';
 import NoteTarget from './note_target';
 import SwipeToDelete from './swipe_to_delete';
-import ValueSummary from './value_summary.js';
 
-const BESIDE_TAGS = 100;
-
-/** Whole tags, going by their length, and then a count of the rest. */
-function tagsThatFit(tags, room) {
-  let used = 0;
-  const shown = tags.filter(
-    (tag, index) => (used += 30 + tag.length * 6.5) <= room || index === 0,
-  );
-  const rest = tags.length - shown.length;
-  return [...shown.map(tag => `#${tag}`), ...(rest > 0 ? [`+${rest}`] : [])];
-}
-
-/** Beside a date field, the note's own date says what it is. */
-function dayOf(row, folder, now) {
-  const isByCreation = folder.sort_by === 'created';
-  const day = showDay(isByCreation ? row.created_at : row.updated_at, now);
-  return isByCreation ||
-    folder.fields.some(it => typeOf(it).filter === 'period')
-    ? `${isByCreation ? 'Created' : 'Edited'} ${midSentence(day)}`
-    : day;
-}
-
-export function Marker({label, ...icon}) {
-  return (
-    <View accessible role="img" aria-label={label}>
-      <Icon size={14} color="soft" {...icon} />
-    </View>
-  );
-}
-
-function Footer({row, ink, isNarrowed}) {
-  const styles = useStyles();
-  const {width, fontScale} = useWindowDimensions();
-  const beside =
-    BESIDE_TAGS + (row.item_count > 0 ? 50 : 0) + (isNarrowed ? 34 : 0);
-  const tags = tagsThatFit(row.tags, width / fontScale - beside);
-  const progress =
-    row.item_count > 0 && `${row.ticked_count}/${row.item_count}`;
-  return (
-    <View style={[layout.tightRow, styles.footer]}>
-      <View style={styles.tags}>
-        {tags.map((tag, index) => (
-          <Txt key={index} face="tiny" color={ink} lines={1} style={styles.tag}>
-            {tag}
-          </Txt>
-        ))}
-      </View>
-      {row.has_reminder && <Marker label="Has a reminder" name="bell" />}
-      {progress && <Marker label="Checklist" name="checklist" />}
-      <Txt face="tiny" color="soft">
-        {progress}
-      </Txt>
-    </View>
-  );
-}
+/** A card that answers no touch, and so is far quicker to draw. */
+export const StillCard = props => (
+  <CardFace style={styles.spacing} {...props} />
+);
 
 export default observer(function NoteCard({list, row, folder}) {
-  const styles = useStyles();
   const store = useStore();
-  const {folders, trash} = store;
-  const canFile =
-    list.folder_id && !list.is_selecting && folder.id === folders.default?.id;
-
-  const {ink, card} = useTone(folder.color);
   return (
-    <View style={styles.spacing}>
-      <SwipeToDelete
-        id={row.id}
-        enabled={!list.is_selecting}
-        onDelete={() =>
-          trash.deleteNotes([row.id], row.label).then(list.refresh)
-        }>
-        <NoteTarget
-          list={list}
-          row={row}
-          style={[
-            styles.card,
-            canFile && styles.beforeButton,
-            {backgroundColor: card},
-          ]}>
-          {list.is_selecting && (
-            <TickBox checked={list.selection.has(row.id)} />
-          )}
-          {!!row.photo && <Thumbnail key={row.photo} fileName={row.photo} />}
-          <View style={styles.content}>
-            <View style={layout.row}>
-              <Txt face="name" lines={2} style={layout.fill}>
-                {row.label}
-              </Txt>
-              {row.pinned && (
-                <Marker
-                  label="Pinned"
-                  name="pin"
-                  size={16}
-                  color={ink}
-                  filled
-                />
-              )}
-              <Txt face="tiny" color="soft">
-                {list.folder_id
-                  ? dayOf(row, folder, store.now())
-                  : shortened(folder.name, 16)}
-              </Txt>
-            </View>
-            <ValueSummary row={row} folder={folder} otherwise={row.excerpt} />
-            {(row.tags.length > 0 ||
-              row.has_reminder ||
-              row.item_count > 0) && (
-              <Footer row={row} ink={ink} isNarrowed={list.is_selecting} />
-            )}
-          </View>
-        </NoteTarget>
-        {canFile && (
-          <IconButton
-            label={`File ${row.label}`}
-            icon="move"
-            size={20}
-            color="soft"
-            style={styles.file}
-            onPress={() => moveNotes(store, [row.id], folder.id)}
-          />
-        )}
-      </SwipeToDelete>
-    </View>
+    <SwipeToDelete
+      id={row.id}
+      enabled={!list.is_selecting}
+      onDelete={() =>
+        store.trash.deleteNotes([row.id], row.label).then(list.refresh)
+      }
+      style={styles.spacing}>
+      <CardFace
+        list={list}
+        row={row}
+        folder={folder}
+        Frame={NoteTarget}
+        frameProps={{list, row}}
+      />
+      {canFile(list) && (
+        <IconButton
+          label={`File ${row.label}`}
+          icon="move"
+          size={20}
+          color="soft"
+          style={styles.file}
+          onPress={() => moveNotes(store, [row.id], folder.id)}
+        />
+      )}
+    </SwipeToDelete>
   );
 });
 
-const useStyles = themed(colors => ({
-  spacing: {paddingBottom: 8},
-  card: {
-    minHeight: TOUCH,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderRadius: CORNER,
-  },
-  beforeButton: {paddingEnd: TOUCH},
+const styles = StyleSheet.create({
+  spacing: {marginBottom: 8},
   file: {position: 'absolute', end: 0, height: '100%'},
-  content: {flex: 1, gap: 2},
-  footer: {marginTop: 3},
-  tags: {flex: 1, flexDirection: 'row', gap: 6, marginEnd: 4},
-  tag: {
-    flexShrink: 1,
-    minWidth: 32,
-    overflow: 'hidden',
-    paddingHorizontal: 8,
-    paddingVertical: 3,
-    borderRadius: 8,
-    backgroundColor: colors.background,
-  },
-}));
+});

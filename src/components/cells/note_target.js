@@ -34,6 +34,7 @@ export default observer(function NoteTarget({list, row, intercept, ...props}) {
       opensOnLongPress
       actions={[pin, move, duplicate, select, shareText, exportFile, remove]}>
       <Touchable
+        {...screens.toNote(row.id)}
         onPress={event => intercept?.(event) || screens.showNote(row.id)}
         {...props}
       />

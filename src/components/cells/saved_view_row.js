@@ -22,7 +22,7 @@ export default observer(function SavedViewRow({folder, view}) {
       leading={<Icon name="filter" size={16} color="soft" />}
       title={view.name}
       trailing={trailing}
-      onPress={() => screens.showFolder(folder.id, view.id)}
+      {...screens.toFolder(folder.id, view.id)}
       style={styles.row}
     />
   );

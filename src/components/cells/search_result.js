@@ -3,6 +3,7 @@ import {Text} from 'react-native';
 import {describeMatch} from '../../rules/search';
 import {themed, useTone} from '../../theme/theme';
 import {CORNER, FONTS} from '../../theme/tokens';
+import {isSame} from '../../utils/compare';
 import {useStore} from '../app_context';
 import useScreens from '../hooks/use_screens';
 import Touchable from '../parts/touchable';
@@ -21,6 +22,20 @@ export function Marked({runs}) {
   );
 }
 
+// A keystroke leaves most lines as they were.
+const Line = memo(
+  ({place, runs, ...text}) => {
+    const styles = useStyles();
+    return (
+      <Txt lines={2} {...text}>
+        {place && <Text style={styles.place}>{`${place} · `}</Text>}
+        <Marked runs={runs} />
+      </Txt>
+    );
+  },
+  (before, after) => isSame(before, after),
+);
+
 export default memo(function SearchResult({note, words, color, due}) {
   const styles = useStyles();
   const screens = useScreens();
@@ -28,21 +43,16 @@ export default memo(function SearchResult({note, words, color, due}) {
   const {title, place, snippet} = describeMatch(note, words, useStore().locale);
   return (
     <Touchable
-      onPress={() => screens.showNote(note.id, {query: words.join(' ')})}
+      {...screens.toNote(note.id, {query: words.join(' ')})}
       style={[styles.card, {backgroundColor: card}]}>
-      <Txt face="name" lines={2}>
-        <Marked runs={title} />
-      </Txt>
+      <Line face="name" runs={title} />
       {!!due && (
         <Txt face="small" weight="medium" color="accent">
           {due}
         </Txt>
       )}
       {snippet.length > 0 && (
-        <Txt face="small" color="soft" lines={2}>
-          {place && <Text style={styles.place}>{`${place} · `}</Text>}
-          <Marked runs={snippet} />
-        </Txt>
+        <Line face="small" color="soft" place={place} runs={snippet} />
       )}
     </Touchable>
   );

@@ -1,57 +1,96 @@
-import {useEffect, useRef, useState} from 'react';
-import {Platform, View} from 'react-native';
-import {Swipeable} from 'react-native-gesture-handler';
+import {useEffect, useState} from 'react';
+import {Animated, Dimensions, Platform, View} from 'react-native';
+import {PanGestureHandler, State} from 'react-native-gesture-handler';
 import {themed} from '../../theme/theme';
 import {CORNER} from '../../theme/tokens';
 import Icon from '../parts/icon';
 
 const FAR_ENOUGH = 96;
+// A swipe to the right stays the system's way back.
+const LEFTWARDS = -10;
+const useNativeDriver = Platform.OS !== 'web';
 
-/** `id` names what is shown, since a list gives one of these many rows in turn. */
-export default function SwipeToDelete({id, enabled, onDelete, children}) {
+function createMotion() {
+  const pull = new Animated.Value(0);
+  const translateX = pull.interpolate({
+    inputRange: [-1, 0],
+    outputRange: [-1, 0],
+    extrapolateRight: 'clamp',
+  });
+  return {
+    style: {transform: [{translateX}]},
+    follow: Animated.event([{nativeEvent: {translationX: pull}}], {
+      useNativeDriver,
+    }),
+    slideTo: toValue =>
+      new Promise(resolve =>
+        Animated.timing(pull, {toValue, duration: 140, useNativeDriver}).start(
+          resolve,
+        ),
+      ),
+    reset: () => pull.setValue(0),
+  };
+}
+
+/**
+ * The library's Swipeable would double the views in each card. `id` names what is
+ * shown, since a list gives one of these many rows in turn.
+ */
+export default function SwipeToDelete({
+  id,
+  enabled,
+  onDelete,
+  style,
+  children,
+}) {
   const styles = useStyles();
-  const swipeable = useRef(null);
-  const isOpen = useRef(false);
-  const [wasPulled, setPulled] = useState(false);
+  const [motion] = useState(createMotion);
+  const [pulledId, setPulledId] = useState(null);
+  const isPulled = pulledId === id;
+  useEffect(() => (isPulled ? motion.reset : undefined), [isPulled, motion]);
 
-  function close() {
-    if (isOpen.current) {
-      isOpen.current = false;
-      swipeable.current?.reset();
+  async function onStateChange({nativeEvent: {state, oldState, translationX}}) {
+    if (state === State.ACTIVE) {
+      setPulledId(id);
+    } else if (oldState === State.ACTIVE) {
+      await (state === State.END && translationX < -FAR_ENOUGH
+        ? Promise.all([
+            motion.slideTo(-Dimensions.get('window').width),
+            onDelete(),
+          ])
+        : motion.slideTo(0));
+      setPulledId(null);
     }
   }
-  useEffect(close, [id]);
 
   return (
-    <Swipeable
-      ref={swipeable}
+    <PanGestureHandler
       enabled={enabled}
-      useNativeAnimations={Platform.OS !== 'web'}
-      onSwipeableOpenStartDrag={() => setPulled(true)}
-      rightThreshold={FAR_ENOUGH}
-      // A swipe to the right stays the system's way back.
-      dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
-      onSwipeableWillOpen={async () => {
-        isOpen.current = true;
-        await onDelete();
-        close();
-      }}
-      renderRightActions={() => (
-        <View style={styles.behind}>
-          {wasPulled && <Icon name="trash" color="on_danger" />}
-        </View>
-      )}>
-      {children}
-    </Swipeable>
+      activeOffsetX={LEFTWARDS}
+      touchAction="pan-y"
+      onGestureEvent={motion.follow}
+      onHandlerStateChange={onStateChange}>
+      <Animated.View style={[style, motion.style]}>
+        {children}
+        {isPulled && (
+          <View style={styles.beside}>
+            <Icon name="trash" color="on_danger" />
+          </View>
+        )}
+      </Animated.View>
+    </PanGestureHandler>
   );
 }
 
 const useStyles = themed(colors => ({
-  behind: {
-    flex: 1,
-    alignItems: 'flex-end',
+  beside: {
+    position: 'absolute',
+    left: '100%',
+    width: '100%',
+    height: '100%',
+    marginLeft: 8,
     justifyContent: 'center',
-    paddingEnd: 24,
+    paddingLeft: 32,
     borderRadius: CORNER,
     backgroundColor: colors.danger,
   },

@@ -12,7 +12,7 @@ import Icon from '../parts/icon';
 import TickBox from '../parts/tick_box';
 import Touchable from '../parts/touchable';
 import Txt from '../parts/txt';
-import {Marker} from './note_card';
+import {Marker} from './card_face';
 import NoteTarget from './note_target';
 
 export const ROW_HEIGHT = 46;

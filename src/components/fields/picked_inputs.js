@@ -9,7 +9,7 @@ import Chip from '../parts/chip';
 import Icon from '../parts/icon';
 import {ActionMenu} from '../parts/more_menu';
 import Txt from '../parts/txt';
-import RemindMe from '../reminders/remind_me.js';
+import RemindMe from '../reminders/remind_me';
 import DateButton from './date_button';
 import {Controls} from './named_line';
 

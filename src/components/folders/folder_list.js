@@ -5,10 +5,9 @@ import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
 import {useStore} from '../app_context';
 import useBackupActions from '../backups/use_backup_actions';
 import FolderRow from '../cells/folder_row';
-import RecentNotes from '../home/recent_notes.js';
-import UpcomingCard from '../home/upcoming_card.js';
-import useScreens from '../hooks/use_screens';
-import useImport from '../import/use_import.js';
+import RecentNotes from '../home/recent_notes';
+import UpcomingCard from '../home/upcoming_card';
+import useImport from '../import/use_import';
 import Button, {TextButton} from '../parts/button';
 import EmptyState from '../parts/empty_state';
 import {SectionLabel} from '../parts/group';
@@ -17,12 +16,10 @@ import ReorderableList from '../parts/reorderable_list';
 export default observer(function FolderList() {
   const {folders} = useStore();
   const {navigate} = useNavigation();
-  const screens = useScreens();
   const {restore} = useBackupActions();
   const importing = useImport();
-  const defaultId = folders.default?.id;
 
-  if (folders.all.length === 0) {
+  if (!folders.order) {
     return (
       <EmptyState
         icon="folders"
@@ -46,7 +43,7 @@ export default observer(function FolderList() {
   }
   return (
     <ReorderableList
-      items={folders.all}
+      items={folders.order.split(',').map(id => ({id}))}
       onMove={folders.reorder}
       ListHeaderComponent={
         <View style={styles.label}>
@@ -58,10 +55,9 @@ export default observer(function FolderList() {
       contentContainerStyle={styles.list}
       renderRow={({item, drag, isActive, moveActions}) => (
         <FolderRow
-          folder={item}
-          isDefault={item.id === defaultId}
+          id={item.id}
           isLifted={isActive}
-          onPress={() => screens.showFolder(item.id)}
+
           onLongPress={drag}
           {...moveActions}
         />

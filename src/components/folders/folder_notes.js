@@ -5,14 +5,16 @@ import {MARGIN} from '../../theme/tokens';
 import useScreens from '../hooks/use_screens';
 import Banner from '../parts/banner';
 import Button from '../parts/button';
+import Deferred from '../parts/deferred';
 import EmptyState, {Loaded} from '../parts/empty_state';
 import NoteCards from './note_cards';
 import NoteTable from './note_table';
-import ViewBar from './view_bar';
+import ViewBar, {VIEW_BAR_HEIGHT} from './view_bar';
 
 const INSET = {paddingHorizontal: MARGIN};
 
-export default observer(function FolderNotes({list, folder}) {
+export default observer(function FolderNotes({list}) {
+  const {folder} = list;
   const screens = useScreens();
   if (folder.note_count === 0) {
     return (
@@ -29,10 +31,17 @@ export default observer(function FolderNotes({list, folder}) {
       </EmptyState>
     );
   }
-  const Notes = folder.view === 'table' ? NoteTable : NoteCards;
+  const notes =
+    folder.view === 'table' ? (
+      <NoteTable list={list} folder={folder} />
+    ) : (
+      <NoteCards list={list} />
+    );
   return (
     <>
-      <ViewBar list={list} folder={folder} />
+      <Deferred height={VIEW_BAR_HEIGHT}>
+        <ViewBar list={list} folder={folder} />
+      </Deferred>
       {list.saved_view && hasLostField(list.saved_view, folder.fields) && (
         <View style={INSET}>
           <Banner
@@ -56,7 +65,7 @@ export default observer(function FolderNotes({list, folder}) {
             />
           </EmptyState>
         ) : (
-          <Notes list={list} folder={folder} />
+          notes
         )}
       </Loaded>
     </>

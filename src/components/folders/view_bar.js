@@ -4,9 +4,11 @@ import {describeFilter} from '../../rules/filters';
 import {sortChoices} from '../../rules/sorting';
 import layout from '../../theme/layout';
 import {themed} from '../../theme/theme';
-import {MARGIN} from '../../theme/tokens';
+import {MARGIN, TOUCH} from '../../theme/tokens';
 import Chip from '../parts/chip';
 import {openSheet} from '../sheets/queue';
+
+export const VIEW_BAR_HEIGHT = TOUCH + 5;
 
 /** The sort, filter and view of a folder. */
 export default observer(function ViewBar({list, folder}) {

@@ -7,13 +7,14 @@ import {useTone} from '../../theme/theme';
 import {SMALL_PHONE} from '../../theme/tokens';
 import {useStore} from '../app_context';
 import {saveView} from '../folders/view_heading';
-import useImport from '../import/use_import.js';
+import useImport from '../import/use_import';
 import {IconButton, TextButton} from '../parts/button';
+import Deferred from '../parts/deferred';
 import Icon from '../parts/icon';
 import MoreMenu from '../parts/more_menu';
 import Txt from '../parts/txt';
-import BackButton from './back';
-import Header from './header';
+import HeaderTitle from './header_title';
+import LiveHeader from './live_header';
 
 // A native header does not narrow its title to fit between the buttons.
 const BUTTONS_WIDTH = 190;
@@ -26,14 +27,9 @@ const FolderTitle = observer(({list, folder}) => {
   return (
     <View style={[layout.row, {maxWidth}]}>
       <Icon name={folder.icon} size={20} color={ink} />
-      <Txt
-        role="heading"
-        face="name"
-        lines={1}
-        maxFontSizeMultiplier={1.4}
-        style={layout.shrink}>
+      <HeaderTitle style={layout.shrink}>
         {list.saved_view?.name ?? folder.name}
-      </Txt>
+      </HeaderTitle>
       <Txt
         face="small"
         color="soft"
@@ -91,12 +87,13 @@ function FolderMenu({list, folder}) {
   return <MoreMenu actions={actions} />;
 }
 
-export default observer(function FolderHeader({list, folder}) {
+export default observer(function FolderHeader({list}) {
+  const {folder} = list;
   if (list.is_selecting) {
     const hasAll =
       list.selection.size >= (list.match_count ?? folder.note_count);
     return (
-      <Header
+      <LiveHeader
         left={
           <IconButton
             label="Close"
@@ -105,7 +102,9 @@ export default observer(function FolderHeader({list, folder}) {
             onPress={list.stopSelecting}
           />
         }
-        title={`${thousands(list.selection.size)} selected`}
+        title={
+          <HeaderTitle>{`${thousands(list.selection.size)} selected`}</HeaderTitle>
+        }
         right={
           <TextButton
             title={hasAll ? 'Select none' : 'Select all'}
@@ -116,16 +115,15 @@ export default observer(function FolderHeader({list, folder}) {
     );
   }
   return (
-    <Header
-      left={<BackButton />}
+    <LiveHeader
       title={<FolderTitle list={list} folder={folder} />}
       right={
-        <>
+        <Deferred>
           {folder.note_count > 0 && (
             <TextButton title="Select" onPress={() => list.select([])} />
           )}
           <FolderMenu list={list} folder={folder} />
-        </>
+        </Deferred>
       }
     />
   );

@@ -6,9 +6,9 @@ import useScreens from '../hooks/use_screens';
 import {noteActions} from '../notes/note_actions';
 import {IconButton} from '../parts/button';
 import MoreMenu from '../parts/more_menu';
-import Txt from '../parts/txt';
 import {editReminder} from '../reminders/edit_reminder';
 import Header from './header';
+import HeaderTitle from './header_title';
 
 // A native header does not narrow its title to fit between the buttons.
 const BUTTONS_WIDTH = 170;
@@ -76,14 +76,7 @@ export default observer(function NoteHeader({note, isScrolled}) {
     </>
   );
   const title = isScrolled && (
-    <Txt
-      role="heading"
-      face="name"
-      lines={1}
-      maxFontSizeMultiplier={1.4}
-      style={{maxWidth}}>
-      {note.label}
-    </Txt>
+    <HeaderTitle style={{maxWidth}}>{note.label}</HeaderTitle>
   );
   return <Header title={title || ''} right={right} />;
 });

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import AddAnother from '../keyboard/add_another.js';
+import AddAnother from '../keyboard/add_another';
 import {TextButton} from '../parts/button';
 import Deferred from '../parts/deferred';
 import TopBar from './top_bar';

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import layout from '../../theme/layout';
 import {MARGIN} from '../../theme/tokens';
-import Txt from '../parts/txt';
+import HeaderTitle from './header_title';
 
 /**
  * The header of a screen with no Back. It is lighter than the stack's, which a
@@ -12,14 +12,9 @@ export default function TopBar({title, face, children}) {
   const {top} = useSafeAreaInsets();
   return (
     <View style={[styles.bar, {marginTop: top}]}>
-      <Txt
-        role="heading"
-        face={face}
-        lines={1}
-        maxFontSizeMultiplier={1.4}
-        style={layout.fill}>
+      <HeaderTitle face={face} style={layout.fill}>
         {title}
-      </Txt>
+      </HeaderTitle>
       {children}
     </View>
   );

@@ -7,7 +7,7 @@ import layout from '../../theme/layout';
 import {useTone} from '../../theme/theme';
 import {CORNER, MARGIN} from '../../theme/tokens';
 import {useStore} from '../app_context';
-import {Marker} from '../cells/note_card';
+import {Marker} from '../cells/card_face';
 import ValueSummary from '../cells/value_summary';
 import useScreens from '../hooks/use_screens';
 import {SectionHeader} from '../parts/group';
@@ -19,7 +19,7 @@ const RecentCard = memo(({row, folder}) => {
   const {ink, card} = useTone(folder.color);
   return (
     <Touchable
-      onPress={() => screens.showNote(row.id)}
+      {...screens.toNote(row.id)}
       style={[styles.card, {backgroundColor: card}]}>
       <View style={layout.tightRow}>
         <Marker label="Recent" name={folder.icon} color={ink} />

@@ -8,13 +8,13 @@ const POP = {pop: true};
 /** The ways to the screens that show one note or folder. */
 export default function useScreens() {
   const navigation = useNavigation();
-  const {notes, toasts} = useStore();
+  const {notes, prefetch, toasts} = useStore();
   return useMemo(() => {
     function showHeld(note, screen, params, options) {
       navigation.navigate(screen, {id: note.id, ...params}, options);
       notes.closeOnceShared(note);
     }
-    return {
+    const screens = {
       showFolder: (id, view_id) =>
         navigation.navigate('Folder', {id, view_id}, POP),
 
@@ -33,6 +33,17 @@ export default function useScreens() {
         showHeld(notes.create(folder), 'Note', {start: 'title'}),
 
       showQuickNote: note => showHeld(note, 'QuickNote'),
+
+      /** Props for a Touchable that leads there. */
+      toFolder: (folder_id, view_id) => ({
+        onPressIn: () => prefetch.list({folder_id, view_id}),
+        onPress: () => screens.showFolder(folder_id, view_id),
+      }),
+      toNote: (id, params) => ({
+        onPressIn: () => prefetch.note(id),
+        onPress: () => screens.showNote(id, params),
+      }),
     };
-  }, [navigation, notes, toasts]);
+    return screens;
+  }, [navigation, notes, prefetch, toasts]);
 }

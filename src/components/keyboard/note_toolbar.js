@@ -3,7 +3,7 @@ import {Keyboard, useWindowDimensions} from 'react-native';
 import {SMALL_PHONE} from '../../theme/tokens';
 import {idsOf} from '../../utils/lists';
 import {ROW_MOVES} from '../checklists/row_moves';
-import AddAnother from './add_another.js';
+import AddAnother from './add_another';
 import FindBar from './find_bar';
 import Toolbar, {ScrollingTools, Spacer, Tool, UndoTools} from './toolbar';
 import WritingTools from './writing_tools';

@@ -8,7 +8,7 @@ import Icon from '../parts/icon';
 import Touchable from '../parts/touchable';
 import Txt from '../parts/txt';
 import {chooseFolder} from '../sheets/questions';
-import {moveNotes} from './note_actions.js';
+import {moveNotes} from './note_actions';
 import {SaveMark} from './save_state';
 
 export const FOLDER_LINE_HEIGHT = 28;

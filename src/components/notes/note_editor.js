@@ -16,7 +16,7 @@ import Attachments from './attachments';
 import {FOLDER_LINE_HEIGHT, FolderLine} from './folder_line';
 import NoteHeading from './note_heading';
 import {SaveFailure} from './save_state';
-import SuggestionCard from './suggestion_card.js';
+import SuggestionCard from './suggestion_card';
 import Tags from './tags';
 
 const TITLE_HIDDEN_AT = 56;

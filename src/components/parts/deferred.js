@@ -1,11 +1,21 @@
-import {useDeferredValue} from 'react';
+import {startTransition, useEffect, useState} from 'react';
 import {View} from 'react-native';
 
-/** Draws its children just after the rest of a new screen, keeping `height` for them. */
-export default function Deferred({height, immediate = false, children}) {
-  return useDeferredValue(true, immediate) ? (
-    children
-  ) : (
-    <View style={{height}} />
-  );
+/** Draws its children after a new screen's first frame, which has `meanwhile` or a gap of `height`. */
+export default function Deferred({
+  height,
+  meanwhile,
+  immediate = false,
+  children,
+}) {
+  const [isDue, setDue] = useState(immediate);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() =>
+      startTransition(() => setDue(true)),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return isDue
+    ? children
+    : (meanwhile ?? (height && <View style={{height}} />));
 }

@@ -34,6 +34,7 @@ export default function Touchable({
       role={role}
       aria-label={label}
       onPress={press}
+      delayPressIn={0}
       style={({pressed}) => [
         style,
         pressed && styles.pressed,

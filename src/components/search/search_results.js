@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {markWords} from '../../rules/folding';
 import {counted} from '../../rules/words';
@@ -45,7 +46,11 @@ function GroupHeading({folder}) {
   );
 }
 
-const CELLS = {folder: FolderResult, heading: GroupHeading, note: SearchResult};
+const CELLS = {
+  folder: FolderResult,
+  heading: memo(GroupHeading),
+  note: SearchResult,
+};
 
 const itemsOf = ({matching_folders, groups, words, has_reminder, root}) => [
   ...matching_folders.map(folder => ({

@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {typeOf} from '../../rules/field_types';
 import {counted} from '../../rules/words';
@@ -8,10 +9,37 @@ import Button from '../parts/button';
 import {SectionLabel} from '../parts/group';
 import Sheet, {useCloseSheet} from './sheet';
 
-export default observer(function FilterSheet({list}) {
+const FieldFilter = memo(({list, field, filter = {}}) => {
+  const FilterInput = FILTER_INPUTS[typeOf(field).filter];
+  return (
+    <View>
+      <SectionLabel title={field.name} style={styles.label} />
+      <FilterInput
+        field={field}
+        filter={filter}
+        onChange={changes =>
+          list.setFilter(field, {...filter, is_empty: undefined, ...changes})
+        }
+      />
+    </View>
+  );
+});
+
+const ShowButton = observer(({list}) => {
   const close = useCloseSheet();
-  const {filters, folder, conditions} = list;
-  const count = conditions.length > 0 ? list.match_count : folder.note_count;
+  const count =
+    list.conditions.length > 0 ? list.match_count : list.folder.note_count;
+  return (
+    <Button
+      title={`Show ${count === null ? 'notes' : counted(count, 'note')}`}
+      style={layout.fill}
+      onPress={() => close()}
+    />
+  );
+});
+
+export default observer(function FilterSheet({list}) {
+  const {filters, folder} = list;
   const footer = (
     <View style={layout.row}>
       <Button
@@ -20,35 +48,19 @@ export default observer(function FilterSheet({list}) {
         style={layout.fill}
         onPress={() => list.setFilters({})}
       />
-      <Button
-        title={`Show ${count === null ? 'notes' : counted(count, 'note')}`}
-        style={layout.fill}
-        onPress={() => close()}
-      />
+      <ShowButton list={list} />
     </View>
   );
   return (
     <Sheet title="Filter" footer={footer}>
-      {folder.fields.map(field => {
-        const FilterInput = FILTER_INPUTS[typeOf(field).filter];
-        const filter = filters[field.id] ?? {};
-        return (
-          <View key={field.id}>
-            <SectionLabel title={field.name} style={styles.label} />
-            <FilterInput
-              field={field}
-              filter={filter}
-              onChange={changes =>
-                list.setFilter(field, {
-                  ...filter,
-                  is_empty: undefined,
-                  ...changes,
-                })
-              }
-            />
-          </View>
-        );
-      })}
+      {folder.fields.map(field => (
+        <FieldFilter
+          key={field.id}
+          list={list}
+          field={field}
+          filter={filters[field.id]}
+        />
+      ))}
     </Sheet>
   );
 });

@@ -5,6 +5,7 @@ import {nameProblem} from '../../rules/names';
 import {counted, dotted} from '../../rules/words';
 import MovePreview from '../../stores/models/MovePreview';
 import layout from '../../theme/layout';
+import {wait} from '../../utils/tasks';
 import {useStore} from '../app_context';
 import MovePreviewCell from '../cells/move_preview';
 import Button from '../parts/button';
@@ -15,6 +16,8 @@ import {BoxedInput} from '../parts/input';
 import {FolderTile} from './choose';
 import {useCheckedText} from './prompt';
 import Sheet, {useCloseSheet} from './sheet';
+
+const SHORT_MOVE_MS = 250;
 
 /** Asks where to, shows what will become of each value, and calls `onMove(folder, accepted)`. */
 export default observer(function MoveSheet({
@@ -29,11 +32,9 @@ export default observer(function MoveSheet({
   const title = `Move ${counted(noteIds.length, 'note')} to`;
   const back = () => setStep({});
 
-  // The move starts while the sheet is still closing.
-  function move(...choice) {
-    onMove(...choice);
-    close();
-  }
+  // A short move ends first, so that the sheet falls to show its result.
+  const move = (...choice) =>
+    Promise.race([onMove(...choice), wait(SHORT_MOVE_MS)]).then(() => close());
 
   function showPreview(destination, offers = []) {
     if (!needsPreview) {

@@ -27,7 +27,7 @@ export function focusInSheet(input) {
 /** Returns a function that closes the sheet with an answer. */
 export function useCloseSheet() {
   const sheet = useSheetRef();
-  return answer => sheet.current.hide({answer});
+  return answer => sheet.current?.hide({answer});
 }
 
 /**

@@ -14,7 +14,7 @@ import Screen from '../../components/shell/screen';
 import {MARGIN} from '../../theme/tokens';
 
 export default function HomeScreen({navigation}) {
-  const {notes, overview, saved_views} = useStore();
+  const {notes, overview, prefetch, saved_views} = useStore();
   useLibraryRefresh(overview.refresh);
   useLibraryRefresh(saved_views.refresh);
   const screens = useScreens();
@@ -24,6 +24,7 @@ export default function HomeScreen({navigation}) {
         <FloatingButton
           title="Quick note"
           icon="write"
+          onPressIn={() => prefetch.noteModel()}
           onPress={() =>
             navigation.isFocused() && screens.showQuickNote(notes.create())
           }

@@ -7,7 +7,7 @@ import QuickNoteHeader from '../../components/header/quick_note_header';
 import QuickToolbar from '../../components/keyboard/quick_toolbar';
 import {FolderChipLine} from '../../components/notes/folder_line';
 import NoteHeading from '../../components/notes/note_heading';
-import SuggestionCard from '../../components/notes/suggestion_card.js';
+import SuggestionCard from '../../components/notes/suggestion_card';
 import Tags from '../../components/notes/tags';
 import PlainWriting from '../../components/writing/plain_writing';
 import {SaveFailure} from '../../components/notes/save_state';

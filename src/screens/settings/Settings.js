@@ -4,7 +4,7 @@ import {version} from '../../../package.json';
 import {useStore} from '../../components/app_context';
 import useBackupActions from '../../components/backups/use_backup_actions';
 import {useLibraryQuery} from '../../components/hooks/use_async';
-import useImport from '../../components/import/use_import.js';
+import useImport from '../../components/import/use_import';
 import {
   Group,
   Row,

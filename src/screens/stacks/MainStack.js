@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import BackButton, {CloseButton} from '../../components/header/back';
 
 import {headerWith} from '../../components/header/header';
+import {liveHeaderOptions} from '../../components/header/live_header';
 import ErrorBoundary from '../../components/shell/error_boundary';
 import {FONTS} from '../../theme/tokens';
 import FolderScreen from '../folders/Folder';
@@ -66,7 +67,12 @@ export default function MainStack({isReadable}) {
             component={HomeScreen}
             options={NO_HEADER}
           />
-          <Stack.Screen name="Folder" component={FolderScreen} getId={byId} />
+          <Stack.Screen
+            name="Folder"
+            component={FolderScreen}
+            getId={byId}
+            options={liveHeaderOptions}
+          />
           <Stack.Screen
             name="FolderEditor"
             component={FolderEditorScreen}

@@ -43,6 +43,12 @@ export default types
       const folder = self.root.folders.get(self.folder_id);
       return folder && self.own_sort ? {...folder, ...self.own_sort} : folder;
     },
+    get has_folder() {
+      return !!self.folder;
+    },
+    get has_notes() {
+      return self.folder?.note_count > 0;
+    },
     get saved_view() {
       return self.folder?.saved_views.find(it => it.id === self.view_id);
     },

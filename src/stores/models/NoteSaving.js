@@ -21,7 +21,7 @@ const RETRY_MS = 2000;
 /** An open note's parts, and the one path by which they are saved. */
 export default Store.named('NoteSaving')
   .props({
-    id: types.string,
+    id: '',
     /** Differs each time the note is read in again. */
     instance_id: types.optional(types.string, () => newId()),
     is_new: false,
@@ -97,7 +97,11 @@ export default Store.named('NoteSaving')
     };
 
     return {
+      /** A note that was read has `as_of`, and a new one has not. */
       load(record, as_of) {
+        self.id = record.id;
+        self.is_stored = as_of !== undefined;
+        self.is_new = !self.is_stored;
         lastStored = {record, as_of};
         self.saved = pick(record, EDITABLE_PARTS);
         Object.assign(self, self.saved);

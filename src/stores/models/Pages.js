@@ -1,3 +1,4 @@
+import {compareShallow} from 'mobx';
 import {types} from 'mobx-state-tree';
 import {causeOf} from '../../rules/refusal';
 import {isSame} from '../../utils/compare';
@@ -29,9 +30,10 @@ export default Store.named('Pages')
     // Rows that have not changed keep their identity, and are not drawn again.
     function reusing(rows) {
       const known = byId(self.rows);
-      return rows.map(row =>
+      const next = rows.map(row =>
         isSame(row, known.get(row.id)) ? known.get(row.id) : row,
       );
+      return compareShallow(next, self.rows) ? self.rows : next;
     }
 
     return {
