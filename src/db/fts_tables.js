@@ -125,6 +125,7 @@ const merging = table =>
 
 /** The indexes keep a deleted note's words until this is done. */
 export async function forgetDeletedWords(sql) {
+  await sql`UPDATE settings SET purged_count = 0`;
   if ((await readState(sql)).in_use) {
     await run(sql, ['search_titles', 'search_texts'].map(merging));
     // FTS5 cuts a very long word short, so only a query can find that one.

@@ -45,10 +45,10 @@ export default Store.named('Jobs')
       self.is_cancelled = self.can_cancel;
     },
 
-    showProgress: flow(function* (title, work) {
-      if (!title) {
-        return yield work(noop);
-      }
+    showProgress: (title, work) =>
+      title ? self.cover(title, work) : work(noop),
+
+    cover: flow(function* (title, work) {
       self.running += 1;
       self.startStep(title);
       try {

@@ -12,6 +12,8 @@ import {idsOf} from '../utils/lists';
 import Store from './Store';
 import {flow} from './flow';
 
+const notOpen = () => new Refusal('Your notes are not open.');
+
 /** The database, and the only way for a store to read or change it. */
 export default Store.named('Library')
   .props({
@@ -97,7 +99,7 @@ export default Store.named('Library')
 
     function requireReady() {
       if (self.status !== 'ready') {
-        throw new Refusal('Your notes are not open.');
+        throw notOpen();
       }
     }
 
@@ -156,10 +158,10 @@ export default Store.named('Library')
       }),
 
       /** Runs `job(sql)`, which must not write. */
-      read: flow(function* (job) {
-        requireReady();
-        return yield self.root.locks.take('connection', job, db.read);
-      }),
+      read: job =>
+        self.status === 'ready'
+          ? self.root.locks.take('connection', job, db.read)
+          : Promise.reject(notOpen()),
 
       /**
        * Saves open notes, runs `job(sql, now, report)` as one transaction, then

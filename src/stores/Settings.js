@@ -46,6 +46,7 @@ export default Store.named('Settings')
     /** The ids of reminders that came due, or will, with no permission to show them. */
     undelivered_reminders: types.frozen([]),
     reminder_change_count: 0,
+    purged_count: 0,
   })
   .views(self => ({
     get changed_since_copy() {

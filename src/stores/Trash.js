@@ -120,8 +120,10 @@ export default Store.named('Trash').actions(self => {
         remains = yield library.change(sql =>
           purgeTrashFrom(sql, cutoff, BATCH_SIZE),
         );
-        yield remains ? activity.whenIdle() : self.mergeSearchIndex();
+        yield remains && activity.whenIdle();
       }
+      // Also for a deletion just before the app last stopped.
+      yield self.root.settings.purged_count > 0 && self.mergeSearchIndex();
     }),
   };
 });

@@ -132,7 +132,7 @@ export default {
     ];
     await user.tap('Import', 'Import 4 notes');
     await user.sees('Imported 4 notes', 'Thé glacé très léger', '€4.50');
-    await user.tap(/^old Lease/, 'Open Attachment.pdf');
+    await user.tap(/^old Lease/, /^Open Attachment.pdf/);
     expect(String((await lastSent(phone, 1)).content)).toBe('%PDF');
   },
 

@@ -75,10 +75,8 @@ for (const [part, tour] of Object.entries(TOURS)) {
     page,
   }) => {
     test.slow();
-    if (part.startsWith('home')) {
-      // Axe misreads a row that is partly out of view, so all of Home must fit.
-      await page.setViewportSize({width: 390, height: 1300});
-    }
+    // Axe misreads a row that is partly out of view, so all of a screen must fit.
+    await page.setViewportSize({width: 390, height: 1300});
     // In every frame, so that the editor's page is checked too.
     await page.addInitScript(axe.source);
     await app.open();

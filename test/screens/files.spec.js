@@ -13,12 +13,12 @@ test('an attachment lasts, opens as it was, and its removal can be undone', asyn
   await app.tap(/^Inbox/, /^Allotment/);
   await app.chooseFiles('Attach file', fileOf('plot 7.txt', 'Beans'));
   await app.tap('Remove plot 7.txt');
-  await expect(app.button('Open plot 7.txt')).toBeHidden();
+  await expect(app.button(/^Open plot 7.txt/)).toBeHidden();
   await app.tap('Undo');
   await app.sees('plot 7.txt', 'Saved');
   await app.reload();
   await app.tap(/^Inbox/, /^Allotment/);
-  const {name, buffer} = await app.download(() => app.tap('Open plot 7.txt'));
+  const {name, buffer} = await app.download(() => app.tap(/^Open plot 7.txt/));
   expect([name, String(buffer)]).toEqual(['plot 7.txt', 'Beans']);
 });
 

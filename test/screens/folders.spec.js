@@ -16,7 +16,9 @@ test('a dragged folder stays where it was dropped', async ({app}) => {
 
 test('a swipe deletes a note, and Undo brings it back', async ({app}) => {
   await app.tap(/^Books/);
-  await swipeLeft(app.button(/^Persuasion/));
+  await swipeLeft(app.button(/^Persuasion/), 60);
+  await expect(app.button(/^Persuasion/)).toBeInViewport({ratio: 1});
+  await swipeLeft(app.button(/^Persuasion/), 185);
   await app.sees('Moved Persuasion to Trash');
   await expect(app.button(/^Persuasion/)).toBeHidden();
   await expect(app.button(/^Walden/)).toBeInViewport({ratio: 1});

@@ -8,7 +8,9 @@ import {
   fill,
   folderCalled,
   labelsIn,
+  labelsOf,
   makeFolder,
+  search,
   storedValues,
   trashItems,
   undo,
@@ -170,6 +172,18 @@ test('a restored folder is the default again, unless another was chosen', async 
     defaults.push(folders.default.name);
   }
   expect(defaults).toEqual(['Inbox', 'Books']);
+});
+
+test('the words of a note deleted for good leave the search index, even if the app stops just after', async () => {
+  const id = await writeNote(phone, books, {title: 'Zyxqj', text: 'a zyxqj'});
+  await writeNote(phone, books, {text: 'a keeper'});
+  await phone.store.library.indexBacklog();
+  await trash.deleteNotes([id]);
+  await trash.purge({id});
+  await phone.launch();
+  await upkeep(phone);
+  expect(Buffer.from(phone.sqlite.dump()).includes('xqj')).toBe(false);
+  expect(labelsOf(await search(phone, {query: 'eepe'}))).toEqual(['a keeper']);
 });
 
 test('the text of a note deleted for good leaves the database file', async () => {

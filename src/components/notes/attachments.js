@@ -18,7 +18,7 @@ export default observer(function Attachments({note}) {
           {attachments.map(attachment => (
             <View key={attachment.id} style={layout.row}>
               <Row
-                label={`Open ${attachment.name}`}
+                label={`Open ${attachment.name}, ${fileSize(attachment.bytes)}`}
                 leading={
                   isPicture(attachment) ? (
                     <Picture

@@ -75,7 +75,11 @@ export default [
     ]) => `CREATE TRIGGER search_note_${name} AFTER ${event} ON search_notes
       BEGIN INSERT INTO search_stale VALUES ${seqs} ON CONFLICT DO NOTHING; END`,
   ),
-  // The texts that the index of trigrams does not have yet.
+  // Counts the notes deleted for good whose words FTS5 may still hold.
+  'ALTER TABLE settings ADD purged_count INTEGER NOT NULL DEFAULT 0',
+  `CREATE TRIGGER count_purged_note AFTER DELETE ON notes WHEN old.deleted_at IS NOT NULL
+  BEGIN UPDATE settings SET purged_count = purged_count + 1; END`,
+  // The texts that FTS5 does not have yet.
   'CREATE TABLE search_backlog (seq INTEGER PRIMARY KEY) STRICT',
   refreshDerived,
 ];

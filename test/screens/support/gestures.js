@@ -40,11 +40,11 @@ export async function drag(locator, target) {
   await locator.page().mouse.up();
 }
 
-export async function swipeLeft(locator) {
+export async function swipeLeft(locator, points) {
   await locator.hover();
   const from = await middleOf(locator);
   await locator.page().mouse.down();
-  await slide(locator.page(), from, {x: 10, y: from.y});
+  await slide(locator.page(), from, {x: from.x - points, y: from.y});
   await locator.page().mouse.up();
 }
 
