@@ -34,7 +34,7 @@ document.addEventListener(
   {capture: true},
 );
 
-// Letting go after a swipe is not a tap.
+// Letting go after a swipe is not a tap, nor over what a long press has opened.
 let pressed = null;
 document.addEventListener('pointerdown', event => (pressed = event), {
   capture: true,
@@ -42,10 +42,12 @@ document.addEventListener('pointerdown', event => (pressed = event), {
 document.addEventListener(
   'click',
   event => {
-    if (
-      event.detail > 0 &&
-      Math.hypot(event.x - pressed.x, event.y - pressed.y) > 20
-    ) {
+    const hasMoved = () =>
+      Math.hypot(event.x - pressed.x, event.y - pressed.y) > 10;
+    const isElsewhere = () =>
+      event.timeStamp - pressed.timeStamp > HELD_MS &&
+      !event.target.contains(pressed.target);
+    if (event.detail > 0 && (hasMoved() || isElsewhere())) {
       event.stopPropagation();
     }
   },

@@ -1,4 +1,5 @@
-// SQLite has no booleans and no JSON values, so such columns are known by their names.
+// SQLite has no booleans and no JSON values, so such columns of a table or a result
+// are known by their names.
 import {salvageTexts, salvageWriting} from '../rules/salvage';
 
 const none = () => [];

@@ -172,6 +172,7 @@ export async function readSearchPage(sql, {memory, ...request}, cursor, limit) {
   const {has_stale, has_backlog} = memory.known_words
     ? {}
     : await readArrears(sql);
+  // Once folded, a stale text is in the backlog.
   const isBehind = !!(has_stale || has_backlog);
   const known_words = isBehind ? new Map() : (memory.known_words ??= new Map());
   const read = () =>

@@ -1,6 +1,7 @@
 // Keeps the folded text that search reads in step with the stored notes. A change only
 // marks a note's `seq` as stale, so that typing does not pay for folding.
 import {labelOf} from '../rules/notes';
+import {salvageNote} from '../rules/salvage';
 import {indexEntry} from '../rules/search';
 import {SEQUENCE_GAP, planSequenceNumbers} from '../rules/sequence_numbers';
 import {byId, idsOf} from '../utils/lists';
@@ -14,9 +15,9 @@ const LIVE_FOLDER = raw('iif(n.deleted_at IS NULL, n.folder_id, NULL)');
 const TABLES = Object.entries({search_titles: 'title', search_texts: 'text'});
 
 const entriesOf = async (sql, notes) =>
-  (await withCurrentLinkLabels(sql, notes)).map(note => ({
+  (await withCurrentLinkLabels(sql, notes)).map((note, at) => ({
     id: note.id,
-    ...indexEntry(note),
+    ...indexEntry(note, labelOf(notes[at])),
   }));
 
 /** Replaces the stale texts with those that `insert()` adds. */
@@ -32,14 +33,18 @@ export async function foldStaleTexts(sql) {
   const stale =
     await sql`SELECT seq, note_id AS id FROM search_stale LEFT JOIN search_notes USING (seq)`;
   async function foldSome(places) {
-    const entries = byId(
-      await entriesOf(sql, await readNotes(sql, idsOf(places))),
-    );
+    // One damaged note must not stop the others from being found.
+    const notes = (await readNotes(sql, idsOf(places))).map(salvageNote);
+    const entries = await entriesOf(sql, notes);
+    const placeOf = byId(places);
     for (const [table, part] of TABLES) {
       await insertRows(
         sql,
         table,
-        places.map(({id, seq}) => ({seq, folded_text: entries.get(id)[part]})),
+        entries.map(it => ({
+          seq: placeOf.get(it.id).seq,
+          folded_text: it[part],
+        })),
       );
     }
   }

@@ -12,8 +12,9 @@ const DETAILS = raw(
     values: VALUES,
     checklist_text: `concat_ws(char(10),
       (SELECT group_concat(title, char(10)) FROM checklists WHERE note_id = n.id),
-      (SELECT group_concat(coalesce((SELECT label FROM notes WHERE id = linked_note_id), text), char(10))
-        FROM checklist_lines WHERE note_id = n.id))`,
+      (SELECT group_concat(text, char(10)) FROM checklist_lines WHERE note_id = n.id),
+      (SELECT group_concat(label, char(10)) FROM note_links CROSS JOIN notes ON id = target_id
+        WHERE note_id = n.id))`,
   }),
 );
 

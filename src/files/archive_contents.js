@@ -3,7 +3,7 @@
 import {readAttachmentNames} from '../db/attachments';
 import {countRecords, readAllLines} from '../db/library_records';
 import {readSettings} from '../db/settings';
-import {examine} from '../db/snapshots';
+import {examine} from '../db/soundness';
 import {createTally} from '../rules/backup_audit';
 import {FailedCheck, writeRecords} from '../rules/backup_format';
 import {DAMAGED_DATABASE, Refusal} from '../rules/refusal';

@@ -13,7 +13,7 @@ export const fromCalendarDate = date => parseISO(`${date}T12:00`);
 
 // A day past the end of its month rolls over. In UTC, no day was ever skipped.
 export const isCalendarDate = text =>
-  /^\d{4}-\d\d-\d\d$/.test(text) &&
+  /^\d{4}-(0[1-9]|1[0-2])-\d\d$/.test(text) &&
   new Date(text).getUTCDate() === Number(text.slice(8));
 
 export const showCalendarDate = (date, month = 'MMM') =>

@@ -29,6 +29,9 @@ const PLAIN_FORMS = {
   '–': '-',
   '—': '-',
   '−': '-',
+  // SQLite reads both as the replacement character.
+  '\ufffe': '\ufffd',
+  '\uffff': '\ufffd',
   // Persian keyboards have their own forms of two Arabic letters.
   '\u06cc': '\u064a',
   '\u0649': '\u064a',

@@ -26,7 +26,10 @@ export const salvageWriting = json =>
 
 /** The note without whatever its schema refuses. */
 export function salvageNote(note) {
-  const salvaged = {...note};
+  if (isValid('note', note)) {
+    return note;
+  }
+  const salvaged = {...note, tags: []};
   for (const [part, value] of Object.entries(note)) {
     if (part === 'body' && !isValid('note', {body: value})) {
       salvaged.body = salvageWriting(JSON.stringify(value));

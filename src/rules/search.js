@@ -2,12 +2,13 @@ import {unique} from '../utils/lists';
 import {memoised} from '../utils/memo';
 import {showValue, typeOf} from './field_types';
 import {fold, markWords, needsFolding} from './folding';
-import {labelOf} from './notes';
 import {cut} from './text';
 import {plainText} from './writing/document';
 
 const BEFORE_MATCH = 30;
 const AFTER_MATCH = 110;
+// A byte-order mark is not one, since folding removes it.
+const SPACE = /[^\S\ufeff]+|\0/;
 const STRIDE = 300;
 
 /** Ends what is indexed by trigram, so that every character starts one. */
@@ -40,14 +41,17 @@ const detailsOf = ({values, tags, checklist_text}, locale) => [
  * The folded title and text to index. No word that is searched for holds a space,
  * so each is needed only once.
  */
-export function indexEntry(note) {
-  const label = labelOf(note);
+export function indexEntry(note, label) {
   const checklist_text = note.checklists
-    .flatMap(it => [it.title, ...it.lines.map(line => line.text)])
+    .flatMap(it => [
+      it.title,
+      ...it.sources.map(source => source.title),
+      ...it.lines.map(line => line.text),
+    ])
     .join('\n');
   const details = detailsOf({...note, checklist_text}, 'en');
   const texts = [label, ...details.map(it => it.text), plainText(note.body)];
-  const words = unique(texts.join(' ').toLowerCase().split(/\s+/));
+  const words = unique(texts.join(' ').toLowerCase().split(SPACE));
   // Folding is slow, and most words need none.
   const others = words.filter(needsFolding).join(' ');
   return {

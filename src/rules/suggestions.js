@@ -25,6 +25,12 @@ const ITEM = /^[ \t]*(?:[-*] )?\[([ x]?)\] *([^\s(].*)$/gim;
 
 function readAddresses(line) {
   for (const address of addressesIn(line.rest)) {
+    const before = fold(line.text.slice(0, address.start)).trimEnd();
+    if (
+      line.emptyFields('text').some(it => before.endsWith(`${fold(it.name)}:`))
+    ) {
+      continue;
+    }
     const field = fieldFor(line, address, 'link');
     line.offer(
       field,

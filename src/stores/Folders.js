@@ -31,11 +31,6 @@ export default Store.named('Folders')
       return self.default ? self.all : [INBOX, ...self.all];
     },
 
-    /** The ids in order, as one text, so that it is the same until they change. */
-    get order() {
-      return idsOf(self.all).join();
-    },
-
     get note_count() {
       return sum(self.all.map(folder => folder.note_count));
     },

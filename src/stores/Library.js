@@ -24,7 +24,7 @@ export default Store.named('Library')
     /** Why it is unreadable, in words for the user. */
     cause: types.maybeNull(types.string),
     has_fts: false,
-    /** Rises as each change begins. What was read at the same count is still current. */
+    /** Rises as each change begins. A row that was read at the same count is still current. */
     changes_begun: 0,
     /** Rises with each change, so that lists know to read again. */
     revision: 0,
@@ -147,7 +147,7 @@ export default Store.named('Library')
       },
 
       /** A part to a transaction, so that nothing waits long. It stops unless `mayGoOn()`. */
-      indexBacklog: flow(function* (mayGoOn = () => true) {
+      updateSearchIndex: flow(function* (mayGoOn = () => true) {
         while (
           self.status === 'ready' &&
           mayGoOn() &&
@@ -157,7 +157,7 @@ export default Store.named('Library')
         }
       }),
 
-      /** Runs `job(sql)`, which must not write. */
+      /** Runs `job(sql)`, which must change nothing. */
       read: job =>
         self.status === 'ready'
           ? self.root.locks.take('connection', job, db.read)

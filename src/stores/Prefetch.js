@@ -36,13 +36,13 @@ export default Store.named('Prefetch').actions(self => {
     },
 
     note(id) {
-      keep(id, read(id)).then(
-        self.noteModel,
-        self.services.log.recorder('Reading a note'),
-      );
+      keep(
+        id,
+        read(id).catch(self.services.log.recorder('Reading a note')),
+      ).then(self.noteModel);
     },
 
-    takeNote: id => take(id) ?? read(id),
+    takeNote: id => take(id)?.then(record => record ?? read(id)) ?? read(id),
 
     list: props => keep(props, self.root.spawn(NoteList, props)).refresh(),
 

@@ -70,7 +70,7 @@ export default Store.named('Upkeep').actions(self => {
 
   // An open note would only be saved again.
   const indexWhileNoNoteIsOpen = () =>
-    self.root.library.indexBacklog(() => self.root.notes.all.length === 0);
+    self.root.library.updateSearchIndex(() => self.root.notes.all.length === 0);
 
   function beginVisit() {
     isOverdue = self.root.backups.isDue() || !self.root.settings.last_daily_on;

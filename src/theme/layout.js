@@ -5,7 +5,7 @@ import {MARGIN} from './tokens';
 export default StyleSheet.create({
   fill: {flex: 1},
   rigid: {flexShrink: 0},
-  shrink: {flexShrink: 1},
+  shrink: {flexShrink: 1, minWidth: 0},
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},
   tightRow: {flexDirection: 'row', alignItems: 'center', gap: 4},
   wrap: {

@@ -1,4 +1,4 @@
-/** Remembers a function's result for each object, for as long as that object lives. */
+/** Remembers a function's result for as long as its first argument lives. No other may vary. */
 export function memoised(compute) {
   const results = new WeakMap();
   return (object, ...constants) => {

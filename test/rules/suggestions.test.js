@@ -47,3 +47,12 @@ test('any jumble of words gives only values that their fields can hold', () => {
     {numRuns: 1000},
   );
 });
+
+test('an address that is labelled as a text fills no link too', () => {
+  const fields = Object.entries({Shop: 'text', Site: 'link'}).map(
+    ([name, type]) => ({id: name, name, type}),
+  );
+  expect(
+    suggest('Lamp Shop: Amazon.de', {fields, now: 0, locale}).values,
+  ).toEqual({Shop: {data: 'Amazon.de', currency: null}});
+});

@@ -338,3 +338,17 @@ test('an address pasted over a selection links the words, and keeps them', async
   await expect(app.editor.getByRole('link')).toHaveCount(2);
   await expectStored(app, 'Front door 4821\nBack door 9917');
 });
+
+test('a typed address is a link before a comma, and at the very end', async ({
+  app,
+}) => {
+  await app.tap(/^Inbox/, 'New note');
+  await app.type('Title', 'Sites');
+  await app.editor.click();
+  await app.keyboard.type('example.com/a, then example.org/end');
+  await app.tap('Back', /^Sites/);
+  await expect(app.editor.getByRole('link')).toHaveText([
+    'example.com/a',
+    'example.org/end',
+  ]);
+});

@@ -26,6 +26,17 @@ test('a swipe deletes a note, and Undo brings it back', async ({app}) => {
   await expect(app.button(/^Persuasion/)).toBeInViewport({ratio: 1});
 });
 
+test('sliding away from a long press deletes nothing', async ({app, page}) => {
+  await app.tap(/^Books/);
+  await app.button(/^Persuasion/).hover();
+  await page.mouse.down();
+  await expect(page.getByRole('menu')).toBeVisible();
+  await page.mouse.move(10, 400, {steps: 10});
+  await page.mouse.up();
+  await app.pick('Duplicate');
+  await expect(app.box('Title')).toHaveValue('Persuasion');
+});
+
 test('a long press offers to pin, move, select and delete', async ({app}) => {
   async function choose(note, item) {
     await longPress(app.button(note));

@@ -153,6 +153,16 @@ test('the first edit leaves the original in History, and Undo then keeps the not
   expect(await notesOn()).toMatchObject([{deleted_at: expect.any(Number)}]);
 });
 
+test('the time of day in a date column is retained', async () => {
+  await importFiles(phone, {
+    'a.csv': 'Title,Due\nA,2027-01-05 14:30\nB,2027-01-06 00:00:00',
+  });
+  expect(await table()).toEqual([
+    'A | Due time: 14:30 (retained) | Due: 2027-01-05',
+    'B | Due: 2027-01-06',
+  ]);
+});
+
 test('Cancel adds nothing', async () => {
   phone.intercept = (name, args, call) =>
     (/INTO notes/.test(args[0]) && phone.store.jobs.cancel()) || call();

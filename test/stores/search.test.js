@@ -219,7 +219,7 @@ test('after random use, and as FTS5 comes and goes, results equal a plain readin
           await take(phone, step);
         }
         await compare();
-        await phone.store.library.indexBacklog();
+        await phone.store.library.updateSearchIndex();
         await compare();
         await restoreFile(phone, await savedCopy(phone));
         await compare();
@@ -246,7 +246,7 @@ test('typing a query letter by letter finds the same, whatever is still in the b
         const folder = await makeFolder(own, 'Zoo');
         for (const [title, text, isIndexed] of notes) {
           await writeNote(own, folder, {title: `x ${title}`, text});
-          await (isIndexed && own.store.library.indexBacklog());
+          await (isIndexed && own.store.library.updateSearchIndex());
         }
         const typing = await search(own, {});
         let typed = '';
@@ -276,7 +276,7 @@ test('a part of very many words, or of a very long one, is still found', async (
   for (const [title, text] of Object.entries(texts)) {
     await writeNote(phone, undefined, {title, text});
   }
-  await phone.store.library.indexBacklog();
+  await phone.store.library.updateSearchIndex();
   await phone.store.trash.mergeSearchIndex();
   const found = async query => labelsOf(await search(phone, {query}));
   expect(await found('xyz')).toEqual(['One', 'Many']);
@@ -286,7 +286,7 @@ test('a part of very many words, or of a very long one, is still found', async (
 test('what was just saved is found, even once the disk is full', async () => {
   const phone = await launchedPhone();
   const id = await writeNote(phone, undefined, {title: 'A', text: 'before'});
-  await phone.store.library.indexBacklog();
+  await phone.store.library.updateSearchIndex();
   const model = await search(phone, {query: 'after'});
   await editNote(phone, id, {text: 'afterwards'});
   failCalls(phone, /COMMIT/, 'database or disk is full');
@@ -294,4 +294,55 @@ test('what was just saved is found, even once the disk is full', async () => {
   expect(labelsOf(model)).toEqual(['A']);
   await model.setQuery('before');
   expect(labelsOf(model)).toEqual([]);
+});
+
+test('a damaged note stops no search and no change', async () => {
+  const phone = await launchedPhone();
+  const folder = await makeFolder(phone, 'Log', {On: 'date'});
+  const id = await writeNote(phone, folder, {values: {On: '2024-12-05'}});
+  await writeNote(phone, folder, {title: 'Sound'});
+  phone.sqlite.query("UPDATE field_values SET value_date = '2024-13-05'");
+  await editNote(phone, id, {title: 'Bad'});
+  expect(labelsOf(await search(phone, {query: 'sound'}))).toEqual(['Sound']);
+  expect(await phone.store.trash.deleteNotes([id])).toBe(true);
+});
+
+test('a list is found by a recipe that it copies from', async () => {
+  const phone = await launchedPhone();
+  const recipe = await writeNote(phone, undefined, {
+    title: 'Cake',
+    items: ['2 eggs'],
+  });
+  const list = await writeNote(phone, undefined, {
+    title: 'Shop',
+    items: ['soap'],
+  });
+  await editNote(phone, list, note =>
+    note.linkRecipes(note.checklists[0].id, [recipe]),
+  );
+  await editNote(phone, recipe, {title: 'Gateau'});
+  expect(labelsOf(await search(phone, {query: 'gateau'}))).toEqual([
+    'Gateau',
+    'Shop',
+  ]);
+});
+
+test('a list that is called by its link is found by its own name, and by the link’s new one', async () => {
+  const phone = await launchedPhone();
+  const recipe = await writeNote(phone, undefined, {title: 'Pancakes'});
+  const list = phone.store.notes.create();
+  list.addChecklist();
+  await list.linkNote(list.checklists[0].id, recipe);
+  await phone.store.notes.close(list);
+  await editNote(phone, recipe, {title: 'Waffles'});
+  const {rows, words} = await search(phone, {query: 'waffles'});
+  expect(
+    rows.map(it => [it.label, describeMatch(it, words, 'en').place]),
+  ).toEqual([
+    ['Waffles', null],
+    ['Pancakes', 'Checklist'],
+  ]);
+  expect(labelsOf(await search(phone, {query: 'pancakes'}))).toEqual([
+    'Pancakes',
+  ]);
 });

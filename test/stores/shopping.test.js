@@ -153,7 +153,7 @@ describe('a list', () => {
   test('is found by the new name of a note made from its item', async () => {
     await list.turnIntoNote(lineAt(1));
     await list.save();
-    await phone.store.library.indexBacklog();
+    await phone.store.library.updateSearchIndex();
     await editNote(phone, list.checklists[0].lines[1].linked_note_id, {
       title: 'Maldon',
     });

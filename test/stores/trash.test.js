@@ -177,7 +177,7 @@ test('a restored folder is the default again, unless another was chosen', async 
 test('the words of a note deleted for good leave the search index, even if the app stops just after', async () => {
   const id = await writeNote(phone, books, {title: 'Zyxqj', text: 'a zyxqj'});
   await writeNote(phone, books, {text: 'a keeper'});
-  await phone.store.library.indexBacklog();
+  await phone.store.library.updateSearchIndex();
   await trash.deleteNotes([id]);
   await trash.purge({id});
   await phone.launch();

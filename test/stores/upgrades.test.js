@@ -6,7 +6,7 @@ import {FORMAT_VERSION, UPGRADES} from '../../src/rules/upgrades';
 import {unique} from '../../src/utils/lists';
 import {createPhone, launchedPhone} from '../support/phone';
 import {recordsOf} from '../support/reference_search';
-import {everything, restoreFile} from '../support/use';
+import {everything, labelsOf, restoreFile, search} from '../support/use';
 
 const released = name => fs.readFileSync(`test/released/1/${name}`);
 
@@ -101,3 +101,10 @@ describe('an upgrade of content reaches versions', () => {
 
 test('the schema and the backup format have one number', () =>
   expect(MIGRATIONS).toHaveLength(FORMAT_VERSION));
+
+test('a library that was indexed with FTS5 is upgraded without it', async () => {
+  const phone = firstReleasePhone();
+  phone.sqlite.has_fts5 = false;
+  await phone.launch();
+  expect(labelsOf(await search(phone, {query: 'asa oil'}))).toEqual(['Anvil']);
+});

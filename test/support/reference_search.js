@@ -30,6 +30,14 @@ export function referenceSearch(
         plainText(note.body),
         ...note.tags.map(it => `#${it}`),
         ...note.checklists.map(block => block.title),
+        ...note.checklists
+          .flatMap(block => block.sources)
+          .map(({note_id, title}) => {
+            const recipe = recordsOf(records, 'note').find(
+              it => it.id === note_id,
+            );
+            return recipe ? labelOf(recipe) : title;
+          }),
         ...linesOf(note).map(line => line.text),
         ...note.values.flatMap(it => [
           showValue(it, 'en'),

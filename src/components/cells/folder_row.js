@@ -1,11 +1,11 @@
-import {computed} from 'mobx';
 import {observer} from 'mobx-react';
-import {Fragment, useMemo} from 'react';
+import {Fragment} from 'react';
 import {View} from 'react-native';
 import {counted, thousands} from '../../rules/words';
 import {themed} from '../../theme/theme';
 import {MARGIN} from '../../theme/tokens';
 import {useStore} from '../app_context';
+import useComputed from '../hooks/use_computed';
 import useScreens from '../hooks/use_screens';
 import {Row} from '../parts/group';
 import Tile from '../parts/tile';
@@ -15,10 +15,7 @@ export default observer(function FolderRow({id, isLifted, ...props}) {
   const styles = useStyles();
   const {folders, overview} = useStore();
   const screens = useScreens();
-  const folder = useMemo(
-    () => computed(() => folders.get(id)),
-    [folders, id],
-  ).get();
+  const folder = useComputed(() => folders.get(id));
   if (!folder) {
     return null;
   }

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Animated, Dimensions, Platform, View} from 'react-native';
 import {PanGestureHandler, State} from 'react-native-gesture-handler';
 import {themed} from '../../theme/theme';
@@ -6,6 +6,7 @@ import {CORNER} from '../../theme/tokens';
 import Icon from '../parts/icon';
 
 const FAR_ENOUGH = 96;
+const LONG_PRESS_MS = 400;
 // A swipe to the right stays the system's way back.
 const LEFTWARDS = -10;
 const useNativeDriver = Platform.OS !== 'web';
@@ -44,16 +45,25 @@ export default function SwipeToDelete({
   children,
 }) {
   const styles = useStyles();
+  const touch = useRef({});
   const [motion] = useState(createMotion);
   const [pulledId, setPulledId] = useState(null);
   const isPulled = pulledId === id;
   useEffect(() => (isPulled ? motion.reset : undefined), [isPulled, motion]);
 
   async function onStateChange({nativeEvent: {state, oldState, translationX}}) {
-    if (state === State.ACTIVE) {
-      setPulledId(id);
+    if (state === State.BEGAN) {
+      touch.current = {id, at: Date.now()};
+    } else if (state === State.ACTIVE) {
+      // A finger that rested first has opened the card's menu.
+      touch.current.is_swipe = Date.now() - touch.current.at < LONG_PRESS_MS;
+      setPulledId(touch.current.is_swipe ? id : null);
     } else if (oldState === State.ACTIVE) {
-      await (state === State.END && translationX < -FAR_ENOUGH
+      const {is_swipe, id: touchedId} = touch.current;
+      await (is_swipe &&
+      touchedId === id &&
+      state === State.END &&
+      translationX < -FAR_ENOUGH
         ? Promise.all([
             motion.slideTo(-Dimensions.get('window').width),
             onDelete(),

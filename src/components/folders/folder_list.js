@@ -2,11 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {FLOATING_CLEARANCE, MARGIN} from '../../theme/tokens';
+import {idsOf} from '../../utils/lists';
 import {useStore} from '../app_context';
 import useBackupActions from '../backups/use_backup_actions';
 import FolderRow from '../cells/folder_row';
 import RecentNotes from '../home/recent_notes';
 import UpcomingCard from '../home/upcoming_card';
+import useComputed from '../hooks/use_computed';
 import useImport from '../import/use_import';
 import Button, {TextButton} from '../parts/button';
 import EmptyState from '../parts/empty_state';
@@ -19,7 +21,10 @@ export default observer(function FolderList() {
   const {restore} = useBackupActions();
   const importing = useImport();
 
-  if (!folders.order) {
+  // A change to one folder draws only its own row again.
+  const ids = useComputed(() => idsOf(folders.all));
+
+  if (ids.length === 0) {
     return (
       <EmptyState
         icon="folders"
@@ -43,7 +48,7 @@ export default observer(function FolderList() {
   }
   return (
     <ReorderableList
-      items={folders.order.split(',').map(id => ({id}))}
+      items={ids.map(id => ({id}))}
       onMove={folders.reorder}
       ListHeaderComponent={
         <View style={styles.label}>

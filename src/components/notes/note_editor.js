@@ -1,11 +1,12 @@
-import {computed, observable} from 'mobx';
+import {observable} from 'mobx';
 import {observer} from 'mobx-react';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../theme/theme';
 import {TOUCH} from '../../theme/tokens';
 import Checklists from '../checklists/checklists';
 import NoteHeader from '../header/note_header';
+import useComputed from '../hooks/use_computed';
 import NoteToolbar from '../keyboard/note_toolbar';
 import Deferred from '../parts/deferred';
 import ScrollArea from '../parts/scroll_area';
@@ -23,10 +24,7 @@ const TITLE_HIDDEN_AT = 56;
 
 const ScrollingHeader = observer(({note, scroll}) => {
   const {colors} = useTheme();
-  const isScrolled = useMemo(
-    () => computed(() => scroll.get() > TITLE_HIDDEN_AT),
-    [scroll],
-  ).get();
+  const isScrolled = useComputed(() => scroll.get() > TITLE_HIDDEN_AT);
   return (
     <>
       <NoteHeader note={note} isScrolled={isScrolled} />

@@ -8,7 +8,7 @@ import Icon from './icon';
 import Txt from './txt';
 
 // With less room than this, as in large text, the action moves below.
-const MESSAGE_WIDTH = 96;
+const MESSAGE_WIDTH = 104;
 
 /** A lasting notice within a screen, with the one thing to do about it. */
 export default function Banner({

@@ -17,5 +17,5 @@ export default function Deferred({
   }, []);
   return isDue
     ? children
-    : (meanwhile ?? (height && <View style={{height}} />));
+    : (meanwhile ?? (height > 0 && <View style={{height}} />));
 }

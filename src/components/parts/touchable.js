@@ -34,6 +34,7 @@ export default function Touchable({
       role={role}
       aria-label={label}
       onPress={press}
+      // A browser would wait, and a phone does not.
       delayPressIn={0}
       style={({pressed}) => [
         style,

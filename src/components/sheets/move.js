@@ -60,6 +60,8 @@ export default observer(function MoveSheet({
         subtitle="Writing, checklists, reminders and attachments move as they are. Retained values stay on the note."
         onBack={back}
         isTall={noteIds.length > 2}
+        // The sheet rises again here, and a double tap would miss it.
+        closeOnTouchBackdrop={false}
         footer={
           <Button
             title="Confirm"

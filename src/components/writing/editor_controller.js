@@ -1,6 +1,10 @@
 import {observable, runInAction} from 'mobx';
 import {Keyboard, Platform} from 'react-native';
-import {plainText, replaceBlocks} from '../../rules/writing/document';
+import {
+  plainText,
+  replaceBlocks,
+  withAddressesLinked,
+} from '../../rules/writing/document';
 import {rebaseBlocks, rebaseTyping} from '../../rules/writing/edits';
 import {imageBlocks} from '../../rules/writing/images';
 import {isSame} from '../../utils/compare';
@@ -57,7 +61,13 @@ export default function createEditorController(note, startsFocused) {
 
   function onChanged({revision, start, end, blocks, is_step}) {
     const before = copies.get(revision);
-    const after = replaceBlocks(before, start, end, blocks);
+    // The editor links an address only when a space comes straight after it.
+    const after = replaceBlocks(
+      before,
+      start,
+      end,
+      is_step ? blocks : blocks.map(withAddressesLinked),
+    );
     copies.set(revision, after);
     if (revision === note.writing_revision) {
       is_step

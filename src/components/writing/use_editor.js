@@ -2,7 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {reaction} from 'mobx';
 import {useEffect, useState} from 'react';
 import {isSame} from '../../utils/compare';
+import {wait} from '../../utils/tasks';
 import createEditorController from './editor_controller';
+
+const SAVE_PATIENCE_MS = 100;
 
 export default function useEditor(note, startsFocused) {
   const [editor] = useState(() => createEditorController(note, startsFocused));
@@ -39,9 +42,13 @@ export default function useEditor(note, startsFocused) {
         ) {
           event.preventDefault();
           await editor.flush();
+          // So that the list behind already shows the edit.
+          await Promise.race([note.save(), wait(SAVE_PATIENCE_MS)]);
           if (navigation.isFocused()) {
             navigation.dispatch(action);
           }
+        } else {
+          note.save();
         }
       }),
     [navigation, note, editor],

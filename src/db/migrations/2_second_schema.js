@@ -4,6 +4,24 @@ const COUNT_REMINDER_CHANGE =
   'BEGIN UPDATE settings SET reminder_change_count = reminder_change_count + 1; END';
 
 export default [
+  // Folded text is brought up to date apart from its note: see search_index.js.
+  ...['search_titles', 'search_texts'].flatMap(table => [
+    `DROP TABLE ${table}`,
+    `CREATE TABLE ${table} (seq INTEGER PRIMARY KEY, folded_text TEXT NOT NULL) STRICT`,
+  ]),
+  'CREATE TABLE search_stale (seq INTEGER PRIMARY KEY) STRICT',
+  ...Object.entries({
+    added: ['INSERT', '(new.seq)'],
+    moved: ['UPDATE OF seq', '(old.seq), (new.seq)'],
+    removed: ['DELETE', '(old.seq)'],
+  }).map(
+    ([
+      name,
+      [event, seqs],
+    ]) => `CREATE TRIGGER search_note_${name} AFTER ${event} ON search_notes
+      BEGIN INSERT INTO search_stale VALUES ${seqs} ON CONFLICT DO NOTHING; END`,
+  ),
+
   ...[
     'trashed_default_id TEXT REFERENCES folders ON DELETE SET NULL',
     'blank_note_id TEXT',
@@ -58,23 +76,6 @@ export default [
   'ALTER TABLE note_bodies DROP plain_text',
   'DROP INDEX notes_by_label',
   'CREATE INDEX notes_by_label ON notes (folder_id, deleted_at, pinned, label_key)',
-  // Folded text is brought up to date apart from its note: see search_index.js.
-  ...['search_titles', 'search_texts'].flatMap(table => [
-    `DROP TABLE ${table}`,
-    `CREATE TABLE ${table} (seq INTEGER PRIMARY KEY, folded_text TEXT NOT NULL) STRICT`,
-  ]),
-  'CREATE TABLE search_stale (seq INTEGER PRIMARY KEY) STRICT',
-  ...Object.entries({
-    added: ['INSERT', '(new.seq)'],
-    moved: ['UPDATE OF seq', '(old.seq), (new.seq)'],
-    removed: ['DELETE', '(old.seq)'],
-  }).map(
-    ([
-      name,
-      [event, seqs],
-    ]) => `CREATE TRIGGER search_note_${name} AFTER ${event} ON search_notes
-      BEGIN INSERT INTO search_stale VALUES ${seqs} ON CONFLICT DO NOTHING; END`,
-  ),
   // Counts the notes deleted for good whose words FTS5 may still hold.
   'ALTER TABLE settings ADD purged_count INTEGER NOT NULL DEFAULT 0',
   `CREATE TRIGGER count_purged_note AFTER DELETE ON notes WHEN old.deleted_at IS NOT NULL

@@ -77,6 +77,10 @@ export function readDate(text, order) {
   return date.length === 10 && !Number.isNaN(moment) ? {date, moment} : null;
 }
 
+/** What a date field cannot hold of a cell. Midnight is only how some apps write a day. */
+export const timeOfDayIn = text =>
+  text.match(/\d\d?:\d\d.*/)?.[0].replace(/^0?0:00(?!:\d?[1-9]).*/, '') ?? '';
+
 /** The decimal mark that a number proves, 'either' for "1.000", and otherwise null. */
 export function decimalMarkOf(text) {
   const [, whole, mark, fraction] =

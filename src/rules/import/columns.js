@@ -14,6 +14,7 @@ import {
   isKeptAsText,
   plainCell,
   readCell,
+  timeOfDayIn,
 } from './cells';
 
 export const NOTE_ROLES = {
@@ -266,7 +267,7 @@ export function inferColumns(
       samples: tidy(texts.slice(0, 3).join(', ')),
       distinct: texts.length,
       has_own_currency: !!currencyNamedIn(column.name, locale),
-      has_times: texts.some(it => /\d:\d\d/.test(it)),
+      has_times: texts.some(timeOfDayIn),
       is_id:
         /(\b|_)id$/i.test(column.name) ||
         texts.every(it => /^[a-z]+_?\d{4}\w*$/i.test(it)),

@@ -17,7 +17,7 @@ import {
   tidy,
 } from '../text';
 import {appendText, writingLength} from '../writing/document';
-import {plainCell, readCell, readDate} from './cells';
+import {plainCell, readCell, readDate, timeOfDayIn} from './cells';
 import {ownColumns} from './columns';
 
 const LONGEST_NAME = limitOf('name') - 5;
@@ -163,6 +163,9 @@ export function createNoteMaker(folderId, columns, {now, locale}) {
         keep(name, role === 'currency' ? tidy(`${text} ${code}`) : text);
       } else if (content) {
         add(field, content);
+        if (role === 'date') {
+          keep(`${name} time`, timeOfDayIn(text));
+        }
       }
     }
 

@@ -30,6 +30,19 @@ function linkedRuns(text) {
 export const paragraph = text =>
   text ? {type: 'paragraph', content: linkedRuns(text)} : {type: 'paragraph'};
 
+/** The same for any node. Text that is a link already is left alone. */
+export function withAddressesLinked(node) {
+  const linked = child =>
+    child.text && !child.marks?.some(mark => mark.type === 'link')
+      ? linkedRuns(child.text).map(run =>
+          child.marks
+            ? {...run, marks: [...(run.marks ?? []), ...child.marks]}
+            : run,
+        )
+      : withAddressesLinked(child);
+  return node.content ? {...node, content: node.content.flatMap(linked)} : node;
+}
+
 export const documentFromText = text => ({
   type: 'doc',
   content: splitLines(text).map(paragraph),

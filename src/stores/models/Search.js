@@ -67,7 +67,7 @@ export default Pages.named('Search')
     },
   }))
   .actions(self => {
-    // The next keystroke mostly finds the same notes, so it starts from the `last`.
+    // The next keystroke mostly finds the same notes, so it builds on this one.
     let memory = {};
     return {
       readPage: flow(function* (sql, cursor, limit) {
@@ -76,8 +76,9 @@ export default Pages.named('Search')
         if (words.length === 0 && !self.has_filters && !self.lists_all) {
           return {rows: [], cursor: null, words, is_answered: false};
         }
-        if (memory.as_of !== as_of) {
-          memory = {as_of, notes: new Map()};
+        const all_folders = self.root.folders.all;
+        if (memory.as_of !== as_of || memory.all_folders !== all_folders) {
+          memory = {as_of, all_folders, notes: new Map()};
         }
         const {last, notes} = memory;
         const filters = pick(self, FILTERS);
@@ -90,7 +91,7 @@ export default Pages.named('Search')
           has_fts,
           memory,
           earlier: isLonger && last.narrowed,
-          all_folders: self.root.folders.all,
+          all_folders,
         };
         const {ids, narrowed, are_all_by_title, ...page} = yield readSearchPage(
           sql,
