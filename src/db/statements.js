@@ -1,6 +1,6 @@
 // Statements are written as tagged templates. Whatever is interpolated becomes
 // a bound parameter, unless it is itself a clause.
-import {chunk} from '../utils/lists';
+import {chunk, pick} from '../utils/lists';
 import {decodeRows, encode} from './columns';
 
 const MAX_PARAMETERS = 4000;
@@ -95,6 +95,11 @@ export async function updateRows(sql, table, rows, fixed) {
   const columns = Object.keys(rows[0] ?? {}).filter(
     it => it !== 'id' && !fixed.includes(it),
   );
+  // A join is slow to set up, and most saves are of one row.
+  if (rows.length === 1) {
+    await sql`UPDATE ${raw(table)} SET ${assignments(pick(rows[0], columns))} WHERE id = ${rows[0].id}`;
+    return;
+  }
   const changes = columns.map((column, at) => `${column} = column${at + 2}`);
   for (const values of valuesOf(rows, ['id', ...columns])) {
     await sql`UPDATE ${raw(`${table} SET ${changes}`)} FROM (${values}) WHERE id = column1`;

@@ -158,7 +158,7 @@ export default observer(function GroupPreview({group, isAlone}) {
             group.empty_columns > 0 &&
               `${counted(group.empty_columns, 'empty column')} ${group.empty_columns > 1 ? 'are' : 'is'} left out.`,
             timed.length > 0 &&
-              `Only the day is kept of ${quotedList(timed)}, not the time.`,
+              `Times of day in ${quotedList(timed)} go under Retained fields.`,
           ]
             .filter(Boolean)
             .join(' ')}
