@@ -19,7 +19,9 @@ const DETAILS = raw(
 );
 
 /** Most results never show their writing, so it is decoded on demand. */
-const writingOf = memoised(row => plainText(decodeJson('body', row.writing)));
+const writingOf = memoised(row =>
+  decodeJson('body', row.writing).content.map(plainText).join('\n'),
+);
 
 /** A note that was found by its title shows no more than this. */
 export const readTitleMatches = (sql, ids) =>
