@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {IconButton} from '../parts/button';
 
-export default function BackButton({label = 'Back', icon = 'back'}) {
+// The stack draws every screen's header again whenever one is pushed.
+const BackButton = memo(function BackButton({label = 'Back', icon = 'back'}) {
   const navigation = useNavigation();
   return (
     <IconButton
@@ -11,6 +13,8 @@ export default function BackButton({label = 'Back', icon = 'back'}) {
       onPress={() => navigation.goBack()}
     />
   );
-}
+});
+
+export default BackButton;
 
 export const CloseButton = () => <BackButton label="Close" icon="close" />;
