@@ -43,9 +43,12 @@ export async function drag(locator, target) {
 export async function swipeLeft(locator, points) {
   await locator.hover();
   const from = await middleOf(locator);
-  await locator.page().mouse.down();
-  await slide(locator.page(), from, {x: from.x - points, y: from.y});
-  await locator.page().mouse.up();
+  const {mouse} = locator.page();
+  const begun = {x: from.x - 20, y: from.y};
+  // Sent together, so that a busy machine does not make it a long press.
+  await Promise.all([mouse.down(), mouse.move(begun.x, begun.y)]);
+  await slide(locator.page(), begun, {x: from.x - points, y: from.y});
+  await mouse.up();
 }
 
 /** Turns the wheel until `locator` is on screen. */
