@@ -29,7 +29,12 @@ function startWorker() {
 
 function sqliteService(remote) {
   let failures = 0;
+  let isErased = false;
   const executorFor = id => async (sql, params) => {
+    // Erasing an install stops its app, which here runs on until the page reloads.
+    if (isErased) {
+      return new Promise(() => {});
+    }
     if (sql === 'COMMIT' && failures > 0) {
       failures -= 1;
       throw new Error('database or disk is full');
@@ -46,7 +51,10 @@ function sqliteService(remote) {
     copyTo: remote.copyTo,
     setAside: remote.setAside,
     putBack: remote.putBack,
-    erase: remote.erase,
+    erase() {
+      isErased = true;
+      return remote.erase();
+    },
     damage: remote.damage,
     failWrites: count => (failures = count),
   };
