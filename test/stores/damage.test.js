@@ -1,3 +1,4 @@
+import {findDamagedNotes} from '../../src/db/damage';
 import {DAY} from '../../src/rules/dates';
 import {DAMAGED_DATABASE} from '../../src/rules/refusal';
 import {flipBitInFile, flipBitInJson, rotSnapshot} from '../support/damage';
@@ -49,10 +50,13 @@ describe.each([
       expect(await everything(phone)).toEqual(original);
       expect(await undo(phone)).toBe(true);
       flipBitInJson(phone, table, column, id, at);
+      const damaged = await phone.store.library.read(findDamagedNotes);
       expect(await phone.store.archives.backUpNow()).toBe(true);
       await phone.store.versions.list(id);
       // Some flips leave valid JSON, and so nothing to log.
-      phone.errors = phone.errors.filter(it => !it.startsWith('Backing up'));
+      if (damaged.length > 0) {
+        phone.expectErrors(/^Backing up: SchemaError/);
+      }
     },
   );
 

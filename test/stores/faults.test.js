@@ -105,8 +105,8 @@ const OPERATIONS = {
 
 // Fewer calls than these would mean that the sweep no longer sees the operation.
 const FEWEST_CALLS = {
-  Save: 20,
-  Attach: 20,
+  Save: 25,
+  Attach: 22,
   Backup: 40,
   'Daily backup': 40,
   'Backup folder': 80,
