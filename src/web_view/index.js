@@ -238,10 +238,11 @@ window.sheaf = {
   },
 
   setLink(href) {
-    const {empty, $from} = editor.state.selection;
+    const {empty, $from, from, to} = editor.state.selection;
     const chain = editor.chain().focus().setMeta('uiEvent', 'format');
+    // With the whole link left selected, the next keystroke would replace its words.
     if (!href) {
-      chain.extendMarkRange('link').unsetLink();
+      chain.extendMarkRange('link').unsetLink().setTextSelection({from, to});
     } else if (empty && !editor.isActive('link')) {
       const gap = /\S$/.test($from.nodeBefore?.text ?? '')
         ? [{type: 'text', text: ' '}]
@@ -251,7 +252,10 @@ window.sheaf = {
         {type: 'text', text: href, marks: [{type: 'link', attrs: {href}}]},
       ]);
     } else {
-      chain.extendMarkRange('link').setLink({href});
+      chain
+        .extendMarkRange('link')
+        .setLink({href})
+        .setTextSelection({from, to});
     }
     chain.run();
   },
