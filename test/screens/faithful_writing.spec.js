@@ -352,3 +352,22 @@ test('a typed address is a link before a comma, and at the very end', async ({
     'example.org/end',
   ]);
 });
+
+test('a link that was taken off an address stays off as the typing goes on', async ({
+  app,
+}) => {
+  await app.tap('Quick note');
+  await app.keyboard.type('Sites example.com/a');
+  await app.tap('Done', /^Inbox,/, /^Sites/);
+  await app.editor.click();
+  await app.keyboard.press('End');
+  await app.keyboard.press('ArrowLeft');
+  await app.tap(/^(Add|Edit) link/);
+  await app.answer('Remove link');
+  await expect(app.editor.getByRole('link')).toBeHidden();
+  await expect(app.editor).toBeFocused();
+  await app.keyboard.type('b');
+  await app.tap('Back', /^Sites/);
+  await expect(app.editor).toHaveText(/example\.com\/(ab|ba)$/);
+  await expect(app.editor.getByRole('link')).toBeHidden();
+});

@@ -1,9 +1,9 @@
 import {observable, runInAction} from 'mobx';
 import {Keyboard, Platform} from 'react-native';
 import {
+  linkTypedAddresses,
   plainText,
   replaceBlocks,
-  withAddressesLinked,
 } from '../../rules/writing/document';
 import {rebaseBlocks, rebaseTyping} from '../../rules/writing/edits';
 import {imageBlocks} from '../../rules/writing/images';
@@ -66,7 +66,9 @@ export default function createEditorController(note, startsFocused) {
       before,
       start,
       end,
-      is_step ? blocks : blocks.map(withAddressesLinked),
+      is_step
+        ? blocks
+        : linkTypedAddresses(blocks, before.content.slice(start, end)),
     );
     copies.set(revision, after);
     if (revision === note.writing_revision) {

@@ -30,18 +30,28 @@ function linkedRuns(text) {
 export const paragraph = text =>
   text ? {type: 'paragraph', content: linkedRuns(text)} : {type: 'paragraph'};
 
-/** The same for any node. Text that is a link already is left alone. */
-export function withAddressesLinked(node) {
-  const linked = child =>
-    child.text && !child.marks?.some(mark => mark.type === 'link')
-      ? linkedRuns(child.text).map(run =>
-          child.marks
-            ? {...run, marks: [...(run.marks ?? []), ...child.marks]}
-            : run,
-        )
-      : withAddressesLinked(child);
-  return node.content ? {...node, content: node.content.flatMap(linked)} : node;
+const isUnlinkedText = node =>
+  !!node.text && !node.marks?.some(mark => mark.type === 'link');
+
+const hasUnlinkedAddress = node =>
+  isUnlinkedText(node)
+    ? addressesIn(node.text).length > 0
+    : !!node.content?.some(hasUnlinkedAddress);
+
+function withAddressesLinked(node) {
+  if (isUnlinkedText(node)) {
+    return linkedRuns(node.text).map(run =>
+      node.marks ? {...run, marks: [...(run.marks ?? []), ...node.marks]} : run,
+    );
+  }
+  return node.content
+    ? {...node, content: node.content.flatMap(withAddressesLinked)}
+    : node;
 }
+
+/** Links the addresses in typed blocks, unless a link was taken off one in those `replaced`. */
+export const linkTypedAddresses = (blocks, replaced) =>
+  replaced.some(hasUnlinkedAddress) ? blocks : blocks.map(withAddressesLinked);
 
 export const documentFromText = text => ({
   type: 'doc',
