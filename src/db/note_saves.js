@@ -3,10 +3,12 @@ import {CONTENT_PARTS} from '../rules/schemas/note';
 import {isSame} from '../utils/compare';
 import {pick} from '../utils/lists';
 import {adoptInbox, ensureDefaultFolder, isLiveFolder} from './folders';
+import {markHandled} from './handled_links';
 import {targetsLeadingTo} from './note_links';
 import {readNote} from './note_reads';
 import {checkNotes, insertCheckedNotes, updateNotes} from './notes';
-import {markLinksTo, markNewest, markStale} from './search_index';
+import {markLinksTo, markNewest, markStale, moveToNewest} from './search_index';
+import {updateSettings} from './settings';
 import {trashNotes} from './trash';
 import {placeAndStoreFields} from './values';
 import {listVersions, takeVersions, takeVersionsBefore} from './versions';
@@ -25,17 +27,24 @@ async function withCurrentFolder(sql, note, now) {
 }
 
 /**
- * Saves the named parts of an open note. Without `is_edit`, as for a pin, neither
- * its date nor its history changes. `known` is the stored note, if that need not be
- * read. Gives the `note` as stored, the `sitting` to be
- * handed back at the next save, and whether it `keeps_folders` as they were.
+ * Saves the named `parts` of an open note. Gives the `note` as stored, the `sitting`
+ * to hand back at the next save, and whether it `keeps_folders` as they were.
+ *
+ * - Without `is_edit`, as for a pin, neither its date nor its history changes.
+ * - `known` is the stored note, if that need not be read.
+ * - `is_blank` and `was_blank` are for a new note that was emptied again.
+ * - `link_ids` are the incoming links that made the change.
  */
 export async function saveNote(
   sql,
   note,
-  {parts, is_edit, sitting, known},
+  {parts, is_edit, sitting, known, is_blank, was_blank, link_ids},
   now,
 ) {
+  if (is_blank || was_blank) {
+    await updateSettings(sql, {blank_note_id: is_blank ? note.id : null});
+  }
+  await markHandled(sql, link_ids, now);
   const stored = known ?? (await readNote(sql, note.id));
   if (!stored) {
     const live = {...note, deleted_at: null, trashed_with_folder: false};
@@ -63,13 +72,13 @@ export async function saveNote(
   }
   await updateNotes(sql, [next], [...new Set(changed)], now);
   if (hasNewContent) {
-    await (is_edit ? markNewest : markStale)(sql, [note.id]);
+    await (is_edit ? moveToNewest(sql, note.id) : markStale(sql, [note.id]));
     await markLinksTo(sql, stored, next);
   }
   return {
     note: next,
     sitting,
-    keeps_folders: next.folder_id === stored.folder_id,
+    keeps_folders: [stored, next].every(it => it.folder_id === note.folder_id),
   };
 }
 
@@ -82,6 +91,19 @@ export async function discardNote(sql, id, now) {
     await sql`DELETE FROM notes WHERE id = ${id}`;
   }
 }
+
+/** Deletes a note that was just made, unless it has been changed or linked to since. */
+export async function deleteIfUntouched(sql, made) {
+  const stored = await readNote(sql, made.id);
+  if (stored && isSame(pick(stored, Object.keys(made)), made)) {
+    await sql`DELETE FROM notes WHERE id = ${made.id}
+      AND NOT EXISTS (SELECT 1 FROM note_links WHERE target_id = notes.id)
+      AND NOT EXISTS (SELECT 1 FROM versions WHERE note_id = notes.id)`;
+  }
+}
+
+export const addIfMissing = (sql, note, now) =>
+  saveNote(sql, note, {parts: [], link_ids: []}, now);
 
 /** An earlier note, with its values in today's fields and no link that makes a circle. */
 export async function fittedToLibrary(sql, note) {
@@ -108,7 +130,7 @@ export async function restoreVersion(sql, noteId, content, now) {
     versioned_at: now,
   });
   await updateNotes(sql, [restored], CONTENT_PARTS, now);
-  await markNewest(sql, [noteId]);
+  await moveToNewest(sql, noteId);
   await markLinksTo(sql, stored, restored);
   return pick(stored, CONTENT_PARTS);
 }

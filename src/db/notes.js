@@ -3,6 +3,7 @@ import {checkFitsInBackup} from '../rules/backup_format';
 import {hasBullets} from '../rules/checklists/from_writing';
 import {progressOf} from '../rules/checklists/rows';
 import {linkedNoteIds} from '../rules/checklists/sources';
+import {isBlank} from '../rules/text';
 import {withCleanBody} from '../rules/writing/clean';
 import {fold, naturalKey} from '../rules/folding';
 import {checkLimit} from '../rules/limits';
@@ -17,7 +18,7 @@ import {idsOf, pick} from '../utils/lists';
 import {inBatches} from './batches';
 import {readNotes} from './note_reads';
 import {emptyIndex, indexByDate} from './search_index';
-import {insertRows, oneOf, raw, updateRows} from './statements';
+import {insertRows, oneOf, raw, updateRows, upsertRows} from './statements';
 import {valueRow} from './values';
 
 const inOrder = items =>
@@ -121,29 +122,29 @@ export const addNotes = (
     }),
   );
 
-// Setting a column rewrites its indexes, even if it has not changed.
-const SELDOM_CHANGED = [
-  'folder_id',
-  'pinned',
-  'created_at',
-  'deleted_at',
-  'trashed_with_folder',
-];
+const EDIT_TIMES = ['updated_at', 'versioned_at'];
 
-async function writeParts(sql, notes, parts, now) {
-  await updateRows(
-    sql,
-    'notes',
-    notes.map(noteRow),
-    SELDOM_CHANGED.filter(it => !parts.includes(it)),
-  );
+/** Setting a column rewrites its indexes, even if it has not changed. */
+function columnsUnaffected(notes, parts) {
+  const keepsLabel =
+    !parts.includes('title') && notes.every(it => !isBlank(it.title));
+  return [
+    ...COLUMNS.filter(it => !parts.includes(it) && !EDIT_TIMES.includes(it)),
+    ...(keepsLabel ? ['label', 'label_key'] : []),
+    ...(parts.includes('checklists') ? [] : ['item_count', 'ticked_count']),
+  ];
+}
+
+async function writeParts(sql, notes, parts, {now, unaffected = []} = {}) {
+  await updateRows(sql, 'notes', notes.map(noteRow), unaffected);
   for (const {table, rowsFor} of tablesOf(parts)) {
-    await sql`DELETE FROM ${raw(table)} WHERE note_id IN ${oneOf(idsOf(notes))}`;
-    await insertRows(
-      sql,
-      table,
-      notes.flatMap(note => rowsFor(note, now)),
-    );
+    const rows = notes.flatMap(note => rowsFor(note, now));
+    if (table === 'note_bodies') {
+      await upsertRows(sql, table, rows, 'note_id');
+    } else {
+      await sql`DELETE FROM ${raw(table)} WHERE note_id IN ${oneOf(idsOf(notes))}`;
+      await insertRows(sql, table, rows);
+    }
   }
 }
 
@@ -153,7 +154,10 @@ export function updateNotes(sql, notes, parts, now) {
     checkChanges('note', pick(note, [...COLUMNS, ...parts])),
   );
   notes.forEach(checkFitsInBackup);
-  return writeParts(sql, notes, parts, now);
+  return writeParts(sql, notes, parts, {
+    now,
+    unaffected: columnsUnaffected(notes, parts),
+  });
 }
 
 /** Works out labels, excerpts, sort keys and the search index again. */

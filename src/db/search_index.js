@@ -64,6 +64,10 @@ const markAmong = (sql, ids) =>
 /** These notes keep their place in the order. */
 export const markStale = (sql, ids) => markAmong(sql, oneOf(ids));
 
+export const moveToNewest = (sql, id) => sql`UPDATE search_notes
+  SET seq = (SELECT max(seq) FROM search_notes) + ${raw(SEQUENCE_GAP)} WHERE note_id = ${id}`;
+
+/** As `moveToNewest`, for several notes or for new ones. */
 export const markNewest = (sql, ids) => sql`
   INSERT INTO search_notes (seq, note_id, folder_id)
   SELECT (SELECT coalesce(max(seq), 0) FROM search_notes) + ${raw(SEQUENCE_GAP)} * (key + 1),

@@ -10,11 +10,14 @@ import {
   holdsRemoval,
   isVersionDue,
   longerOf,
+  sampleOf,
 } from '../rules/versions';
 import {newId} from '../utils/ids';
 import {idsOf, pick, unique, without} from '../utils/lists';
 import {BATCH_SIZE, inPages} from './batches';
 import {insertRows, oneOf, raw, upsertRows} from './statements';
+
+const RECENT = VERSIONS_KEPT / 2;
 
 async function insertVersions(sql, versions) {
   await insertRows(sql, 'versions', versions);
@@ -46,7 +49,7 @@ export function addVersions(sql, versions, {are_checked} = {}) {
 }
 
 /** Keeps each of these stored notes as it is now, and gives the new versions. */
-export async function takeVersions(sql, notes, reason, now) {
+export async function takeVersions(sql, notes, reason, now, {has_room} = {}) {
   const versions = notes.filter(hasContent).map(note => ({
     id: newId(),
     note_id: note.id,
@@ -56,17 +59,21 @@ export async function takeVersions(sql, notes, reason, now) {
     content: pick(note, CONTENT_PARTS),
   }));
   await insertVersions(sql, versions);
-  await sql`DELETE FROM versions WHERE note_id IN ${oneOf(idsOf(notes))} AND seq <= (
-    SELECT seq FROM versions v WHERE v.note_id = versions.note_id
-    ORDER BY seq DESC LIMIT 1 OFFSET ${raw(VERSIONS_KEPT)})`;
+  if (!has_room) {
+    await sql`DELETE FROM versions WHERE note_id IN ${oneOf(idsOf(notes))} AND seq <= (
+      SELECT seq FROM versions v WHERE v.note_id = versions.note_id
+      ORDER BY seq DESC LIMIT 1 OFFSET ${raw(VERSIONS_KEPT)})`;
+  }
   return versions;
 }
 
-async function isInHistory(sql, noteId, removal) {
-  for (const {seq} of (await listVersions(sql, noteId)).slice(
-    0,
-    VERSIONS_KEPT / 2,
-  )) {
+/** A note's latest versions, each with whether it `has_sample` of some text. */
+const readRecent = (sql, noteId, sample) => sql`
+  SELECT seq, instr(content, ${JSON.stringify(sample).slice(1, -1)}) AS has_sample
+  FROM versions WHERE note_id = ${noteId} ORDER BY seq DESC LIMIT ${raw(RECENT)}`;
+
+async function isAmong(sql, recent, removal) {
+  for (const {seq} of recent.filter(it => it.has_sample)) {
     const [{content}] = await readVersions(sql, [seq]);
     if (isValid('version', {content}) && holdsRemoval(content, removal)) {
       return true;
@@ -88,14 +95,18 @@ export async function takeVersionsBefore(sql, stored, edited, sitting, now) {
   for (const earlier of unique([longest, stored])) {
     const removal = findRemoval(earlier, edited);
     isLongestKept ||= !!removal;
-    if (removal && !(await isInHistory(sql, stored.id, removal))) {
+    const recent =
+      removal && (await readRecent(sql, stored.id, sampleOf(removal)));
+    if (removal && !(await isAmong(sql, recent, removal))) {
       if (removals.length >= REMOVALS_KEPT_FROM_A_SITTING) {
         // The first holds the note as it was opened.
         const [smallest] = removals.slice(1).sort((a, b) => a.size - b.size);
         await sql`DELETE FROM versions WHERE note_id = ${stored.id} AND id = ${smallest.id}`;
         removals = without(removals, smallest.id);
       }
-      const [{id}] = await takeVersions(sql, [earlier], 'removal', now);
+      const [{id}] = await takeVersions(sql, [earlier], 'removal', now, {
+        has_room: recent.length < RECENT,
+      });
       removals = [...removals, {id, size: removal.size}];
       took_any = true;
     }

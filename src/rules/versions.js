@@ -1,7 +1,7 @@
 import {runsOf} from '../utils/lists';
 import {MINUTE} from './dates';
 import {limitOf} from './limits';
-import {textEdit, tidy} from './text';
+import {cut, textEdit, tidy} from './text';
 import {plainText} from './writing/document';
 
 export const VERSIONS_KEPT = 50;
@@ -9,6 +9,8 @@ export const REMOVALS_KEPT_FROM_A_SITTING = 10;
 const VERSION_INTERVAL = 5 * MINUTE;
 const ALWAYS_GUARDED = 100;
 const NEVER_GUARDED_UNDER = 20;
+const WORDS_SAMPLED = 8;
+const SAMPLE_LENGTH = 10;
 
 const listText = block => block.lines.map(line => line.text).join('\n');
 
@@ -65,6 +67,16 @@ export function findRemoval(earlier, edited) {
   return files.length > 0 || isLarge
     ? {runs, files, size: lengthOf(runs) + files.length * limitOf('short_text')}
     : null;
+}
+
+/** A file name or a part of a word that any version holding the removal has too. */
+export function sampleOf({runs, files}) {
+  // An older version is least likely to have the end of the text.
+  const longest = (runs.at(-1) ?? '')
+    .split(' ')
+    .slice(-WORDS_SAMPLED)
+    .reduce((a, b) => (b.length > a.length ? b : a));
+  return files[0] ?? cut(longest, 0, SAMPLE_LENGTH);
 }
 
 export function holdsRemoval(content, {runs, files}) {

@@ -1,9 +1,9 @@
 import {types} from 'mobx-state-tree';
-import {readFolders} from '../db/folders';
+import {readState} from '../db/library_state';
 import {readNotes} from '../db/note_reads';
 import {openDatabase} from '../db/open';
 import {catchUp, foldStaleTexts, isBehind} from '../db/search_index';
-import {countChange, readSettings} from '../db/settings';
+import {countChange} from '../db/settings';
 import {openLibrary} from '../files/library';
 import {withLibrarySetAside} from '../files/set_aside';
 import {Refusal, UNSAVED_NOTE, causeOf} from '../rules/refusal';
@@ -33,23 +33,12 @@ export default Store.named('Library')
     const {log} = self.services;
     let db = null;
 
-    const readState = flow(function* (
-      sql,
-      openNotes = [],
-      keepsFolders = false,
-    ) {
-      return {
-        folders: keepsFolders ? self.root.folders.all : yield readFolders(sql),
-        settings: yield readSettings(sql),
-        openNotes,
-        records: yield readNotes(sql, idsOf(openNotes)),
-      };
-    });
-
-    function applyState({folders, settings, openNotes, records}) {
-      self.root.folders.applyStored(folders);
+    function applyState({folders, settings, notes}, openNotes = []) {
+      if (folders) {
+        self.root.folders.applyStored(folders);
+      }
       self.root.settings.applyStored(settings);
-      self.root.notes.applyStored(openNotes, records);
+      self.root.notes.applyStored(openNotes, notes);
     }
 
     function commit(job, {scope, irreversible}) {
@@ -59,9 +48,7 @@ export default Store.named('Library')
         const unsaved = scope || irreversible ? [] : idsOf(notes.failing);
         const readUnsaved = () => unsaved.length > 0 && readNotes(sql, unsaved);
         const before = yield readUnsaved();
-        if (scope !== 'phone') {
-          yield countChange(sql, self.now());
-        }
+
         const result = yield job(sql, self.now());
         if (!scope) {
           yield foldStaleTexts(sql);
@@ -69,26 +56,26 @@ export default Store.named('Library')
         if (!isSame(before, yield readUnsaved())) {
           throw new Refusal(UNSAVED_NOTE);
         }
-        return {
-          result,
-          state: yield readState(
-            sql,
-            scope ? [] : notes.stored,
-            scope === 'note' && result.keeps_folders,
-          ),
-        };
+        const settings =
+          scope !== 'phone' && (yield countChange(sql, self.now()));
+        if (scope === 'note' && result.keeps_folders) {
+          return {result, state: {settings}};
+        }
+        const openNotes = scope ? [] : notes.stored;
+        const state = yield readState(sql, idsOf(openNotes));
+        return {result, state, openNotes};
       });
       return locks.take('connection', transaction, db.write);
     }
 
-    function refresh(state, {irreversible}) {
+    function refresh({state, openNotes}, {irreversible}) {
       const {reminders, settings, undo, upkeep} = self.root;
       if (
         state.settings.reminder_change_count !== settings.reminder_change_count
       ) {
         reminders.sync();
       }
-      applyState(state);
+      applyState(state, openNotes);
       self.revision += 1;
       upkeep.indexSoon();
       if (irreversible) {
@@ -185,11 +172,11 @@ export default Store.named('Library')
           yield options.prepare?.(report);
           return yield commit((sql, now) => job(sql, now, report), options);
         });
-        const {result, state} = yield jobs.showProgress(options.title, report =>
+        const committed = yield jobs.showProgress(options.title, report =>
           locks.take('writes', () => write(report)),
         );
-        refresh(state, options);
-        return result;
+        refresh(committed, options);
+        return committed.result;
       }),
 
       /** Saves open notes, then keeps every change waiting during `work`. */
@@ -201,10 +188,10 @@ export default Store.named('Library')
 
       /** Sets a damaged library aside, and fills a new one with `job(sql, now)`. */
       replaceDamaged: flow(function* (job) {
-        let state = null;
+        let committed = null;
         const fill = flow(function* () {
           db = yield openDatabase(self.services);
-          ({state} = yield commit(job, {irreversible: true}));
+          committed = yield commit(job, {irreversible: true});
         });
         self.status = 'unreadable';
         yield close();
@@ -215,7 +202,7 @@ export default Store.named('Library')
         } finally {
           yield self.open();
         }
-        refresh(state, {irreversible: true});
+        refresh(committed, {irreversible: true});
         self.root.reminders.sync();
       }),
     };

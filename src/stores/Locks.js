@@ -1,7 +1,6 @@
 import {getRunningActionContext, isActionContextChildOf} from 'mobx-state-tree';
 import {createTaskQueue} from '../utils/tasks';
 import Store from './Store';
-import {flow} from './flow';
 
 /** Work that holds one of these may take only those after it. */
 const ORDER = ['files', 'writes', 'connection'];
@@ -32,13 +31,11 @@ export default Store.named('Locks').actions(self => {
       return enqueue(given => self.runAsHolder(name, () => work(given)));
     },
 
-    runAsHolder: flow(function* (name, work) {
+    runAsHolder(name, work) {
       holders.set(name, getRunningActionContext());
-      try {
-        return yield work();
-      } finally {
-        holders.delete(name);
-      }
-    }),
+      return new Promise(resolve => resolve(work())).finally(() =>
+        holders.delete(name),
+      );
+    },
   };
 });

@@ -138,6 +138,17 @@ describe('a value', () => {
     expect(lastToast(phone).message).toBe('Not saved: Pages “12x”');
   });
 
+  test('is reported as not saved if its note is moved while it is invalid', async () => {
+    const from = await makeFolder(phone, 'A', {Pages: 'number'});
+    const to = await makeFolder(phone, 'B', {});
+    const id = await writeNote(phone, from, {title: 'Emma'});
+    await editNote(phone, id, async note => {
+      note.typeValue(from.fields[0], '12x');
+      await phone.store.moves.move([id], to);
+      expect(phone.store.toasts.current.message).toBe('Not saved: Pages “12x”');
+    });
+  });
+
   test('keeps its own currency when the field’s default changes', async () => {
     const folder = await makeFolder(phone, 'A', {Price: 'currency'});
     const values = await notesWith(folder, 'Price', ['19.99']);

@@ -112,6 +112,11 @@ describe('a removal', () => {
       note => attach(phone, note, 'a.png', 'pixels'),
       note => note.removeImage(0),
     ],
+    [
+      'of text that JSON escapes',
+      {text: '"C:\\Users\\Ana" "a" "b" "c" "d"'},
+      {text: ''},
+    ],
     ['of 40% of a long note', {text: words(0, 100)}, {text: words(0, 60)}],
     [
       'of a checklist',
@@ -137,6 +142,16 @@ describe('a removal', () => {
       });
     },
   );
+
+  test('at each of many sittings leaves no more than fifty versions', async () => {
+    const id = await writeNote(phone, undefined, {text: words(0, 30)});
+    for (let n = 1; n <= 52; n++) {
+      await editNote(phone, id, {text: words(n * 100, 30)});
+    }
+    expect(await history(id)).toHaveLength(50);
+    await restoreOldest(id);
+    expect(await storedText(phone, id)).toBe(words(200, 30));
+  });
 
   test('after removal in one sitting takes ten places, with the first and the last', async () => {
     const id = await writeNote(phone, undefined, {text: words(0, 30)});

@@ -1,8 +1,6 @@
 import {when} from 'mobx';
 import {types} from 'mobx-state-tree';
-import {markHandled} from '../../db/handled_links';
 import {saveNote} from '../../db/note_saves';
-import {updateSettings} from '../../db/settings';
 import {EMPTY_DOCUMENT} from '../../rules/writing/document';
 import {hasContent, storedForm} from '../../rules/notes';
 import {causeOf} from '../../rules/refusal';
@@ -128,7 +126,7 @@ export default Store.named('NoteSaving')
         if (parts.includes('body')) {
           self.reloadWriting();
         }
-        if (content.length > 0) {
+        if (content.length > 0 || parts.includes('folder_id')) {
           self.reportInvalidInput();
           self.endEntries();
         }
@@ -188,30 +186,24 @@ export default Store.named('NoteSaving')
           ...unsaved,
           sitting: self.sitting,
           parts: self.changed_parts,
+          is_blank: self.is_new && !self.is_worth_keeping,
         };
         const parts = pick(self, EDITABLE_PARTS);
 
         unsaved = {is_edit: false, link_ids: []};
         try {
-          const isBlank = self.is_new && !self.is_worth_keeping;
-          const job = flow(function* (sql, now) {
-            if (isBlank || self.root.settings.blank_note_id === self.id) {
-              yield updateSettings(sql, {
-                blank_note_id: isBlank ? self.id : null,
-              });
-            }
-            yield markHandled(sql, saving.link_ids, now);
-            const as_of = self.root.library.changes_begun;
+          let as_of = null;
+          function job(sql, now) {
+            const {library, settings} = self.root;
+            as_of = library.changes_begun;
             const known =
               lastStored.as_of === as_of - 1 ? lastStored.record : null;
+            const was_blank = settings.blank_note_id === self.id;
             const note = {id: self.id, ...storedForm(parts)};
-            return {
-              ...(yield saveNote(sql, note, {...saving, known}, now)),
-              as_of,
-            };
-          });
+            return saveNote(sql, note, {...saving, known, was_blank}, now);
+          }
           const result = yield self.root.library.change(job, {scope: 'note'});
-          lastStored = {record: result.note, as_of: result.as_of};
+          lastStored = {record: result.note, as_of};
           self.sitting = result.sitting;
           self.saved = {...self.saved, ...pick(parts, saving.parts)};
           self.is_stored = true;
