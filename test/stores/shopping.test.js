@@ -164,6 +164,42 @@ describe('a list', () => {
     expect((await search(phone, {query: 'sal'})).rows).toEqual([]);
   });
 
+  describe('with an item turned into a note', () => {
+    const linkedId = () => list.checklists[0].lines[1].linked_note_id;
+    let before;
+    beforeEach(async () => {
+      await list.save();
+      before = phone.store.folders.note_count;
+      await list.turnIntoNote(lineAt(1));
+    });
+
+    test('takes the note away on Undo, and brings it back on Redo', async () => {
+      const id = linkedId();
+      await list.undo();
+      expect(phone.store.folders.note_count).toBe(before);
+      await list.redo();
+      expect(linkedId()).toBe(id);
+      expect((await storedNote(phone, id)).title).toBe(
+        list.checklists[0].lines[1].text,
+      );
+      await Promise.all([list.undo(), list.turnIntoNote(lineAt(1))]);
+      expect(phone.store.folders.note_count).toBe(before + 1);
+    });
+
+    test.each([
+      ['written in', {text: 'The flaky kind'}],
+      ['pinned', note => note.setPinned(true)],
+    ])('keeps the note on Undo once it is %s', async (name, change) => {
+      const id = linkedId();
+      await editNote(phone, id, change);
+      const edited = await storedNote(phone, id);
+      await list.undo();
+      expect(linkedId()).toBe(null);
+      await list.redo();
+      expect(await storedNote(phone, id)).toEqual(edited);
+    });
+  });
+
   test('links every list of ingredients, once bullets have been made checklists', async () => {
     const section = (title, text) => [
       {...paragraph(title), type: 'heading', attrs: {level: 2}},

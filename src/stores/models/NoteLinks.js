@@ -1,6 +1,7 @@
 import {types} from 'mobx-state-tree';
 import {readLinkTargets, targetsLeadingTo} from '../../db/note_links';
 import {readNotes} from '../../db/note_reads';
+import {addIfMissing, deleteIfUntouched} from '../../db/note_saves';
 import {appendLines} from '../../rules/checklists/editing';
 import {newLine} from '../../rules/checklists/lines';
 import {
@@ -16,6 +17,7 @@ import {
 import {checkLimit} from '../../rules/limits';
 import {labelOf} from '../../rules/notes';
 import {Refusal} from '../../rules/refusal';
+import {EDITABLE_PARTS} from '../../rules/schemas/note';
 import {characterCount, isBlank, tidy} from '../../rules/text';
 import {isSame} from '../../utils/compare';
 import {byId, pick, withItem} from '../../utils/lists';
@@ -145,7 +147,7 @@ export default types
 
       /** The item becomes the title of a new note in this folder, and links to it. */
       turnIntoNote: attempt(self, 'No note was made', function* (lineId) {
-        const {notes} = self.root;
+        const {library, notes} = self.root;
         const {line} = self.rowOf(lineId).row;
         if (isBlank(line.text)) {
           throw new Refusal('Type the item first.');
@@ -153,13 +155,21 @@ export default types
         checkLimit('title', characterCount(line.text));
         const made = notes.create(self.folder);
         made.setTitle(tidy(line.text));
+        const record = pick(made, ['id', 'deleted_at', ...EDITABLE_PARTS]);
+        const elsewhere = {
+          before: () => library.change(sql => deleteIfUntouched(sql, record)),
+          after: () =>
+            library.change((sql, now) => addIfMissing(sql, record, now)),
+        };
         const block = self.checklistWith(lineId);
         self.typing_line_id = null;
-        self.asOneStep(() =>
-          self.putChecklist({
-            ...block,
-            lines: withItem(block.lines, {...line, linked_note_id: made.id}),
-          }),
+        self.asOneStep(
+          () =>
+            self.putChecklist({
+              ...block,
+              lines: withItem(block.lines, {...line, linked_note_id: made.id}),
+            }),
+          elsewhere,
         );
         yield notes.close(made);
       }),

@@ -88,6 +88,7 @@ export default types
           self[from] = sealed(self[from].slice(0, -1));
           self[to] = sealed([...self[to], step]);
           self.requestFocus(show(parts, {is_undoable: false}));
+          yield step.elsewhere?.[side]();
         }
       });
 
@@ -119,8 +120,11 @@ export default types
         }
       },
 
-      /** Makes whatever `edit` changes a single step of its own. */
-      asOneStep(edit) {
+      /**
+       * Makes whatever `edit` changes a single step of its own. If it reaches beyond the
+       * note, `elsewhere` has functions that bring back the state `before` and `after` it.
+       */
+      asOneStep(edit, elsewhere) {
         const earlier = (self.undo_steps = sealed(self.undo_steps));
         const result = edit();
         const steps = self.undo_steps.slice(earlier.length);
@@ -131,7 +135,7 @@ export default types
           );
           self.undo_steps = [
             ...earlier,
-            {before, after: pick(self, Object.keys(before))},
+            {before, after: pick(self, Object.keys(before)), elsewhere},
           ];
         }
         return result;
