@@ -55,7 +55,9 @@ export function hasValue(
       currency && clause`currency = ${currency}`,
       min !== undefined && clause`${key} >= ${min}`,
       max !== undefined && clause`${key} <= ${max}`,
-      contains !== undefined && clause`instr(${foldedPart(key)}, ${contains})`,
+      // A sort key differs from its text only in its digits.
+      contains !== undefined &&
+        clause`instr(${/\d/.test(contains) ? foldedPart(key) : key}, ${contains})`,
     );
   return {
     ...filter('field_values', within(raw('sort_key'))),
