@@ -182,5 +182,4 @@ div:has(> input[role='switch']) {
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   content-visibility: hidden;
-  visibility: hidden;
 }

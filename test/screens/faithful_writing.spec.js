@@ -371,3 +371,24 @@ test('a link that was taken off an address stays off as the typing goes on', asy
   await expect(app.editor).toHaveText(/example\.com\/(ab|ba)$/);
   await expect(app.editor.getByRole('link')).toBeHidden();
 });
+
+test('after a link is changed, the next key does not replace its words', async ({
+  app,
+}) => {
+  await app.tap('Quick note');
+  await app.keyboard.type('Sites example.com/a');
+  await app.tap('Done', /^Inbox,/, /^Sites/);
+  await app.editor.click();
+  await app.keyboard.press('End');
+  await app.keyboard.press('ArrowLeft');
+  await app.tap(/^(Add|Edit) link/);
+  await app.type('Web address', 'example.org');
+  await app.answer('Save link');
+  await expect(app.editor.getByRole('link')).toHaveAttribute(
+    'href',
+    /^https:\/\/example\.org/,
+  );
+  await expect(app.editor).toBeFocused();
+  await app.keyboard.type('b');
+  await expect(app.editor).toHaveText(/example\.com\/(ab|ba)$/);
+});

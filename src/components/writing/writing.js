@@ -22,7 +22,7 @@ import {
 import {useTheme} from '../../theme/theme';
 import {isSame} from '../../utils/compare';
 import {useViews} from '../app_context';
-import useDelay from '../hooks/use_delay';
+import Deferred from '../parts/deferred';
 import {ScrollAreaContext} from '../parts/scroll_area';
 import Txt from '../parts/txt';
 import DocumentView from './document_view';
@@ -83,8 +83,6 @@ const NativePreview = observer(({note, editor}) => (
 export default observer(function Writing({note, editor}) {
   const scroller = useContext(ScrollAreaContext);
   const frame = useRef(null);
-  // Starting the editor is slow, and must not hold up the first drawing.
-  const mayStart = useDelay(50);
   const revealCaret = useRef(
     () =>
       (editor.match ?? editor.caret) &&
@@ -112,7 +110,9 @@ export default observer(function Writing({note, editor}) {
       <View
         collapsable={false}
         style={showsEditor ? {height: editor.height} : styles.unseen}>
-        {mayStart && <Editor key={editor.generation} editor={editor} />}
+        <Deferred>
+<Editor key={editor.generation} editor={editor} />
+</Deferred>
       </View>
     </View>
   );
