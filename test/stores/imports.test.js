@@ -223,6 +223,85 @@ test('a vault keeps its words, takes only its own files, and survives an odd one
   expect(leftOut()).toEqual(['odd.json', 'passwd.txt']);
 });
 
+test('Bear’s bundles keep their titles, tags, dates, pins and Trash', async () => {
+  const info = details =>
+    JSON.stringify({
+      'net.shinyfrog.bear': {
+        creationDate: '2021-03-04T10:00:00Z',
+        modificationDate: '2022-05-06T10:00:00Z',
+        ...details,
+      },
+    });
+  await importFiles(phone, {
+    'b.bear2bk': zipOf({
+      'Packing.textbundle/text.md':
+        '# Packing\n#tax 2024# #plan b# #learn C#\n\n    #include <a.h>\n\n- [ ] #soon',
+      'Packing.textbundle/info.json': info({pinned: 1}),
+      'Packing 2.textbundle/text.md': '# Packing\nOld',
+      'Packing 2.textbundle/info.json': info({trashed: 1}),
+      'Plain.textbundle/text.md': 'No details',
+      'Torn.textbundle/text.md': 'Still here',
+      'Torn.textbundle/info.json': '{',
+    }),
+  });
+  phone.expectErrors(/SyntaxError/);
+  const dates = {
+    created_at: Date.UTC(2021, 2, 4, 10),
+    updated_at: Date.UTC(2022, 4, 6, 10),
+  };
+  const notes = (await notesOn()).sort(
+    (a, b) => a.title.localeCompare(b.title) || b.pinned - a.pinned,
+  );
+  expect(notes).toMatchObject([
+    {
+      title: 'Packing',
+      ...dates,
+      pinned: true,
+      deleted_at: null,
+      tags: ['tax 2024', 'plan b', 'learn', 'soon'],
+    },
+    {title: 'Packing', ...dates, deleted_at: expect.any(Number)},
+    {title: 'Plain', pinned: false, deleted_at: null},
+    {title: 'Torn', pinned: false, deleted_at: null},
+  ]);
+  expect(leftOut()).toEqual(['Torn.textbundle/info.json']);
+});
+
+test('a table or text file that a note links to is attached, and any other is imported', async () => {
+  await importFiles(phone, {
+    'b.zip': zipOf({
+      'Budget/costs.csv': 'Title\nRent',
+      'Budget/log.txt': 'Paid',
+      'Budget.md': '[costs](Budget/costs.csv) [log](Budget/log.txt)',
+      'Loose.txt': 'Not linked',
+    }),
+  });
+  expect(await table()).toEqual(['Budget', 'Loose']);
+  expect(
+    (await notesOn()).flatMap(it => it.attachments).map(it => it.name),
+  ).toEqual(['costs.csv', 'log.txt']);
+});
+
+test('Joplin’s times are local, its positions retained, and its notebooks of one name told apart', async () => {
+  global.setTimeZone('Europe/London');
+  await importFiles(phone, {
+    'j.zip': zipOf({
+      'Home/Archive/Bins.md':
+        '---\ntitle: Bins\nlatitude: 51.50735090\ndue: 2027-07-01 23:30:00Z\n---\nGreen',
+      'Work/Archive/Tax.md':
+        '---\ntitle: Tax\ndue: 2027-07-01 00:00:00Z\n---\nFile',
+    }),
+  });
+  expect(await table()).toEqual([
+    'Bins | due time: 00:30 (retained) | due: 2027-07-02 | latitude: 51.50735090 (retained)',
+    'Tax | due: 2027-07-01',
+  ]);
+  expect(phone.store.folders.all.map(it => it.name)).toEqual([
+    'Archive (Home)',
+    'Archive (Work)',
+  ]);
+});
+
 test('a Notion database is one folder, with one note to a row', async () => {
   const id = 'a'.repeat(32);
   await importFiles(phone, {

@@ -1,6 +1,7 @@
 // Tells each file's format, and hands it to its reader.
 import {BATCH_SIZE} from '../../db/batches';
 import {splitExtension} from '../../rules/file_names';
+import {readBearDetails} from '../../rules/import/bear';
 import {isKeepNote, readKeepNote} from '../../rules/import/keep';
 import {readMarkdown} from '../../rules/import/markdown';
 import {
@@ -60,6 +61,12 @@ function formatOf({name, dirs, start}) {
       : 'text';
 }
 
+/** A table or text file in a zip is imported as notes only if no note links to it. */
+const mayBeAttached = entry =>
+  ['table', 'text'].includes(entry.format) &&
+  entry.dirs.length > 0 &&
+  !hasNotionId(stemOf(entry));
+
 function groupOf({dirs, source}) {
   const home = dirs.filter(dir => !BUNDLE.test(dir));
   return {
@@ -68,22 +75,37 @@ function groupOf({dirs, source}) {
       /^Export-[a-f\d-]{36}.*/,
       'Notion',
     ),
+    parent: home.length > 2 && withoutNotionId(home.at(-2)),
     source,
     likely_mark: '.',
   };
 }
 
+async function readBundleInfo(run, entry) {
+  const info = run.find(entry.dirs, 'info.json');
+  return info && dirOf(info) === dirOf(entry)
+    ? readBearDetails(JSON.parse(await readTextOf(run.services.files, info)))
+    : null;
+}
+
 async function addMarkdown(run, entry, text) {
-  const name = BUNDLE.test(entry.dirs.at(-1))
-    ? entry.dirs.at(-1).replace(BUNDLE, '')
+  const bundle = BUNDLE.test(entry.dirs.at(-1)) && entry.dirs.at(-1);
+  // A bundle is named after its heading, with a number if that was taken.
+  const name = bundle
+    ? (text.match(/^# +(.+)/)?.[1] ?? bundle.replace(BUNDLE, ''))
     : withoutNotionId(stemOf(entry));
+  const details =
+    bundle &&
+    (await run.unlessOdd(`${bundle}/info.json`, () =>
+      readBundleInfo(run, entry),
+    ));
   const {folder, ...draft} = await run.readLinked(entry, files =>
     readMarkdown(text, name, files),
   );
   await run.add(
     {...groupOf(entry), ...(folder && {key: folder, name: folder})},
     entry,
-    draft,
+    {...draft, ...details},
   );
 }
 
@@ -184,6 +206,7 @@ export default async function readEntries(staging, entries, report) {
   const find = createFinder(entries);
   const run = {
     ...staging,
+    find,
     keep_dirs: new Set(),
     readLinked: (entry, read) =>
       readWithFiles(run, reference => find(entry.dirs, reference), read),
@@ -197,10 +220,13 @@ export default async function readEntries(staging, entries, report) {
     Object.assign(entry, {format: formatOf(entry), is_note: !!formatOf(entry)}),
   );
   claimNotionPages(entries);
+  entries.forEach(entry => (entry.may_be_attached = mayBeAttached(entry)));
 
+  const turnOf = entry =>
+    entry.format === 'keep' ? -1 : Number(entry.may_be_attached);
   const readable = entries
     .filter(it => it.format)
-    .sort((a, b) => (b.format === 'keep') - (a.format === 'keep'));
+    .sort((a, b) => turnOf(a) - turnOf(b));
   for (const [at, entry] of readable.entries()) {
     run.report = fraction => report((at + fraction) / readable.length);
     run.report(0);
@@ -211,7 +237,7 @@ export default async function readEntries(staging, entries, report) {
           name: stemOf(entry),
           source: entry.source,
         });
-      } else if (!isKeepExtra(entry)) {
+      } else if (!isKeepExtra(entry) && !entry.is_used) {
         await READERS[entry.format](
           run,
           entry,

@@ -21,6 +21,9 @@ const unescaped = text =>
     )
     .normalize();
 
+const isAttachable = entry =>
+  !!entry && (!entry.is_note || entry.may_be_attached);
+
 /** Finds what a note links to, among the import's own files and nowhere else. */
 export function createFinder(entries) {
   const byPath = new Map(
@@ -50,7 +53,7 @@ export async function readWithFiles(run, find, read) {
   function link(reference, wantsInline) {
     const entry = find(reference);
     const name = unescaped(reference).split('/').at(-1).replace(/#.*/, '');
-    if (!entry || entry.is_note) {
+    if (!isAttachable(entry)) {
       if (!entry && (wantsInline || !A_NOTE.test(name))) {
         missing.add(
           reference.startsWith('data:')
@@ -76,7 +79,7 @@ export async function readWithFiles(run, find, read) {
   function readOnce() {
     [attachments, missing] = [new Map(), new Set()];
     return read({
-      has: reference => !!find(reference) && !find(reference).is_note,
+      has: reference => isAttachable(find(reference)),
       embed: reference => link(reference, true),
       attach: reference => link(reference, false),
     });

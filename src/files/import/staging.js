@@ -4,12 +4,24 @@ import {tally} from '../../rules/import/columns';
 import {draftProblem} from '../../rules/import/drafts';
 import {pastLimit} from '../../rules/limits';
 import {Cancelled, Refusal} from '../../rules/refusal';
+import {nameKey} from '../../rules/text';
 import {shortened} from '../../rules/words';
+import {groupBy} from '../../utils/lists';
 import {discard, importDir} from '../paths';
 import readEntries from './formats';
 import {entriesOf, isBackup} from './sources';
 
 const CHARACTERS_AT_ONCE = 500000;
+
+/** Home/Archive and Work/Archive become "Archive (Home)" and "Archive (Work)". */
+function toldApart(groups) {
+  const byName = groupBy(groups, it => nameKey(it.name));
+  return groups.map(it =>
+    it.parent && byName.get(nameKey(it.name)).length > 1
+      ? {...it, name: `${it.name} (${it.parent})`}
+      : it,
+  );
+}
 
 /**
  * Reads picked files into a temporary database, so that memory does not grow with
@@ -138,7 +150,7 @@ export default async function stageImport(services, picked, report) {
       report,
     );
     await flush();
-    return {...staged, groups: [...groups.values()]};
+    return {...staged, groups: toldApart([...groups.values()])};
   } catch (error) {
     await staged.close();
     throw error;

@@ -1,5 +1,6 @@
 // Reads one cell of text as another app or a spreadsheet wrote it.
 import {de, en, es, fr, nl} from 'chrono-node';
+import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {toCalendarDate} from '../dates';
 import {readValue} from '../field_types';
@@ -48,6 +49,13 @@ function readWordedDate(text) {
     : null;
 }
 
+// Midnight is only how some apps write a day.
+const writtenTime = text =>
+  text.match(/\d\d?:\d\d.*/)?.[0].replace(/^0?0:00(?!:\d?[1-9]).*/, '') ?? '';
+
+/** Apps store a moment in UTC, and their users saw it in local time. */
+const isInUtc = text => /(Z|UTC)$/i.test(writtenTime(text));
+
 /** `{date, moment}`, or null. */
 export function readDate(text, order) {
   const [
@@ -74,12 +82,19 @@ export function readDate(text, order) {
   const moment = parseISO(
     `${date}T${two(hour)}:${minutes}:${seconds}${zone.replace(/utc/i, 'Z')}`,
   ).getTime();
-  return date.length === 10 && !Number.isNaN(moment) ? {date, moment} : null;
+  if (date.length !== 10 || Number.isNaN(moment)) {
+    return null;
+  }
+  return {date: isInUtc(text) ? toCalendarDate(moment) : date, moment};
 }
 
-/** What a date field cannot hold of a cell. Midnight is only how some apps write a day. */
-export const timeOfDayIn = text =>
-  text.match(/\d\d?:\d\d.*/)?.[0].replace(/^0?0:00(?!:\d?[1-9]).*/, '') ?? '';
+/** What a date field cannot hold of a cell. */
+export function timeOfDayIn(text, order) {
+  const moment = isInUtc(text) && readDate(text, order)?.moment;
+  return moment
+    ? format(moment, 'HH:mm:ss').replace(/:00$/, '')
+    : writtenTime(text);
+}
 
 /** The decimal mark that a number proves, 'either' for "1.000", and otherwise null. */
 export function decimalMarkOf(text) {

@@ -38,6 +38,7 @@ const NAMED = {
   updated:
     /^(date |last )?(updated|modified|edited)([ _]?(at|on|date|time))?$/i,
   retained: /^retained fields$/i,
+  position: /^(latitude|longitude|altitude)$/,
   writing: /\b(review|notes?|comments?|body|content|description|text)$/i,
   code: /(\b|_)(id|isbn\d*|ean|upc|sku|phone|mobile|tel|zip|postcode|code|account|iban)\b/i,
   rating: /rating|stars|score|bewertung/i,
@@ -263,11 +264,15 @@ export function inferColumns(
     return {
       ...settings,
       name: column.name,
-      role: roleOf(column, settings, locale),
+      // Joplin puts these in every header, and they would fill each card.
+      role:
+        !needs_title && NAMED.position.test(column.name)
+          ? 'retained'
+          : roleOf(column, settings, locale),
       samples: tidy(texts.slice(0, 3).join(', ')),
       distinct: texts.length,
       has_own_currency: !!currencyNamedIn(column.name, locale),
-      has_times: texts.some(timeOfDayIn),
+      has_times: texts.some(text => timeOfDayIn(text)),
       is_id:
         /(\b|_)id$/i.test(column.name) ||
         texts.every(it => /^[a-z]+_?\d{4}\w*$/i.test(it)),

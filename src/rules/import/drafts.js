@@ -164,7 +164,7 @@ export function createNoteMaker(folderId, columns, {now, locale}) {
       } else if (content) {
         add(field, content);
         if (role === 'date') {
-          keep(`${name} time`, timeOfDayIn(text));
+          keep(`${name} time`, timeOfDayIn(text, order));
         }
       }
     }

@@ -16,7 +16,9 @@ import {contentFromHtml} from './html';
 const HEADER = /^---[ \t]*\n(?:([^]*?)\n)??(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 const WIKI_LINK = /!?\[\[([^\]|#\n]+)[^\]\n]*\]\]/g;
 const OWN_ATTACHMENTS = /\n## Attachments\n\n((?:- .*\n)+)$/;
-const BEAR_TAG = /(?<=^|\s)#\p{L}[\p{L}\d /-]{0,50}\p{L}{2}#(?=\s|$)/gu;
+// "#tax 2024#", but not "#learn C#".
+const BEAR_TAG =
+  /(?<=^|\s)#\p{L}[\p{L}\d /-]{0,50}[\p{L}\d](?<! [A-Gcf])#(?=\s|$)/gu;
 // It would be read as the address of a link, and not shown.
 const FOOTNOTE = /^\[\^[^\]]+\]:/gm;
 const BLANK = '&nbsp;';
@@ -177,8 +179,19 @@ export function readMarkdown(text, name, files) {
         ? `${link.startsWith('!') ? '!' : ''}[${target}](<${target}>)`
         : link,
     );
-  const {body, checklists} = contentFromHtml(renderer.render(source), files);
-  const prose = source.replace(/```[^]*?```|`.*?`|\]\(.*?\)/g, '');
+  const tokens = renderer.parse(source, {});
+  const {body, checklists} = contentFromHtml(
+    renderer.renderer.render(tokens, renderer.options, {}),
+    files,
+  );
+  const prose = tokens
+    .filter(token => token.type === 'inline')
+    .map(token =>
+      token.content
+        .replace(/`.*?`|\]\(.*?\)/g, '')
+        .replace(/^<en-todo.*?>/, ''),
+    )
+    .join('\n');
   const unlinked = (link, target) => {
     if (files.has(target)) {
       files.attach(target);
