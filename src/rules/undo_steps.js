@@ -30,6 +30,16 @@ const isKeystroke = ({start, end, text}) =>
   text.length <= LONGEST_KEYSTROKE &&
   !/\S\s+\S|\n/.test(text);
 
+const KANA_OR_HAN = /[\u3040-\u30ff\u3400-\u9fff]/;
+const HAN = /[\u3400-\u9fff]/;
+
+/** A Japanese or Chinese keyboard replaces the sounds that were typed with the word. */
+const convertsWord = (last, next) =>
+  next.end > next.start &&
+  next.start >= last.word_start &&
+  next.start < last.start + last.text.length &&
+  KANA_OR_HAN.test(next.text);
+
 function continuesWord(last, next) {
   if (last.text === '' || next.text === '') {
     return (
@@ -40,6 +50,7 @@ function continuesWord(last, next) {
   }
   const caret = last.start + last.text.length;
   const startsWord =
+    HAN.test(last.text) ||
     /^\s\S/.test(next.text) ||
     (next.follows_space && /^\S/.test(next.text) && next.start >= caret);
   return !startsWord && next.start >= last.start && next.start <= caret + 1;
@@ -48,23 +59,28 @@ function continuesWord(last, next) {
 /** The steps with one more change, which joins the last if it carries on a word. */
 export function withStep(steps, before, after, locale) {
   const change = locateChange(before, after, locale);
-  const typing = change && isKeystroke(change) ? change : null;
   const last = steps.at(-1);
+  const isSameInput = !!change && last?.typing?.input === change.input;
+  const converts = isSameInput && convertsWord(last.typing, change);
+  const typing =
+    converts || (change && isKeystroke(change))
+      ? {...change, word_start: change.start}
+      : null;
   // A number is shown with signs and separators, so its digits do not arrive in order.
   const isNumber = after.values?.some(
     it => it.field_id === change?.input && typeof it.data === 'number',
   );
   const joins =
     typing &&
-    last?.typing?.input === typing.input &&
-    (isNumber || continuesWord(last.typing, typing));
+    isSameInput &&
+    (isNumber || converts || continuesWord(last.typing, typing));
   return joins
     ? [
         ...steps.slice(0, -1),
         {
           before: {...before, ...last.before},
           after: {...last.after, ...after},
-          typing,
+          typing: {...typing, word_start: last.typing.word_start},
         },
       ]
     : [...steps, {before, after, typing}];

@@ -149,6 +149,21 @@ describe('a value', () => {
     });
   });
 
+  test.each(['20 from Sam', '20 RMB', '20 EUR'])(
+    'keeps its currency when %j is cut back to the amount',
+    async text => {
+      const folder = await makeFolder(phone, 'A', {Price: 'currency'});
+      const id = await writeNote(phone, folder, {values: {Price: '5 USD'}});
+      const typed = [...text].map((_, at) => text.slice(0, at + 1));
+      await editNote(phone, id, note =>
+        [...typed, ...typed.slice(1).reverse()].forEach(it =>
+          note.typeValue(folder.fields[0], it),
+        ),
+      );
+      expect(await storedValues(phone, id)).toEqual(['Price: 20.00 USD']);
+    },
+  );
+
   test('keeps its own currency when the field’s default changes', async () => {
     const folder = await makeFolder(phone, 'A', {Price: 'currency'});
     const values = await notesWith(folder, 'Price', ['19.99']);

@@ -62,6 +62,43 @@ test('one history runs across the inputs', async () => {
   expect(note.inputFor(price).text).toBe('');
 });
 
+test('a word is one step with the sounds that a keyboard converted into it', async () => {
+  [
+    't',
+    'と',
+    'とう',
+    'とうk',
+    'とうky',
+    'とうきょ',
+    'とうきょう',
+    '東京',
+    '東京お',
+    '東京おお',
+    '東京おおさ',
+    '東京おおさか',
+    '東京大坂',
+    '東京大阪',
+  ].forEach(note.setTitle);
+  expect(await statesOnUndo(() => note.title)).toEqual(['東京', '']);
+});
+
+test.each(['3.00x', '3.0'])(
+  'Undo of %j, which changed no value, takes back only that',
+  async text => {
+    const [shop, price] = folder.fields;
+    note.setValue(price, '3');
+    note.setValue(shop, 'Yard');
+    note.typeValue(price, text);
+    expect(
+      await statesOnUndo(() => folder.fields.map(it => note.inputFor(it).text)),
+    ).toEqual([
+      ['Yard', '3.00'],
+      ['', '3.00'],
+      ['', ''],
+    ]);
+  },
+);
+
 test('an edit after Undo ends what could be redone', async () => {
   note.setTitle('a');
   await note.undo();

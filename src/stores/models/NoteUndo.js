@@ -13,7 +13,7 @@ export default types
   .volatile(() => ({undo_steps: [], redo_steps: []}))
   .views(self => ({
     get can_undo() {
-      return self.undo_steps.length > 0;
+      return self.undo_steps.length > 0 || !!self.unrecorded_field_id;
     },
     get can_redo() {
       return self.redo_steps.length > 0;
@@ -142,6 +142,11 @@ export default types
       },
 
       undo() {
+        const input = self.unrecorded_field_id;
+        if (input) {
+          self.entries.delete(input);
+          return self.requestFocus({input});
+        }
         self.root.undo.withdrawFor(self.id);
         return travel('undo_steps', 'redo_steps', 'before')();
       },

@@ -14,7 +14,10 @@ const SUGGESTIONS = 5;
 export default types
   .model('NoteValues')
   .volatile(() => ({
-    /** By field id, text being typed: `{name, text, currency, problem, before}`. */
+    /**
+     * By field id, text being typed: `{name, text, currency, problem}`, with the value
+     * `before` it, the `chosen` currency and the `undo_steps` that it began with.
+     */
     entries: observable.map({}, {deep: false}),
   }))
   .views(self => ({
@@ -39,6 +42,13 @@ export default types
         contentFor(value, field, self.root.locale),
       ),
 
+    /** The field whose text is the latest edit, if that changed no value and so is no step. */
+    get unrecorded_field_id() {
+      return [...self.entries].findLast(
+        ([, entry]) => entry.undo_steps === self.undo_steps,
+      )?.[0];
+    },
+
     get retained_values() {
       return self.values.filter(value => value.retained);
     },
@@ -53,24 +63,23 @@ export default types
 
     return {
       /** While the text is invalid, the value is the one from before this edit. */
-      typeValue(field, text, chosen = self.inputFor(field).currency) {
-        const {before} = self.entries.get(field.id) ?? {
+      typeValue(field, text, newlyChosen) {
+        const entry = self.entries.get(field.id) ?? {
+          name: field.name,
           before: self.valueIn(field),
+          chosen: self.inputFor(field).currency,
+          undo_steps: self.undo_steps,
         };
+        const chosen = newlyChosen ?? entry.chosen;
         const {content, problem} = readValue(
           {...field, currency: chosen},
           text,
           self.root.locale,
         );
+        // A sign counts only while it is in the text: "20 from Sam" passes through "20 fr".
         const currency = content?.currency ?? chosen;
-        self.entries.set(field.id, {
-          name: field.name,
-          text,
-          currency,
-          problem,
-          before,
-        });
-        put(field, problem ? before : content);
+        self.entries.set(field.id, {...entry, text, chosen, currency, problem});
+        put(field, problem ? entry.before : content);
       },
 
       /** Ends an edit. Invalid text stays on screen, with its error. */
