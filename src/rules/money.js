@@ -44,21 +44,29 @@ const SIGNS = {
   FT: [null, 'HUF'],
   LEI: ['RON', 'MDL'],
   TL: ['TRY'],
+  LE: [null, 'EGP'],
   R: [null, 'ZAR'],
 };
 // The label, the amount with its sign, and the label again: only one may be there.
 const PARTS =
   /^([-+( ]*)([^\d]*?)([-+( ]*(?:(?<!\p{L})[.,])?\d(?:.*\d)?(?:[.,]-*|-)?)([^\d]*?)(\)?)$/u;
 
+// The French write 3€50.
+const SIGN_AS_MARK = /^(-?\d+)€(\d\d)$/;
+
 // These have minor units that nobody uses, so "25.000" is never twenty-five.
 const COUNTED_IN_THOUSANDS = ['COP', 'HUF', 'IDR'];
 
-const keyOf = label =>
-  label.normalize('NFKC').replace(/[. ]/g, '').toUpperCase();
+const SPOKEN_SIGNS = {EURO: '€', DOLLAR: '$', QUID: '£'};
+
+function keyOf(label) {
+  const key = label.normalize('NFKC').replace(/[. ]/g, '').toUpperCase();
+  return SPOKEN_SIGNS[key.replace(/S$/, '')] ?? key;
+}
 
 export function splitMoney(text) {
   const [, sign, before, amount, after, bracket] =
-    withPlainDigits(text).match(PARTS) ?? [];
+    withPlainDigits(text).replace(SIGN_AS_MARK, '$1.$2€').match(PARTS) ?? [];
   const labels = [before, after].map(it => keyOf(it ?? '')).filter(Boolean);
   return amount && labels.length < 2
     ? {label: labels.join(), amount: sign + amount + bracket}

@@ -5,7 +5,7 @@ import {characterCount, nameKey, tidy} from './text';
 export function withTags(tags, typed) {
   const all = new Map(tags.map(tag => [nameKey(tag), tag]));
   const {size} = all;
-  for (const part of typed.split(/[,，\n]|(?:^|\s)#/)) {
+  for (const part of typed.split(/[,，、،\n]|(?:^|\s)#/)) {
     const tag = tidy(part).replace(/^#+\s*/, '');
     checkLimit('name', characterCount(tag));
     if (tag && !all.has(nameKey(tag))) {

@@ -56,3 +56,33 @@ test('an address that is labelled as a text fills no link too', () => {
     suggest('Lamp Shop: Amazon.de', {fields, now: 0, locale}).values,
   ).toEqual({Shop: {data: 'Amazon.de', currency: null}});
 });
+
+test.each([
+  ['fr-FR', 'Café 3€50', '350 EUR'],
+  ['fr-FR', 'Café 3€5', ''],
+  ['fr-FR', 'Loyer €1 200', '120000 EUR'],
+  ['en-GB', 'Paper £4 500 sheets', '400 GBP'],
+  ['de-DE', 'Kino 12,- €', '1200 EUR'],
+  ['de-DE', 'Brot 3,40 Euro', '340 EUR'],
+  ['ja-JP', 'コーヒー450円でした', '450 JPY'],
+  ['ja-JP', 'コーヒー￥４５０', '450 JPY'],
+  ['ja-JP', '家賃 1万2000円', ''],
+  ['ja-JP', '家賃 ¥8万', ''],
+  ['ja-JP', '本 ¥900 01/05', '900 JPY, 2027-01-05'],
+  ['ar-EG', 'قهوة ١٬٢٣٥٫٥٠ EGP', '123550 EGP'],
+])('in %s, %j offers %j', (itsLocale, text, offered) => {
+  const fields = [
+    {id: 'Price', name: 'Price', type: 'currency', currency: 'USD'},
+    {id: 'Date', name: 'Date', type: 'date'},
+  ];
+  const {values} = suggest(text, {
+    fields,
+    now: Date.UTC(2027, 0, 13),
+    locale: itsLocale,
+  });
+  expect(
+    Object.values(values)
+      .map(it => [it.data, it.currency].join(' ').trim())
+      .join(', '),
+  ).toBe(offered);
+});

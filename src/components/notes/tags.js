@@ -32,8 +32,9 @@ const TagInput = observer(({note, onDone}) => {
         autoCapitalize="none"
         autoCorrect={false}
         value={text}
+        // A wide comma may be in text that a keyboard is still composing.
         onChangeText={next =>
-          /[,，]/.test(next) ? add(next) : note.typeTag(next)
+          next.includes(',') ? add(next) : note.typeTag(next)
         }
         submitBehavior="submit"
         blurOnSubmit={false}

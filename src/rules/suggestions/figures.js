@@ -1,7 +1,8 @@
 // Money, ratings and numbers.
 import {readValue} from '../field_types';
+import {showNumber, withPlainFigures} from '../numbers';
 import {fieldFor, fieldNamedIn} from './field_words';
-import {spanOf} from './line';
+import {TAKEN, spanOf} from './line';
 
 const NUMBER = String.raw`\d+(?:[.,'’]\d+)*`;
 const STARTS = String.raw`(?<![\p{L}\d.,/:#-])`;
@@ -13,22 +14,22 @@ const pattern = source => new RegExp(`${STARTS}(?:${source})`, 'gu');
 const SPACED = String.raw`\d{1,3}(?: \d{3})+(?:[.,]\d\d)?`;
 const NO_MAGNITUDE = '(?! (?:thousand|grand|[mb]illion))';
 
-const MONEY = [
+const moneyPatterns = afterSign => [
   pattern(
-    String.raw`-?[A-Z]{0,2}\p{Sc} ?-?${NUMBER}${ENDS}${NO_MAGNITUDE}(?! \d{3}[.,]\d)`,
+    String.raw`-?[A-Z]{0,2}\p{Sc} ?-?(?:${afterSign})${ENDS}${NO_MAGNITUDE}(?! \d{3}[.,]\d)`,
   ),
+  pattern(String.raw`-?\d+€\d\d${ENDS}`),
   pattern(
-    String.raw`-?(?:${SPACED}|${NUMBER}) ?(?:\p{Sc}|${CODE}|kr|zł|Kč|euros?|quid|dollars?)(?!\p{L})`,
+    String.raw`-?(?:${SPACED}|${NUMBER})(?:,-)? ?(?:\p{Sc}|${CODE}|kr|zł|Kč|円|[Ee]uros?|quid|dollars?)(?![\p{L}\d])`,
   ),
   pattern(String.raw`(?:${CODE}|Rs\.?|Rp|RM) ?-?${NUMBER}${ENDS}`),
   pattern(String.raw`\d\dp(?![\p{L}.])`),
 ];
-const SPOKEN_SIGNS = [
-  [/^(\d\d)p$/, '£0.$1'],
-  [/euros?/, '€'],
-  [/quid/, '£'],
-  [/dollars?/, '$'],
-];
+const MONEY = moneyPatterns(NUMBER);
+// "€1 200" is one amount only where spaces group thousands.
+const SPACED_MONEY = moneyPatterns(`${SPACED}|${NUMBER}`);
+// Japanese and Chinese have no spaces. These few characters belong to an amount.
+const UNSPACED_LETTER = /(?![円十百千万億亿])[\u3040-\u30ff\u3400-\u9fff]/g;
 // Currency codes that are also words.
 const NOT_A_CURRENCY = /ALL|AMD|BOB|CUP|GEL|MAD|MOP|PEN|PHP|SOS|TOP|TRY/;
 const LOOKS_LIKE_A_PRICE = pattern(
@@ -47,12 +48,17 @@ const contentOf = (line, field, text) =>
   field && readValue(field, text, line.locale).content;
 
 export function readMoney(line) {
-  for (const [at, money] of MONEY.entries()) {
-    for (const match of line.rest.matchAll(money)) {
-      const text = SPOKEN_SIGNS.reduce(
-        (sofar, spoken) => sofar.replace(...spoken),
-        match[0],
-      );
+  const isSpaced = /\s/.test(showNumber(10000, line.locale));
+  // Each character is replaced by one, so that spans hold.
+  const figures = () =>
+    line.rest
+      .replace(UNSPACED_LETTER, TAKEN)
+      .replace(/[\u0660-\u0e59\uff00-\uffef]+/g, withPlainFigures)
+      .replaceAll('\u066b', '.')
+      .replaceAll('\u066c', "'");
+  for (const [at, money] of (isSpaced ? SPACED_MONEY : MONEY).entries()) {
+    for (const match of figures().matchAll(money)) {
+      const text = match[0].replace(/^(\d\d)p$/, '£0.$1');
       const span = spanOf(match);
       // In "12 € 3 May", the sign belongs to the number before it.
       const isTrailingSign =
