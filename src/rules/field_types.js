@@ -15,7 +15,15 @@ import {characterCount, isBlank, oneLine} from './text';
 import {isWebLink, readWebLink, shortLink, withScheme} from './web_links';
 
 const isRating = data => Number.isInteger(data) && data >= 1 && data <= 5;
-const pointAndComma = decimal => [decimal, decimal.replace('.', ',')];
+
+/** "1234.5", "1234,5" and "1.234,5". */
+function pointAndComma(decimal) {
+  const withComma = decimal.replace('.', ',');
+  const grouped = withComma.replace(/\d+/, whole =>
+    whole.replace(/\B(?=(\d{3})+$)/g, '.'),
+  );
+  return [decimal, withComma, grouped];
+}
 
 function accept(data, isAccepted, problem) {
   if (!isAccepted) {

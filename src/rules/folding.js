@@ -6,6 +6,9 @@ const ACCENTS =
 // Normalising is quadratic in the length of a run of marks, and no word has this many.
 const STACKED_MARKS = /(\p{M}{30})\p{M}+/gu;
 
+// Arabic, Persian, Devanagari and Bengali, whose digits a phone may show values in.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6];
+
 const PLAIN_FORMS = {
   ß: 'ss',
   æ: 'ae',
@@ -36,6 +39,17 @@ const PLAIN_FORMS = {
   '\u06cc': '\u064a',
   '\u0649': '\u064a',
   '\u06a9': '\u0643',
+  // Arabic's decimal and thousands marks.
+  '\u066b': '.',
+  '\u066c': ',',
+  ...Object.fromEntries(
+    ZEROS.flatMap(zero =>
+      [...'0123456789'].map((digit, at) => [
+        String.fromCharCode(zero + at),
+        digit,
+      ]),
+    ),
+  ),
 };
 const HAS_PLAIN_FORM = new RegExp(
   `[${Object.keys(PLAIN_FORMS).join('')}]`,

@@ -346,3 +346,17 @@ test('a list that is called by its link is found by its own name, and by the lin
     'Pancakes',
   ]);
 });
+
+test.each(['de-DE', 'fr-FR', 'ar-EG', 'fa-IR', 'bn-BD'])(
+  'an amount is found as it is shown in %s',
+  async locale => {
+    const own = await launchedPhone();
+    const folder = await makeFolder(own, 'Bills', {Price: 'currency'});
+    await writeNote(own, folder, {
+      title: 'Rent',
+      values: {Price: '1234.56 EUR'},
+    });
+    const query = (1234.56).toLocaleString(locale);
+    expect(labelsOf(await search(own, {query}))).toEqual(['Rent']);
+  },
+);
