@@ -52,7 +52,10 @@ export default async function readEnex(run, entry, group) {
     }
     const draft = await readWithFiles(
       run,
-      hash => resources.get(hash.toLowerCase()),
+      hash => ({
+        entry: resources.get(hash.toLowerCase()),
+        is_attachable: resources.has(hash.toLowerCase()),
+      }),
       linked => {
         [...resources.keys()]
           .filter(hash => !note.content?.[0].includes(hash))

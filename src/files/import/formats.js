@@ -1,7 +1,7 @@
 // Tells each file's format, and hands it to its reader.
 import {BATCH_SIZE} from '../../db/batches';
 import {splitExtension} from '../../rules/file_names';
-import {readBearDetails} from '../../rules/import/bear';
+import {readBearDetails, titleOfBundle} from '../../rules/import/bear';
 import {isKeepNote, readKeepNote} from '../../rules/import/keep';
 import {readMarkdown} from '../../rules/import/markdown';
 import {
@@ -82,7 +82,7 @@ function groupOf({dirs, source}) {
 }
 
 async function readBundleInfo(run, entry) {
-  const info = run.find(entry.dirs, 'info.json');
+  const {entry: info} = run.find(entry, 'info.json');
   return info && dirOf(info) === dirOf(entry)
     ? readBearDetails(JSON.parse(await readTextOf(run.services.files, info)))
     : null;
@@ -90,9 +90,8 @@ async function readBundleInfo(run, entry) {
 
 async function addMarkdown(run, entry, text) {
   const bundle = BUNDLE.test(entry.dirs.at(-1)) && entry.dirs.at(-1);
-  // A bundle is named after its heading, with a number if that was taken.
   const name = bundle
-    ? (text.match(/^# +(.+)/)?.[1] ?? bundle.replace(BUNDLE, ''))
+    ? titleOfBundle(bundle.replace(BUNDLE, ''), text)
     : withoutNotionId(stemOf(entry));
   const details =
     bundle &&
@@ -209,7 +208,7 @@ export default async function readEntries(staging, entries, report) {
     find,
     keep_dirs: new Set(),
     readLinked: (entry, read) =>
-      readWithFiles(run, reference => find(entry.dirs, reference), read),
+      readWithFiles(run, reference => find(entry, reference), read),
   };
   // Takeout has a copy of each note as HTML, and its labels as text.
   const isKeepExtra = entry =>
@@ -237,7 +236,7 @@ export default async function readEntries(staging, entries, report) {
           name: stemOf(entry),
           source: entry.source,
         });
-      } else if (!isKeepExtra(entry) && !entry.is_used) {
+      } else if (!isKeepExtra(entry) && !run.attached.has(entry.file_name)) {
         await READERS[entry.format](
           run,
           entry,

@@ -21,39 +21,42 @@ const unescaped = text =>
     )
     .normalize();
 
-const isAttachable = entry =>
-  !!entry && (!entry.is_note || entry.may_be_attached);
-
-/** Finds what a note links to, among the import's own files and nowhere else. */
+/** Finds the `entry` that a note links to, among the import's own files and nowhere else. */
 export function createFinder(entries) {
   const byPath = new Map(
     entries.map(it => [[...it.dirs, it.name].join('/'), it]),
   );
   const byName = new Map(entries.map(it => [it.name.toLowerCase(), it]));
-  return (dirs, reference) => {
+  return (note, reference) => {
     const steps = unescaped(reference)
       .split('/')
       .filter(step => step !== '.');
     const path = steps.reduce(
       (sofar, step) => (step === '..' ? sofar.slice(0, -1) : [...sofar, step]),
-      dirs,
+      note.dirs,
     );
-    return byPath.get(path.join('/')) ?? byName.get(steps.at(-1).toLowerCase());
+    const exact = byPath.get(path.join('/'));
+    const entry = exact ?? byName.get(steps.at(-1).toLowerCase());
+    const is_attachable =
+      entry?.is_note === false ||
+      (!!exact?.may_be_attached && !note.may_be_attached);
+    return {entry, is_attachable};
   };
 }
 
 /**
  * Runs `read(files)`, a reader from `rules/import`, and gives its draft with the
  * attachments that it asked for. Readers cannot wait, so one with files runs twice.
+ * `find(reference)` gives `{entry, is_attachable}`.
  */
 export async function readWithFiles(run, find, read) {
   const described = new Map();
   let attachments, missing;
 
   function link(reference, wantsInline) {
-    const entry = find(reference);
+    const {entry, is_attachable} = find(reference);
     const name = unescaped(reference).split('/').at(-1).replace(/#.*/, '');
-    if (!isAttachable(entry)) {
+    if (!is_attachable) {
       if (!entry && (wantsInline || !A_NOTE.test(name))) {
         missing.add(
           reference.startsWith('data:')
@@ -79,7 +82,7 @@ export async function readWithFiles(run, find, read) {
   function readOnce() {
     [attachments, missing] = [new Map(), new Set()];
     return read({
-      has: reference => isAttachable(find(reference)),
+      has: reference => find(reference).is_attachable,
       embed: reference => link(reference, true),
       attach: reference => link(reference, false),
     });
@@ -101,7 +104,8 @@ export async function readWithFiles(run, find, read) {
           false,
         ),
       );
-      run.paths.set(described.get(entry).file_name, entry.path);
+      entry.file_name = described.get(entry).file_name;
+      run.paths.set(entry.file_name, entry.path);
     });
   }
   draft = described.size > 0 ? readOnce() : draft;

@@ -35,6 +35,7 @@ export default async function stageImport(services, picked, report) {
   );
   const groups = new Map();
   const countsByFile = new Map();
+  const attached = new Set();
   const staged = {
     left_out: [],
     /** By stored name, where each attachment is waiting. */
@@ -120,6 +121,7 @@ export default async function stageImport(services, picked, report) {
     const own = groups.get(group.key);
     own.count += Number(!draft.is_trashed);
     draft.cells?.forEach(([name, cell]) => tally(own.tallies, name, cell));
+    draft.attachments?.forEach(it => attached.add(it.file_name));
     staged.keys.push([key, !!draft.is_trashed]);
     waiting.push(JSON.stringify({...draft, key, group_id: own.id}));
     size += waiting.at(-1).length;
@@ -145,7 +147,7 @@ export default async function stageImport(services, picked, report) {
       }
     }
     await readEntries(
-      {services, paths: staged.paths, add, leaveOut, unlessOdd},
+      {services, paths: staged.paths, attached, add, leaveOut, unlessOdd},
       entries.flat(),
       report,
     );

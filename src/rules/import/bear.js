@@ -10,3 +10,9 @@ export function readBearDetails(json) {
     }
   );
 }
+
+/** A bundle is named after its heading, with a number if that name was taken. */
+export function titleOfBundle(name, text) {
+  const heading = text.match(/^# +(.+)/)?.[1];
+  return heading === name.replace(/ \d\d?$/, '') ? heading : name;
+}

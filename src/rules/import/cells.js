@@ -51,10 +51,12 @@ function readWordedDate(text) {
 
 // Midnight is only how some apps write a day.
 const writtenTime = text =>
-  text.match(/\d\d?:\d\d.*/)?.[0].replace(/^0?0:00(?!:\d?[1-9]).*/, '') ?? '';
+  text
+    .match(/\d\d?:\d\d.*/)?.[0]
+    .replace(/^(0?0:00(?!:\d?[1-9])|12:00(:00)? ?am).*/i, '') ?? '';
 
 /** Apps store a moment in UTC, and their users saw it in local time. */
-const isInUtc = text => /(Z|UTC)$/i.test(writtenTime(text));
+const isInUtc = text => /(Z|UTC|\+00:?00)$/i.test(writtenTime(text));
 
 /** `{date, moment}`, or null. */
 export function readDate(text, order) {

@@ -16,9 +16,9 @@ import {contentFromHtml} from './html';
 const HEADER = /^---[ \t]*\n(?:([^]*?)\n)??(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 const WIKI_LINK = /!?\[\[([^\]|#\n]+)[^\]\n]*\]\]/g;
 const OWN_ATTACHMENTS = /\n## Attachments\n\n((?:- .*\n)+)$/;
-// "#tax 2024#", but not "#learn C#".
+// "#tax 2024#" and "#plan b#", but not "#learn C#" or "#gate code 1234#".
 const BEAR_TAG =
-  /(?<=^|\s)#\p{L}[\p{L}\d /-]{0,50}[\p{L}\d](?<! [A-Gcf])#(?=\s|$)/gu;
+  /(?<=^|\s)#\p{L}[\p{L}\d /-]{0,50}(\p{L}{2}|(19|20)\d\d| [^\WA-Gcf])#(?=\s|$)/gu;
 // It would be read as the address of a link, and not shown.
 const FOOTNOTE = /^\[\^[^\]]+\]:/gm;
 const BLANK = '&nbsp;';
@@ -185,11 +185,9 @@ export function readMarkdown(text, name, files) {
     files,
   );
   const prose = tokens
-    .filter(token => token.type === 'inline')
+    .filter(token => ['inline', 'html_block'].includes(token.type))
     .map(token =>
-      token.content
-        .replace(/`.*?`|\]\(.*?\)/g, '')
-        .replace(/^<en-todo.*?>/, ''),
+      token.content.replace(/`.*?`|\]\(.*?\)/g, '').replace(/<\w[^<>]*>/g, ' '),
     )
     .join('\n');
   const unlinked = (link, target) => {
