@@ -48,7 +48,10 @@ export function addVersions(sql, versions, {are_checked} = {}) {
   );
 }
 
-/** Keeps each of these stored notes as it is now, and gives the new versions. */
+/**
+ * Keeps each of these stored notes as it is now, and gives the new versions. The oldest
+ * make way, unless the caller knows that each history `has_room`.
+ */
 export async function takeVersions(sql, notes, reason, now, {has_room} = {}) {
   const versions = notes.filter(hasContent).map(note => ({
     id: newId(),
@@ -69,7 +72,7 @@ export async function takeVersions(sql, notes, reason, now, {has_room} = {}) {
 
 /** A note's latest versions, each with whether it `has_sample` of some text. */
 const readRecent = (sql, noteId, sample) => sql`
-  SELECT seq, instr(content, ${JSON.stringify(sample).slice(1, -1)}) AS has_sample
+  SELECT seq, instr(content, ${sample}) AS has_sample
   FROM versions WHERE note_id = ${noteId} ORDER BY seq DESC LIMIT ${raw(RECENT)}`;
 
 async function isAmong(sql, recent, removal) {
@@ -96,7 +99,7 @@ export async function takeVersionsBefore(sql, stored, edited, sitting, now) {
     const removal = findRemoval(earlier, edited);
     isLongestKept ||= !!removal;
     const recent =
-      removal && (await readRecent(sql, stored.id, sampleOf(removal)));
+      removal && (await readRecent(sql, stored.id, sampleOf(removal, earlier)));
     if (removal && !(await isAmong(sql, recent, removal))) {
       if (removals.length >= REMOVALS_KEPT_FROM_A_SITTING) {
         // The first holds the note as it was opened.

@@ -69,14 +69,16 @@ export function findRemoval(earlier, edited) {
     : null;
 }
 
-/** A file name or a part of a word that any version holding the removal has too. */
-export function sampleOf({runs, files}) {
+/** A little of what was removed from a note, as it stands in the note's JSON. It may be empty. */
+export function sampleOf({runs, files}, note) {
   // An older version is least likely to have the end of the text.
   const longest = (runs.at(-1) ?? '')
     .split(' ')
     .slice(-WORDS_SAMPLED)
     .reduce((a, b) => (b.length > a.length ? b : a));
-  return files[0] ?? cut(longest, 0, SAMPLE_LENGTH);
+  const sample = files[0] ?? cut(longest, 0, SAMPLE_LENGTH);
+  // Formatting can split a word, and JSON escapes some characters.
+  return JSON.stringify(note).includes(sample) ? sample : '';
 }
 
 export function holdsRemoval(content, {runs, files}) {

@@ -117,6 +117,23 @@ describe('a removal', () => {
       {text: '"C:\\Users\\Ana" "a" "b" "c" "d"'},
       {text: ''},
     ],
+    [
+      'of text with formatting inside a word',
+      note =>
+        note.setWriting({
+          type: 'doc',
+          content: [
+            {
+              type: 'paragraph',
+              content: [
+                {type: 'text', text: 'The key is by the un'},
+                {type: 'text', text: 'locked', marks: [{type: 'bold'}]},
+              ],
+            },
+          ],
+        }),
+      {text: ''},
+    ],
     ['of 40% of a long note', {text: words(0, 100)}, {text: words(0, 60)}],
     [
       'of a checklist',

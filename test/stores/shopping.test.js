@@ -5,6 +5,7 @@ import {launchedPhone} from '../support/phone';
 import {
   addItems,
   editNote,
+  fill,
   labelsOf,
   makeFolder,
   rowsOf,
@@ -189,6 +190,22 @@ describe('a list', () => {
     test.each([
       ['written in', {text: 'The flaky kind'}],
       ['pinned', note => note.setPinned(true)],
+      [
+        'linked to from another list',
+        made =>
+          writeNote(phone, undefined, other => {
+            fill(other, {items: ['pepper']});
+            return other.linkNote(other.checklists[0].id, made.id);
+          }),
+      ],
+      [
+        'emptied again, with writing in its History',
+        async note => {
+          fill(note, {text: 'The flaky kind, from the corner shop'});
+          await note.save();
+          fill(note, {text: ''});
+        },
+      ],
     ])('keeps the note on Undo once it is %s', async (name, change) => {
       const id = linkedId();
       await editNote(phone, id, change);
