@@ -52,7 +52,7 @@ const PARTS =
   /^([-+( ]*)([^\d]*?)([-+( ]*(?:(?<!\p{L})[.,])?\d(?:.*\d)?(?:[.,]-*|-)?)([^\d]*?)(\)?)$/u;
 
 // The French write 3€50.
-const SIGN_AS_MARK = /^(-?\d+)€(\d\d)$/;
+const SIGN_AS_MARK = /^(-?[\d ]*\d)€(\d\d)$/;
 
 // These have minor units that nobody uses, so "25.000" is never twenty-five.
 const COUNTED_IN_THOUSANDS = ['COP', 'HUF', 'IDR'];

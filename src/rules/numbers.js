@@ -38,15 +38,13 @@ function valueOfDigit(digit) {
   return before % 10;
 }
 
-/** Text with ASCII digits and narrow signs. */
-export const withPlainFigures = text =>
-  text
-    .replace(/[，．－＋＄￡￥￦]/g, wide => wide.normalize('NFKC'))
-    .replace(OTHER_DIGIT, valueOfDigit);
+export const asciiDigits = text => text.replace(OTHER_DIGIT, valueOfDigit);
 
-/** As `withPlainFigures`, with plain dashes and spaces, and no marks of direction. */
+/** Text with ASCII digits, signs and spaces, and no marks of direction. */
 export const withPlainDigits = text =>
-  withPlainFigures(text.replace(/\p{Cf}/gu, ''))
+  asciiDigits(text)
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[，．－＋]/g, wide => wide.normalize('NFKC'))
     .replace(/[−–—]|^ー/g, '-')
     .replaceAll('،', ',')
     .replace(/[’\u066c\u2e41]/g, "'")

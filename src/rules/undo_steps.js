@@ -36,6 +36,7 @@ const HAN = /[\u3400-\u9fff]/;
 /** A Japanese or Chinese keyboard replaces the sounds that were typed with the word. */
 const convertsWord = (last, next) =>
   next.end > next.start &&
+  next.text.length <= next.end - next.start + 1 &&
   next.start >= last.word_start &&
   next.start < last.start + last.text.length &&
   KANA_OR_HAN.test(next.text);

@@ -69,6 +69,13 @@ test.each([
   ['ja-JP', '家賃 1万2000円', ''],
   ['ja-JP', '家賃 ¥8万', ''],
   ['ja-JP', '本 ¥900 01/05', '900 JPY, 2027-01-05'],
+  ['fr-FR', 'Loyer 1 200€50', '120050 EUR'],
+  ['en-GB', 'Order 4 Euro pallets 38.50', '3850 USD'],
+  ['zh-CN', '打印 ¥25，100张', '2500 CNY'],
+  ['zh-CN', '午饭，¥25', '2500 CNY'],
+  ['zh-HK', 'HK$2萬 01/05/2027', '2027-05-01'],
+  ['ar-EG', '١٢،٥ EGP', '1250 EGP'],
+  ['ar-TN', '١٫٢٥٠ TND', '1250 TND'],
   ['ar-EG', 'قهوة ١٬٢٣٥٫٥٠ EGP', '123550 EGP'],
 ])('in %s, %j offers %j', (itsLocale, text, offered) => {
   const fields = [

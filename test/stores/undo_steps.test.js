@@ -82,6 +82,12 @@ test('a word is one step with the sounds that a keyboard converted into it', asy
   expect(await statesOnUndo(() => note.title)).toEqual(['東京', '']);
 });
 
+test('a paste over a Japanese word is a step of its own', async () => {
+  typeInto(note.setTitle, 'ありがとう');
+  note.setTitle('明日の会議は午後三時から始まります');
+  expect(await statesOnUndo(() => note.title)).toEqual(['ありがとう', '']);
+});
+
 test.each(['3.00x', '3.0'])(
   'Undo of %j, which changed no value, takes back only that',
   async text => {

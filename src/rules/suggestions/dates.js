@@ -18,7 +18,7 @@ const TELLS_OF_THE_PAST =
   /^(i |we )?(met|saw|went|had|was|were|did|got|ran|paid|bought|spoke|woke|took|sent|left|\w{2,}[^e\W]ed)\b/i;
 
 export const isMonthFirst = locale =>
-  /^(en(-(US|PH|CA))?$|(hu|ja|ko|zh)\b)/.test(locale);
+  /^(en(-(US|PH|CA))?$|(hu|ja|ko|zh)\b(?!.*-(HK|MO|SG)))/.test(locale);
 
 // The library would read the price in "3.40 today" as a time, and misplace "evening 26 Jan".
 const MISLEADING =

@@ -1,10 +1,10 @@
 // Money, ratings and numbers.
 import {readValue} from '../field_types';
-import {showNumber, withPlainFigures} from '../numbers';
+import {asciiDigits, showNumber} from '../numbers';
 import {fieldFor, fieldNamedIn} from './field_words';
 import {TAKEN, spanOf} from './line';
 
-const NUMBER = String.raw`\d+(?:[.,'’]\d+)*`;
+const NUMBER = String.raw`\d+(?:[.,'’\u060c\u066b\u066c]\d+)*`;
 const STARTS = String.raw`(?<![\p{L}\d.,/:#-])`;
 const ENDS = String.raw`(?![\p{L}\d%]|[.,/:-]\d)`;
 const CODE = '[A-Z]{3}|gbp|eur|usd|chf|jpy';
@@ -18,9 +18,9 @@ const moneyPatterns = afterSign => [
   pattern(
     String.raw`-?[A-Z]{0,2}\p{Sc} ?-?(?:${afterSign})${ENDS}${NO_MAGNITUDE}(?! \d{3}[.,]\d)`,
   ),
-  pattern(String.raw`-?\d+€\d\d${ENDS}`),
+  pattern(String.raw`-?(?:${SPACED}|\d+)€\d\d${ENDS}`),
   pattern(
-    String.raw`-?(?:${SPACED}|${NUMBER})(?:,-)? ?(?:\p{Sc}|${CODE}|kr|zł|Kč|円|[Ee]uros?|quid|dollars?)(?![\p{L}\d])`,
+    String.raw`-?(?:${SPACED}|${NUMBER})(?:,-)? ?(?:\p{Sc}|${CODE}|kr|zł|Kč|円|euros?|Euro(?! \p{Ll})|quid|dollars?)(?![\p{L}\d])`,
   ),
   pattern(String.raw`(?:${CODE}|Rs\.?|Rp|RM) ?-?${NUMBER}${ENDS}`),
   pattern(String.raw`\d\dp(?![\p{L}.])`),
@@ -29,7 +29,15 @@ const MONEY = moneyPatterns(NUMBER);
 // "€1 200" is one amount only where spaces group thousands.
 const SPACED_MONEY = moneyPatterns(`${SPACED}|${NUMBER}`);
 // Japanese and Chinese have no spaces. These few characters belong to an amount.
-const UNSPACED_LETTER = /(?![円十百千万億亿])[\u3040-\u30ff\u3400-\u9fff]/g;
+const UNSPACED_LETTER = /(?![円十百千万萬億亿])[\u3040-\u30ff\u3400-\u9fff]/g;
+
+/** Each character is replaced by one, so that spans hold. */
+const forAmounts = text =>
+  text
+    .replace(UNSPACED_LETTER, TAKEN)
+    .replace(/[\u0660-\u0e59０-９]+/g, asciiDigits)
+    .replace(/(?<=\d)．(?=\d)/g, '.');
+
 // Currency codes that are also words.
 const NOT_A_CURRENCY = /ALL|AMD|BOB|CUP|GEL|MAD|MOP|PEN|PHP|SOS|TOP|TRY/;
 const LOOKS_LIKE_A_PRICE = pattern(
@@ -49,15 +57,9 @@ const contentOf = (line, field, text) =>
 
 export function readMoney(line) {
   const isSpaced = /\s/.test(showNumber(10000, line.locale));
-  // Each character is replaced by one, so that spans hold.
-  const figures = () =>
-    line.rest
-      .replace(UNSPACED_LETTER, TAKEN)
-      .replace(/[\u0660-\u0e59\uff00-\uffef]+/g, withPlainFigures)
-      .replaceAll('\u066b', '.')
-      .replaceAll('\u066c', "'");
+
   for (const [at, money] of (isSpaced ? SPACED_MONEY : MONEY).entries()) {
-    for (const match of figures().matchAll(money)) {
+    for (const match of forAmounts(line.rest).matchAll(money)) {
       const text = match[0].replace(/^(\d\d)p$/, '£0.$1');
       const span = spanOf(match);
       // In "12 € 3 May", the sign belongs to the number before it.
