@@ -5,7 +5,7 @@ import {typeOf} from '../rules/field_types';
 import {idsOf} from '../utils/lists';
 import {fewCandidates, hasValue, passing} from './note_filters';
 import {readRows} from './note_rows';
-import {allOf, clause, raw} from './statements';
+import {allOf, clause, raw, readIds} from './statements';
 
 const NOTES = raw('notes n');
 const NOTE_KEYS = {title: 'n.label_key', created: 'n.created_at'};
@@ -125,9 +125,10 @@ export async function readFolderPage(sql, folder, conditions, cursor, limit) {
   };
 }
 
-export const readMatchingIds = async (sql, folder, conditions) =>
-  idsOf(
-    await sql`SELECT n.id FROM notes n WHERE ${inFolder(folder, conditions)}
+export const readMatchingIds = (sql, folder, conditions) =>
+  readIds(
+    sql,
+    clause`SELECT n.id FROM notes n WHERE ${inFolder(folder, conditions)}
       ORDER BY n.pinned DESC, n.updated_at DESC`,
   );
 

@@ -1,7 +1,7 @@
 // A filter is `{table, id, where}`: the rows of a table that name passing notes.
 import {fold} from '../rules/folding';
 
-import {allOf, clause, oneOf, raw} from './statements';
+import {allOf, clause, oneOf, raw, readIds} from './statements';
 
 const FEW = 500;
 
@@ -81,9 +81,10 @@ export const passing = (filters, column) =>
  */
 export async function fewCandidates(sql, filters) {
   for (const {table, id, where} of filters) {
-    const [{ids}] = await sql`SELECT json_group_array(id) AS ids
-      FROM (SELECT ${id} AS id FROM ${table} WHERE ${where} LIMIT ${FEW})`;
-    const candidates = JSON.parse(ids);
+    const candidates = await readIds(
+      sql,
+      clause`SELECT ${id} AS id FROM ${table} WHERE ${where} LIMIT ${FEW}`,
+    );
     if (candidates.length < FEW) {
       return candidates;
     }

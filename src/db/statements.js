@@ -56,6 +56,13 @@ export async function readMany(sql, object, from) {
   return decodeRows(JSON.parse(json));
 }
 
+/** The `id` of each row that a query selects, passed as one text too. */
+export async function readIds(sql, query) {
+  const [{json}] =
+    await sql`SELECT json_group_array(id) AS json FROM (${query})`;
+  return JSON.parse(json);
+}
+
 export const assignments = changes =>
   joined(
     Object.entries(changes).map(

@@ -1,7 +1,10 @@
+// It runs on across spaces, so that Russian or Greek takes few calls.
+const BEYOND_ASCII = /[\u0080-\uffff][ ,.\u0080-\uffff]*/g;
+
 /** Text as UTF-8 in base64. Each step is native in Hermes, where a loop would be slow. */
 export const textToBase64 = text =>
   btoa(
-    /[\u0080-\uffff]/.test(text)
-      ? unescape(encodeURIComponent(text.toWellFormed()))
-      : text,
+    text.replace(BEYOND_ASCII, run =>
+      unescape(encodeURIComponent(run.toWellFormed())),
+    ),
   );

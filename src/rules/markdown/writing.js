@@ -15,7 +15,8 @@ const NO_SPACE_AT_EITHER_END = /^\S(.*\S)?$/;
 
 const markup = value => ({type: 'markup', value});
 // Escaping is slow, and most text needs none.
-export const NEEDS_NO_ESCAPE = /^\p{L}([\p{L}\d ,.'’]*[\p{L}\d.])?$/u;
+export const NEEDS_NO_ESCAPE =
+  /^(?!\d+\.( |$))[\p{L}\d]([\p{L}\d ,.'’/]*[\p{L}\d.])?$/u;
 
 export const literal = value =>
   NEEDS_NO_ESCAPE.test(value) ? markup(value) : {type: 'text', value};
