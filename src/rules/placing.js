@@ -1,3 +1,4 @@
+import {isSame} from '../utils/compare';
 import {newId} from '../utils/ids';
 import {byId, withItem, without} from '../utils/lists';
 import {typeOf} from './field_types';
@@ -81,6 +82,17 @@ export function returnValues(values, places, fields) {
       : value,
   );
   return placeValues(returned, fields, {revive: false});
+}
+
+/** Earlier values, with the change from `before` to `after` made to those that it touched. */
+export function withSameChange(values, before, after) {
+  const [own, was, is] = [values, before, after].map(byId);
+  return [
+    ...values.flatMap(it =>
+      isSame(it, was.get(it.id)) ? (is.get(it.id) ?? []) : it,
+    ),
+    ...after.filter(it => !was.has(it.id) && !own.has(it.id)),
+  ];
 }
 
 export const placeOf = ({id, field_id, name, type, retained}) => ({

@@ -105,6 +105,57 @@ test.each(['3.00x', '3.0'])(
   },
 );
 
+const inputs = () => folder.fields.map(it => note.inputFor(it).text);
+
+function enter(field, text) {
+  typeInto(it => note.typeValue(field, it), text);
+  note.finishValue(field);
+}
+
+test.each(['99', '45x'])(
+  'typing %j on a second visit to a field is a step of its own',
+  async text => {
+    enter(folder.fields[1], '40');
+    enter(folder.fields[1], text);
+    expect(await statesOnUndo(() => inputs()[1])).toEqual(['40.00', '']);
+  },
+);
+
+test('invalid text outlasts the Undo of a later edit', async () => {
+  enter(folder.fields[1], 'a lot');
+  enter(folder.fields[0], 'Yard');
+  expect(await statesOnUndo(inputs)).toEqual([
+    ['', 'a lot'],
+    ['', ''],
+  ]);
+});
+
+test('a cleared amount does not come back with a later typo', () => {
+  const [, price] = folder.fields;
+  note.setValue(price, '€5');
+  note.setValue(price, '');
+  enter(price, 'x');
+  expect(note.values).toEqual([]);
+});
+
+test.each([
+  [{data: 800, currency: 'GBP'}, '8.00'],
+  [null, ''],
+])(
+  'Undo leaves a value that was set to %j from outside',
+  async (content, shown) => {
+    const [shop, price] = folder.fields;
+    note = await phone.store.notes.open(
+      await writeNote(phone, folder, {values: {Price: '50'}}),
+    );
+    enter(shop, 'Yard');
+    await phone.store.bulk_edits.setValue([note.id], price, content);
+    expect(await statesOnUndo(inputs)).toEqual([['', shown]]);
+    await note.redo();
+    expect(inputs()).toEqual(['Yard', shown]);
+  },
+);
+
 test('an edit after Undo ends what could be redone', async () => {
   note.setTitle('a');
   await note.undo();

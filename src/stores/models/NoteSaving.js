@@ -130,11 +130,13 @@ export default Store.named('NoteSaving')
           self.reportInvalidInput();
           self.endEntries();
         }
-        // A move changes values alone, and has an Undo of its own.
+        // A move or a bulk edit changes values alone, and has an Undo of its own.
         if (content.some(part => part !== 'values')) {
           self.asOneStep(() =>
             self.recordStep(pick(before, content), pick(record, content)),
           );
+        } else if (content.length > 0) {
+          self.carryIntoSteps(before.values, record.values);
         }
       },
 

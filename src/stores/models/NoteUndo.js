@@ -1,7 +1,7 @@
 import {types} from 'mobx-state-tree';
 import {targetsLeadingTo} from '../../db/note_links';
 import {cutLinks, linkedNoteIds} from '../../rules/checklists/sources';
-import {placeValues} from '../../rules/placing';
+import {placeValues, withSameChange} from '../../rules/placing';
 import {INBOX} from '../../rules/templates';
 import {focusAfter, sealed, withStep} from '../../rules/undo_steps';
 import {pick} from '../../utils/lists';
@@ -53,7 +53,7 @@ export default types
       const {fields} =
         self.root.folders.get(parts.folder_id) ??
         ('folder_id' in parts ? INBOX : self.folder);
-      self.endEntries();
+      self.finishTag();
       self.change(
         {
           ...parts,
@@ -63,7 +63,7 @@ export default types
         },
         options,
       );
-
+      self.dropUndoneEntries();
       if (parts.body) {
         self.reloadWriting(
           focus?.input === 'writing' ? focus.caret : undefined,
@@ -74,6 +74,18 @@ export default types
       }
       // A value is typed otherwise than it is shown, so its caret stays at the end.
       return focus && parts.values ? {input: focus.input} : focus;
+    }
+
+    function rewriteSteps(rewrite) {
+      for (const list of ['undo_steps', 'redo_steps']) {
+        self[list] = self[list]
+          .map(step => ({
+            ...step,
+            before: rewrite(step.before),
+            after: rewrite(step.after),
+          }))
+          .filter(step => Object.keys(step.before).length > 0);
+      }
     }
 
     const travel = (from, to, side) =>
@@ -103,29 +115,30 @@ export default types
         self.redo_steps = self.can_redo ? [] : self.redo_steps;
       },
 
-      dropFromSteps(part) {
-        const drop = parts =>
+      dropFromSteps: part =>
+        rewriteSteps(parts =>
           pick(
             parts,
             Object.keys(parts).filter(key => key !== part),
-          );
-        for (const list of ['undo_steps', 'redo_steps']) {
-          self[list] = self[list]
-            .map(step => ({
-              ...step,
-              before: drop(step.before),
-              after: drop(step.after),
-            }))
-            .filter(step => Object.keys(step.before).length > 0);
-        }
-      },
+          ),
+        ),
+
+      /** For values changed from outside, so that undoing another edit leaves them be. */
+      carryIntoSteps: (before, after) =>
+        rewriteSteps(parts =>
+          parts.values
+            ? {...parts, values: withSameChange(parts.values, before, after)}
+            : parts,
+        ),
+
+      sealSteps: () => (self.undo_steps = sealed(self.undo_steps)),
 
       /**
        * Makes whatever `edit` changes a single step of its own. If it reaches beyond the
        * note, `elsewhere` has functions that bring back the state `before` and `after` it.
        */
       asOneStep(edit, elsewhere) {
-        const earlier = (self.undo_steps = sealed(self.undo_steps));
+        const earlier = self.sealSteps();
         const result = edit();
         const steps = self.undo_steps.slice(earlier.length);
         if (steps.length > 0) {

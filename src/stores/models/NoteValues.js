@@ -5,6 +5,7 @@ import {contentFor} from '../../rules/field_changes';
 import {readValue, typeOf} from '../../rules/field_types';
 import {liveValue, placeValues, retain, withValue} from '../../rules/placing';
 import {listed} from '../../rules/words';
+import {isSame} from '../../utils/compare';
 import {withItem, without} from '../../utils/lists';
 import {flow} from '../flow';
 
@@ -16,7 +17,7 @@ export default types
   .volatile(() => ({
     /**
      * By field id, text being typed: `{name, text, currency, problem}`, with the value
-     * `before` it, the `chosen` currency and the `undo_steps` that it began with.
+     * `before` it and the `chosen` currency. Its steps of Undo run from `first_step` up to `end_step`.
      */
     entries: observable.map({}, {deep: false}),
   }))
@@ -45,7 +46,7 @@ export default types
     /** The field whose text is the latest edit, if that changed no value and so is no step. */
     get unrecorded_field_id() {
       return [...self.entries].findLast(
-        ([, entry]) => entry.undo_steps === self.undo_steps,
+        ([, entry]) => entry.first_step === self.undo_steps.length,
       )?.[0];
     },
 
@@ -68,7 +69,7 @@ export default types
           name: field.name,
           before: self.valueIn(field),
           chosen: self.inputFor(field).currency,
-          undo_steps: self.undo_steps,
+          first_step: self.sealSteps().length,
         };
         const chosen = newlyChosen ?? entry.chosen;
         const {content, problem} = readValue(
@@ -78,8 +79,28 @@ export default types
         );
         // A sign counts only while it is in the text: "20 from Sam" passes through "20 fr".
         const currency = content?.currency ?? chosen;
-        self.entries.set(field.id, {...entry, text, chosen, currency, problem});
         put(field, problem ? entry.before : content);
+        self.entries.set(field.id, {
+          ...entry,
+          text,
+          chosen,
+          currency,
+          problem,
+          end_step: self.undo_steps.length,
+        });
+      },
+
+      /** Invalid text is in no step, so it outlasts the Undo of a later edit. */
+      dropUndoneEntries() {
+        for (const [id, {problem, end_step, before}] of [...self.entries]) {
+          if (
+            !problem ||
+            end_step > self.undo_steps.length ||
+            !isSame(self.valueIn({id}), before)
+          ) {
+            self.entries.delete(id);
+          }
+        }
       },
 
       /** Ends an edit. Invalid text stays on screen, with its error. */
@@ -88,6 +109,11 @@ export default types
         // A currency chosen before the amount has nowhere else to wait.
         if (!problem && (text !== '' || currency === field.currency)) {
           self.entries.delete(field.id);
+        } else {
+          self.entries.set(field.id, {
+            ...self.entries.get(field.id),
+            before: self.valueIn(field),
+          });
         }
       },
 
