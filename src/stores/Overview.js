@@ -12,6 +12,7 @@ const RECENT_NOTES = 6;
 
 /** What Home shows beside its folders. */
 export default Store.named('Overview')
+  .props({is_loading: true})
   .volatile(() => ({recent: [], titles: {}, dates: []}))
   .views(self => ({
     get upcoming() {
@@ -28,8 +29,13 @@ export default Store.named('Overview')
     refresh: coalesced(() =>
       self.root.library
         .read(self.read)
-        .catch(self.services.log.recorder('Reading Home')),
+        .catch(self.services.log.recorder('Reading Home'))
+        .then(self.finishLoading),
     ),
+
+    finishLoading() {
+      self.is_loading = false;
+    },
 
     read: flow(function* (sql) {
       const parts = {

@@ -16,7 +16,7 @@ import {SectionLabel} from '../parts/group';
 import ReorderableList from '../parts/reorderable_list';
 
 export default observer(function FolderList() {
-  const {folders} = useStore();
+  const {folders, overview} = useStore();
   const {navigate} = useNavigation();
   const {restore} = useBackupActions();
   const importing = useImport();
@@ -46,6 +46,10 @@ export default observer(function FolderList() {
       </EmptyState>
     );
   }
+  // Upcoming would push the folders down from under a finger.
+  if (overview.is_loading) {
+    return null;
+  }
   return (
     <ReorderableList
       items={ids.map(id => ({id}))}
@@ -62,7 +66,6 @@ export default observer(function FolderList() {
         <FolderRow
           id={item.id}
           isLifted={isActive}
-
           onLongPress={drag}
           {...moveActions}
         />
