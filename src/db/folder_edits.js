@@ -144,13 +144,16 @@ export async function saveFolderEdit(sql, folder, now, report, options = {}) {
   const kept = idsOf(folder.fields);
   const losesSort =
     byId(before.fields).has(before.sort_by) && !kept.includes(before.sort_by);
+  const saved_views = before.saved_views.map(view => ({
+    ...view,
+    filters:
+      options.earlierFilters?.(view) ??
+      filtersAfter(folder.fields, view.filters),
+  }));
   await updateFolder(sql, folder.id, {
     ...(await checkedDetails(sql, folder, now)),
     ...(losesSort && {sort_by: 'updated', sort_descending: true}),
-    saved_views: before.saved_views.map(view => ({
-      ...view,
-      filters: filtersAfter(folder.fields, view.filters),
-    })),
+    saved_views,
   });
   await writeFields(
     sql,
@@ -176,6 +179,7 @@ export async function saveFolderEdit(sql, folder, now, report, options = {}) {
     folder: {...before, fields: reversedEdit(before.fields, folder.fields)},
     made_field_ids: [...kept, ...idsOf(plan.archived)],
     lost_sort: losesSort,
+    edited_views: saved_views,
     replaced,
   };
 }
@@ -185,7 +189,7 @@ const CONTENT = ['id', 'field_id', 'type', 'data', 'currency', 'retained'];
 /** Values return to exactly what they were. One edited since is converted back. */
 export async function undoFolderEdit(
   sql,
-  {folder, made_field_ids, lost_sort, replaced},
+  {folder, made_field_ids, lost_sort, edited_views, replaced},
   report,
 ) {
   const earlier = (id, value) =>
@@ -193,9 +197,14 @@ export async function undoFolderEdit(
       .get(id)
       ?.find(({after}) => isSame(pick(after, CONTENT), pick(value, CONTENT)))
       ?.before;
+  const earlierFilters = ({id, filters}) =>
+    isSame(filters, byId(edited_views).get(id)?.filters)
+      ? byId(folder.saved_views).get(id).filters
+      : null;
   const note_ids = [...replaced.keys()].filter(id => typeof id === 'string');
   await saveFolderEdit(sql, folder, folder.updated_at, report, {
     earlier,
+    earlierFilters,
     note_ids,
     revive: false,
   });

@@ -15,7 +15,7 @@ export const settingValue = (field, content) => ({
     if (!set) {
       return liveValue(values, field) ? values : [...values, had];
     }
-    if (current?.data !== set.data || current.type !== set.type) {
+    if (['data', 'currency', 'type'].some(key => current?.[key] !== set[key])) {
       return values;
     }
     return had

@@ -1,14 +1,20 @@
 import {checkLimit} from './limits';
 import {characterCount, nameKey, tidy} from './text';
 
-/** Adds the tags in typed text, such as "#classic, book club", once each. */
+/** The tags in typed text, such as "#classic, book club". */
+export const tagsIn = typed =>
+  typed
+    .split(/[,，、،\n]|(?:^|\s)[#＃]/)
+    .map(part => tidy(part).replace(/^[#＃]+\s*/, ''))
+    .filter(Boolean);
+
+/** Adds the typed tags, once each. */
 export function withTags(tags, typed) {
   const all = new Map(tags.map(tag => [nameKey(tag), tag]));
   const {size} = all;
-  for (const part of typed.split(/[,，、،\n]|(?:^|\s)#/)) {
-    const tag = tidy(part).replace(/^#+\s*/, '');
+  for (const tag of tagsIn(typed)) {
     checkLimit('name', characterCount(tag));
-    if (tag && !all.has(nameKey(tag))) {
+    if (!all.has(nameKey(tag))) {
       all.set(nameKey(tag), tag);
       checkLimit('tags', all.size);
     }

@@ -1,6 +1,6 @@
 import {editInBulk, undoBulkEdit} from '../db/bulk_edits';
 import {addingTags, settingValue} from '../rules/bulk_edits';
-import {counted} from '../rules/words';
+import {counted, shortened} from '../rules/words';
 import {pick} from '../utils/lists';
 import Store from './Store';
 import {attempt} from './flow';
@@ -10,7 +10,7 @@ export default Store.named('BulkEdits').actions(self => {
   const run = attempt(
     self,
     'The notes were not changed',
-    function* (ids, edit, what) {
+    function* (ids, edit, what, label) {
       const {library, undo} = self.root;
       const progress = {title: 'Changing notes'};
       const done = yield library.change(
@@ -18,7 +18,10 @@ export default Store.named('BulkEdits').actions(self => {
         progress,
       );
       if (done.edited.length > 0) {
-        undo.offer(`${what} on ${counted(done.edited.length, 'note')}`, () =>
+        const whom = label
+          ? `“${shortened(label)}”`
+          : counted(done.edited.length, 'note');
+        undo.offer(`${what} on ${whom}`, () =>
           library.change(
             (sql, now, report) => undoBulkEdit(sql, edit, done, report),
             progress,
@@ -29,11 +32,13 @@ export default Store.named('BulkEdits').actions(self => {
   );
 
   return {
-    setValue: (ids, field, content) =>
+    /** `label` names a single note in the message. */
+    setValue: (ids, field, content, label) =>
       run(
         ids,
         settingValue(field, content && pick(content, ['data', 'currency'])),
         `${content ? 'Set' : 'Cleared'} ${field.name}`,
+        label,
       ),
     addTags: (ids, typed) => run(ids, addingTags(typed), 'Added a tag'),
   };

@@ -77,3 +77,20 @@ test('Next reaches every field, a copy is whole, and the folder label moves the 
   await app.tap('Back', 'Back', 'Back');
   await expect(app.button(folderOf('Expenses', 10))).toBeVisible();
 });
+
+test('what is typed in a cell is saved on leaving the app', async ({
+  app,
+  page,
+}) => {
+  await app.tap(/^Expenses/, 'Table');
+  await app.text('£3.40').click();
+  await app.type('Amount', '4.10');
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', {value: 'hidden'});
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(page.getByText(/^Set Amount on “/)).toBeAttached();
+  await app.reload();
+  await app.tap(/^Expenses,/);
+  await app.sees('£4.10');
+});

@@ -309,3 +309,32 @@ test('any run of folder edits undoes exactly', () =>
     ),
     {numRuns: 30},
   ));
+
+test('Undo of a bulk edit leaves an amount whose currency has changed since', async () => {
+  const folder = await makeFolder(phone, 'Expenses', EXPENSES);
+  const id = await writeNote(phone, folder, {values: {Amount: '£2'}});
+  await phone.store.bulk_edits.setValue([id], folder.fields[0], {
+    data: 600,
+    currency: 'GBP',
+  });
+  await editNote(phone, id, {values: {Amount: '€6'}});
+  await undo(phone);
+  expect(await storedValues(phone, id)).toEqual(['Amount: 6.00 EUR']);
+});
+
+test('Undo of a change of type gives a saved view its currency back', async () => {
+  const folder = await makeFolder(phone, 'Expenses', EXPENSES);
+  const list = await openFolder(phone, folder);
+  await list.setFilter(folder.fields[0], {min: '€4'});
+  await list.saveView('Dear');
+  const {saved_views} = folderCalled(phone, 'Expenses');
+  await changeField(phone, folder, 'Amount', {type: 'number'});
+  expect(folderCalled(phone, 'Expenses').saved_views).not.toEqual(saved_views);
+  await undo(phone);
+  expect(folderCalled(phone, 'Expenses').saved_views).toEqual(saved_views);
+});
+
+test('tags are parted by the commas and signs of any keyboard', async () => {
+  const id = await writeNote(phone, undefined, {tags: '＃旅、仕事，家، ，'});
+  expect((await storedNote(phone, id)).tags).toEqual(['旅', '仕事', '家']);
+});

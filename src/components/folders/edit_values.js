@@ -1,5 +1,6 @@
 import {typeOf} from '../../rules/field_types';
 import {newNote} from '../../rules/notes';
+import {tagsIn} from '../../rules/tags';
 import {counted} from '../../rules/words';
 import ValueDraft from '../../stores/models/ValueDraft';
 import {chooseAction} from '../sheets/questions';
@@ -12,14 +13,27 @@ function draftOf(list, values) {
   return draft;
 }
 
-/** As in the editor, what was typed is kept however the sheet is closed. */
+/** As in the editor, what was typed is kept however the sheet is closed, and on leaving the app. */
 export async function editCell(list, row, field) {
   const draft = draftOf(list, row.values);
-  await openSheet('value', {title: row.label, draft, field});
-  draft.reportInvalidInput();
-  if (draft.values !== row.values) {
-    await list.root.bulk_edits.setValue([row.id], field, draft.valueIn(field));
+  let saved = row.values;
+  function save() {
+    if (draft.values !== saved) {
+      saved = draft.values;
+      list.root.bulk_edits.setValue(
+        [row.id],
+        field,
+        draft.valueIn(field),
+        row.label,
+      );
+    }
   }
+  const stopWatching = list.services.system.onActiveChange(save);
+  await openSheet('value', {title: row.label, draft, field}).finally(
+    stopWatching,
+  );
+  draft.reportInvalidInput();
+  save();
 }
 
 export function editSelection(list) {
@@ -41,7 +55,7 @@ export function editSelection(list) {
       title,
       label: 'Tag',
       action: 'Add tag',
-      check: text => (/[^\s#,]/.test(text) ? null : 'Enter a tag.'),
+      check: text => (tagsIn(text).length > 0 ? null : 'Enter a tag.'),
     });
     finish(typed && (await bulk_edits.addTags(ids, typed)));
   }
