@@ -235,7 +235,7 @@ test('Bear’s bundles keep their titles, tags, dates, pins and Trash', async ()
   await importFiles(phone, {
     'b.bear2bk': zipOf({
       'Packing.textbundle/text.md':
-        '# Packing\n#tax 2024# #plan b# #learn C#\n#gate code 1234#\n\n    #include <a.h>\n\n<br>\n#spain\n\n- [ ] #soon',
+        '# Packing\n#tax 2024# #plan b# #week 12# #learn C#\n#gate code 1234#\n\n    #include <a.h>\n\n<pre>\n#define\n</pre>\n\n<br>\n#spain\n\n- [ ] #soon',
       'Packing.textbundle/info.json': info({pinned: 1}),
       'Packing 2.textbundle/text.md': '# Packing\nOld',
       'Packing 2.textbundle/info.json': info({trashed: 1}),
@@ -258,7 +258,7 @@ test('Bear’s bundles keep their titles, tags, dates, pins and Trash', async ()
       ...dates,
       pinned: true,
       deleted_at: null,
-      tags: ['tax 2024', 'plan b', 'learn', 'gate', 'spain', 'soon'],
+      tags: ['tax 2024', 'plan b', 'week 12', 'learn', 'gate', 'spain', 'soon'],
     },
     {title: 'Packing', ...dates, deleted_at: expect.any(Number)},
     {title: 'Plain', pinned: false, deleted_at: null},
@@ -273,7 +273,7 @@ test('a table or text file that a note links to is attached, and any other is im
       'Budget/costs.csv': 'Title\nRent',
       'Budget/log.txt': 'Paid',
       'Budget.md':
-        '[costs](Budget/costs.csv) [log](Budget/log.txt) [dead](../Desktop/Loose.txt)',
+        '[costs](Budget/costs.csv) ![[log.txt]] [dead](../Desktop/Loose.txt)',
       'Big.md': `[a](rows.csv)\n\n${'- [ ] a\n'.repeat(1001)}`,
       'rows.csv': 'Title\nRow',
       'Loose.txt': 'Not linked',

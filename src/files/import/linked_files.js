@@ -21,11 +21,11 @@ const unescaped = text =>
     )
     .normalize();
 
+const pathOf = ({dirs, name}) => [...dirs, name].join('/');
+
 /** Finds the `entry` that a note links to, among the import's own files and nowhere else. */
 export function createFinder(entries) {
-  const byPath = new Map(
-    entries.map(it => [[...it.dirs, it.name].join('/'), it]),
-  );
+  const byPath = new Map(entries.map(it => [pathOf(it), it]));
   const byName = new Map(entries.map(it => [it.name.toLowerCase(), it]));
   return (note, reference) => {
     const steps = unescaped(reference)
@@ -37,9 +37,12 @@ export function createFinder(entries) {
     );
     const exact = byPath.get(path.join('/'));
     const entry = exact ?? byName.get(steps.at(-1).toLowerCase());
+    // Obsidian links by the end of a path. A file that only has the same name stays a note.
+    const isMeant =
+      !!exact || (!!entry && pathOf(entry).endsWith(`/${steps.join('/')}`));
     const is_attachable =
       entry?.is_note === false ||
-      (!!exact?.may_be_attached && !note.may_be_attached);
+      (isMeant && entry.may_be_attached && !note.may_be_attached);
     return {entry, is_attachable};
   };
 }

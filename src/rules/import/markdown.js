@@ -18,9 +18,10 @@ const WIKI_LINK = /!?\[\[([^\]|#\n]+)[^\]\n]*\]\]/g;
 const OWN_ATTACHMENTS = /\n## Attachments\n\n((?:- .*\n)+)$/;
 // "#tax 2024#" and "#plan b#", but not "#learn C#" or "#gate code 1234#".
 const BEAR_TAG =
-  /(?<=^|\s)#\p{L}[\p{L}\d /-]{0,50}(\p{L}{2}|(19|20)\d\d| [^\WA-Gcf])#(?=\s|$)/gu;
+  /(?<=^|\s)#\p{L}[\p{L}\d /-]{0,50}(\p{L}{2}|\p{L} ?\d\d?|(19|20)\d\d| [^\WA-Gcf])#(?=\s|$)/gu;
 // It would be read as the address of a link, and not shown.
 const FOOTNOTE = /^\[\^[^\]]+\]:/gm;
+const NOT_PROSE = /^\s*<(pre|code|style|script|!--)/i;
 const BLANK = '&nbsp;';
 
 function createRenderer() {
@@ -185,7 +186,11 @@ export function readMarkdown(text, name, files) {
     files,
   );
   const prose = tokens
-    .filter(token => ['inline', 'html_block'].includes(token.type))
+    .filter(
+      token =>
+        ['inline', 'html_block'].includes(token.type) &&
+        !NOT_PROSE.test(token.content),
+    )
     .map(token =>
       token.content.replace(/`.*?`|\]\(.*?\)/g, '').replace(/<\w[^<>]*>/g, ' '),
     )
