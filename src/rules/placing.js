@@ -1,6 +1,6 @@
 import {isSame} from '../utils/compare';
 import {newId} from '../utils/ids';
-import {byId, withItem, without} from '../utils/lists';
+import {byId, pick, withItem, without} from '../utils/lists';
 import {typeOf} from './field_types';
 import {nameKey} from './text';
 
@@ -84,15 +84,29 @@ export function returnValues(values, places, fields) {
   return placeValues(returned, fields, {revive: false});
 }
 
-/** Earlier values, with the change from `before` to `after` made to those that it touched. */
+const contentOf = value => value && pick(value, ['type', 'data', 'currency']);
+
+/**
+ * Makes the change from `before` to `after` in values that may have moved on. One that
+ * has another place keeps it, and one that was edited in the meantime is left alone.
+ */
 export function withSameChange(values, before, after) {
-  const [own, was, is] = [values, before, after].map(byId);
-  return [
-    ...values.flatMap(it =>
-      isSame(it, was.get(it.id)) ? (is.get(it.id) ?? []) : it,
-    ),
-    ...after.filter(it => !was.has(it.id) && !own.has(it.id)),
-  ];
+  if (isSame(values, before)) {
+    return after;
+  }
+  const [was, is] = [before, after].map(byId);
+  const changed = values.flatMap(value => {
+    const [from, to] = [was.get(value.id), is.get(value.id)];
+    if (!isSame(contentOf(value), contentOf(from))) {
+      return value;
+    }
+    return to && isSame(placeOf(from), placeOf(to))
+      ? {...value, ...contentOf(to)}
+      : (to ?? []);
+  });
+  const isFree = ({id, field_id, retained}) =>
+    !byId(values).has(id) && (retained || !liveValue(changed, {id: field_id}));
+  return [...changed, ...after.filter(it => !was.has(it.id) && isFree(it))];
 }
 
 export const placeOf = ({id, field_id, name, type, retained}) => ({

@@ -10,6 +10,8 @@ import {
   makeFolder,
   storedFiles,
   storedNote,
+  storedValues,
+  undo,
   writeNote,
 } from '../support/use';
 
@@ -155,6 +157,71 @@ test.each([
     expect(inputs()).toEqual(['Yard', shown]);
   },
 );
+
+test('a currency chosen for an empty field outlasts the Undo of a later edit', async () => {
+  const [shop, price] = folder.fields;
+  note.setCurrency(price, 'EUR');
+  enter(shop, 'Yard');
+  await note.undo();
+  enter(price, '5');
+  expect(note.values).toMatchObject([{data: 500, currency: 'EUR'}]);
+});
+
+test('going back to invalid text makes that the latest edit', async () => {
+  const [shop, price] = folder.fields;
+  enter(price, 'a lot');
+  enter(shop, 'Yard');
+  note.typeValue(price, 'a lo');
+  expect(await statesOnUndo(inputs)).toEqual([
+    ['Yard', ''],
+    ['', ''],
+  ]);
+});
+
+describe('with a price changed from 50 to 60', () => {
+  const setInBulk = data =>
+    phone.store.bulk_edits.setValue(
+      [note.id],
+      folder.fields[1],
+      data && {data, currency: 'GBP'},
+    );
+  const saved = () => note.save().then(() => storedValues(phone, note.id));
+  beforeEach(async () => {
+    note = await phone.store.notes.open(
+      await writeNote(phone, folder, {values: {Price: '50'}}),
+    );
+    enter(folder.fields[1], '60');
+  });
+
+  test('Undo and Redo follow it through a move and back', async () => {
+    await phone.store.moves.move([note.id], await makeFolder(phone, 'B'));
+    await note.undo();
+    expect(await saved()).toEqual(['Price: 50.00 GBP (retained)']);
+    await phone.store.moves.move([note.id], folder);
+    await note.redo();
+    expect(await saved()).toEqual(['Price: 60.00 GBP']);
+  });
+
+  test.each([5000, null])(
+    'Undo still works once a bulk edit to %j is undone',
+    async data => {
+      await setInBulk(data);
+      await undo(phone);
+      await note.undo();
+      expect(await saved()).toEqual(['Price: 50.00 GBP']);
+    },
+  );
+
+  test.each(['70', ''])(
+    'Undo of typing %j leaves a later bulk edit',
+    async text => {
+      note.setValue(folder.fields[1], text);
+      await setInBulk(800);
+      await note.undo();
+      expect(await saved()).toEqual(['Price: 8.00 GBP']);
+    },
+  );
+});
 
 test('an edit after Undo ends what could be redone', async () => {
   note.setTitle('a');

@@ -3,6 +3,7 @@ import {newNote} from '../../rules/notes';
 import {tagsIn} from '../../rules/tags';
 import {counted} from '../../rules/words';
 import ValueDraft from '../../stores/models/ValueDraft';
+import {coalesced} from '../../utils/tasks';
 import {chooseAction} from '../sheets/questions';
 import {openSheet} from '../sheets/queue';
 
@@ -17,23 +18,26 @@ function draftOf(list, values) {
 export async function editCell(list, row, field) {
   const draft = draftOf(list, row.values);
   let saved = row.values;
-  function save() {
-    if (draft.values !== saved) {
-      saved = draft.values;
-      list.root.bulk_edits.setValue(
+  const save = coalesced(async () => {
+    const {values} = draft;
+    if (
+      values !== saved &&
+      (await list.root.bulk_edits.setValue(
         [row.id],
         field,
         draft.valueIn(field),
         row.label,
-      );
+      ))
+    ) {
+      saved = values;
     }
-  }
+  });
   const stopWatching = list.services.system.onActiveChange(save);
   await openSheet('value', {title: row.label, draft, field}).finally(
     stopWatching,
   );
   draft.reportInvalidInput();
-  save();
+  await save();
 }
 
 export function editSelection(list) {

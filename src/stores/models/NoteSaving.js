@@ -135,8 +135,6 @@ export default Store.named('NoteSaving')
           self.asOneStep(() =>
             self.recordStep(pick(before, content), pick(record, content)),
           );
-        } else if (content.length > 0) {
-          self.carryIntoSteps(before.values, record.values);
         }
       },
 

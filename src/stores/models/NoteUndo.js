@@ -76,16 +76,14 @@ export default types
       return focus && parts.values ? {input: focus.input} : focus;
     }
 
-    function rewriteSteps(rewrite) {
-      for (const list of ['undo_steps', 'redo_steps']) {
-        self[list] = self[list]
-          .map(step => ({
-            ...step,
-            before: rewrite(step.before),
-            after: rewrite(step.after),
-          }))
-          .filter(step => Object.keys(step.before).length > 0);
-      }
+    /** A move or a bulk edit changes values without a step, and that must stay. */
+    function withCurrentValues(parts, undone) {
+      return parts.values
+        ? {
+            ...parts,
+            values: withSameChange(self.values, undone.values, parts.values),
+          }
+        : parts;
     }
 
     const travel = (from, to, side) =>
@@ -99,7 +97,10 @@ export default types
         if (step && step === self[from].at(-1)) {
           self[from] = sealed(self[from].slice(0, -1));
           self[to] = sealed([...self[to], step]);
-          self.requestFocus(show(parts, {is_undoable: false}));
+          const undone = side === 'before' ? step.after : step.before;
+          self.requestFocus(
+            show(withCurrentValues(parts, undone), {is_undoable: false}),
+          );
           yield step.elsewhere?.[side]();
         }
       });
@@ -115,21 +116,22 @@ export default types
         self.redo_steps = self.can_redo ? [] : self.redo_steps;
       },
 
-      dropFromSteps: part =>
-        rewriteSteps(parts =>
+      dropFromSteps(part) {
+        const drop = parts =>
           pick(
             parts,
             Object.keys(parts).filter(key => key !== part),
-          ),
-        ),
-
-      /** For values changed from outside, so that undoing another edit leaves them be. */
-      carryIntoSteps: (before, after) =>
-        rewriteSteps(parts =>
-          parts.values
-            ? {...parts, values: withSameChange(parts.values, before, after)}
-            : parts,
-        ),
+          );
+        for (const list of ['undo_steps', 'redo_steps']) {
+          self[list] = self[list]
+            .map(step => ({
+              ...step,
+              before: drop(step.before),
+              after: drop(step.after),
+            }))
+            .filter(step => Object.keys(step.before).length > 0);
+        }
+      },
 
       sealSteps: () => (self.undo_steps = sealed(self.undo_steps)),
 

@@ -69,8 +69,11 @@ export default types
           name: field.name,
           before: self.valueIn(field),
           chosen: self.inputFor(field).currency,
-          first_step: self.sealSteps().length,
         };
+        const first_step =
+          entry.end_step === self.undo_steps.length
+            ? entry.first_step
+            : self.sealSteps().length;
         const chosen = newlyChosen ?? entry.chosen;
         const {content, problem} = readValue(
           {...field, currency: chosen},
@@ -86,15 +89,18 @@ export default types
           chosen,
           currency,
           problem,
+          first_step,
           end_step: self.undo_steps.length,
         });
       },
 
-      /** Invalid text is in no step, so it outlasts the Undo of a later edit. */
+      /** Invalid text, or a currency chosen for an empty field, outlasts the Undo of a later edit. */
       dropUndoneEntries() {
-        for (const [id, {problem, end_step, before}] of [...self.entries]) {
+        for (const [id, {text, problem, end_step, before}] of [
+          ...self.entries,
+        ]) {
           if (
-            !problem ||
+            (!problem && text !== '') ||
             end_step > self.undo_steps.length ||
             !isSame(self.valueIn({id}), before)
           ) {
