@@ -353,9 +353,7 @@ test('a typed address is a link before a comma, and at the very end', async ({
   ]);
 });
 
-test('a link that was taken off an address stays off as the typing goes on', async ({
-  app,
-}) => {
+async function openLinkSheet(app) {
   await app.tap('Quick note');
   await app.keyboard.type('Sites example.com/a');
   await app.tap('Done', /^Inbox,/, /^Sites/);
@@ -363,6 +361,12 @@ test('a link that was taken off an address stays off as the typing goes on', asy
   await app.keyboard.press('End');
   await app.keyboard.press('ArrowLeft');
   await app.tap(/^(Add|Edit) link/);
+}
+
+test('a link that was taken off an address stays off as the typing goes on', async ({
+  app,
+}) => {
+  await openLinkSheet(app);
   await app.answer('Remove link');
   await expect(app.editor.getByRole('link')).toBeHidden();
   await expect(app.editor).toBeFocused();
@@ -375,13 +379,7 @@ test('a link that was taken off an address stays off as the typing goes on', asy
 test('after a link is changed, the next key does not replace its words', async ({
   app,
 }) => {
-  await app.tap('Quick note');
-  await app.keyboard.type('Sites example.com/a');
-  await app.tap('Done', /^Inbox,/, /^Sites/);
-  await app.editor.click();
-  await app.keyboard.press('End');
-  await app.keyboard.press('ArrowLeft');
-  await app.tap(/^(Add|Edit) link/);
+  await openLinkSheet(app);
   await app.type('Web address', 'example.org');
   await app.answer('Save link');
   await expect(app.editor.getByRole('link')).toHaveAttribute(
