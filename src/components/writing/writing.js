@@ -111,8 +111,8 @@ export default observer(function Writing({note, editor}) {
         collapsable={false}
         style={showsEditor ? {height: editor.height} : styles.unseen}>
         <Deferred>
-<Editor key={editor.generation} editor={editor} />
-</Deferred>
+          <Editor key={editor.generation} editor={editor} />
+        </Deferred>
       </View>
     </View>
   );
