@@ -14,6 +14,7 @@ import {
   checkRecords,
   propertiesOf,
 } from '../rules/schemas/records';
+import {writingLength} from '../rules/writing/document';
 import {idsOf, pick} from '../utils/lists';
 import {inBatches} from './batches';
 import {readNotes} from './note_reads';
@@ -135,11 +136,14 @@ function columnsUnaffected(notes, parts) {
   ];
 }
 
+// Long writing is deleted first, so that its pages are used again and written once.
+const isShort = note => writingLength(note.body) < 4000;
+
 async function writeParts(sql, notes, parts, {now, unaffected = []} = {}) {
   await updateRows(sql, 'notes', notes.map(noteRow), unaffected);
   for (const {table, rowsFor} of tablesOf(parts)) {
     const rows = notes.flatMap(note => rowsFor(note, now));
-    if (table === 'note_bodies') {
+    if (table === 'note_bodies' && notes.every(isShort)) {
       await upsertRows(sql, table, rows, 'note_id');
     } else {
       await sql`DELETE FROM ${raw(table)} WHERE note_id IN ${oneOf(idsOf(notes))}`;
