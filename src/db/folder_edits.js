@@ -3,7 +3,7 @@ import {
   retypeProblem,
   reversedEdit,
 } from '../rules/field_changes';
-import {filtersAfter} from '../rules/filters';
+import {viewAfter} from '../rules/filters';
 import {placeValues} from '../rules/placing';
 import {Refusal} from '../rules/refusal';
 import {nameKey} from '../rules/text';
@@ -144,12 +144,12 @@ export async function saveFolderEdit(sql, folder, now, report, options = {}) {
   const kept = idsOf(folder.fields);
   const losesSort =
     byId(before.fields).has(before.sort_by) && !kept.includes(before.sort_by);
-  const saved_views = before.saved_views.map(view => ({
-    ...view,
-    filters:
-      options.earlierFilters?.(view) ??
-      filtersAfter(folder.fields, view.filters),
-  }));
+  const removed =
+    await sql`SELECT id, name, type FROM fields WHERE folder_id = ${folder.id} AND id NOT IN ${oneOf(kept)}`;
+  const saved_views = before.saved_views.map(
+    view =>
+      options.earlierView?.(view) ?? viewAfter(view, folder.fields, removed),
+  );
   await updateFolder(sql, folder.id, {
     ...(await checkedDetails(sql, folder, now)),
     ...(losesSort && {sort_by: 'updated', sort_descending: true}),
@@ -197,14 +197,14 @@ export async function undoFolderEdit(
       .get(id)
       ?.find(({after}) => isSame(pick(after, CONTENT), pick(value, CONTENT)))
       ?.before;
-  const earlierFilters = ({id, filters}) =>
-    isSame(filters, byId(edited_views).get(id)?.filters)
-      ? byId(folder.saved_views).get(id).filters
+  const earlierView = view =>
+    isSame(view, byId(edited_views).get(view.id))
+      ? byId(folder.saved_views).get(view.id)
       : null;
   const note_ids = [...replaced.keys()].filter(id => typeof id === 'string');
   await saveFolderEdit(sql, folder, folder.updated_at, report, {
     earlier,
-    earlierFilters,
+    earlierView,
     note_ids,
     revive: false,
   });

@@ -4,6 +4,7 @@ import {typeOf} from '../../src/rules/field_types';
 import NoteList from '../../src/stores/models/NoteList';
 import {launchedPhone} from '../support/phone';
 import {
+  addFields,
   changeField,
   editFolder,
   editNote,
@@ -332,6 +333,29 @@ test('Undo of a change of type gives a saved view its currency back', async () =
   expect(folderCalled(phone, 'Expenses').saved_views).not.toEqual(saved_views);
   await undo(phone);
   expect(folderCalled(phone, 'Expenses').saved_views).toEqual(saved_views);
+});
+
+test('a saved view takes to a field that is added again, and Undo takes it back', async () => {
+  const folder = await makeFolder(phone, 'Parcels', {Weight: 'number'});
+  for (const Weight of ['5', '12', '30']) {
+    await writeNote(phone, folder, {values: {Weight}});
+  }
+  const list = await openFolder(phone, folder);
+  await list.setFilter(folder.fields[0], {min: '10'});
+  await list.setSummary({});
+  await list.saveView('Heavy');
+  const {saved_views} = phone.store;
+  const figures = () =>
+    saved_views.refresh().then(() => [...saved_views.figures.values()]);
+  await removeField(phone, folder, 'Weight');
+  await editFolder(phone, folder, draft =>
+    addFields(draft, {weight: 'number'}),
+  );
+  expect(await figures()).toEqual(['42']);
+  await undo(phone);
+  expect(await figures()).toEqual(['A field has gone']);
+  await undo(phone);
+  expect(await figures()).toEqual(['42']);
 });
 
 test('tags are parted by the commas and signs of any keyboard', async () => {
