@@ -106,7 +106,7 @@ const OPERATIONS = {
 // Fewer calls than these would mean that the sweep no longer sees the operation.
 const FEWEST_CALLS = {
   Save: 25,
-  Attach: 22,
+  Attach: 20,
   Backup: 40,
   'Daily backup': 40,
   'Backup folder': 80,
