@@ -3,9 +3,9 @@ import {
   retypeProblem,
   reversedEdit,
 } from '../rules/field_changes';
-import {viewAfter} from '../rules/filters';
 import {placeValues} from '../rules/placing';
 import {Refusal} from '../rules/refusal';
+import {viewAfter} from '../rules/saved_views';
 import {nameKey} from '../rules/text';
 import {isSame} from '../utils/compare';
 import {byId, idsOf, pick} from '../utils/lists';

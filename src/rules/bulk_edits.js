@@ -1,7 +1,7 @@
 // An edit of one `part` of many notes. `apply(note)` gives the new part, and
 // `revert(note, before, after)` takes it back, given what `recall(note)` kept of each.
 import {withItem, without} from '../utils/lists';
-import {liveValue, withValue} from './placing';
+import {hasSameContent, liveValue, withValue} from './placing';
 import {withTags} from './tags';
 
 /** `content` is null to clear the field. */
@@ -15,7 +15,7 @@ export const settingValue = (field, content) => ({
     if (!set) {
       return liveValue(values, field) ? values : [...values, had];
     }
-    if (['data', 'currency', 'type'].some(key => current?.[key] !== set[key])) {
+    if (!hasSameContent(current, set)) {
       return values;
     }
     return had

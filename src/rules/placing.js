@@ -86,6 +86,8 @@ export function returnValues(values, places, fields) {
 
 const contentOf = value => value && pick(value, ['type', 'data', 'currency']);
 
+export const hasSameContent = (a, b) => isSame(contentOf(a), contentOf(b));
+
 /**
  * Makes the change from `before` to `after` in values that may have moved on. One that
  * has another place keeps it, and one that was edited in the meantime is left alone.
@@ -97,7 +99,7 @@ export function withSameChange(values, before, after) {
   const [was, is] = [before, after].map(byId);
   const changed = values.flatMap(value => {
     const [from, to] = [was.get(value.id), is.get(value.id)];
-    if (!isSame(contentOf(value), contentOf(from))) {
+    if (!hasSameContent(value, from)) {
       return value;
     }
     return to && isSame(placeOf(from), placeOf(to))

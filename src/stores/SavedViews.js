@@ -1,7 +1,8 @@
 import {types} from 'mobx-state-tree';
 import {updateFolder} from '../db/folders';
 import {readSums} from '../db/summaries';
-import {conditionsFrom, hasLostField} from '../rules/filters';
+import {conditionsFrom} from '../rules/filters';
+import {hasLostField} from '../rules/saved_views';
 import {resolveSummary, summarise} from '../rules/summaries';
 import {dotted} from '../rules/words';
 import {withItem, without} from '../utils/lists';

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
-import {hasLostField} from '../../rules/filters';
+import {hasLostField} from '../../rules/saved_views';
 import {MARGIN} from '../../theme/tokens';
 import useScreens from '../hooks/use_screens';
 import Banner from '../parts/banner';

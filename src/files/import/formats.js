@@ -1,22 +1,7 @@
-// Tells each file's format, and hands it to its reader.
-import {BATCH_SIZE} from '../../db/batches';
+// Tells the format of each file of an import.
 import {splitExtension} from '../../rules/file_names';
-import {readBearDetails, titleOfBundle} from '../../rules/import/bear';
-import {isKeepNote, readKeepNote} from '../../rules/import/keep';
-import {readMarkdown} from '../../rules/import/markdown';
-import {
-  hasNotionId,
-  pairPages,
-  readRowPage,
-  withoutNotionId,
-} from '../../rules/import/notion';
-import {looksLikeTable, readTable} from '../../rules/import/table';
-import {shortened} from '../../rules/words';
-import {documentFromText} from '../../rules/writing/document';
+import {hasNotionId, withoutNotionId} from '../../rules/import/notion';
 import {groupBy} from '../../utils/lists';
-import readEnex from './enex';
-import {createFinder, readWithFiles} from './linked_files';
-import {readTextOf} from './sources';
 
 const BY_EXTENSION = {
   '.csv': 'table',
@@ -28,12 +13,10 @@ const BY_EXTENSION = {
   '.enex': 'enex',
 };
 const HOLDS_ATTACHMENTS = /^(attachments|_resources|assets)$/;
-const BUNDLE = /\.textbundle$/;
-const APP_FILE = /^(index\.html|archive_browser\.html|info\.json)$/;
-const NOT_A_NOTE = 'It is not a note, and no note links to it.';
+export const APP_FILE = /^(index\.html|archive_browser\.html|info\.json)$/;
 
-const stemOf = entry => splitExtension(entry.name)[0];
-const dirOf = entry => entry.dirs.join('/');
+export const stemOf = entry => splitExtension(entry.name)[0];
+export const dirOf = entry => entry.dirs.join('/');
 
 function formatOf({name, dirs, start}) {
   const named = BY_EXTENSION[splitExtension(name)[1]];
@@ -67,117 +50,6 @@ const mayBeAttached = entry =>
   entry.dirs.length > 0 &&
   !hasNotionId(stemOf(entry));
 
-function groupOf({dirs, source}) {
-  const home = dirs.filter(dir => !BUNDLE.test(dir));
-  return {
-    key: home.join('/'),
-    name: withoutNotionId(home.at(-1) ?? 'Imported').replace(
-      /^Export-[a-f\d-]{36}.*/,
-      'Notion',
-    ),
-    parent: home.length > 2 && withoutNotionId(home.at(-2)),
-    source,
-    likely_mark: '.',
-  };
-}
-
-async function readBundleInfo(run, entry) {
-  const {entry: info} = run.find(entry, 'info.json');
-  return info && dirOf(info) === dirOf(entry)
-    ? readBearDetails(JSON.parse(await readTextOf(run.services.files, info)))
-    : null;
-}
-
-async function addMarkdown(run, entry, text) {
-  const bundle = BUNDLE.test(entry.dirs.at(-1)) && entry.dirs.at(-1);
-  const name = bundle
-    ? titleOfBundle(bundle.replace(BUNDLE, ''), text)
-    : withoutNotionId(stemOf(entry));
-  const details =
-    bundle &&
-    (await run.unlessOdd(`${bundle}/info.json`, () =>
-      readBundleInfo(run, entry),
-    ));
-  const {folder, ...draft} = await run.readLinked(entry, files =>
-    readMarkdown(text, name, files),
-  );
-  await run.add(
-    {...groupOf(entry), ...(folder && {key: folder, name: folder})},
-    entry,
-    {...draft, ...details},
-  );
-}
-
-async function addTable(run, entry, text) {
-  const {names, rows, outer_rows, separator} = readTable(text);
-  const group = {
-    key: entry.path,
-    name: withoutNotionId(stemOf(entry)),
-    source: entry.source,
-    needs_title: true,
-    title_column: entry.pages && names[0],
-    likely_mark: {';': ',', ',': '.'}[separator],
-  };
-  outer_rows.forEach(row =>
-    run.leaveOut(
-      shortened(row, 80),
-      'It is a heading or a total, not a row of the table.',
-    ),
-  );
-  const pages = [];
-  for (const page of entry.pages ?? []) {
-    pages.push({
-      entry: page,
-      ...readRowPage(await readTextOf(run.services.files, page), names),
-    });
-  }
-  for (const [at, {cells, page}] of (pages.length > 0
-    ? pairPages(rows, pages)
-    : rows.map(row => ({cells: row}))
-  ).entries()) {
-    const content =
-      page &&
-      (await run.readLinked(page.entry, files =>
-        readMarkdown(page.rest, '', files),
-      ));
-    await run.add(group, entry, {
-      ...content,
-      cells: names.map((name, column) => [name, cells[column] ?? '']),
-    });
-    if (at % BATCH_SIZE === 0) {
-      run.report(at / rows.length);
-    }
-  }
-}
-
-const READERS = {
-  table: addTable,
-  markdown: addMarkdown,
-  text(run, entry, text) {
-    if (entry.start && looksLikeTable(text)) {
-      return addTable(run, entry, text);
-    }
-    return /^(---\r?\n|# )|\n- \[[ x]\] /.test(text)
-      ? addMarkdown(run, entry, text)
-      : run.add(groupOf(entry), entry, {
-          title: stemOf(entry),
-          body: documentFromText(text.trimEnd()),
-        });
-  },
-  async keep(run, entry, text) {
-    const json = JSON.parse(text);
-    entry.is_note = isKeepNote(json);
-    if (entry.is_note) {
-      run.keep_dirs.add(dirOf(entry));
-      await run.add(
-        {key: 'keep', name: 'Google Keep', source: entry.source},
-        entry,
-        await run.readLinked(entry, files => readKeepNote(json, files)),
-      );
-    }
-  },
-};
-
 /** A Notion database takes the pages of its rows, and its fuller CSV file stands for both. */
 function claimNotionPages(entries) {
   const byDir = groupBy(entries, dirOf);
@@ -201,57 +73,11 @@ function claimNotionPages(entries) {
   }
 }
 
-export default async function readEntries(staging, entries, report) {
-  const find = createFinder(entries);
-  const run = {
-    ...staging,
-    find,
-    keep_dirs: new Set(),
-    readLinked: (entry, read) =>
-      readWithFiles(run, reference => find(entry, reference), read),
-  };
-  // Takeout has a copy of each note as HTML, and its labels as text.
-  const isKeepExtra = entry =>
-    entry.dirs.length > 0 &&
-    run.keep_dirs.has(dirOf(entry)) &&
-    /\.(html|txt)$/.test(entry.name);
+/** Sets each entry's `format`, `is_note` and `may_be_attached`. */
+export function assignFormats(entries) {
   entries.forEach(entry =>
     Object.assign(entry, {format: formatOf(entry), is_note: !!formatOf(entry)}),
   );
   claimNotionPages(entries);
   entries.forEach(entry => (entry.may_be_attached = mayBeAttached(entry)));
-
-  const turnOf = entry =>
-    entry.format === 'keep' ? -1 : Number(entry.may_be_attached);
-  const readable = entries
-    .filter(it => it.format)
-    .sort((a, b) => turnOf(a) - turnOf(b));
-  for (const [at, entry] of readable.entries()) {
-    run.report = fraction => report((at + fraction) / readable.length);
-    run.report(0);
-    await run.unlessOdd(entry.name, async () => {
-      if (entry.format === 'enex') {
-        await readEnex(run, entry, {
-          key: entry.path,
-          name: stemOf(entry),
-          source: entry.source,
-        });
-      } else if (!isKeepExtra(entry) && !run.attached.has(entry.file_name)) {
-        await READERS[entry.format](
-          run,
-          entry,
-          await readTextOf(run.services.files, entry),
-        );
-      }
-    });
-  }
-  entries
-    .filter(
-      it =>
-        !it.is_note &&
-        !it.is_used &&
-        !isKeepExtra(it) &&
-        !APP_FILE.test(it.name),
-    )
-    .forEach(it => run.leaveOut(it.name, NOT_A_NOTE));
 }

@@ -8,7 +8,7 @@ import {nameKey} from '../../rules/text';
 import {shortened} from '../../rules/words';
 import {groupBy} from '../../utils/lists';
 import {discard, importDir} from '../paths';
-import readEntries from './formats';
+import readEntries from './readers';
 import {entriesOf, isBackup} from './sources';
 
 const CHARACTERS_AT_ONCE = 500000;
