@@ -3,6 +3,7 @@ import {strToU8, zipSync} from 'fflate';
 import Papa from 'papaparse';
 import {toCalendarDate} from '../../src/rules/dates';
 import {questionsAbout} from '../../src/rules/import/questions';
+import {noteToMarkdown} from '../../src/rules/markdown/note';
 import {plainText} from '../../src/rules/writing/document';
 import {launchedPhone} from '../support/phone';
 import {
@@ -17,6 +18,7 @@ import {
   makeFolder,
   rowsOf,
   savedCopy,
+  storedNote,
   storedValues,
   undo,
   writeNote,
@@ -290,18 +292,42 @@ test('Joplin’s times are local, its positions retained, and its notebooks of o
   await importFiles(phone, {
     'j.zip': zipOf({
       'Home/Archive/Bins.md':
-        '---\ntitle: Bins\nlatitude: 51.50735090\ndue: 2027-07-01 23:30:00Z\n---\nGreen',
+        '---\ntitle: Bins\nlatitude: 51.50735090\nlongitude: -0.12775830\naltitude: 0.0000\ndue: 2027-07-01 23:30:00Z\n---\nGreen',
       'Work/Archive/Tax.md':
         '---\ntitle: Tax\ndue: 2027-07-01 00:00:00Z\n---\nFile',
     }),
   });
   expect(await table()).toEqual([
-    'Bins | due time: 00:30 (retained) | due: 2027-07-02 | latitude: 51.50735090 (retained)',
+    'Bins | altitude: 0.0000 (retained) | due time: 00:30 (retained) | due: 2027-07-02 | latitude: 51.50735090 (retained) | longitude: -0.12775830 (retained)',
     'Tax | due: 2027-07-01',
   ]);
   expect(phone.store.folders.all.map(it => it.name)).toEqual([
     'Archive (Home)',
     'Archive (Work)',
+  ]);
+});
+
+test('a position stays a field unless Joplin wrote it', async () => {
+  const position = {latitude: '46', longitude: '8', altitude: '2100'};
+  const folder = await makeFolder(phone, 'Huts', {
+    latitude: 'number',
+    longitude: 'number',
+    altitude: 'number',
+  });
+  const id = await writeNote(phone, folder, {title: 'Hut', values: position});
+  const exported = noteToMarkdown(
+    await storedNote(phone, id),
+    folder,
+    new Map(),
+  );
+  phone = await launchedPhone();
+  await importFiles(phone, {
+    'Hut.md': exported,
+    'Peak.md': '---\naltitude: 3000\n---\nCold',
+  });
+  expect(await table()).toEqual([
+    'Hut | altitude: 2100 | latitude: 46 | longitude: 8',
+    'Peak | altitude: 3000',
   ]);
 });
 

@@ -54,7 +54,10 @@ async function addMarkdown(run, entry, text) {
     readMarkdown(text, name, files),
   );
   await run.add(
-    {...groupOf(entry), ...(folder && {key: folder, name: folder})},
+    {
+      ...groupOf(entry),
+      ...(folder && {key: folder, name: folder, is_own_export: true}),
+    },
     entry,
     {...draft, ...details},
   );

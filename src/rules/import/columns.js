@@ -38,7 +38,6 @@ const NAMED = {
   updated:
     /^(date |last )?(updated|modified|edited)([ _]?(at|on|date|time))?$/i,
   retained: /^retained fields$/i,
-  position: /^(latitude|longitude|altitude)$/,
   writing: /\b(review|notes?|comments?|body|content|description|text)$/i,
   code: /(\b|_)(id|isbn\d*|ean|upc|sku|phone|mobile|tel|zip|postcode|code|account|iban)\b/i,
   rating: /rating|stars|score|bewertung/i,
@@ -46,6 +45,7 @@ const NAMED = {
   person: /author|artist|director|name|with/i,
   category: /status|category|type|kind|shelf|priority/i,
 };
+const POSITION = ['latitude', 'longitude', 'altitude'];
 const TITLES = [
   /^(title|titel|titre|t[ií]tulo)$/i,
   /^(name|subject|task|item|book|film|movie)$/i,
@@ -223,7 +223,7 @@ function pairCurrencies(columns) {
 /** From `tally`, a plan for each column that has anything in it. */
 export function inferColumns(
   tallies,
-  {title_column, needs_title, likely_mark},
+  {title_column, needs_title, is_own_export, likely_mark},
   locale,
 ) {
   const used = [...tallies.values()].filter(it => it.filled > 0);
@@ -239,6 +239,10 @@ export function inferColumns(
     order: isMonthFirst(locale) ? 'month' : 'day',
     mark: likely_mark ?? decimalMark(locale),
   };
+
+  // Joplin puts a position in every header, and that would fill each card.
+  const isFromJoplin =
+    !needs_title && !is_own_export && POSITION.every(name => tallies.has(name));
 
   const columns = used.map((column, at) => {
     const texts = [...column.counts.keys()];
@@ -264,9 +268,8 @@ export function inferColumns(
     return {
       ...settings,
       name: column.name,
-      // Joplin puts these in every header, and they would fill each card.
       role:
-        !needs_title && NAMED.position.test(column.name)
+        isFromJoplin && POSITION.includes(column.name)
           ? 'retained'
           : roleOf(column, settings, locale),
       samples: tidy(texts.slice(0, 3).join(', ')),
