@@ -89,3 +89,22 @@ test('a wide window shows the phone beside a panel that drives it', async ({
     phone.contentFrame().getByRole('textbox', {name: 'Title'}),
   ).toHaveValue('Dune');
 });
+
+test('Home’s folders stay where they first show', async ({app, page}) => {
+  await app.open();
+  await app.sees('Upcoming');
+  await page.addInitScript(() => {
+    window.tops = new Set();
+    (function watch() {
+      const row = document.querySelector('[aria-label^="Books,"]');
+      if (row) {
+        window.tops.add(row.getBoundingClientRect().top);
+      }
+      requestAnimationFrame(watch);
+    })();
+  });
+  await app.reload();
+  await app.sees('Upcoming');
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  expect(await page.evaluate(() => window.tops.size)).toBe(1);
+});

@@ -362,3 +362,14 @@ test('tags are parted by the commas and signs of any keyboard', async () => {
   const id = await writeNote(phone, undefined, {tags: '＃旅、仕事，家، ，'});
   expect((await storedNote(phone, id)).tags).toEqual(['旅', '仕事', '家']);
 });
+
+test('a paste of 3,000 tags is refused, and the note keeps its own', async () => {
+  const id = await writeNote(phone, undefined, {tags: 'work'});
+  await editNote(phone, id, {
+    tags: Array.from({length: 3000}, (_, at) => `t${at}`).join(),
+  });
+  expect(phone.store.toasts.current.message).toBe(
+    'A note can have up to 200 tags.',
+  );
+  expect((await storedNote(phone, id)).tags).toEqual(['work']);
+});

@@ -16,6 +16,7 @@ import {
   restoreFile,
   savedCopy,
   search,
+  storedText,
   writeNote,
 } from '../support/use';
 
@@ -360,3 +361,11 @@ test.each(['de-DE', 'ar-EG', 'fa-IR', 'bn-BD'])(
     expect(labelsOf(await search(own, {query}))).toEqual(['Rent']);
   },
 );
+
+test('a word under 100,000 stacked accents is kept whole, and found', async () => {
+  const own = await launchedPhone();
+  const text = `Ze${'\u0301\u0316'.repeat(50000)}bra`;
+  const id = await writeNote(own, undefined, {title: 'Stripes', text});
+  expect(labelsOf(await search(own, {query: 'zebra'}))).toEqual(['Stripes']);
+  expect(await storedText(own, id)).toBe(text);
+});
